@@ -1,0 +1,95 @@
+import js from "@eslint/js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
+import globals from "globals";
+
+const PHONE_CODE = ["mobile/**", "domain/**"];
+const REACT_CODE = ["mobile/**", "dev/preview/**", "test/app/**"];
+const SHIPPED = ["./domain", "./backend", "./mobile"];
+
+// React Native offers these; every other browser global would fail only on a phone.
+const ON_THE_PHONE = new Set([
+  ...["AbortController", "FormData", "URL", "URLSearchParams", "WebSocket", "console", "fetch"],
+  ...["clearInterval", "clearTimeout", "requestAnimationFrame", "setInterval", "setTimeout"],
+]);
+
+export default defineConfig([
+  globalIgnores([".cache", "**/.expo"]),
+  js.configs.recommended,
+  expo,
+  {
+    languageOptions: { ecmaVersion: "latest", globals: globals.node },
+    settings: { "import/ignore": ["node_modules"] },
+    rules: {
+      eqeqeq: ["error", "smart"],
+      "prefer-const": "error",
+      "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "import/named": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-unresolved": "error",
+    },
+  },
+  {
+    ignores: REACT_CODE,
+    rules: {
+      "react-hooks/rules-of-hooks": "off",
+      "expo/no-dynamic-env-var": "off",
+      "expo/no-env-var-destructuring": "off",
+    },
+  },
+  {
+    ignores: ["**/__tests__/**"],
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            { target: SHIPPED, from: ["./dev", "./test", "./bench"] },
+            { target: ["./mobile", "./domain"], from: "./backend" },
+            { target: ["./backend", "./domain"], from: "./mobile" },
+            { target: "./backend/src/platform", from: "./backend/src/features" },
+            {
+              target: ["./mobile/src/components", "./mobile/src/design"],
+              from: "./mobile/src",
+              except: ["./components", "./design"],
+            },
+            { target: "./mobile/src/hooks", from: "./mobile/src/screens" },
+            {
+              target: ["./mobile/src/services", "./mobile/src/state"],
+              from: ["./mobile/src/screens", "./mobile/src/hooks"],
+            },
+            {
+              target: ["./mobile/src/screens", "./mobile/src/hooks", "./mobile/src/services"],
+              from: "./mobile/src/device",
+              message: "Device code reaches the app only as ports.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: PHONE_CODE,
+    ignores: ["**/__tests__/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        "Buffer",
+        ...Object.keys(globals.browser).filter((name) => !ON_THE_PHONE.has(name)),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...["RelativeTimeFormat", "PluralRules", "ListFormat", "Segmenter"].map((property) => ({
+          object: "Intl",
+          property,
+          message: "Hermes lacks it.",
+        })),
+        { property: "toSorted", message: "Hermes lacks it." },
+      ],
+    },
+  },
+  {
+    files: ["mobile/**/__tests__/**", "test/app/**"],
+    languageOptions: { globals: globals.jest },
+  },
+]);
