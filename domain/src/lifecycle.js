@@ -1,0 +1,84 @@
+import { NO_SHOW_GRACE, QUOTING_WINDOW } from "./limits.js";
+import { after, hasPassed, MINUTE } from "./time.js";
+
+export const MAIN_PATH = ["open", "assigned", "en_route", "on_site", "completed", "paid"];
+export const STATUSES = [...MAIN_PATH, "cancelled", "expired"];
+export const RUNNING_STATUSES = ["assigned", "en_route", "on_site"];
+
+export const STATUS_LABELS = {
+  open: "Open",
+  assigned: "Assigned",
+  en_route: "En route",
+  on_site: "On site",
+  completed: "Completed",
+  paid: "Paid",
+  cancelled: "Cancelled",
+  expired: "Expired",
+};
+
+/** Every way in which a request's status can change, and who may cause it. */
+export const TRANSITIONS = {
+  accept: { by: "trucker", from: ["open"], to: "assigned" },
+  depart: { by: "provider", from: ["assigned"], to: "en_route" },
+  arrive: { by: "provider", from: ["en_route"], to: "on_site" },
+  complete: { by: "provider", from: ["on_site"], to: "completed" },
+  settle: { by: "system", from: ["completed"], to: "paid" },
+  expire: { by: "system", from: ["open"], to: "expired" },
+  cancel: { by: "trucker", from: ["open", "assigned"], to: "cancelled" },
+  call_off: { by: "trucker", from: ["en_route", "on_site"], to: "cancelled", chargesCallout: true },
+  no_show: { by: "trucker", from: ["en_route"], to: "cancelled", onlyWhen: isProviderLate },
+  back_out: { by: "provider", from: RUNNING_STATUSES, to: "cancelled" },
+  operator_cancel: { by: "operator", from: RUNNING_STATUSES, to: "cancelled" },
+  operator_complete: { by: "operator", from: RUNNING_STATUSES, to: "completed" },
+};
+
+const PROVIDER_STEPS = ["depart", "arrive", "complete"];
+export const STEP_STATUSES = PROVIDER_STEPS.map((action) => TRANSITIONS[action].to);
+
+export const isRunning = (status) => RUNNING_STATUSES.includes(status);
+export const isEnded = (status) =>
+  Object.values(TRANSITIONS).every(({ from }) => !from.includes(status));
+
+export function canTake(action, request, now) {
+  const { from, onlyWhen } = TRANSITIONS[action];
+  return from.includes(request.status) && (onlyWhen?.(request, now) ?? true);
+}
+
+/** The provider's step that leads to `status`. */
+export const stepTo = (status) => PROVIDER_STEPS.find((step) => TRANSITIONS[step].to === status);
+
+/** The provider's step that leaves `status`, if there is one. */
+export const stepFrom = (status) =>
+  PROVIDER_STEPS.find((step) => TRANSITIONS[step].from.includes(status));
+
+/** What the trucker pays when `action` ends a job that was booked on `quote`. */
+export const endingFee = (action, quote) =>
+  TRANSITIONS[action].chargesCallout ? quote.callout_fee_cents : 0;
+
+export const expiryOf = (urgency, createdAt) => after(createdAt, QUOTING_WINDOW[urgency]);
+
+export function promisedArrival(request, quote, assignedAt) {
+  const byEta = after(assignedAt, quote.eta_minutes * MINUTE);
+  const isScheduledLater = request.scheduled_for && hasPassed(byEta, request.scheduled_for);
+  return isScheduledLater ? new Date(request.scheduled_for) : byEta;
+}
+
+/** The request as it stands at `now`: expiry holds from its instant, not from the next sweep. */
+export function asOf(request, now) {
+  if (!canTake("expire", request, now) || !hasPassed(request.expires_at, now)) return request;
+  const status = TRANSITIONS.expire.to;
+  return {
+    ...request,
+    status,
+    ending: "expire",
+    ended_at: request.expires_at,
+    timeline: request.timeline?.concat({ status, at: request.expires_at }),
+    quotes: request.quotes?.map((quote) =>
+      quote.status === "pending" ? { ...quote, status: "expired" } : quote,
+    ),
+  };
+}
+
+function isProviderLate(request, now) {
+  return hasPassed(after(request.promised_at, NO_SHOW_GRACE), now);
+}

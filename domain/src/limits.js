@@ -1,0 +1,28 @@
+import { DAY, HOUR, MINUTE } from "./time.js";
+
+export const NAME_LENGTH = { min: 1, max: 80 };
+export const ADDRESS_LENGTH = { min: 1, max: 200 };
+export const DESCRIPTION_LENGTH = { min: 10, max: 1000 };
+export const NOTE_LENGTH = { max: 300 };
+export const COMMENT_LENGTH = { max: 500 };
+export const MESSAGE_LENGTH = { min: 1, max: 2000 };
+
+export const RADIUS_MILES = { min: 10, max: 150, default: 50 };
+export const PRICE_CENTS = { min: 100, max: 10_000_000 };
+export const ETA_MINUTES = { min: 5, max: 1440 };
+export const STARS = { min: 1, max: 5 };
+export const PAGE_SIZE = { min: 1, max: 100, default: 20 };
+
+export const MAX_LINE_ITEMS = 20;
+export const MAX_LINE_QUANTITY = 10_000;
+export const MAX_REQUEST_PHOTOS = 6;
+export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
+export const MAX_JSON_BYTES = 64 * 1024;
+export const MAX_OPEN_REQUESTS = 25;
+
+export const QUOTING_WINDOW = { emergency: 2 * HOUR, scheduled: 48 * HOUR };
+// Card holds lapse after about seven days.
+export const MAX_SCHEDULE_AHEAD = 5 * DAY;
+export const NO_SHOW_GRACE = 30 * MINUTE;
+export const OVERDUE_AFTER = DAY;
+export const CHAT_STAYS_OPEN = DAY;

@@ -1,0 +1,59 @@
+import * as z from "zod";
+
+import { formatMoney, parseMoney } from "../money.js";
+
+// PostgreSQL can store neither U+0000 nor half of a surrogate pair.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+/** Length as PostgreSQL counts it: an emoji is one character, not two. */
+export const characterCount = (value) => [...value].length;
+
+export function text({ min = 0, max }, whenEmpty = "Fill this in.") {
+  const whenShort = min > 1 ? `Write at least ${min} characters.` : whenEmpty;
+  return z
+    .string(whenEmpty)
+    .trim()
+    .refine((value) => !UNSTORABLE.test(value), "Remove the unreadable character.")
+    .refine((value) => characterCount(value) >= min, whenShort)
+    .refine((value) => characterCount(value) <= max, `Keep it to ${max} characters.`)
+    .meta({ minLength: min, maxLength: max });
+}
+
+/** Absent, null and blank all become null. */
+export const optionalText = ({ max }) =>
+  text({ max }, "Use text here.")
+    .nullish()
+    .transform((value) => value || null);
+
+export const wholeNumber = ({ min, max }, message) =>
+  z.int(message).min(min, message).max(max, message);
+
+export const cents = (range) =>
+  wholeNumber(
+    range,
+    `Enter an amount from ${formatMoney(range.min)} to ${formatMoney(range.max)}.`,
+  );
+
+/** A form field that takes typed dollars and yields cents. */
+export const typedMoney = (range) =>
+  z
+    .string()
+    .transform((typed, context) => {
+      const { cents: amount, problem } = parseMoney(typed);
+      if (problem) context.addIssue(problem);
+      return amount;
+    })
+    .pipe(cents(range));
+
+export const id = z.guid("Use a UUID.").toLowerCase();
+
+export const code = (message) => z.string(message).regex(/^[a-z][a-z0-9_-]{0,39}$/, message);
+
+const degrees = (limit, message) => z.number(message).min(-limit, message).max(limit, message);
+export const latitude = degrees(90, "Latitude runs from -90 to 90.");
+export const longitude = degrees(180, "Longitude runs from -180 to 180.");
+
+export const instant = z.iso.datetime({
+  offset: true,
+  error: "Use a date and time with its zone, like 2027-01-08T14:00:00Z.",
+});

@@ -1,0 +1,37 @@
+import * as z from "zod";
+
+import {
+  ADDRESS_LENGTH,
+  DESCRIPTION_LENGTH,
+  MAX_REQUEST_PHOTOS,
+  MAX_SCHEDULE_AHEAD,
+} from "../limits.js";
+import { after, DAY, hasPassed } from "../time.js";
+import { code, id, instant, latitude, longitude, optionalText, text } from "./fields.js";
+
+export const urgency = z.enum(["emergency", "scheduled"], "Choose emergency or scheduled.");
+
+export const newRequestSchema = z.object({
+  id: id.optional(),
+  service_type: code("Pick a service."),
+  description: text(DESCRIPTION_LENGTH, "Say what you need."),
+  urgency,
+  scheduled_for: instant.nullable().default(null),
+  lat: latitude,
+  lng: longitude,
+  address: optionalText(ADDRESS_LENGTH),
+  // Checked against the service type's own questions once the type is known.
+  answers: z.record(z.string(), z.unknown(), "Send answers as an object.").default({}),
+  photo_ids: z
+    .array(id, "Send a list of photo ids.")
+    .max(MAX_REQUEST_PHOTOS, `Attach ${MAX_REQUEST_PHOTOS} photos at most.`)
+    .optional(),
+});
+
+/** Why a request cannot be booked for `scheduledFor`, or null if it can. */
+export function scheduleProblem(scheduledFor, now) {
+  if (!scheduledFor) return null;
+  if (hasPassed(scheduledFor, now)) return "Pick a time in the future.";
+  if (hasPassed(scheduledFor, after(now, MAX_SCHEDULE_AHEAD))) return null;
+  return `Pick a time within ${MAX_SCHEDULE_AHEAD / DAY} days.`;
+}
