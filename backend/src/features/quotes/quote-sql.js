@@ -1,0 +1,64 @@
+import { providerMatches } from "#src/features/requests/matching-sql";
+import { sql } from "#src/platform/database";
+
+const quoteColumns = sql`
+  q.id, q.request_id, q.provider_id, q.price_cents, q.callout_fee_cents, q.eta_minutes, q.note,
+  q.line_items, q.status, iso_time(q.created_at) as created_at,
+  (select json_build_object(
+      'business_name', business_name, 'rating_avg', rating_avg, 'rating_count', rating_count)
+    from provider_profiles where user_id = q.provider_id) as provider`;
+
+// These three are for a query that has a request `r`.
+
+/** The trucker sees every quote, and a provider only its own. */
+export const quotesOfRequest = (viewerId) => sql`(
+  select coalesce(json_agg(quote order by created_at, id), '[]') from (
+    select ${quoteColumns} from quotes q
+    where q.request_id = r.id and ${viewerId} in (r.trucker_id, q.provider_id)
+  ) quote
+)`;
+
+export const pendingQuoteCount = sql`case r.status
+  when 'open' then (select count(*) filter (where status = 'pending') from quotes where request_id = r.id)
+  else 0 end`;
+
+export const pendingQuoteOfProvider = (providerId) => sql`(
+  select json_build_object('id', id, 'price_cents', price_cents, 'eta_minutes', eta_minutes)
+  from quotes where provider_id = ${providerId} and request_id = r.id and status = 'pending'
+)`;
+
+export const findQuote = (db, id) =>
+  db.first(sql`select ${quoteColumns} from quotes q where id = ${id}`);
+
+export const findQuoteOrigin = (db, id) =>
+  db.first(sql`select provider_id as owner_id, body_hash from quotes where id = ${id}`);
+
+/** Resolves to nothing if the id is taken, or the provider has a pending quote on the request. */
+export const insertQuote = (db, quote) =>
+  db.first(sql`
+    insert into quotes as q (id, request_id, provider_id, price_cents, callout_fee_cents,
+      eta_minutes, note, line_items, body_hash, created_at)
+    values (${quote.id}, ${quote.request_id}, ${quote.provider_id}, ${quote.price_cents},
+      ${quote.callout_fee_cents}, ${quote.eta_minutes}, ${quote.note},
+      ${JSON.stringify(quote.line_items)}, ${quote.body_hash}, ${quote.created_at})
+    on conflict do nothing
+    returning ${quoteColumns}`);
+
+export const updatePendingQuote = (db, id, status) =>
+  db.first(sql`
+    update quotes q set status = ${status} where id = ${id} and status = 'pending'
+    returning ${quoteColumns}`);
+
+export const updatePendingQuotesOf = (db, requestId, status) =>
+  db.all(sql`
+    update quotes set status = ${status} where request_id = ${requestId} and status = 'pending'
+    returning id, request_id, provider_id, status`);
+
+export const markUnmatchedQuotesWithdrawn = (db, providerId, now) =>
+  db.all(sql`
+    update quotes q set status = 'withdrawn'
+    from service_requests r, provider_profiles p
+    where q.provider_id = ${providerId} and q.status = 'pending'
+      and r.id = q.request_id and r.expires_at > ${now}
+      and p.user_id = q.provider_id and not ${providerMatches}
+    returning q.id, q.request_id, q.provider_id, q.status, r.trucker_id`);

@@ -1,0 +1,36 @@
+import * as z from "zod";
+
+export const providerSummary = z.strictObject({
+  business_name: z.string(),
+  rating_avg: z.number(),
+  rating_count: z.int(),
+});
+
+const lineItem = z.strictObject({
+  preset: z.string().nullish(),
+  label: z.string(),
+  quantity: z.number(),
+  unit: z.string().nullish(),
+  rate_cents: z.int(),
+  amount_cents: z.int(),
+});
+
+export const quoteReply = z
+  .strictObject({
+    id: z.guid(),
+    request_id: z.guid(),
+    provider_id: z.guid(),
+    price_cents: z.int(),
+    callout_fee_cents: z.int().describe("Inside the price; charged if the trucker calls off"),
+    eta_minutes: z.int(),
+    note: z.string().nullable(),
+    line_items: z.array(lineItem),
+    status: z.enum(["pending", "accepted", "declined", "withdrawn", "expired"]),
+    created_at: z.iso.datetime(),
+    provider: providerSummary,
+  })
+  .meta({ id: "Quote" });
+
+export const quoteDefaultsReply = quoteReply
+  .pick({ price_cents: true, eta_minutes: true, line_items: true })
+  .extend({ service_type: z.string(), rates: z.record(z.string(), z.int()) });

@@ -1,0 +1,32 @@
+import { empty, sql } from "#src/platform/database";
+
+const ratingColumns = sql`
+  id, request_id, provider_id, stars, comment, iso_time(created_at) as created_at`;
+
+/** For a query that has a request `r`. */
+export const ratingOfRequest = sql`(
+  select to_json(rating) from (select ${ratingColumns} from ratings where request_id = r.id) rating
+)`;
+
+/** Resolves to nothing if the request has a rating. The average follows from the running total. */
+export const insertRating = (db, request, { stars, comment }, now) =>
+  db.first(sql`
+    with rating as (
+      insert into ratings (request_id, provider_id, stars, comment, created_at)
+      values (${request.id}, ${request.provider_id}, ${stars}, ${comment}, ${now})
+      on conflict (request_id) do nothing
+      returning ${ratingColumns}
+    ), tallied as (
+      update provider_profiles
+      set rating_count = rating_count + 1, rating_total = rating_total + rating.stars
+      from rating where user_id = rating.provider_id
+    )
+    select * from rating`);
+
+export const selectComments = (db, providerId, { cursor, limit }) =>
+  db.all(sql`
+    select id, stars, comment, created_at from ratings
+    where provider_id = ${providerId} and comment is not null
+      ${cursor ? sql`and (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    order by created_at desc, id desc
+    limit ${limit}`);

@@ -1,0 +1,70 @@
+import { STATUSES, TRANSITIONS } from "@fourways/domain/lifecycle";
+import { urgency } from "@fourways/domain/schemas/requests";
+import * as z from "zod";
+
+import { moneyFields } from "#src/features/bookings/replies";
+import { photoReply } from "#src/features/photos/replies";
+import { providerSummary, quoteReply } from "#src/features/quotes/replies";
+import { ratingReply } from "#src/features/ratings/replies";
+
+const time = z.iso.datetime();
+const status = z.enum(STATUSES);
+
+const requestCore = z.strictObject({
+  id: z.guid(),
+  trucker_id: z.guid(),
+  service_type: z.string(),
+  service_label: z.string(),
+  service_icon: z.string(),
+  summary: z.string().describe("The answers that set the price, in one line"),
+  description: z.string(),
+  urgency,
+  scheduled_for: time.nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  address: z.string(),
+  status,
+  provider_id: z.guid().nullable(),
+  accepted_quote_id: z.guid().nullable(),
+  promised_at: time.nullable(),
+  ending: z.enum(Object.keys(TRANSITIONS)).nullable(),
+  ended_at: time.nullable(),
+  created_at: time,
+  updated_at: time,
+  expires_at: time,
+});
+
+export const requestRowReply = requestCore
+  .extend({ quote_count: z.int(), total_cents: z.int().nullable() })
+  .meta({ id: "RequestRow" });
+
+export const leadReply = requestCore
+  .extend({
+    distance_miles: z.number(),
+    photos: z.array(photoReply),
+    own_quote: quoteReply.pick({ id: true, price_cents: true, eta_minutes: true }).nullable(),
+  })
+  .meta({ id: "Lead" });
+
+export const requestReply = requestCore
+  .extend({
+    answers: z.record(z.string(), z.unknown()),
+    facts: z.array(z.looseObject({ key: z.string(), label: z.string(), value: z.string() })),
+    timeline: z.array(z.strictObject({ status, at: time })),
+    providers_notified: z.int(),
+    ending_note: z.string().nullable(),
+    distance_miles: z.number().nullable().describe("From the base of the provider who asks"),
+    trucker: z
+      .strictObject({
+        display_name: z.string(),
+        phone: z.string().nullable(),
+        truck_unit: z.string().nullable(),
+      })
+      .nullable(),
+    provider: providerSummary.extend({ phone: z.string().nullable() }).nullable(),
+    photos: z.array(photoReply),
+    quotes: z.array(quoteReply),
+    rating: ratingReply.nullable(),
+    ...moneyFields,
+  })
+  .meta({ id: "Request" });

@@ -1,0 +1,25 @@
+import { sql } from "./database.js";
+import { Refusal } from "./errors.js";
+
+export const healthRoutes = [
+  {
+    method: "get",
+    path: "/health",
+    summary: "Answers while the process lives",
+    access: "anyone",
+    status: 204,
+    handle: () => {},
+  },
+  {
+    method: "get",
+    path: "/ready",
+    summary: "Answers when the database does too",
+    access: "anyone",
+    status: 204,
+    async handle({ db }) {
+      await db.run(sql`select 1`).catch(() => {
+        throw new Refusal(503, "not_ready", "The database is not answering.");
+      });
+    },
+  },
+];

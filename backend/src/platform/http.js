@@ -1,0 +1,100 @@
+import { promisify } from "node:util";
+
+import { MAX_JSON_BYTES } from "@fourways/domain/limits";
+import { id } from "@fourways/domain/schemas/fields";
+import express from "express";
+import helmet from "helmet";
+
+import { invalid, notFound, Refusal, tooLarge, unauthenticated, wrongRole } from "./errors.js";
+import { logCalls } from "./logging.js";
+import { createRateLimit } from "./rate-limits.js";
+import { validate } from "./validate.js";
+
+// Thousands of phones can share one carrier address.
+const CALLS_BY_ADDRESS = { points: 12_000, seconds: 60 };
+const CALLS_BY_ACCOUNT = { points: 1200, seconds: 60 };
+
+const readJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
+
+/**
+ * Serves a list of routes. A route is plain data:
+ *
+ *   method, path, summary
+ *   access   "anyone", "signed_in" (no role needed yet), "either_role", "trucker" or "provider"
+ *   body, query   zod schemas, where it takes them
+ *   reply    the zod schema of its JSON reply, for the OpenAPI document and the tests
+ *   status   200 unless given
+ *   handle(context, { user, params, body, query, req, res })
+ *
+ * What `handle` returns is sent as JSON, and nothing as 204, unless it has answered through `res`.
+ */
+export function createHttpApp(context, { routes, authenticate }) {
+  const limitAddress = createRateLimit(context.config, CALLS_BY_ADDRESS);
+  const limitAccount = createRateLimit(context.config, CALLS_BY_ACCOUNT);
+
+  async function admit(req, access) {
+    await limitAddress(req.ip);
+    if (access === "anyone") return null;
+
+    const token = req.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const user = token && (await authenticate(context, token));
+    if (!user) throw unauthenticated();
+    await limitAccount(user.id);
+
+    if (access === "signed_in" || access === user.role) return user;
+    if (!user.role) throw wrongRole("Finish setting up your profile first.");
+    if (access !== "either_role") throw wrongRole(`Only a ${access} can do this.`);
+    return user;
+  }
+
+  const serve = (route) => async (req, res) => {
+    const user = await admit(req, route.access);
+    if (route.body) await readJson(req, res);
+    const params = readParams(req.params);
+    const body = route.body && validate(route.body, req.body ?? {});
+    const query = route.query && validate(route.query, req.query);
+
+    res.status(route.status ?? 200).setHeader("Cache-Control", "no-store");
+    const reply = await route.handle(context, { user, params, body, query, req, res });
+    if (reply !== undefined) res.json(reply);
+    else if (!res.headersSent) res.status(204).end();
+  };
+
+  const app = express();
+  app.set("trust proxy", context.config.trustProxy).disable("etag").disable("x-powered-by");
+  app.use(logCalls(context.log), helmet());
+  for (const route of routes) app[route.method](route.path, serve(route));
+  app.use(() => Promise.reject(notFound("address")));
+  app.use(answerError(context.log));
+  return app;
+}
+
+function readParams(params) {
+  if (params.id === undefined) return params;
+  const { success, data } = id.safeParse(params.id);
+  if (!success) throw notFound("record");
+  return { ...params, id: data };
+}
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error instanceof URIError) return notFound("address");
+  // Express's body parser marks the caller's own mistakes with `expose`.
+  if (!error.expose) return null;
+  if (error.status === 413) return tooLarge(`Keep the body under ${MAX_JSON_BYTES / 1024} KB.`);
+  return invalid({ body: "Send a JSON object." });
+}
+
+const answerError = (log) => (error, req, res, _next) => {
+  const refusal = asRefusal(error);
+  if (!refusal) log.error({ req_id: req.id, err: error }, "call failed");
+  if (res.headersSent) return res.destroy();
+
+  const { status, code, message, details } =
+    refusal ?? new Refusal(500, "internal", "Something went wrong on our end. Try again.");
+  if (details.retry_after) res.setHeader("Retry-After", details.retry_after);
+  res
+    .status(status)
+    .type("json")
+    .json({ error: { code, message, ...details } });
+};
