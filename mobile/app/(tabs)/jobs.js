@@ -1,0 +1,1 @@
+export { JobsScreen as default } from "#src/screens/jobs/jobs-screen";

@@ -1,0 +1,1 @@
+export { LeadsScreen as default } from "#src/screens/leads/leads-screen";

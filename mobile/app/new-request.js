@@ -1,0 +1,1 @@
+export { NewRequestScreen as default } from "#src/screens/new-request/new-request-screen";

@@ -1,0 +1,1 @@
+export { PaymentMethodsScreen as default } from "#src/screens/payment/payment-methods-screen";

@@ -1,0 +1,1 @@
+export { ProfileSetupScreen as default } from "#src/screens/onboarding/profile-setup-screen";

@@ -1,0 +1,1 @@
+export { RequestScreen as default } from "#src/screens/request/request-screen";

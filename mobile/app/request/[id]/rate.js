@@ -1,0 +1,1 @@
+export { RateScreen as default } from "#src/screens/rating/rate-screen";

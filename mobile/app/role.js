@@ -1,0 +1,1 @@
+export { RoleChoiceScreen as default } from "#src/screens/onboarding/role-choice-screen";

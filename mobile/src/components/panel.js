@@ -1,0 +1,43 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet, View } from "react-native";
+
+import { colors, gradients, radius, space, tint } from "#src/design/tokens";
+
+import { Tap } from "./tap.js";
+
+/**
+ * The glass card. `leading` marks the one that matters most, `tone` outlines it in a meaning, and
+ * `selected` fills it. With `onPress` and `label` it is a button.
+ */
+export function Panel({ leading, tone, selected, style, children, ...rest }) {
+  const Frame = rest.onPress ? Tap : View;
+  const outline = selected ? "accent" : tone;
+  return (
+    <Frame
+      style={[
+        styles.panel,
+        leading && styles.leading,
+        outline && { borderColor: tint(outline, 0.55) },
+        selected && styles.selected,
+        style,
+      ]}
+      {...rest}
+    >
+      {!selected && <LinearGradient colors={gradients.panel} style={StyleSheet.absoluteFill} />}
+      {children}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: space.sm,
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.panel,
+    overflow: "hidden",
+  },
+  leading: { borderColor: colors.leadingBorder, borderRadius: radius.leading },
+  selected: { backgroundColor: tint("accent", 0.11) },
+});

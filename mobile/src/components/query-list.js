@@ -1,0 +1,59 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+
+import { gutter, space } from "#src/design/tokens";
+
+import { SectionTitle } from "./header.js";
+import { LastUpdated } from "./last-updated.js";
+import { Column } from "./layout.js";
+import { useFootClearance, usePullToRefresh } from "./screen.js";
+import { QueryFallback, Skeleton } from "./states.js";
+
+// New rows arrive at the top, where they must come into view.
+const FOLLOW_NEW_ROWS = { disabled: true };
+
+/** Items under a heading, for a QueryList. A section with no items leaves no heading. */
+export const section = (title, items) =>
+  items.length > 0 ? [{ id: title, sectionTitle: title }, ...items] : [];
+
+/**
+ * A react-query result as a list with every state: skeleton, `empty`, error with Retry, pull to
+ * refresh, further pages and "last updated". It goes in a `<Screen scroll={false}>`.
+ */
+export function QueryList({ query, items, renderItem, header, empty }) {
+  const paddingBottom = useFootClearance();
+  const refreshControl = usePullToRefresh(query.refetch);
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => (item.sectionTitle ? "title" : "row")}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          {item.sectionTitle ? <SectionTitle title={item.sectionTitle} /> : renderItem(item)}
+        </View>
+      )}
+      ListHeaderComponent={
+        <Column style={header ? styles.row : styles.bareHeader}>
+          <LastUpdated query={query} at="head" />
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} />}
+      ListFooterComponent={
+        query.isFetchingNextPage ? <Skeleton rows={1} /> : <LastUpdated query={query} at="foot" />
+      }
+      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.sm },
+  bareHeader: { paddingBottom: space.xxs },
+});

@@ -1,0 +1,68 @@
+import { BlurView } from "expo-blur";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radius, space, tabBarHeight, tint, touch } from "#src/design/tokens";
+
+import { Icon } from "./icon.js";
+import { CountBadge } from "./pill.js";
+import { useFootMargin } from "./screen.js";
+import { Tap } from "./tap.js";
+import { Text } from "./text.js";
+
+/** The floating bar. Each tab is `{ name, label, icon, count? }`. */
+export function TabBar({ tabs, current, onSelect }) {
+  return (
+    <View role="tablist" style={[styles.bar, { bottom: useFootMargin() }]}>
+      <BlurView tint="dark" intensity={20} style={StyleSheet.absoluteFill} />
+      {tabs.map(({ name, label, icon, count }) => {
+        const isCurrent = name === current;
+        const tone = isCurrent ? "text" : "muted";
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            label={count ? `${label}, ${count} unread` : label}
+            aria-selected={isCurrent}
+            onPress={() => onSelect(name)}
+            style={[styles.tab, tabs.length <= 3 && styles.evenTab, isCurrent && styles.current]}
+          >
+            <View>
+              <Icon name={icon} tone={tone} />
+              <CountBadge count={count} style={styles.count} />
+            </View>
+            <Text variant="tiny" tone={tone} allowFontScaling={false}>
+              {label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: "absolute",
+    left: "3.5%",
+    right: "3.5%",
+    height: tabBarHeight,
+    flexDirection: "row",
+    padding: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.leading,
+    backgroundColor: tint("sheet", 0.96),
+    overflow: "hidden",
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: touch.min,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    borderRadius: radius.panel,
+  },
+  evenTab: { flexBasis: 0 },
+  current: { backgroundColor: tint("accent", 0.16) },
+  count: { position: "absolute", top: -6, left: space.sm },
+});

@@ -1,0 +1,140 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { characterCount } from "@fourways/domain/schemas/fields";
+
+import { colors, radius, space, tint, touch, type } from "#src/design/tokens";
+
+import { Icon } from "./icon.js";
+import { Column, Row } from "./layout.js";
+import { Text } from "./text.js";
+
+export function FieldError({ message }) {
+  if (!message) return null;
+  return (
+    <Text role="alert" variant="caption" tone="danger">
+      {message}
+    </Text>
+  );
+}
+
+/** A label above any control, and its error or hint below. */
+export function Field({ label, hint, error, style, children }) {
+  return (
+    <Column gap="xs" style={style}>
+      {label && (
+        <Text variant="label" tone="soft">
+          {label}
+        </Text>
+      )}
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+    </Column>
+  );
+}
+
+/** `limit` shows a count without cutting what is typed or pasted. `trailing` sits inside the box. */
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  icon,
+  prefix,
+  trailing,
+  limit,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}) {
+  const [isFocused, setFocused] = useState(false);
+  const track = (focused, handler) => (event) => {
+    setFocused(focused);
+    handler?.(event);
+  };
+  const count = characterCount(input.value ?? "");
+
+  return (
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error} style={style}>
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+        <Row gap="xs">
+          {icon && <Icon name={icon} tone="muted" />}
+          {prefix && <Text tone="muted">{prefix}</Text>}
+          <TextInput
+            aria-label={label}
+            keyboardAppearance="dark"
+            maxFontSizeMultiplier={2}
+            placeholderTextColor={colors.muted}
+            selectionColor={colors.accent}
+            onFocus={track(true, onFocus)}
+            onBlur={track(false, onBlur)}
+            style={[styles.input, input.multiline && styles.multiline]}
+            {...input}
+          />
+          {trailing}
+        </Row>
+        {limit && (
+          <Text
+            variant="caption"
+            tone={count > limit ? "danger" : "muted"}
+            align="right"
+            style={styles.count}
+          >
+            {count} / {limit}
+          </Text>
+        )}
+      </View>
+    </Field>
+  );
+}
+
+/** A TextField bound to one field of a react-hook-form `control`. */
+export function FormField({ control, name, ...rest }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value ?? ""}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...rest}
+    />
+  );
+}
+
+/** A FormField for dollars, to be read by the `typedMoney` schema. */
+export const MoneyField = (props) => (
+  <FormField prefix="$" inputMode="decimal" placeholder="0.00" {...props} />
+);
+
+const styles = StyleSheet.create({
+  box: {
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.control,
+  },
+  focused: { borderColor: tint("accent", 0.65) },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: touch.min + space.xxs,
+    paddingHorizontal: 0,
+    color: colors.text,
+    fontFamily: type.body.fontFamily,
+    fontSize: type.body.fontSize,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 84, paddingTop: space.sm, textAlignVertical: "top" },
+  count: { paddingBottom: space.xs },
+});

@@ -1,0 +1,3 @@
+import { useSession } from "#src/state/session";
+
+export const useUser = () => useSession((session) => session.user);

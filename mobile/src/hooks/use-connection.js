@@ -1,0 +1,3 @@
+import { useConnection } from "#src/state/connection";
+
+export const useIsOffline = () => useConnection((connection) => !connection.isOnline);

@@ -1,0 +1,5 @@
+import { createContext, use } from "react";
+
+export const Ports = createContext(null);
+
+export const usePorts = () => use(Ports);

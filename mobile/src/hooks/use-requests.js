@@ -1,0 +1,64 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { usePagedQuery } from "./use-paged-query.js";
+import { usePorts } from "./use-ports.js";
+
+export const requestKeys = {
+  lists: ["requests"],
+  leads: ["leads"],
+  detail: (id) => ["request", id],
+};
+
+export function useRequest(id) {
+  const { api } = usePorts();
+  return useQuery({
+    queryKey: requestKeys.detail(id),
+    queryFn: () => api.get(`/requests/${encodeURIComponent(id)}`),
+  });
+}
+
+const useGroup = (group) =>
+  usePagedQuery({ queryKey: [...requestKeys.lists, group], path: "/requests", query: { group } });
+
+/** A trucker's requests or a provider's jobs, as one query whose data is `{ active, past }`. */
+export function useOwnRequests() {
+  const active = useGroup("active");
+  const past = useGroup("past");
+  const { hasNextPage, isFetchingNextPage, fetchNextPage } = active.hasNextPage ? active : past;
+  return {
+    data: active.data &&
+      past.data && { active: active.data.items, past: active.hasNextPage ? [] : past.data.items },
+    dataUpdatedAt: Math.min(active.dataUpdatedAt, past.dataUpdatedAt),
+    isError: active.isError || past.isError,
+    error: active.error ?? past.error,
+    refetch: () => Promise.all([active.refetch(), past.refetch()]),
+    hasNextPage,
+    isFetchingNextPage,
+    fetchNextPage,
+  };
+}
+
+export const useLeads = () => usePagedQuery({ queryKey: requestKeys.leads, path: "/leads" });
+
+/** Brings a request, and the lists that it is in, up to date. `fresh` saves fetching it again. */
+export async function refreshRequest(queryClient, id, fresh) {
+  const queryKey = requestKeys.detail(id);
+  queryClient.invalidateQueries({ queryKey: requestKeys.lists });
+  queryClient.invalidateQueries({ queryKey: requestKeys.leads });
+  await queryClient.cancelQueries({ queryKey });
+  if (fresh) queryClient.setQueryData(queryKey, fresh);
+  else await queryClient.invalidateQueries({ queryKey });
+}
+
+/**
+ * A write that changes request `id`, pending until the screen shows the change. A failure refreshes
+ * the request too, since a write whose reply was lost may still have happened.
+ */
+export function useRequestMutation(id, mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (reply) => refreshRequest(queryClient, id, reply?.id === id && reply),
+    onError: () => void refreshRequest(queryClient, id),
+  });
+}

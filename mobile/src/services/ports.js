@@ -1,0 +1,32 @@
+import { useSession } from "#src/state/session";
+
+import { createApiClient } from "./api-client.js";
+import { createAuth } from "./auth.js";
+import { createPaymentGateway } from "./payment-gateway.js";
+import { createPushService } from "./push-service.js";
+import { createRealtime } from "./realtime.js";
+import { createSession } from "./session.js";
+
+/**
+ * Everything that <App> is handed: the ports that talk to our server at `apiUrl`, and those of the
+ * `device`, which are tokenStore, storage, network, notifier, location, MapView, camera, files,
+ * browser and, where there is one, wallet.
+ */
+export function createPorts(apiUrl, device) {
+  const session = createSession(device);
+  const api = createApiClient({
+    baseUrl: apiUrl,
+    getToken: () => useSession.getState().token,
+    onUnauthorized: session.end,
+  });
+  const realtime = createRealtime(api);
+  return {
+    ...device,
+    session,
+    api,
+    realtime,
+    auth: createAuth(api),
+    paymentGateway: createPaymentGateway(api),
+    push: createPushService({ ...device, api, realtime }),
+  };
+}

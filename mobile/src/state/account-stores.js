@@ -1,0 +1,5 @@
+import { useChatOutbox } from "./chat-outbox.js";
+import { useFormDrafts } from "./form-drafts.js";
+import { useRequestDraft } from "./request-draft.js";
+
+export const accountStores = [useRequestDraft, useChatOutbox, useFormDrafts];

@@ -1,0 +1,7 @@
+import { createAccountStore } from "./account-store.js";
+
+export const useChatOutbox = createAccountStore({
+  name: "chat-outbox",
+  version: 1,
+  initial: { messages: [] },
+});

@@ -1,0 +1,8 @@
+import { create } from "zustand";
+
+/** Who is signed in, and the query cache that is theirs alone. `services/session` writes it. */
+export const useSession = create(() => ({
+  token: null,
+  user: null,
+  queryClient: null,
+}));
