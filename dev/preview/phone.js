@@ -1,0 +1,46 @@
+import { App } from "@fourways/mobile";
+import { createPorts } from "@fourways/mobile/services/ports";
+
+import { browser } from "./device/browser.js";
+import { camera } from "./device/camera.js";
+import { files } from "./device/files.js";
+import { location } from "./device/location.js";
+import { MapView } from "./device/map-view.js";
+import { network } from "./device/network.js";
+import { notifier } from "./device/notifier.js";
+import { storage, tokenStore } from "./device/storage.js";
+import { wallet } from "./device/wallet.js";
+
+const API_URL = `${window.location.origin}/api`;
+
+/** `?token=` in the address signs in without a code, for the one-tap logins and the tests. */
+async function openSession(session) {
+  const address = new URL(window.location);
+  const token = address.searchParams.get("token");
+  if (!token) return session.restore();
+
+  address.searchParams.delete("token");
+  window.history.replaceState(null, "", address);
+  const reply = await fetch(`${API_URL}/me`, { headers: { Authorization: `Bearer ${token}` } });
+  return reply.ok ? session.begin({ token, user: await reply.json() }) : session.end();
+}
+
+/** The real app against the real API, with a browser's stand-ins for the device. */
+export function startPhone() {
+  const ports = createPorts(API_URL, {
+    tokenStore,
+    storage,
+    network,
+    notifier,
+    location,
+    MapView,
+    camera,
+    files,
+    browser,
+    wallet,
+  });
+  openSession(ports.session);
+  return function Phone() {
+    return <App ports={ports} />;
+  };
+}

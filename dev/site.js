@@ -1,0 +1,23 @@
+import express from "express";
+import { createProxyMiddleware } from "http-proxy-middleware";
+
+/** Forwards calls and sockets under `prefix` to `target`, without the prefix. */
+export function forward(server, prefix, target) {
+  const proxy = createProxyMiddleware({
+    target,
+    pathFilter: prefix,
+    pathRewrite: { [`^${prefix}`]: "" },
+  });
+  server.on("upgrade", proxy.upgrade);
+  return proxy;
+}
+
+/** What a browser sees on one origin: the API under /api, the stand-ins under /dev, and the app. */
+export function serveSite(server, { apiUrl, outbox, processor, preview }) {
+  const site = express();
+  site.use(forward(server, "/api", apiUrl));
+  site.get("/dev/outbox", (_req, res) => res.json(outbox.messages.slice(-20).reverse()));
+  site.use("/dev/processor", processor.pages);
+  if (preview) site.use(preview(server));
+  server.on("request", site);
+}

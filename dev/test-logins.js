@@ -1,0 +1,5 @@
+/** The seeded accounts that one tap signs in to. Their tokens exist only in a seeded database. */
+export const TEST_LOGINS = {
+  trucker: { phone: "+15635550142", token: "dev-trucker" },
+  provider: { phone: "+15635550110", token: "dev-provider" },
+};

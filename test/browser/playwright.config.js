@@ -1,0 +1,16 @@
+import { defineConfig } from "@playwright/test";
+
+import { launchOptions } from "./support/chromium.js";
+
+export default defineConfig({
+  testMatch: "*.spec.js",
+  globalSetup: "./support/global-setup.js",
+  outputDir: "../../.cache/test-results",
+  reporter: "list",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: { launchOptions, actionTimeout: 15_000, screenshot: "only-on-failure" },
+});

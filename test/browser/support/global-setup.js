@@ -1,0 +1,1 @@
+export { buildPreview as default } from "@fourways/dev/built-preview";

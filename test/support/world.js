@@ -1,0 +1,46 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import os from "node:os";
+import path from "node:path";
+
+import { sweeps } from "@fourways/backend/features/index";
+import { sql } from "@fourways/backend/platform/database";
+import { createClient } from "@fourways/dev/client";
+import { startStack } from "@fourways/dev/stack";
+
+import { createTestDatabase } from "./database.js";
+import { peopleOf } from "./people.js";
+import { checkReply } from "./reply-check.js";
+
+/** The dev stack on a database of its own, with ways to make people and to let time pass. */
+export async function startWorld(options) {
+  const database = await createTestDatabase();
+  const photoDir = await mkdtemp(path.join(os.tmpdir(), "fourways-photos-"));
+  const stack = await startStack({ databaseUrl: database.url, photoDir, ...options });
+  const { context } = stack;
+  const client = (token) => createClient(stack.apiUrl, token, checkReply);
+
+  return {
+    ...stack,
+    ...peopleOf({ context, client }),
+    client,
+    db: context.db,
+    databaseUrl: database.url,
+    photoDir,
+    async sweep() {
+      for (const { run } of sweeps) await run(context);
+    },
+    /** Takes earlier tests' providers and open requests off the market. */
+    async clearMarket() {
+      stack.clock.reset();
+      await context.db.run(sql`update provider_profiles set available = false where available`);
+      await context.db.run(sql`
+        update service_requests set status = 'cancelled', ending = 'cancel', ended_at = updated_at
+        where status = 'open'`);
+    },
+    async close() {
+      await stack.close();
+      await database.drop();
+      await rm(photoDir, { recursive: true });
+    },
+  };
+}
