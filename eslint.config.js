@@ -13,10 +13,22 @@ const ON_THE_PHONE = new Set([
   ...["clearInterval", "clearTimeout", "requestAnimationFrame", "setInterval", "setTimeout"],
 ]);
 
+// A workspace's name resolves into node_modules, where the path zones below do not look.
+const without = (folder, workspaces) => ({
+  files: [`${folder}/**`],
+  ignores: ["**/__tests__/**"],
+  rules: {
+    "no-restricted-imports": ["error", { patterns: workspaces.map((name) => `@fourways/${name}`) }],
+  },
+});
+
 export default defineConfig([
   globalIgnores([".cache", "**/.expo"]),
   js.configs.recommended,
   expo,
+  without("domain", ["dev", "backend", "mobile"]),
+  without("backend", ["dev", "mobile"]),
+  without("mobile", ["dev", "backend"]),
   {
     languageOptions: { ecmaVersion: "latest", globals: globals.node },
     settings: { "import/ignore": ["node_modules"] },
