@@ -1,4 +1,8 @@
+import { DAY } from "@fourways/domain/time";
+
 import { createAccountStore } from "./account-store.js";
+
+const KEPT_FOR = 7 * DAY;
 
 /** What was typed into forms that have not been sent, as `{ [form]: { values, savedAt } }`. */
 export const useFormDrafts = createAccountStore({
@@ -6,3 +10,15 @@ export const useFormDrafts = createAccountStore({
   version: 1,
   initial: { forms: {} },
 });
+
+export const readFormDraft = (key) => useFormDrafts.getState().forms[key]?.values;
+
+/** Saves a form's `values`, or forgets them when given none. Old forms drop out along the way. */
+export function writeFormDraft(key, values) {
+  const now = Date.now();
+  const kept = Object.entries(useFormDrafts.getState().forms).filter(
+    ([other, { savedAt }]) => other !== key && now - savedAt < KEPT_FOR,
+  );
+  if (values) kept.push([key, { values, savedAt: now }]);
+  useFormDrafts.setState({ forms: Object.fromEntries(kept) });
+}
