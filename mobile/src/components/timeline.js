@@ -1,0 +1,97 @@
+import { MAIN_PATH, STATUS_LABELS } from "@fourways/domain/lifecycle";
+import { StyleSheet, View } from "react-native";
+
+import { formatClock } from "#src/design/format";
+import { colors, radius, space, tint } from "#src/design/tokens";
+
+import { Icon } from "./icon.js";
+import { Row } from "./layout.js";
+import { Panel } from "./panel.js";
+import { Text } from "./text.js";
+
+const LABELS = { ...STATUS_LABELS, open: "Posted", completed: "Done" };
+
+/** The steps taken, then those still ahead. A request that left the main path has none ahead. */
+function stepsOf(timeline) {
+  const { status: latest } = timeline.at(-1);
+  const position = MAIN_PATH.indexOf(latest);
+  const ahead = position < 0 ? [] : MAIN_PATH.slice(position + 1);
+  const latestState = position < 0 ? "stopped" : ahead.length > 0 ? "current" : "done";
+  return [
+    ...timeline.map((step) => ({ ...step, state: step.status === latest ? latestState : "done" })),
+    ...ahead.map((status) => ({ status, state: "ahead" })),
+  ];
+}
+
+export function Timeline({ timeline }) {
+  const steps = stepsOf(timeline);
+  return (
+    <Panel style={styles.panel}>
+      <Row role="list" aria-label="Timeline" gap="none" align="flex-start">
+        {steps.map((step, index) => (
+          <Step key={step.status} {...step} isFirst={index === 0} next={steps[index + 1]} />
+        ))}
+      </Row>
+    </Panel>
+  );
+}
+
+function Step({ status, at, state, isFirst, next }) {
+  const time = at && formatClock(at);
+  const isLatest = at && !next?.at;
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={`${LABELS[status]}, ${time ?? "not yet"}`}
+      style={styles.step}
+    >
+      <Row gap="none" style={styles.rail}>
+        <View style={[styles.line, at && styles.travelled, isFirst && styles.absent]} />
+        <View style={[styles.dot, styles[state]]}>
+          {state === "current" && <View style={styles.core} />}
+          {state === "done" && <Icon name="check" tone="ink" size={14} />}
+          {state === "stopped" && <Icon name="x" tone="ink" size={14} />}
+        </View>
+        <View style={[styles.line, next?.at && styles.travelled, !next && styles.absent]} />
+      </Row>
+      <Text
+        variant="tiny"
+        weight={isLatest ? "bold" : "medium"}
+        tone={isLatest ? "text" : "muted"}
+        allowFontScaling={false}
+      >
+        {LABELS[status]}
+      </Text>
+      {time && (
+        <Text variant="tiny" weight="medium" tone="muted" allowFontScaling={false}>
+          {time.split(" ")[0]}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const filled = (tone) => ({ borderColor: colors[tone], backgroundColor: colors[tone] });
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: space.xxs, paddingTop: 14, paddingBottom: space.xs },
+  step: { flexGrow: 1, alignItems: "center" },
+  rail: { alignSelf: "stretch", marginBottom: 6 },
+  line: { flex: 1, height: 2, backgroundColor: colors.track },
+  travelled: { backgroundColor: colors.accent },
+  absent: { opacity: 0 },
+  dot: {
+    width: 22,
+    height: 22,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderColor: colors.track,
+    borderRadius: radius.round,
+  },
+  done: filled("accent"),
+  stopped: filled("danger"),
+  current: { ...filled("accent"), boxShadow: `0 0 0 4px ${tint("accent", 0.22)}` },
+  core: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.ink },
+});
