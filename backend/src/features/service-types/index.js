@@ -1,1 +1,10 @@
-export const serviceTypes = { routes: [] };
+import { STARTING_TYPES } from "@fourways/domain/service-types/starting-types";
+
+import { routes } from "./routes.js";
+import { upsertStartingType } from "./service-type-sql.js";
+
+async function loadStartingTypes(db) {
+  for (const type of STARTING_TYPES) await upsertStartingType(db, type);
+}
+
+export const serviceTypes = { routes, referenceData: [loadStartingTypes] };

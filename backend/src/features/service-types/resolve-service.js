@@ -1,17 +1,26 @@
-import { sql } from "#src/platform/database";
+import { readAnswers } from "@fourways/domain/service-types/answers";
+import { factsOf, summaryOf } from "@fourways/domain/service-types/read-back";
+
 import { invalid } from "#src/platform/errors";
 
+import { findServiceType } from "./service-type-sql.js";
+
 /** Checks a new request's type and answers, and returns the copy of them that the request keeps. */
-export async function resolveService({ db }, { service_type }) {
-  const type = await db.first(
-    sql`select label, icon from service_types where code = ${service_type} and active`,
-  );
+export async function resolveService({ db }, form) {
+  const type = await findServiceType(db, form.service_type);
   if (!type) throw invalid({ service_type: "Pick one of the listed services." });
+  if (!type.active) {
+    throw invalid({ service_type: `${type.label} is no longer offered. Pick another service.` });
+  }
+
+  const { answers, problems } = readAnswers(type, form.answers, form);
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+
   return {
     service_label: type.label,
     service_icon: type.icon,
-    answers: {},
-    facts: [],
-    summary: "",
+    answers,
+    facts: factsOf(type, answers),
+    summary: summaryOf(type, answers),
   };
 }

@@ -1,0 +1,35 @@
+import * as z from "zod";
+
+import { selectServiceTypes } from "./service-type-sql.js";
+
+const typeReply = z.strictObject({ code: z.string(), label: z.string(), active: z.boolean() });
+
+const formReply = typeReply.extend({
+  short_label: z.string(),
+  icon: z.string(),
+  hint: z.string(),
+  shortcut: z.int().nullable().describe("Its place among the shortcuts on Home"),
+  questions: z.array(z.looseObject({ key: z.string(), kind: z.string(), label: z.string() })),
+  presets: z.array(z.looseObject({ key: z.string(), label: z.string() })),
+});
+
+export const routes = [
+  {
+    method: "get",
+    path: "/service-types",
+    summary: "Every service type, retired ones too; include=form adds questions and quote presets",
+    access: "anyone",
+    query: z.object({
+      include: z.literal("form", "Use include=form, or leave it out.").optional(),
+    }),
+    reply: z.array(
+      z.union([typeReply.meta({ id: "ServiceType" }), formReply.meta({ id: "ServiceTypeForm" })]),
+    ),
+    async handle({ db }, { query }) {
+      const types = await selectServiceTypes(db);
+      return query.include
+        ? types
+        : types.map(({ code, label, active }) => ({ code, label, active }));
+    },
+  },
+];

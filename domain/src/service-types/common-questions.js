@@ -1,0 +1,45 @@
+export const DIRECTION = {
+  key: "direction",
+  kind: "choice",
+  label: "Direction",
+  options: [
+    { value: "northbound", label: "Northbound" },
+    { value: "southbound", label: "Southbound" },
+    { value: "eastbound", label: "Eastbound" },
+    { value: "westbound", label: "Westbound" },
+  ],
+};
+
+export const MILE_MARKER = {
+  key: "mile_marker",
+  kind: "number",
+  label: "Mile marker",
+  spellings: ["mm", "mp", "mi", "mile", "marker", "mile marker", "milepost", "#"],
+  min: 0,
+  max: 1500,
+  decimals: 2,
+  example: 284,
+};
+
+export const ROAD_POSITION = {
+  key: "road_position",
+  kind: "choice",
+  label: "Stopped",
+  options: [
+    { value: "shoulder", label: "Shoulder" },
+    { value: "ramp", label: "Ramp" },
+    { value: "lot", label: "Lot" },
+    { value: "lane", label: "In a lane" },
+  ],
+};
+
+/** For the receipt. Only the two parties of a job see the answers. */
+export const CARRIER_QUESTIONS = [
+  { key: "trailer_number", kind: "text", label: "Trailer number", private: true },
+  { key: "po_number", kind: "text", label: "PO number", private: true },
+];
+
+/** Every type takes these. They are facts, but no part of the description or the summary. */
+export const COMMON_QUESTIONS = [DIRECTION, MILE_MARKER, ROAD_POSITION, ...CARRIER_QUESTIONS];
+
+export const isCommonKey = (key) => COMMON_QUESTIONS.some((question) => question.key === key);

@@ -1,0 +1,73 @@
+import { capitalize, listOf } from "../words.js";
+
+/** A five-axle rig from nose to tail. Left is the driver's side. */
+export const AXLES = [
+  { id: "steer", group: "steer", name: "steer", words: "the steer axle" },
+  { id: "drive_front", group: "drive", name: "drive front", words: "the front drive axle" },
+  { id: "drive_rear", group: "drive", name: "drive rear", words: "the rear drive axle" },
+  {
+    id: "trailer_front",
+    group: "trailer",
+    name: "trailer front",
+    words: "the trailer's front axle",
+  },
+  { id: "trailer_rear", group: "trailer", name: "trailer rear", words: "the trailer's rear axle" },
+];
+
+/** All eighteen, with ids such as "steer_left" and "trailer_rear_right_outer". */
+export const WHEELS = AXLES.flatMap((axle) =>
+  ["left", "right"].flatMap((side) =>
+    (axle.group === "steer" ? [null] : ["outer", "inner"]).map((dual) => {
+      const spot = dual ? `${side} ${dual}` : side;
+      return { id: `${axle.id}_${spot.replace(" ", "_")}`, axle, side, dual, spot };
+    }),
+  ),
+);
+
+const MOST_AXLES_IN_A_SENTENCE = 2;
+
+const distinct = (items) => [...new Set(items)];
+
+/** "right outer", "both left" or "both left and right inner", for the wheels of one axle. */
+function spotsOf(picked) {
+  if (picked.length === 4) return "all four";
+  const hasTwin = (wheel) => picked.some((other) => other !== wheel && other.side === wheel.side);
+  return listOf(
+    distinct(picked.map((wheel) => (hasTwin(wheel) ? `both ${wheel.side}` : wheel.spot))),
+  );
+}
+
+/** "2 drive tires", or "1 steer tire and 2 drive tires" */
+function countByGroup(picked) {
+  const groups = picked.map((wheel) => wheel.axle.group);
+  return listOf(
+    distinct(groups).map((group) => {
+      const count = groups.filter((other) => other === group).length;
+      return `${count} ${group} ${count === 1 ? "tire" : "tires"}`;
+    }),
+  );
+}
+
+export const wheels = {
+  read(given) {
+    const ids = WHEELS.map((wheel) => wheel.id);
+    return Array.isArray(given) && given.every((id) => ids.includes(id))
+      ? { answer: ids.filter((id) => given.includes(id)) }
+      : { problem: "List wheel positions, like steer_left or trailer_rear_right_outer." };
+  },
+
+  readBack(answer) {
+    const picked = WHEELS.filter((wheel) => answer.includes(wheel.id));
+    const axles = distinct(picked.map((wheel) => wheel.axle)).map((axle) => ({
+      ...axle,
+      spots: spotsOf(picked.filter((wheel) => wheel.axle === axle)),
+    }));
+    const brief = countByGroup(picked);
+    const inFull = axles.map(({ words, spots }) => `${words}, ${spots}`).join(", and ");
+    return {
+      value: capitalize(axles.map(({ name, spots }) => `${name}, ${spots}`).join("; ")),
+      words: axles.length > MOST_AXLES_IN_A_SENTENCE ? brief : inFull,
+      brief,
+    };
+  },
+};

@@ -1,0 +1,57 @@
+export const tire = {
+  code: "tire",
+  label: "Tire service",
+  short_label: "Tire",
+  icon: "disc-3",
+  hint: "Blowout, flat, leak",
+  shortcut: 1,
+  questions: [
+    {
+      key: "problem",
+      kind: "choice",
+      label: "Problem",
+      options: [
+        { value: "blowout", label: "Blowout", says: "Had a blowout" },
+        { value: "flat", label: "Flat", says: "Got a flat" },
+        { value: "slow_leak", label: "Slow leak", says: "Got a slow leak" },
+        { value: "rim", label: "Rim", says: "Damaged a rim" },
+      ],
+    },
+    { key: "positions", kind: "wheels", label: "Position", prompt: "Which tire?", says: "on {}" },
+    {
+      key: "size",
+      kind: "tire_size",
+      label: "Size",
+      prompt: "Tire size",
+      suggestions: [
+        "295/75R22.5",
+        "11R22.5",
+        "11R24.5",
+        "275/80R22.5",
+        "225/70R19.5",
+        "285/75R24.5",
+        "255/70R22.5",
+        "445/50R22.5",
+        "10.00-20",
+      ],
+      says: "Size {}",
+    },
+    {
+      key: "replacement",
+      kind: "choice",
+      label: "Replace with",
+      folded: true,
+      options: [
+        { value: "new", label: "New tire", says: "Bring a new tire" },
+        { value: "retread", label: "Retread", says: "A retread is fine" },
+        { value: "own_spare", label: "Own spare", says: "I have a spare" },
+      ],
+    },
+  ],
+  presets: [
+    { key: "tire", label: "Tire", quantity_from: "positions" },
+    { key: "mounting", label: "Mounting", quantity_from: "positions" },
+    { key: "repair", label: "Tire repair", quantity_from: "positions" },
+    { key: "disposal", label: "Disposal", quantity_from: "positions" },
+  ],
+};
