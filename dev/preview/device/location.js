@@ -1,1 +1,24 @@
-export const location = {};
+const SHOULDER_OF_I80 = { lat: 41.6165, lng: -90.783, accuracy: 5, mode: "granted" };
+const RECHECK_MS = 200;
+
+const setting = () => ({
+  ...SHOULDER_OF_I80,
+  ...JSON.parse(sessionStorage.getItem("dev/position")),
+});
+
+const permissionStatus = async () => (setting().mode === "denied" ? "denied" : "granted");
+
+/** A GPS that is set through `dev/position`. A "silent" one answers only once its mode changes. */
+export const location = {
+  permissionStatus,
+  requestPermission: permissionStatus,
+
+  async currentPosition() {
+    while (setting().mode === "silent") {
+      await new Promise((resolve) => setTimeout(resolve, RECHECK_MS));
+    }
+    const { mode, ...position } = setting();
+    if (mode === "denied") throw new Error("Location is not allowed.");
+    return position;
+  },
+};

@@ -1,1 +1,120 @@
-export const MapView = () => null;
+import Constants from "expo-constants";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
+import NativeMap, { Circle, Marker, PROVIDER_GOOGLE } from "react-native-maps";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { MapMarker } from "#src/components/map-marker";
+import { PlainMap } from "#src/components/plain-map";
+import { mapColors } from "#src/design/map";
+import { fromScreen, METERS_IN_A_MILE } from "#src/design/map-frame";
+
+const GLIDE_MS = 250;
+const CENTER = { x: 0.5, y: 0.5 };
+
+const hasGoogleKey = Constants.expoConfig.extra.hasMapsKey[Platform.OS];
+
+const paint = (featureType, elementType, color) => ({
+  featureType,
+  elementType,
+  stylers: [{ color }],
+});
+
+const NIGHT_STYLE = [
+  paint("all", "geometry", mapColors.land),
+  paint("all", "labels.text.fill", mapColors.label),
+  paint("all", "labels.text.stroke", mapColors.land),
+  paint("administrative", "geometry.stroke", mapColors.state),
+  paint("water", "geometry", mapColors.water),
+  paint("road", "geometry", mapColors.street),
+  paint("road.highway", "geometry", mapColors.highway),
+  paint("road.highway.controlled_access", "geometry", mapColors.interstate),
+  { featureType: "poi", elementType: "labels.icon", stylers: [{ visibility: "off" }] },
+  { featureType: "transit", stylers: [{ visibility: "off" }] },
+];
+
+const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+function regionOf(frame) {
+  const northeast = fromScreen(frame, { x: frame.width, y: 0 });
+  return {
+    ...coordinateOf(frame),
+    latitudeDelta: 2 * (northeast.lat - frame.lat),
+    longitudeDelta: 2 * (northeast.lng - frame.lng),
+  };
+}
+
+function StreetMap({ frame, markers, circle, onPlace }) {
+  const map = useRef(null);
+  const [isReady, setReady] = useState(false);
+  const isStill = useReducedMotion();
+
+  const glide = useEffectEvent(() =>
+    map.current.animateToRegion(regionOf(frame), isStill ? 1 : GLIDE_MS),
+  );
+  useEffect(() => {
+    if (isReady) glide();
+  }, [isReady, frame.lat, frame.lng, frame.scale, frame.key]);
+
+  const place = ({ nativeEvent: { coordinate, action } }) => {
+    if (action !== "marker-press")
+      onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  };
+  const isMovable = Boolean(onPlace);
+
+  return (
+    <NativeMap
+      ref={map}
+      provider={hasGoogleKey ? PROVIDER_GOOGLE : undefined}
+      customMapStyle={NIGHT_STYLE}
+      userInterfaceStyle="dark"
+      loadingEnabled
+      loadingBackgroundColor={mapColors.land}
+      initialRegion={regionOf(frame)}
+      onMapReady={() => setReady(true)}
+      onPress={place}
+      onPoiClick={place}
+      scrollEnabled={isMovable}
+      zoomEnabled={isMovable}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      style={StyleSheet.absoluteFill}
+    >
+      {circle && (
+        <Circle
+          center={coordinateOf(circle)}
+          radius={circle.miles * METERS_IN_A_MILE}
+          strokeColor={mapColors.circleEdge}
+          fillColor={mapColors.circleFill}
+        />
+      )}
+      {markers.map((marker) => (
+        <Marker
+          key={marker.id}
+          accessibilityLabel={marker.label}
+          coordinate={coordinateOf(marker)}
+          anchor={CENTER}
+          draggable={isMovable}
+          onDragEnd={place}
+          onPress={() => marker.onPress?.()}
+        >
+          <MapMarker icon={marker.icon} tone={marker.tone} />
+        </Marker>
+      ))}
+    </NativeMap>
+  );
+}
+
+/**
+ * The map port, a component that fills its parent:
+ *
+ *   frame     what to show (see design/map-frame); it moves only when that, or its `key`, changes
+ *   markers   `[{ id, lat, lng, icon, tone, label, onPress? }]`
+ *   circle    `{ lat, lng, miles }`, if any
+ *   onPlace({ lat, lng })   makes it pan and zoom, and is told of a tap or of a dragged marker
+ *
+ * Without a key, iOS shows the system's own map. Android has none, and Google's would crash.
+ */
+export const MapView = hasGoogleKey || Platform.OS === "ios" ? StreetMap : PlainMap;

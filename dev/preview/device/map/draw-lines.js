@@ -1,0 +1,75 @@
+import { mapColors } from "@fourways/mobile/design/map";
+import { tint } from "@fourways/mobile/design/tokens";
+
+const ROAD_LOOKS = [
+  { kind: "street", color: mapColors.street, width: 1 },
+  { kind: "state", color: mapColors.street, width: 1.4 },
+  { kind: "us", color: mapColors.highway, width: 1.9 },
+  { kind: "interstate", color: tint("blue", 0.13), width: 9 },
+  { kind: "interstate", color: mapColors.interstate, width: 3.2 },
+];
+
+const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
+
+function pathOf(lines, project) {
+  const path = new Path2D();
+  for (const line of lines) {
+    const [first, ...rest] = line.map(project);
+    path.moveTo(first.x, first.y);
+    for (const { x, y } of rest) path.lineTo(x, y);
+  }
+  return path;
+}
+
+function stroke(pen, path, strokeStyle, lineWidth, dashes = []) {
+  Object.assign(pen, { strokeStyle, lineWidth, lineJoin: "round", lineCap: "round" });
+  pen.setLineDash(dashes);
+  pen.stroke(path);
+  pen.setLineDash([]);
+}
+
+/** Towns glow as they do from the air at night, each about as wide as its people spread. */
+function drawTownLights(pen, { project, zoom }, towns) {
+  const pixelsInAMile = 2 ** zoom / 75;
+  for (const { point, population } of towns) {
+    const { x, y } = project(point);
+    const reach = clamp((0.7 + Math.sqrt(population) / 55) * pixelsInAMile, 5, 400);
+    const glow = pen.createRadialGradient(x, y, 0, x, y, reach);
+    glow.addColorStop(0, tint("blue", 0.17));
+    glow.addColorStop(1, tint("blue", 0));
+    pen.fillStyle = glow;
+    pen.fillRect(x - reach, y - reach, 2 * reach, 2 * reach);
+  }
+}
+
+export function drawLines(pen, view, { areas, borders, roads, towns }) {
+  const { width, height, project, zoom } = view;
+  pen.fillStyle = mapColors.water;
+  pen.fillRect(0, 0, width, height);
+
+  const land = pathOf(
+    areas.flatMap((area) => area.rings),
+    project,
+  );
+  pen.fillStyle = mapColors.land;
+  pen.fill(land);
+  for (const { rings, shade } of areas) {
+    pen.fillStyle = tint("blue", shade * 0.008);
+    pen.fill(pathOf(rings, project));
+  }
+  drawTownLights(pen, view, towns);
+  stroke(pen, land, mapColors.county, 1, zoom > 8.5 ? [2, 4] : []);
+  stroke(
+    pen,
+    pathOf(borders, project),
+    mapColors.state,
+    zoom > 5 ? 1.1 : 0.4,
+    zoom > 5 ? [5, 4] : [],
+  );
+
+  const weight = clamp((zoom - 3) / 7, 0.3, 1.6);
+  for (const { kind, color, width: lineWidth } of ROAD_LOOKS) {
+    const lines = roads.filter((road) => road.kind === kind).map((road) => road.line);
+    stroke(pen, pathOf(lines, project), color, lineWidth * weight);
+  }
+}

@@ -1,0 +1,59 @@
+import { formatCoordinates, milesBetween } from "./geo.js";
+
+/** From the most exact answer that the geocoder gives to the least. */
+export const PRECISIONS = ["address", "exit", "street", "highway", "town", "zip"];
+
+const COMPASS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
+const IN_TOWN_MILES = 0.5;
+
+const ROAD_POSITIONS = {
+  shoulder: "On the shoulder",
+  ramp: "On a ramp",
+  lot: "In a lot",
+  lane: "In a lane",
+};
+
+// An optional spot, then the locality, which holds the town.
+const ADDRESS = /^(?:(.+), )?((?:[\d.]+ mi [NSEW]{1,2} of )?([^,]+, [A-Z]{2})(?: \d{5})?)$/;
+const HIGHWAY = /^((?:I-|US-|State \w+ )\d\S*(?: [A-Z]\w+)*)( (?:near )?exit .+)?$/;
+
+const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
+
+export const townLabel = ({ name, state }) => `${name}, ${state}`;
+
+/** "2.3 mi N of Walcott, IA", or just the town from close to its center. */
+export function relativeToTown(point, town) {
+  const miles = milesBetween(town, point);
+  if (miles < IN_TOWN_MILES) return townLabel(town);
+
+  const east = (point.lng - town.lng) * Math.cos((town.lat * Math.PI) / 180);
+  const eighths = Math.round((Math.atan2(east, point.lat - town.lat) * 4) / Math.PI);
+  return `${miles.toFixed(miles < 9.95 ? 1 : 0)} mi ${COMPASS.at(eighths)} of ${townLabel(town)}`;
+}
+
+/**
+ * A request's place in a dispatcher's words:
+ *
+ *   headline   "I-80 westbound near exit 284"
+ *   detail     "On the shoulder · 2.3 mi N of Walcott, IA", or "" with nothing to add
+ *   short      "I-80 W, Walcott, IA"
+ */
+export function describePlace({ address, answers, lat, lng }) {
+  const { direction, mile_marker, road_position } = answers ?? {};
+  const words = address || (lat == null ? "Pinned spot" : formatCoordinates({ lat, lng }));
+  const [, spot, locality, town] = words.match(ADDRESS) ?? [];
+  const [, highway, exit = ""] = spot?.match(HIGHWAY) ?? [];
+  const initial = direction?.[0].toUpperCase();
+
+  return {
+    headline: highway ? joined(" ", highway, direction) + exit : (spot ?? words),
+    detail: joined(
+      " · ",
+      !highway && direction && initial + direction.slice(1),
+      ROAD_POSITIONS[road_position],
+      (mile_marker || mile_marker === 0) && `Mile ${mile_marker}`,
+      spot && locality,
+    ),
+    short: joined(", ", highway && joined(" ", highway, initial), town ?? words),
+  };
+}

@@ -1,0 +1,59 @@
+import { Pressable, StyleSheet, View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+
+import { mapColors, MARKER_SIZE } from "#src/design/map";
+import { fromScreen, MILES_IN_A_DEGREE, toScreen } from "#src/design/map-frame";
+
+import { MapMarker } from "./map-marker.js";
+import { Tap } from "./tap.js";
+
+const RING_RADII = [50, 100, 150, 200];
+
+function PlacedMarker({ frame, marker }) {
+  const { x, y } = toScreen(frame, marker);
+  const spot = { position: "absolute", left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2 };
+  const face = <MapMarker icon={marker.icon} tone={marker.tone} />;
+  return marker.onPress ? (
+    <Tap label={marker.label} onPress={marker.onPress} style={spot}>
+      {face}
+    </Tap>
+  ) : (
+    <View role="img" aria-label={marker.label} style={[spot, styles.untouchable]}>
+      {face}
+    </View>
+  );
+}
+
+/** A MapView with no land on it: markers on range rings, where a tap still places the pin. */
+export function PlainMap({ frame, markers, circle, onPlace }) {
+  const center = circle && toScreen(frame, circle);
+  const place = ({ nativeEvent }) =>
+    onPlace(fromScreen(frame, { x: nativeEvent.locationX, y: nativeEvent.locationY }));
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width={frame.width} height={frame.height}>
+        {RING_RADII.map((r) => (
+          <Circle key={r} cx="50%" cy="50%" r={r} fill="none" stroke={mapColors.county} />
+        ))}
+        {circle && (
+          <Circle
+            cx={center.x}
+            cy={center.y}
+            r={(circle.miles / MILES_IN_A_DEGREE) * frame.scale}
+            fill={mapColors.circleFill}
+            stroke={mapColors.circleEdge}
+          />
+        )}
+      </Svg>
+      {onPlace && (
+        <Pressable aria-label="Place the pin" onPress={place} style={StyleSheet.absoluteFill} />
+      )}
+      {markers.map((marker) => (
+        <PlacedMarker key={marker.id} frame={frame} marker={marker} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: "none" } });

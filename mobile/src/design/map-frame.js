@@ -1,0 +1,65 @@
+// A frame is what a map shows: its center's `lat` and `lng`, its `width` and `height` in points,
+// and its `scale` in points to a degree of latitude.
+
+export const MILES_IN_A_DEGREE = 69.09;
+export const METERS_IN_A_MILE = 1609.344;
+
+const MARKER_MARGIN = 36;
+const CIRCLE_MARGIN = 12;
+
+const squeezeAt = (lat) => Math.cos((lat * Math.PI) / 180);
+
+export const toScreen = (frame, { lat, lng }) => ({
+  x: frame.width / 2 + (lng - frame.lng) * squeezeAt(frame.lat) * frame.scale,
+  y: frame.height / 2 - (lat - frame.lat) * frame.scale,
+});
+
+export const fromScreen = (frame, { x, y }) => ({
+  lat: frame.lat - (y - frame.height / 2) / frame.scale,
+  lng: frame.lng + (x - frame.width / 2) / (squeezeAt(frame.lat) * frame.scale),
+});
+
+function extent(values) {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  return { middle: (low + high) / 2, span: high - low };
+}
+
+function fit(size, points, milesAcross, { top = 0, right = 0 }) {
+  const lat = extent(points.map((point) => point.lat));
+  const lng = extent(points.map((point) => point.lng));
+  const room = (length) => Math.max(length - 2 * MARKER_MARGIN, 1);
+  const scale = Math.min(
+    (size.width * MILES_IN_A_DEGREE) / milesAcross,
+    room(size.height - top) / lat.span,
+    room(size.width - right) / (lng.span * squeezeAt(lat.middle)),
+  );
+  const centered = { ...size, lat: lat.middle, lng: lng.middle, scale };
+  const center = { x: (size.width + right) / 2, y: (size.height - top) / 2 };
+  return { ...centered, ...fromScreen(centered, center) };
+}
+
+/** The closest frame, at least `milesAcross`, that keeps `points` out of the top right `corner`. */
+export function frameOfPoints(size, points, { milesAcross, corner }) {
+  const whole = fit(size, points, milesAcross, {});
+  const isCovered = ({ x, y }) =>
+    x > size.width - corner.width - MARKER_MARGIN / 2 && y < corner.height + MARKER_MARGIN / 2;
+  if (!corner || !points.some((point) => isCovered(toScreen(whole, point)))) return whole;
+
+  const below = fit(size, points, milesAcross, { top: corner.height - CIRCLE_MARGIN });
+  const beside = fit(size, points, milesAcross, { right: corner.width - CIRCLE_MARGIN });
+  return below.scale >= beside.scale ? below : beside;
+}
+
+/** Zooms in steps, so that a circle is seen to grow rather than the land to shrink under it. */
+export function frameOfCircle(size, { lat, lng, miles }) {
+  const reach = [25, 60, 100, 150].find((step) => step >= miles) ?? miles;
+  const radius = Math.min(size.width, size.height) / 2 - CIRCLE_MARGIN;
+  return { ...size, lat, lng, scale: (radius * MILES_IN_A_DEGREE) / reach };
+}
+
+export const frameOfCountry = (size) => ({
+  ...size,
+  lat: 38.5,
+  lng: -96,
+  scale: Math.min(size.width / 50, size.height / 28),
+});

@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { pinFromFix, pinMovedTo } from "#src/services/pin";
+
+import { useAddressOf } from "./use-places.js";
+import { useGps } from "./use-position.js";
+
+/** The three ways to set a pin (GPS, a search, by hand), and the lookup of its address. */
+export function usePin(pin, onChange) {
+  const gps = useGps();
+  // The map follows the GPS and a search, but stays where it is under a finger.
+  const [focus, setFocus] = useState({ point: pin, key: 0 });
+  const focusOn = (point) => setFocus(({ key }) => ({ point, key: key + 1 }));
+
+  // Each choice, and leaving the screen, outdates any fix that is still on its way.
+  const choices = useRef(0);
+  useEffect(() => () => void choices.current++, []);
+  function choose(next) {
+    choices.current++;
+    onChange(next);
+  }
+  function jumpTo(next) {
+    choose(next);
+    focusOn(next);
+  }
+
+  const lookup = useAddressOf(pin && !pin.address ? pin : null);
+  const foundAddress = lookup.data?.address;
+  const fillAddress = useEffectEvent((address) => onChange({ ...pin, address }));
+  useEffect(() => {
+    if (foundAddress) fillAddress(foundAddress);
+  }, [foundAddress]);
+
+  return {
+    pin,
+    focus,
+    focusOn,
+    gpsStatus: gps.status,
+    isLookingUp: lookup.isFetching,
+    pick: jumpTo,
+    // A first tap lands on a map of the whole country, so it is only a start.
+    place: (point) =>
+      pin ? choose(pinMovedTo(point, pin)) : jumpTo({ ...pinMovedTo(point), isApproximate: true }),
+    async locate() {
+      const choice = ++choices.current;
+      const fix = await gps.locate({ mayPrompt: true });
+      if (fix && choice === choices.current) jumpTo(pinFromFix(fix));
+    },
+  };
+}

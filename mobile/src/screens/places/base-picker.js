@@ -1,0 +1,32 @@
+import { formatCoordinates } from "@fourways/domain/geo";
+import { useState } from "react";
+
+import { usePin } from "#src/hooks/use-pin";
+
+import { PinPicker } from "./pin-picker.js";
+
+const BASE = { icon: "house", tone: "accent", label: "Your base" };
+
+/** Sets a provider's base, `{ lat, lng, address }` or null, inside the circle that it serves. */
+export function BasePicker({ value, radiusMiles, onChange, error }) {
+  // The form holds only the base itself, so how its pin was set is remembered here.
+  const [lastSet, setLastSet] = useState(null);
+  const base = value?.lat == null ? null : value;
+  const pin = base && lastSet?.lat === base.lat && lastSet.lng === base.lng ? lastSet : base;
+
+  const picker = usePin(pin, (next) => {
+    setLastSet(next);
+    onChange({ lat: next.lat, lng: next.lng, address: next.address ?? formatCoordinates(next) });
+  });
+
+  return (
+    <PinPicker
+      picker={picker}
+      marker={BASE}
+      circle={pin && { lat: pin.lat, lng: pin.lng, miles: radiusMiles }}
+      badge={pin && { title: `${radiusMiles} mi`, caption: "service radius" }}
+      searchLabel="Base address"
+      error={error}
+    />
+  );
+}

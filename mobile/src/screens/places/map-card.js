@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "#src/components/text";
+import { mapColors } from "#src/design/map";
+import { frameOfCircle, frameOfCountry, frameOfPoints } from "#src/design/map-frame";
+import { colors, radius, space, tint } from "#src/design/tokens";
+import { usePorts } from "#src/hooks/use-ports";
+
+const NEIGHBORHOOD_MILES = 21;
+
+/** A view's size. A screen behind another can measure zero, and then keeps the size that it had. */
+function useSize() {
+  const [size, setSize] = useState(null);
+  const onLayout = ({ nativeEvent: { layout } }) =>
+    layout.width > 0 && setSize({ width: layout.width, height: layout.height });
+  return [size, onLayout];
+}
+
+function frameFor(size, { points, circle, ...options }) {
+  if (circle && points.length <= 1) return frameOfCircle(size, { ...circle, ...points[0] });
+  return points.length > 0 ? frameOfPoints(size, points, options) : frameOfCountry(size);
+}
+
+/**
+ * A map with one fact in its corner. It fits its markers, or the circle around a lone one, or else
+ * the country. With `onPlace` a person moves it, and it goes to `focus.point` when `focus` changes.
+ */
+export function MapCard({
+  markers = [],
+  circle,
+  badge,
+  height = 190,
+  milesAcross = NEIGHBORHOOD_MILES,
+  focus,
+  onPlace,
+  children,
+}) {
+  const { MapView } = usePorts();
+  const [size, measure] = useSize();
+  const [corner, measureCorner] = useSize();
+
+  const shown = focus ? [focus.point].filter(Boolean) : markers;
+  const points = shown.map(({ lat, lng }) => ({ lat, lng }));
+  const frame = size && frameFor(size, { points, circle, milesAcross, corner: badge && corner });
+
+  return (
+    <View role="group" aria-label="Map" onLayout={measure} style={[styles.card, { height }]}>
+      {frame && <MapView frame={{ ...frame, key: focus?.key }} {...{ markers, circle, onPlace }} />}
+      {badge && (
+        <View onLayout={measureCorner} style={styles.corner}>
+          <View style={styles.badge}>
+            <Text variant="heading" maxFontSizeMultiplier={1.3}>
+              {badge.title}
+            </Text>
+            <Text variant="caption" tone="soft" maxFontSizeMultiplier={1.3}>
+              {badge.caption}
+            </Text>
+          </View>
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderWidth: 1,
+    borderColor: colors.leadingBorder,
+    borderRadius: radius.leading,
+    backgroundColor: mapColors.land,
+    overflow: "hidden",
+  },
+  corner: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    paddingTop: 10,
+    paddingRight: 10,
+    pointerEvents: "none",
+  },
+  badge: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.panel,
+    backgroundColor: tint("page", 0.88),
+  },
+});

@@ -1,0 +1,80 @@
+import { describePlace } from "@fourways/domain/address";
+import { openSettings } from "expo-linking";
+import { useState } from "react";
+
+import { Button, IconButton } from "#src/components/button";
+import { Column } from "#src/components/layout";
+import { ListRow } from "#src/components/list-row";
+import { Notice } from "#src/components/notice";
+
+import { PinMap } from "./pin-map.js";
+import { PlaceSearch } from "./place-search.js";
+
+const WITHOUT_GPS = "Type an address, or tap the map to place the pin.";
+
+const WHY_APPROXIMATE = {
+  gps: "Your phone has only a rough fix.",
+  search: "We found the area, not the exact spot.",
+  hand: "It was placed from far out.",
+};
+
+function wordsFor({ pin, gpsStatus, isLookingUp }) {
+  if (!pin && gpsStatus === "locating") {
+    return { headline: "Finding your location…", detail: "Or type it, or tap the map" };
+  }
+  if (!pin) return { headline: "No location yet", detail: "Use GPS, type it, or tap the map" };
+  if (pin.address) return describePlace(pin);
+  const detail = isLookingUp ? "Looking up the address…" : "No address found. The pin is enough.";
+  return { ...describePlace(pin), detail };
+}
+
+function GpsTrouble({ status }) {
+  if (status === "unavailable") {
+    return <Notice icon="locate-off" title="No GPS signal" message={WITHOUT_GPS} />;
+  }
+  if (status !== "denied") return null;
+  return (
+    <Notice icon="locate-off" title="Location is off for Fourways" message={WITHOUT_GPS}>
+      <Button label="Open settings" variant="secondary" size="compact" onPress={openSettings} />
+    </Notice>
+  );
+}
+
+/** The map, the address and the search of a `picker` (see usePin). */
+export function PinPicker({ picker, searchLabel, error, ...map }) {
+  const { pin, gpsStatus } = picker;
+  const { headline, detail } = wordsFor(picker);
+  // Trouble with the GPS matters only until the pin is set some other way.
+  const [pinWhenAsked, setPinWhenAsked] = useState(null);
+  const awaitsGps = !pin || pin === pinWhenAsked || pin.source === "gps";
+
+  function locate() {
+    setPinWhenAsked(pin);
+    picker.locate();
+  }
+
+  return (
+    <Column>
+      <PinMap picker={picker} {...map} />
+      <ListRow leading icon="map-pin" title={headline} caption={detail}>
+        <IconButton icon="locate-fixed" label="Use my location" onPress={locate} />
+      </ListRow>
+      {pin?.isApproximate && (
+        <Notice
+          icon="triangle-alert"
+          title="This pin is approximate"
+          message={`${WHY_APPROXIMATE[pin.source]} Drag the pin or tap the map to move it.`}
+        />
+      )}
+      <PlaceSearch
+        label={searchLabel}
+        hideLabel
+        near={pin}
+        onPick={picker.pick}
+        otherwise="Or tap the map to place the pin by hand."
+        error={error}
+      />
+      {awaitsGps && <GpsTrouble status={gpsStatus} />}
+    </Column>
+  );
+}
