@@ -5,6 +5,8 @@ create table users (
   phone text check (phone ~ '^\+[1-9][0-9]+$'),
   truck_unit text,
   push_token text,
+  -- The sign-in that set the push token, and whose end clears it.
+  push_session_id uuid,
   alerts_enabled boolean not null default true,
   created_at timestamptz(3) not null,
   deleted_at timestamptz(3)
@@ -17,12 +19,21 @@ create table identities (
   user_id uuid not null unique references users
 );
 
+-- Anyone can type anyone's address, so these two tables hold only HMACs.
 create table sign_in_codes (
-  address text primary key,
+  address_hmac bytea primary key,
   code_hmac bytea not null,
   tries integer not null default 0,
   expires_at timestamptz(3) not null
 );
+create index sign_in_codes_by_expiry on sign_in_codes (expires_at);
+
+create table sign_in_quotas (
+  key_hmac bytea primary key,
+  used integer not null default 1,
+  resets_at timestamptz(3) not null
+);
+create index sign_in_quotas_by_reset on sign_in_quotas (resets_at);
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
@@ -31,6 +42,7 @@ create table sessions (
   expires_at timestamptz(3) not null
 );
 create index sessions_by_user on sessions (user_id);
+create index sessions_by_expiry on sessions (expires_at);
 
 create table provider_profiles (
   user_id uuid primary key references users,

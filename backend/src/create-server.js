@@ -1,21 +1,30 @@
 import { once } from "node:events";
 import http from "node:http";
 
+import { SECOND } from "@fourways/domain/time";
+
 import { authenticate } from "./features/accounts/sessions.js";
 import { routes, socketEvents, sweeps } from "./features/index.js";
 import { openContext } from "./platform/context.js";
+import { drain } from "./platform/drain.js";
 import { createHttpApp } from "./platform/http.js";
+import { blaming } from "./platform/settings.js";
 import { attachSocket } from "./platform/socket.js";
 import { startSweeps } from "./platform/sweeps.js";
+
+// Longer than the usual 60 seconds of a proxy, which then never reuses a closing connection.
+const KEEP_ALIVE = 75 * SECOND;
 
 /** Takes `{ config, log, clock, processor, sms, mail, photoStore }` and starts serving. */
 export async function createServer(parts) {
   const context = await openContext(parts);
-  const server = http.createServer(createHttpApp(context, { routes, authenticate }));
+  const app = createHttpApp(context, { routes, authenticate });
+  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE }, app);
   const socket = attachSocket(server, context, { socketEvents, authenticate });
 
   try {
-    await once(server.listen(context.config.port, context.config.host), "listening");
+    const { port, host } = context.config;
+    await blaming("HOST or PORT", () => once(server.listen(port, host), "listening"));
   } catch (error) {
     await socket.close();
     await context.close();
@@ -27,8 +36,7 @@ export async function createServer(parts) {
     context,
     port: server.address().port,
     async close() {
-      const drained = once(server.close(), "close");
-      await Promise.all([socket.close(), stopSweeps(), drained]);
+      await Promise.all([drain(server), socket.close(), stopSweeps()]);
       await context.close();
     },
   };

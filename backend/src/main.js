@@ -3,22 +3,38 @@ import { systemClock } from "./platform/context.js";
 import { openDiskStore } from "./platform/disk-store.js";
 import { createLogger } from "./platform/logging.js";
 import { loadOperatorModule } from "./platform/operator-module.js";
-import { readConfig } from "./platform/settings.js";
+import { assertMigrated } from "./platform/schema-version.js";
+import { blaming, readConfig } from "./platform/settings.js";
+import { createSmtpMail } from "./platform/smtp.js";
 
-try {
-  const config = readConfig(process.env);
+async function start(env) {
+  const config = readConfig(env);
   const log = createLogger(config.logLevel);
+  await blaming("DATABASE_URL", () => assertMigrated(config.database, log));
+
   const server = await createServer({
     config,
     log,
     clock: systemClock,
-    processor: await loadOperatorModule(process.env, "PROCESSOR_MODULE"),
-    sms: await loadOperatorModule(process.env, "SMS_MODULE"),
-    photoStore: await openDiskStore(config.photoDir),
+    photoStore: await blaming("PHOTO_DIR", () => openDiskStore(config.photoDir)),
+    processor: await loadOperatorModule(env, "PROCESSOR_MODULE"),
+    sms: config.sendsTexts && (await loadOperatorModule(env, "SMS_MODULE")),
+    mail: config.smtp && createSmtpMail(config.smtp),
   });
-  log.info({ host: config.host, port: server.port }, "listening");
-  for (const signal of ["SIGTERM", "SIGINT"]) process.once(signal, () => server.close());
-} catch (error) {
+  return { config, log, server };
+}
+
+const { config, log, server } = await start(process.env).catch((error) => {
   console.error(error.message);
   process.exit(1);
-}
+});
+
+// The listeners stay, because npm passes on a signal that the whole process group already got.
+const stopSignal = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
+log.info({ host: config.host, port: server.port }, "listening");
+
+log.info({ signal: await stopSignal }, "draining");
+await server.close();
+log.info("stopped");
+// An operator's module may keep connections open.
+process.exit(0);

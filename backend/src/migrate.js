@@ -1,11 +1,10 @@
-import { fileURLToPath } from "node:url";
-
 import { runner } from "node-pg-migrate";
 
 import { referenceData } from "./features/index.js";
 import { openDatabase, sql } from "./platform/database.js";
+import { MIGRATIONS_DIR } from "./platform/schema-version.js";
 
-export const MIGRATIONS_DIR = fileURLToPath(new URL("../migrations", import.meta.url));
+export { MIGRATIONS_DIR };
 
 /** Brings the schema and the data that ships with it up to date. Servers take turns at it. */
 export async function migrate({ databaseUrl, log }) {

@@ -1,3 +1,9 @@
+/** The newest sign-in code among the `messages` that went to `address`. */
+export const lastCodeIn = (messages, address) =>
+  messages
+    .map(({ to, text }) => to === address && text.match(/code is (\d{6})\b/)?.[1])
+    .findLast(Boolean);
+
 /** Stands in for both the SMS and the mail port, and keeps what would have been sent. */
 export function createOutbox(onSend = () => {}) {
   const messages = [];
@@ -7,9 +13,6 @@ export function createOutbox(onSend = () => {}) {
       messages.push({ ...message, sent_at: new Date() });
       onSend(message);
     },
-    lastCodeFor: (address) =>
-      messages
-        .map(({ to, text }) => to === address && text.match(/\b\d{6}\b/)?.[0])
-        .findLast(Boolean),
+    lastCodeFor: (address) => lastCodeIn(messages, address),
   };
 }

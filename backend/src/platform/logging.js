@@ -2,11 +2,20 @@ import { randomUUID } from "node:crypto";
 
 import { pino } from "pino";
 
-export function createLogger(level, destination) {
-  // Database errors quote row values in `detail`, so only these parts of an error are kept.
-  const err = ({ name, message, code, stack }) => ({ name, message, code, stack });
-  return pino({ level, serializers: { err } }, destination);
-}
+// A gateway's or mail server's error often quotes the address, or the code that was sent to it.
+const PERSONAL = /[\w.+'-]{1,64}@[\w-]+\.[\w.-]+|\(?\b\d{3}\)?[ .-]?\d{3}[ .-]\d{4}\b|\d{6,}/g;
+const redact = (text) => text?.replace(PERSONAL, "[redacted]");
+
+// Database errors quote row values in `detail`, so only these parts of an error are kept.
+const err = (error) => ({
+  name: error?.name,
+  code: error?.code,
+  message: redact(String(error?.message ?? error)),
+  stack: redact(error?.stack),
+});
+
+export const createLogger = (level, destination) =>
+  pino({ level, serializers: { err } }, destination);
 
 /** Logs each call under its route's pattern, so that no id or query string is written down. */
 export const logCalls = (log) => (req, res, next) => {

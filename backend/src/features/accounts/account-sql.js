@@ -1,16 +1,5 @@
 import { sql } from "#src/platform/database";
 
-export const insertSession = (db, userId, tokenHash, expiresAt) =>
-  db.run(sql`
-    insert into sessions (user_id, token_hash, expires_at)
-    values (${userId}, ${tokenHash}, ${expiresAt})`);
-
-export const findSession = (db, tokenHash, now) =>
-  db.first(sql`
-    select u.id, u.role, s.id as session_id
-    from sessions s join users u on u.id = s.user_id
-    where s.token_hash = ${tokenHash} and s.expires_at > ${now}`);
-
 export const findOrCreateUser = (db, { channel, address }, now) =>
   db.first(sql`
     with known as (select user_id as id from identities where address = ${address}),
@@ -25,6 +14,8 @@ export const findOrCreateUser = (db, { channel, address }, now) =>
 export const findAccount = (db, userId) =>
   db.first(sql`
     select id, role, display_name, phone, truck_unit, push_token, alerts_enabled, created_at,
+      (select json_build_object('channel', channel, 'address', address)
+        from identities where user_id = u.id) as identity,
       (select to_json(profile) from (
         select user_id, business_name, service_types, base_lat, base_lng, base_address, radius_miles,
           callout_fee_cents, available, rating_avg, rating_count, payout_account_ref
@@ -32,12 +23,17 @@ export const findAccount = (db, userId) =>
       ) profile) as provider
     from users u where id = ${userId}`);
 
+/** Makes changes to an account take turns. Resolves to nothing once the account is deleted. */
+export const lockUser = (db, userId) =>
+  db.first(sql`select id from users where id = ${userId} and deleted_at is null for no key update`);
+
 export const updateUser = (db, userId, profile) =>
   db.run(sql`
     update users
-    set role = ${profile.role}, display_name = ${profile.display_name ?? profile.business_name},
-      phone = ${profile.phone}, truck_unit = ${profile.truck_unit}
-    where id = ${userId} and coalesce(role, ${profile.role}) = ${profile.role}`);
+    set role = ${profile.role}, display_name = ${profile.business_name ?? profile.display_name},
+      phone = ${profile.phone}, truck_unit = ${profile.truck_unit},
+      alerts_enabled = ${profile.alerts_enabled}
+    where id = ${userId}`);
 
 export const upsertProviderProfile = (db, userId, profile) =>
   db.run(sql`

@@ -1,24 +1,16 @@
-import { profileSchema } from "@fourways/domain/schemas/accounts";
+import { HOUR } from "@fourways/domain/time";
 
-import { findAccount } from "./account-sql.js";
-import { saveProfile } from "./save-profile.js";
+import { routes } from "./routes.js";
+import { deleteLapsedSessions } from "./session-sql.js";
+import { deleteLapsedCodes, deleteLapsedQuotas } from "./sign-in-sql.js";
+
+async function clearLapsedSignIns({ db, clock }) {
+  await deleteLapsedCodes(db, clock.now());
+  await deleteLapsedQuotas(db, clock.now());
+  await deleteLapsedSessions(db, clock.now());
+}
 
 export const accounts = {
-  routes: [
-    {
-      method: "get",
-      path: "/me",
-      summary: "The signed-in account",
-      access: "signed_in",
-      handle: ({ db }, { user }) => findAccount(db, user.id),
-    },
-    {
-      method: "put",
-      path: "/me/profile",
-      summary: "Choose a role and save its profile",
-      access: "signed_in",
-      body: profileSchema,
-      handle: (context, { user, body }) => saveProfile(context, user, body),
-    },
-  ],
+  routes,
+  sweeps: [{ name: "clear lapsed sign-ins", every: HOUR, run: clearLapsedSignIns }],
 };

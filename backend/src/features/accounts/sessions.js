@@ -2,9 +2,11 @@ import { hash, randomBytes } from "node:crypto";
 
 import { after, DAY } from "@fourways/domain/time";
 
-import { findSession, insertSession } from "./account-sql.js";
+import { deleteSession, extendSession, findSession, insertSession } from "./session-sql.js";
 
 const SESSION_LIFE = 90 * DAY;
+// Keeps a write off nearly every call.
+const RENEW_AFTER = DAY;
 
 const hashToken = (token) => hash("sha256", token, "buffer");
 
@@ -17,6 +19,18 @@ export async function startSession(
   return token;
 }
 
-/** The `{ id, role, session_id }` behind a token, if it is still good. */
-export const authenticate = ({ db, clock }, token) =>
-  findSession(db, hashToken(token), clock.now());
+/** The `{ id, role, session_id }` behind a token, if it is still good. Use keeps it good. */
+export async function authenticate({ db, clock }, token) {
+  const now = clock.now();
+  const session = await findSession(db, hashToken(token), now);
+  if (!session) return null;
+
+  const { expires_at, ...user } = session;
+  const renewed = after(now, SESSION_LIFE);
+  if (renewed - expires_at >= RENEW_AFTER) await extendSession(db, user.session_id, renewed);
+  return user;
+}
+
+export async function signOut(context, user) {
+  await deleteSession(context.db, user.session_id);
+}

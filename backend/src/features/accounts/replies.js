@@ -1,0 +1,45 @@
+import * as z from "zod";
+
+const channel = z.enum(["phone", "email"]);
+
+const providerProfile = z.strictObject({
+  user_id: z.guid(),
+  business_name: z.string(),
+  service_types: z.array(z.string()),
+  base_lat: z.number(),
+  base_lng: z.number(),
+  base_address: z.string(),
+  radius_miles: z.int(),
+  callout_fee_cents: z.int().nullable(),
+  available: z.boolean(),
+  rating_avg: z.number(),
+  rating_count: z.int(),
+  payout_account_ref: z.string().nullable(),
+});
+
+export const accountReply = z
+  .strictObject({
+    id: z.guid(),
+    role: z.enum(["trucker", "provider"]).nullable(),
+    display_name: z.string().nullable(),
+    phone: z.string().nullable().describe("The number that the other party of a job can call"),
+    truck_unit: z.string().nullable(),
+    push_token: z.string().nullable(),
+    alerts_enabled: z.boolean(),
+    created_at: z.iso.datetime(),
+    identity: z
+      .strictObject({ channel, address: z.string() })
+      .describe("Where sign-in codes and alerts go"),
+    provider: providerProfile.nullable(),
+  })
+  .meta({ id: "User" });
+
+export const signInReply = z.union([
+  z.strictObject({ sent_to: z.string() }).describe("With status 202, when a code was sent"),
+  z.strictObject({ token: z.string(), user: accountReply }),
+]);
+
+export const configReply = z.strictObject({
+  sign_in_channels: z.array(channel),
+  support_contact: z.string().nullable().describe("A phone number or an email address"),
+});
