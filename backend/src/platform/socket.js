@@ -1,22 +1,105 @@
+import { once } from "node:events";
+import { STATUS_CODES } from "node:http";
+
+import { MAX_JSON_BYTES } from "@fourways/domain/limits";
+import { SECOND } from "@fourways/domain/time";
 import { WebSocketServer } from "ws";
 
-export function attachSocket(server, context, { authenticate }) {
-  const sockets = new WebSocketServer({ noServer: true });
-  const userOf = new WeakMap();
+import { notFound, Refusal, tooMany, unauthenticated } from "./errors.js";
+import { Connection } from "./socket-connection.js";
+import { createFrameHandler, SIGNED_OUT } from "./socket-frames.js";
+
+const HEARTBEAT = 25 * SECOND;
+const SOCKETS_BY_ACCOUNT = 50;
+const RECONNECT = { code: 1012, reason: "Reconnect and catch up" };
+
+/** Closes a user's sockets on every server: those of one session, or all of them. */
+export const closeSockets = ({ events }, { userId, sessionId }) =>
+  events.publish([userId], { type: "signed_out", session_id: sessionId });
+
+function signOut(_context, { connection, event: { session_id } }) {
+  if (!session_id || session_id === connection.user.session_id) connection.close(SIGNED_OUT);
+}
+
+const forward = (_context, { connection, event }) => connection.send(event);
+
+/**
+ * Serves `/ws?token=`, and passes each published event to its users' sockets. Features list their
+ * `socketEvents` as plain data:
+ *
+ *   type
+ *   body, handle(context, { user, body, connection })   for one that a client may send
+ *   deliver(context, { connection, event })   for one that takes more than forwarding
+ */
+export function attachSocket(server, context, { socketEvents, authenticate }) {
+  const sockets = new WebSocketServer({
+    noServer: true,
+    maxPayload: MAX_JSON_BYTES,
+    closeTimeout: 2 * SECOND,
+  });
+  const onFrame = createFrameHandler(context, { socketEvents, authenticate });
+  const deliveries = new Map(socketEvents.map(({ type, deliver }) => [type, deliver]));
+  deliveries.set("signed_out", signOut);
+
+  const byUser = new Map();
+  const connectionsOf = (userId) => byUser.get(userId) ?? [];
+  const withEach = (act) => byUser.forEach((connections) => connections.forEach(act));
+  const closeAll = () => withEach((connection) => connection.close(RECONNECT));
+
+  async function admit(url) {
+    const [path, query] = url.split("?");
+    if (path !== "/ws") throw notFound("address");
+    const token = new URLSearchParams(query).get("token");
+    const user = token && (await authenticate(context, token));
+    if (!user) throw unauthenticated();
+    if (connectionsOf(user.id).length >= SOCKETS_BY_ACCOUNT * context.config.rateLimitFactor) {
+      throw tooMany(HEARTBEAT / SECOND);
+    }
+    return { user, token };
+  }
+
+  function keep(socket, stream, { user, token }) {
+    const connection = new Connection({ socket, stream, user, token, onFrame });
+    byUser.set(user.id, [...connectionsOf(user.id), connection]);
+    socket.on("close", () => {
+      const others = connectionsOf(user.id).filter((other) => other !== connection);
+      if (others.length > 0) byUser.set(user.id, others);
+      else byUser.delete(user.id);
+    });
+  }
+
+  function refuse(stream, err) {
+    if (!(err instanceof Refusal)) context.log.error({ err }, "socket upgrade failed");
+    const status = err.status ?? 503;
+    stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`);
+    stream.destroySoon();
+  }
 
   server.on("upgrade", async (req, stream, head) => {
-    stream.on("error", () => stream.destroy());
-    const token = new URL(req.url, "ws://localhost").searchParams.get("token");
-    const user = token && (await authenticate(context, token).catch(() => null));
-    if (!user) return stream.end("HTTP/1.1 401 Unauthorized\r\n\r\n");
-    sockets.handleUpgrade(req, stream, head, (socket) => userOf.set(socket, user));
-  });
-
-  context.events.subscribe((userIds, event) => {
-    for (const socket of sockets.clients) {
-      if (userIds.includes(userOf.get(socket).id)) socket.send(JSON.stringify(event));
+    stream.on("error", stream.destroy);
+    try {
+      const caller = await admit(req.url);
+      sockets.handleUpgrade(req, stream, head, (socket) => keep(socket, stream, caller));
+    } catch (error) {
+      refuse(stream, error);
     }
   });
 
-  return { close: async () => sockets.clients.forEach((socket) => socket.terminate()) };
+  context.events.subscribe((userIds, event) => {
+    const deliver = deliveries.get(event.type) ?? forward;
+    for (const connection of userIds.flatMap(connectionsOf))
+      deliver(context, { connection, event });
+  });
+  // Every client already catches up after a reconnect, which also rechecks a missed sign-out.
+  context.events.onGap(closeAll);
+  const heartbeat = setInterval(() => withEach((connection) => connection.beat()), HEARTBEAT);
+
+  return {
+    async close() {
+      clearInterval(heartbeat);
+      sockets.close();
+      closeAll();
+      await once(sockets, "close");
+    },
+  };
 }

@@ -1,0 +1,71 @@
+const MAX_UNREAD_BYTES = 1024 * 1024;
+
+const uncork = (stream) => stream.uncork();
+
+/** One signed-in socket. A class, since a server holds many thousands and they share its methods. */
+export class Connection {
+  #socket;
+  #stream;
+  #turn = null;
+  #pings = 0;
+  #receipts = [];
+  #isSilent = false;
+
+  /** `onFrame(connection, data)` gets one frame at a time, in order, and must not reject. */
+  constructor({ socket, stream, user, token, onFrame }) {
+    this.user = user;
+    this.token = token;
+    this.#socket = socket;
+    this.#stream = stream;
+    socket.on("message", (data) => this.#takeInTurn(() => onFrame(this, data)));
+    socket.on("pong", (data) => this.#notePong(Number(data)));
+    // ws has already closed the socket with the code that names the peer's mistake.
+    socket.on("error", () => {});
+  }
+
+  get #isOpen() {
+    return this.#socket.readyState === this.#socket.OPEN;
+  }
+
+  send(event) {
+    if (!this.#isOpen) return;
+    if (this.#socket.bufferedAmount > MAX_UNREAD_BYTES) return this.#socket.terminate();
+    // Everything that one commit has to say leaves in one packet.
+    this.#stream.cork();
+    this.#socket.send(JSON.stringify(event));
+    setImmediate(uncork, this.#stream);
+  }
+
+  /** Calls back once the peer has all that was sent so far. Any WebSocket client answers a ping. */
+  whenReceived(callback) {
+    if (!this.#isOpen) return;
+    this.#receipts.push({ ping: ++this.#pings, callback });
+    this.#socket.ping(String(this.#pings));
+  }
+
+  /** Drops a peer that has said nothing since the last beat. */
+  beat() {
+    if (this.#isSilent) return this.#socket.terminate();
+    this.#isSilent = true;
+    this.#socket.ping(String(this.#pings));
+  }
+
+  close({ code, reason }) {
+    this.#socket.close(code, reason);
+  }
+
+  #notePong(answered) {
+    this.#isSilent = false;
+    while (this.#receipts[0]?.ping <= answered) this.#receipts.shift().callback();
+  }
+
+  // Reading stops while frames wait, so a fast sender fills its own buffers rather than ours.
+  async #takeInTurn(work) {
+    this.#isSilent = false;
+    this.#socket.pause();
+    const turn = Promise.resolve(this.#turn).then(work);
+    this.#turn = turn;
+    await turn;
+    if (this.#turn === turn) this.#socket.resume();
+  }
+}

@@ -1,0 +1,60 @@
+import { id } from "@fourways/domain/schemas/fields";
+
+import { invalid, Refusal, unauthenticated } from "./errors.js";
+import { createRateLimit } from "./rate-limits.js";
+import { validate } from "./validate.js";
+
+const FRAMES_BY_ACCOUNT = { points: 600, seconds: 60 };
+
+export const SIGNED_OUT = { code: 4401, reason: "Signed out" };
+const CLOSINGS = { 401: SIGNED_OUT, 429: { code: 4429, reason: "Too many frames" } };
+
+function parse(data) {
+  try {
+    return JSON.parse(data) ?? {};
+  } catch {
+    return {};
+  }
+}
+
+/** Answers what a client sends. A refusal goes back as an `error` that names the frame. */
+export function createFrameHandler(context, { socketEvents, authenticate }) {
+  const limitAccount = createRateLimit(context.config, FRAMES_BY_ACCOUNT);
+  const accepted = socketEvents.filter((event) => event.handle);
+  const unknownType = `Send a JSON object whose type is ${accepted.map(({ type }) => type).join(" or ")}.`;
+
+  async function serve(connection, frame) {
+    await limitAccount(connection.user.id);
+    // An app cannot see WebSocket's own pings, so it asks for a sign of life in this way.
+    if (frame.type === "ping") return connection.send({ type: "pong" });
+
+    const event = accepted.find(({ type }) => type === frame.type);
+    if (!event) throw invalid({ type: unknownType });
+    const body = validate(event.body, frame);
+    const user = await authenticate(context, connection.token);
+    if (!user) throw unauthenticated();
+    await event.handle(context, { user, body, connection });
+  }
+
+  function asRefusal(err) {
+    if (err instanceof Refusal) return err;
+    context.log.error({ err }, "frame failed");
+    return new Refusal(500, "internal", "Something went wrong on our end. Try again.");
+  }
+
+  return async (connection, data) => {
+    const frame = parse(data);
+    try {
+      await serve(connection, frame);
+    } catch (error) {
+      const { status, code, message, details } = asRefusal(error);
+      connection.send({
+        type: "error",
+        id: id.safeParse(frame.id).data,
+        request_id: id.safeParse(frame.request_id).data,
+        error: { code, message, ...details },
+      });
+      if (CLOSINGS[status]) connection.close(CLOSINGS[status]);
+    }
+  };
+}
