@@ -1,1 +1,58 @@
-export const notifier = {};
+import * as Notifications from "expo-notifications";
+import { Linking } from "react-native";
+
+const CHANNEL = "jobs";
+
+// Android 13 reports "denied" before it has ever asked, so what counts is whether it still can.
+function statusOf({ granted, canAskAgain }) {
+  if (granted) return "granted";
+  return canAskAgain ? "undetermined" : "denied";
+}
+
+/**
+ * The system's notifications, local ones only. `permission()` and `requestPermission()` resolve to
+ * "granted", "denied" or "undetermined". `show(notification)` puts one in the tray, and
+ * `onOpen(handler)` gets it back when it is tapped, until the function that it returns is called.
+ */
+export const notifier = {
+  permission: () => Notifications.getPermissionsAsync().then(statusOf),
+
+  async requestPermission() {
+    await openChannel();
+    return statusOf(await Notifications.requestPermissionsAsync());
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  async show(notification) {
+    await openChannel();
+    await Notifications.scheduleNotificationAsync({
+      content: {
+        title: notification.title,
+        body: notification.body,
+        data: notification,
+        sound: true,
+      },
+      trigger: { channelId: CHANNEL },
+    });
+  },
+
+  onOpen(handler) {
+    function open(response) {
+      Notifications.clearLastNotificationResponse();
+      handler(response.notification.request.content.data);
+    }
+    const launchedBy = Notifications.getLastNotificationResponse();
+    if (launchedBy) open(launchedBy);
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+};
+
+// Android neither asks for permission nor shows anything without a channel. iOS ignores it.
+function openChannel() {
+  return Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: "Leads, quotes, jobs and messages",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}

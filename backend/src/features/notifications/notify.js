@@ -1,19 +1,35 @@
-import { sql } from "#src/platform/database";
+import { randomUUID } from "node:crypto";
+
+import { after, SECOND } from "@fourways/domain/time";
+
+import { insertNotifications } from "./notification-sql.js";
+
+const ALERT_AFTER = 20 * SECOND;
 
 /**
  * Records a notification for each user in `to`, and pushes it once the transaction commits.
- * An `urgent` one also goes out by text or email if no open app takes it.
+ * An `urgent` one also goes out by text or email if no open app takes it. With "first", that holds
+ * only for a user's first notification of this type on the request.
  */
-export async function notify({ db, clock, events }, { to, type, requestId, title, body }) {
-  const rows = await db.all(sql`
-    insert into notifications (user_id, type, request_id, title, body, created_at)
-    select unnest(${to}::uuid[]), ${type}, ${requestId}, ${title}, ${body}, ${clock.now()}
-    returning id, user_id, type, request_id, title, body, read, created_at`);
-  for (const notification of rows) {
-    events.publish([notification.user_id], {
+export async function notify({ db, clock, events }, { to, type, requestId, title, body, urgent }) {
+  if (to.length === 0) return;
+  const shared = {
+    type,
+    request_id: requestId,
+    title,
+    body,
+    created_at: clock.now().toISOString(),
+  };
+  const ids = to.map(() => randomUUID());
+  const alert = urgent && { dueAt: after(shared.created_at, ALERT_AFTER), always: urgent === true };
+  await insertNotifications(db, { ids, userIds: to, shared, alert });
+
+  to.forEach((user_id, index) =>
+    events.publish([user_id], {
       type: "notification",
       request_id: requestId,
-      notification,
-    });
-  }
+      urgent: Boolean(urgent),
+      notification: { id: ids[index], user_id, read: false, ...shared },
+    }),
+  );
 }

@@ -1,0 +1,24 @@
+import { useEffect } from "react";
+import { create } from "zustand";
+
+import { useIsForeground } from "./use-is-foreground.js";
+import { usePorts } from "./use-ports.js";
+
+const usePermission = create(() => ({ status: null, isPutOff: false }));
+const setStatus = (status) => usePermission.setState({ status });
+
+/** The `status` is null until known, and is read again on each return from the phone's settings. */
+export function usePushPermission() {
+  const { push, notifier } = usePorts();
+  const isForeground = useIsForeground();
+  useEffect(() => {
+    if (isForeground) push.permissionStatus().then(setStatus);
+  }, [push, isForeground]);
+
+  return {
+    ...usePermission(),
+    ask: () => push.register().then(setStatus),
+    putOff: () => usePermission.setState({ isPutOff: true }),
+    openSettings: () => notifier.openSettings().then(push.permissionStatus).then(setStatus),
+  };
+}
