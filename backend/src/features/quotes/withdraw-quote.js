@@ -22,4 +22,5 @@ export const withdrawQuote = (context, provider, quoteId) =>
 export async function withdrawUnmatchedQuotes(tx, providerId) {
   const quotes = await markUnmatchedQuotesWithdrawn(tx.db, providerId, tx.clock.now());
   for (const quote of quotes) announceQuote(tx, quote.trucker_id, quote);
+  return quotes;
 }
