@@ -1,0 +1,69 @@
+import { NOT_CHARGED } from "@fourways/domain/schemas/payments";
+import { SECOND } from "@fourways/domain/time";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { buzz } from "#src/services/haptics";
+
+import { usePorts } from "./use-ports.js";
+import { refreshRequest, useRequestMutation } from "./use-requests.js";
+
+const CHECK_EVERY = 2 * SECOND;
+
+/** True when the server gave no verdict, so the charge may have gone through. */
+const leavesDoubt = ({ status, code }) =>
+  status === 0 || code === "payment_in_progress" || (status >= 500 && code !== "processor_timeout");
+
+/** Each charge can have a check of its own. The same check twice means that it was left undone. */
+async function withBankChecks(browser, send, lastUrl) {
+  try {
+    return await send();
+  } catch (error) {
+    if (error.code !== "action_required" || error.action_url === lastUrl) throw error;
+    await browser.open(error.action_url);
+    return withBankChecks(browser, send, error.action_url);
+  }
+}
+
+/**
+ * Runs `send`, a call that puts money for `request` on the selected card, through the bank's check
+ * if there is one. A call that gets no verdict `isChecking` until the server has settled it. By
+ * then the request shows a charge that went through, so `error` is for a caller still unpaid.
+ */
+export function useCharge(request, send) {
+  const { api, browser } = usePorts();
+  const queryClient = useQueryClient();
+
+  const attempt = useRequestMutation(request.id, async () => {
+    const reply = await withBankChecks(browser, send);
+    buzz();
+    return reply;
+  });
+
+  const isInDoubt = attempt.isError && leavesDoubt(attempt.error);
+  const needsCheck = (isSettled) =>
+    !attempt.isPending && (request.payment_pending || (isInDoubt && !isSettled));
+
+  // Keyed by attempt, so that an answer from before it can never count as its verdict.
+  const { data: isSettled } = useQuery({
+    queryKey: ["payment-settled", request.id, attempt.submittedAt],
+    async queryFn() {
+      const fresh = await api.get(`/requests/${request.id}`);
+      await refreshRequest(queryClient, request.id, fresh);
+      return !fresh.payment_pending;
+    },
+    enabled: (check) => needsCheck(check.state.data),
+    refetchInterval: CHECK_EVERY,
+    gcTime: 0,
+  });
+
+  const isChecking = needsCheck(isSettled);
+  const failure = isInDoubt ? { message: NOT_CHARGED } : attempt.error;
+  return {
+    start: () => attempt.mutate(),
+    forget: attempt.reset,
+    isChecking,
+    isBusy: attempt.isPending || isChecking,
+    isSuccess: attempt.isSuccess,
+    error: isChecking ? null : failure,
+  };
+}

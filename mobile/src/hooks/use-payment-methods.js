@@ -1,0 +1,58 @@
+import { useIsMutating, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { postCard } from "#src/services/post-card";
+
+import { usePorts } from "./use-ports.js";
+
+const KEY = ["payment-methods"];
+
+/** The saved cards. `selected` is the one that a charge goes to, and is absent while that changes. */
+export function usePaymentMethods() {
+  const { api } = usePorts();
+  const query = useQuery({ queryKey: KEY, queryFn: () => api.get("/payment-methods") });
+  const isChanging = useIsMutating({ mutationKey: KEY }) > 0;
+  const methods = query.data?.items;
+  const selected = isChanging ? undefined : methods?.find((method) => method.selected);
+  return { query, methods, selected, isChanging };
+}
+
+function useMethodChange(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationKey: KEY,
+    mutationFn,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: KEY }),
+    // A typed card must not linger in the mutation cache.
+    gcTime: 0,
+  });
+}
+
+export function useSelectMethod() {
+  const { api } = usePorts();
+  return useMethodChange((id) => api.post(`/payment-methods/${id}/select`));
+}
+
+export function useRemoveMethod() {
+  const { api } = usePorts();
+  return useMethodChange((id) => api.delete(`/payment-methods/${id}`));
+}
+
+export function useSaveCard() {
+  const { api } = usePorts();
+  return useMethodChange(async (card) => {
+    const { url } = await api.post("/payment-methods/entry");
+    return api.post("/payment-methods", { token: await postCard(url, card) });
+  });
+}
+
+/**
+ * The optional wallet port: `requestToken({ amountCents, payee })` shows the device's own payment
+ * sheet, and resolves to a token like a typed card's, or to null if the person backs out.
+ */
+export function useSaveWalletCard() {
+  const { api, wallet } = usePorts();
+  return useMethodChange(async (payment) => {
+    const token = await wallet.requestToken(payment);
+    return token && api.post("/payment-methods", { token });
+  });
+}

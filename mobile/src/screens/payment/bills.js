@@ -1,0 +1,52 @@
+import { formatMoney } from "@fourways/domain/money";
+import { formatMinutes } from "@fourways/domain/time";
+
+import { formatMoment } from "#src/design/format";
+
+const line = (label, cents, caption) => ({ label, caption, value: formatMoney(cents) });
+
+function quoteLine({ label, quantity, unit, rate_cents, amount_cents }) {
+  const count = unit ? `${quantity} ${unit}` : quantity;
+  return line(label, amount_cents, quantity !== 1 && `${count} × ${formatMoney(rate_cents)}`);
+}
+
+const cancellationTerms = ({ callout_fee_cents }) =>
+  callout_fee_cents > 0
+    ? `Cancelling is free until the provider leaves; after that the callout fee is ${formatMoney(callout_fee_cents)}.`
+    : "Cancelling is free: this provider has no callout fee.";
+
+/** What booking `quote` costs. */
+export const quoteBill = (request, quote) => ({
+  payee: quote.provider.business_name,
+  occasion: request.scheduled_for
+    ? formatMoment(request.scheduled_for)
+    : `arrives in ${formatMinutes(quote.eta_minutes)}`,
+  title: "Quote total",
+  amountCents: quote.price_cents,
+  lines:
+    quote.line_items.length > 0
+      ? quote.line_items.map(quoteLine)
+      : [line(request.service_label, quote.price_cents, "Firm price, tax included")],
+  terms: `We hold this amount now and charge it when the job is done. ${cancellationTerms(quote)}`,
+  verb: "Confirm and hold",
+  pay: (gateway) => gateway.authorize(request.id, quote.id),
+});
+
+/** What is left to pay after a charge failed. */
+export function balanceBill(request) {
+  const { total_cents, due_cents } = request;
+  const covered = total_cents - due_cents;
+  return {
+    payee: request.provider.business_name,
+    occasion: request.service_label,
+    title: "Still to pay",
+    amountCents: due_cents,
+    lines: [
+      line(request.status === "cancelled" ? "Callout fee" : "Job total", total_cents),
+      ...(covered > 0 ? [line("Already covered", -covered)] : []),
+    ],
+    terms: "The earlier charge didn't go through. You pay only that part, and only once.",
+    verb: "Pay",
+    pay: (gateway) => gateway.capture(request.id),
+  };
+}

@@ -1,0 +1,98 @@
+import { formatMoney } from "@fourways/domain/money";
+
+import { Button } from "#src/components/button";
+import { Fact } from "#src/components/facts";
+import { Header, SectionTitle } from "#src/components/header";
+import { Column, Divider, Row } from "#src/components/layout";
+import { ErrorNotice, Footnote } from "#src/components/notice";
+import { Panel } from "#src/components/panel";
+import { Screen } from "#src/components/screen";
+import { Text } from "#src/components/text";
+import { useCharge } from "#src/hooks/use-charge";
+import { useIsOffline } from "#src/hooks/use-connection";
+import { usePaymentMethods, useSaveWalletCard } from "#src/hooks/use-payment-methods";
+import { usePorts } from "#src/hooks/use-ports";
+
+import { AddCardButton } from "./add-card-button.js";
+import { BackToRequest } from "./back-to-request.js";
+import { CardList } from "./card-list.js";
+import { ChargeNotice } from "./charge-notice.js";
+
+const Total = ({ bill }) => (
+  <Panel leading>
+    <Column gap="none">
+      <Text variant="caption">{bill.title}</Text>
+      <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+        {formatMoney(bill.amountCents)}
+      </Text>
+    </Column>
+    <Divider />
+    {bill.lines.map((line, position) => (
+      <Fact key={position} {...line} />
+    ))}
+  </Panel>
+);
+
+/** Shows a bill from bills.js, and takes a card or the wallet for it. */
+export function Checkout({ request, bill }) {
+  const { paymentGateway, wallet } = usePorts();
+  const { methods, selected } = usePaymentMethods();
+  const charge = useCharge(request, () => bill.pay(paymentGateway));
+  const walletCard = useSaveWalletCard();
+  const isOffline = useIsOffline();
+
+  if (charge.isSuccess) return <BackToRequest id={request.id} />;
+
+  // The wallet's own sheet shows the amount and asks, so its yes is the confirmation.
+  const payByWallet = () =>
+    walletCard.mutate(
+      { amountCents: bill.amountCents, payee: bill.payee },
+      { onSuccess: (method) => method && charge.start() },
+    );
+
+  return (
+    <Screen
+      header={<Header title="Payment" subtitle={`${bill.payee} · ${bill.occasion}`} />}
+      footer={
+        <>
+          <ChargeNotice charge={charge} />
+          <Button
+            label={`${bill.verb} ${formatMoney(bill.amountCents)}`}
+            icon="lock"
+            busy={charge.isBusy}
+            offline={isOffline && !charge.isBusy}
+            disabled={!selected}
+            onPress={charge.start}
+          />
+        </>
+      }
+    >
+      <Total bill={bill} />
+      <SectionTitle title="Pay with" />
+      <CardList disabled={charge.isBusy} onSelect={charge.forget} />
+      <Row>
+        <AddCardButton
+          variant={methods?.length === 0 ? "primary" : "secondary"}
+          grow
+          disabled={charge.isBusy}
+          onAdded={charge.forget}
+        />
+        {wallet && (
+          <Button
+            label="Wallet"
+            icon="wallet"
+            variant="secondary"
+            grow
+            busy={walletCard.isPending}
+            disabled={charge.isBusy || isOffline}
+            onPress={payByWallet}
+          />
+        )}
+      </Row>
+      <ErrorNotice error={walletCard.error} />
+      <Footnote icon="shield-check" tone="success">
+        {bill.terms}
+      </Footnote>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { isRunning } from "@fourways/domain/lifecycle";
+import { FEE_PERCENT, formatMoney, netOf } from "@fourways/domain/money";
+import { router } from "expo-router";
+
+import { Button } from "#src/components/button";
+import { ListRow, Summary } from "#src/components/list-row";
+import { Panel } from "#src/components/panel";
+import { useUser } from "#src/hooks/use-account";
+
+import { cardName } from "./card-text.js";
+
+/** The fee is rounded on each charge by itself: the quote or callout fee, and every extra. */
+function providerShare({ status, total_cents, extras }) {
+  const added = extras
+    .filter((extra) => extra.status === "approved" && status !== "cancelled")
+    .map((extra) => extra.amount_cents);
+  const base = added.reduce((rest, cents) => rest - cents, total_cents);
+  return formatMoney([base, ...added].reduce((sum, cents) => sum + netOf(cents), 0));
+}
+
+function Failed({ request, isTrucker }) {
+  const due = formatMoney(request.due_cents);
+  return (
+    <Panel leading tone={isTrucker ? "danger" : "amber"}>
+      <Summary
+        icon="circle-alert"
+        iconTone={isTrucker ? "danger" : "amber"}
+        title="Payment failed"
+        caption={
+          isTrucker
+            ? `${due} couldn't be charged. Pick a card to settle up.`
+            : `${due} is still owed. We've asked the driver to pay again.`
+        }
+      />
+      {isTrucker && (
+        <Button label="Pay again" onPress={() => router.push(`/request/${request.id}/pay`)} />
+      )}
+    </Panel>
+  );
+}
+
+const Processing = ({ request, isTrucker }) => (
+  <ListRow
+    icon="hourglass"
+    iconTone="amber"
+    title="Payment processing"
+    caption={
+      isTrucker
+        ? `${formatMoney(request.total_cents)} is with your bank. There's nothing for you to do.`
+        : `You get ${providerShare(request)} when it clears`
+    }
+  />
+);
+
+const Paid = ({ request, isTrucker }) => (
+  <ListRow
+    leading
+    tone="success"
+    icon="check"
+    iconTone="success"
+    title={`${formatMoney(request.captured_cents)} paid`}
+    caption={
+      isTrucker
+        ? request.payment.card && `Charged to ${cardName(request.payment.card)}`
+        : `You earned ${providerShare(request)} after the ${FEE_PERCENT}% fee`
+    }
+  />
+);
+
+const Held = ({ request }) => (
+  <ListRow
+    icon="lock"
+    iconTone="success"
+    title={`${formatMoney(request.held_cents)} is held`}
+    caption={`You get ${providerShare(request)} when it's done`}
+  />
+);
+
+function standingOf({ status, total_cents, held_cents, captured_cents, due_cents }, isTrucker) {
+  if (isRunning(status)) return !isTrucker && held_cents > 0 && "held";
+  if (status === "open" || !total_cents) return undefined;
+  if (due_cents > 0) return "failed";
+  return captured_cents < total_cents ? "processing" : "paid";
+}
+
+const CARDS = { held: Held, failed: Failed, processing: Processing, paid: Paid };
+
+/** Where a job's money stands, for either party. */
+export function PaymentStanding({ request }) {
+  const isTrucker = useUser()?.role === "trucker";
+  const Card = CARDS[standingOf(request, isTrucker)];
+  return Card ? <Card request={request} isTrucker={isTrucker} /> : null;
+}
