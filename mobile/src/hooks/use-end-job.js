@@ -1,0 +1,18 @@
+import { usePorts } from "./use-ports.js";
+import { useRequestMutation } from "./use-requests.js";
+
+const REASONS = { no_show: "no_show", back_out: "backed_out" };
+
+/** Ends a request for the fee that was shown. The server refuses if it would now cost more. */
+export function useEndJob({ id, status }) {
+  const { api, paymentGateway } = usePorts();
+  return useRequestMutation(id, ({ action, feeCents, note }) =>
+    action === "cancel" && status === "assigned"
+      ? paymentGateway.void(id)
+      : api.post(`/requests/${id}/cancel`, {
+          reason: REASONS[action],
+          note,
+          expected_fee_cents: feeCents,
+        }),
+  );
+}

@@ -1,0 +1,61 @@
+import { formatMoney } from "@fourways/domain/money";
+
+import { Divider } from "#src/components/layout";
+import { Summary } from "#src/components/list-row";
+import { Footnote } from "#src/components/notice";
+import { Panel } from "#src/components/panel";
+import { Text } from "#src/components/text";
+import { formatMoment } from "#src/design/format";
+import { useUser } from "#src/hooks/use-account";
+
+const HEADLINES = {
+  trucker: {
+    expire: "This request expired",
+    cancel: "You cancelled this request",
+    call_off: "You called off this job",
+    no_show: "You reported a no-show",
+    back_out: "The provider backed out",
+    operator_cancel: "Fourways support cancelled this job",
+  },
+  provider: {
+    cancel: "The driver cancelled before you left",
+    call_off: "The driver called off this job",
+    no_show: "The driver reported a no-show",
+    back_out: "You backed out",
+    operator_cancel: "Fourways support cancelled this job",
+  },
+};
+
+function costOf({ ending, total_cents, accepted_quote_id }, role) {
+  const fee = ending === "call_off" && total_cents > 0 && formatMoney(total_cents);
+  if (role === "provider") {
+    return fee ? `Your ${fee} callout fee applies.` : "The driver was not charged.";
+  }
+  if (fee) return `You pay only the ${fee} callout fee.`;
+  return accepted_quote_id
+    ? "No charge. The hold is released, though your bank can take a few days to show it."
+    : "No charge.";
+}
+
+/** How a cancelled or expired request ended, and what that cost. */
+export function EndedCard({ request }) {
+  const role = useUser()?.role;
+  const headline = HEADLINES[role]?.[request.ending];
+  if (!headline) return null;
+
+  return (
+    <Panel leading>
+      <Summary
+        icon={request.ending === "expire" ? "hourglass" : "circle-x"}
+        iconTone="muted"
+        title={headline}
+        caption={formatMoment(request.ended_at)}
+      />
+      {request.ending_note && <Text tone="soft">“{request.ending_note}”</Text>}
+      <Divider />
+      <Footnote icon="shield-check" tone="success">
+        {costOf(request, role)}
+      </Footnote>
+    </Panel>
+  );
+}
