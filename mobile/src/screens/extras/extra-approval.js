@@ -1,0 +1,50 @@
+import { formatMoney } from "@fourways/domain/money";
+
+import { Button } from "#src/components/button";
+import { Row } from "#src/components/layout";
+import { Summary } from "#src/components/list-row";
+import { ErrorNotice } from "#src/components/notice";
+import { Panel } from "#src/components/panel";
+import { Text } from "#src/components/text";
+import { useCharge } from "#src/hooks/use-charge";
+import { useIsOffline } from "#src/hooks/use-connection";
+import { usePorts } from "#src/hooks/use-ports";
+import { useRequestMutation } from "#src/hooks/use-requests";
+import { ChargeNotice } from "#src/screens/payment/charge-notice";
+
+/** Asks the trucker about one extra. Approving it places a hold of its own on the selected card. */
+export function ExtraApproval({ request, extra }) {
+  const { api } = usePorts();
+  const approval = useCharge(request, () => api.post(`/extras/${extra.id}/approve`));
+  const decline = useRequestMutation(request.id, () => api.post(`/extras/${extra.id}/decline`));
+  const answer = {
+    size: "compact",
+    grow: true,
+    disabled: useIsOffline() || approval.isBusy || decline.isPending,
+  };
+
+  return (
+    <Panel leading tone="amber">
+      <Summary
+        icon="receipt-text"
+        iconTone="amber"
+        title="Extra work needs your OK"
+        caption={extra.description}
+      >
+        <Text variant="section">{formatMoney(extra.amount_cents)}</Text>
+      </Summary>
+      <ChargeNotice charge={approval} offersCards />
+      <ErrorNotice error={decline.error} />
+      <Row>
+        <Button
+          {...answer}
+          label="Decline"
+          variant="secondary"
+          busy={decline.isPending}
+          onPress={() => decline.mutate()}
+        />
+        <Button {...answer} label="Approve" busy={approval.isBusy} onPress={approval.start} />
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,71 @@
+import { PRICE_CENTS } from "@fourways/domain/limits";
+import { newExtraSchema } from "@fourways/domain/schemas/bookings";
+import { typedMoney } from "@fourways/domain/schemas/fields";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+
+import { Button } from "#src/components/button";
+import { ErrorNotice, Footnote } from "#src/components/notice";
+import { Sheet } from "#src/components/sheet";
+import { FormField, MoneyField } from "#src/components/text-field";
+import { showFailure } from "#src/hooks/show-failure";
+import { useIsOffline } from "#src/hooks/use-connection";
+import { useFormDraft } from "#src/hooks/use-form-draft";
+import { usePorts } from "#src/hooks/use-ports";
+import { useRequestMutation } from "#src/hooks/use-requests";
+
+const formSchema = newExtraSchema.extend({ amount_cents: typedMoney(PRICE_CENTS) });
+
+export function ProposeExtraSheet({ request, onClose }) {
+  const { api } = usePorts();
+  const [id] = useState(randomUUID);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { description: "", amount_cents: "" },
+  });
+  const forgetDraft = useFormDraft(`extra/${request.id}`, form);
+  const propose = useRequestMutation(request.id, (extra) =>
+    api.post(`/requests/${request.id}/extras`, { id, ...extra }),
+  );
+  const isOffline = useIsOffline();
+
+  const submit = form.handleSubmit((extra) =>
+    propose.mutate(extra, {
+      onSuccess() {
+        forgetDraft();
+        onClose();
+      },
+      onError: (error) => showFailure(form, error),
+    }),
+  );
+
+  return (
+    <Sheet
+      title="Add extra work"
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={form.formState.errors.root} />
+          <Button
+            label="Ask for approval"
+            icon="send"
+            busy={propose.isPending}
+            offline={isOffline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="description"
+        label="What needs doing"
+        placeholder="Replace torn mud flap"
+      />
+      <MoneyField control={form.control} name="amount_cents" label="Amount, tax included" />
+      <Footnote>Wait for the driver’s OK before you start. Only approved work is paid.</Footnote>
+    </Sheet>
+  );
+}
