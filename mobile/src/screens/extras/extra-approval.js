@@ -17,10 +17,11 @@ export function ExtraApproval({ request, extra }) {
   const { api } = usePorts();
   const approval = useCharge(request, () => api.post(`/extras/${extra.id}/approve`));
   const decline = useRequestMutation(request.id, () => api.post(`/extras/${extra.id}/decline`));
+  const isOffline = useIsOffline();
   const answer = {
     size: "compact",
     grow: true,
-    disabled: useIsOffline() || approval.isBusy || decline.isPending,
+    disabled: isOffline || approval.isBusy || decline.isPending,
   };
 
   return (

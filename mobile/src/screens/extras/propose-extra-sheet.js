@@ -3,7 +3,6 @@ import { newExtraSchema } from "@fourways/domain/schemas/bookings";
 import { typedMoney } from "@fourways/domain/schemas/fields";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { Button } from "#src/components/button";
@@ -20,14 +19,14 @@ const formSchema = newExtraSchema.extend({ amount_cents: typedMoney(PRICE_CENTS)
 
 export function ProposeExtraSheet({ request, onClose }) {
   const { api } = usePorts();
-  const [id] = useState(randomUUID);
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { description: "", amount_cents: "" },
+    // The id is kept with the draft, so sending it again after a lost reply adds no second extra.
+    defaultValues: { id: randomUUID(), description: "", amount_cents: "" },
   });
   const forgetDraft = useFormDraft(`extra/${request.id}`, form);
   const propose = useRequestMutation(request.id, (extra) =>
-    api.post(`/requests/${request.id}/extras`, { id, ...extra }),
+    api.post(`/requests/${request.id}/extras`, extra),
   );
   const isOffline = useIsOffline();
 
@@ -37,7 +36,10 @@ export function ProposeExtraSheet({ request, onClose }) {
         forgetDraft();
         onClose();
       },
-      onError: (error) => showFailure(form, error),
+      onError(error) {
+        if (error.code === "already_saved") form.setValue("id", randomUUID());
+        showFailure(form, error);
+      },
     }),
   );
 
