@@ -1,3 +1,19 @@
 import * as z from "zod";
 
-export const photoReply = z.looseObject({ id: z.guid(), storage_key: z.string() });
+export const photoKind = z.enum(
+  ["request", "completion", "chat"],
+  "Choose request, completion or chat.",
+);
+
+export const photoReply = z
+  .strictObject({
+    id: z.guid(),
+    request_id: z.guid(),
+    storage_key: z.string(),
+    uploaded_by: z.guid(),
+    kind: photoKind,
+    width: z.int(),
+    height: z.int(),
+    created_at: z.iso.datetime(),
+  })
+  .meta({ id: "Photo" });

@@ -1,0 +1,42 @@
+import { DAY, SECOND } from "@fourways/domain/time";
+import * as z from "zod";
+
+import { addPhoto } from "./add-photo.js";
+import { readPhoto } from "./read-photo.js";
+import { readUpload, uploadForm } from "./read-upload.js";
+import { removeFinalPhoto } from "./remove-final-photo.js";
+import { photoReply } from "./replies.js";
+
+export const routes = [
+  {
+    method: "post",
+    path: "/requests/:id/photos",
+    summary: "Add a JPEG to a request, or stage it for one that is about to be posted",
+    access: "either_role",
+    multipart: uploadForm,
+    status: 201,
+    reply: photoReply,
+    handle: async (context, { user, params, req, res }) =>
+      addPhoto(context, user, params.id, await readUpload(req, res)),
+  },
+  {
+    method: "delete",
+    path: "/requests/:id/photos/completion",
+    summary: "Take back the final photo of a job that is still running",
+    access: "provider",
+    status: 204,
+    handle: (context, { user, params }) => removeFinalPhoto(context, user, params.id),
+  },
+  {
+    method: "get",
+    path: "/photos/:key",
+    summary: "A photo or its thumbnail, as a JPEG",
+    access: "either_role",
+    query: z.object({ size: z.enum(["full", "thumb"], "Choose full or thumb.").default("full") }),
+    async handle(context, { user, params, query, res }) {
+      const jpeg = await readPhoto(context, user, params.key, query.size);
+      res.set("Cache-Control", `private, max-age=${DAY / SECOND}, immutable`);
+      res.vary("Authorization").type("jpeg").send(jpeg);
+    },
+  },
+];
