@@ -1,5 +1,6 @@
 import { STARTING_TYPES } from "@fourways/domain/service-types/starting-types";
 
+import { commands } from "./commands.js";
 import { routes } from "./routes.js";
 import { upsertStartingType } from "./service-type-sql.js";
 
@@ -7,4 +8,4 @@ async function loadStartingTypes(db) {
   for (const type of STARTING_TYPES) await upsertStartingType(db, type);
 }
 
-export const serviceTypes = { routes, referenceData: [loadStartingTypes] };
+export const serviceTypes = { routes, commands, referenceData: [loadStartingTypes] };
