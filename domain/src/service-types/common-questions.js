@@ -33,13 +33,15 @@ export const ROAD_POSITION = {
   ],
 };
 
+export const ROAD_QUESTIONS = [DIRECTION, MILE_MARKER, ROAD_POSITION];
+
 /** For the receipt. Only the two parties of a job see the answers. */
-export const CARRIER_QUESTIONS = [
-  { key: "trailer_number", kind: "text", label: "Trailer number", private: true },
-  { key: "po_number", kind: "text", label: "PO number", private: true },
+const CARRIER_QUESTIONS = [
+  { key: "trailer_number", kind: "text", label: "Trailer number", folded: true, private: true },
+  { key: "po_number", kind: "text", label: "PO number", folded: true, private: true },
 ];
 
 /** Every type takes these. They are facts, but no part of the description or the summary. */
-export const COMMON_QUESTIONS = [DIRECTION, MILE_MARKER, ROAD_POSITION, ...CARRIER_QUESTIONS];
+export const COMMON_QUESTIONS = [...ROAD_QUESTIONS, ...CARRIER_QUESTIONS];
 
 export const isCommonKey = (key) => COMMON_QUESTIONS.some((question) => question.key === key);

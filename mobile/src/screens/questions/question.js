@@ -1,0 +1,28 @@
+import { ChoiceControl, ChoicesControl, YesNoControl } from "./choice-controls.js";
+import { PlaceControl } from "./place-control.js";
+import {
+  FaultCodesControl,
+  NumberControl,
+  TextControl,
+  TireSizeControl,
+} from "./typed-controls.js";
+import { WheelsControl } from "./wheels-control.js";
+
+const CONTROLS = {
+  choice: ChoiceControl,
+  choices: ChoicesControl,
+  yes_no: YesNoControl,
+  number: NumberControl,
+  text: TextControl,
+  place: PlaceControl,
+  wheels: WheelsControl,
+  tire_size: TireSizeControl,
+  fault_codes: FaultCodesControl,
+};
+
+/** `given` is what was tapped or typed, and `answer` is how that reads, if it can be read. */
+export function Question(props) {
+  const { kind, prompt, label } = props.question;
+  const Control = CONTROLS[kind];
+  return <Control title={prompt ?? label} {...props} />;
+}
