@@ -38,7 +38,7 @@ export const signInAddresses = {
 };
 
 const SIX_DIGITS = "Enter the six digits.";
-export const signInCode = z
+const signInCode = z
   .string(SIX_DIGITS)
   .overwrite((typed) => typed.replace(/[\s-]/g, ""))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), SIX_DIGITS);
@@ -66,6 +66,7 @@ export const truckerProfileSchema = z.object({
   truck_unit: optionalText(NAME_LENGTH).nonoptional().optional(),
 });
 
+export const SET_YOUR_BASE = "Set your base location.";
 const PICK_A_SERVICE = "Pick at least one service.";
 const LISTED_SERVICES = "Pick from the listed services.";
 
@@ -80,7 +81,7 @@ export const providerProfileSchema = z.object({
     .overwrite((codes) => [...new Set(codes)]),
   base_lat: latitude,
   base_lng: longitude,
-  base_address: text(ADDRESS_LENGTH, "Set your base location."),
+  base_address: text(ADDRESS_LENGTH, SET_YOUR_BASE),
   radius_miles: wholeNumber(
     RADIUS_MILES,
     `Pick a radius from ${RADIUS_MILES.min} to ${RADIUS_MILES.max} miles.`,

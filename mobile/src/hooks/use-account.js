@@ -1,3 +1,61 @@
+import { HOUR } from "@fourways/domain/time";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
 import { useSession } from "#src/state/session";
 
+import { usePorts } from "./use-ports.js";
+
+const SYNC_KEY = ["account"];
+const UNTIL_KNOWN = { sign_in_channels: ["phone", "email"], support_contact: null };
+
 export const useUser = () => useSession((session) => session.user);
+
+/** Keeps the user in step with changes made on the account's other phones. */
+export function useAccountSync() {
+  const { api, session } = usePorts();
+  useQuery({
+    queryKey: SYNC_KEY,
+    async queryFn({ signal }) {
+      const user = await api.get("/me");
+      if (!signal.aborted) await session.updateUser(user);
+      return user.id;
+    },
+  });
+}
+
+/** A write that is answered with the user as they now stand. */
+export function useAccountChange(path, { onSaved, onError } = {}) {
+  const { api, session } = usePorts();
+  const queryClient = useQueryClient();
+  return useMutation({
+    // The server then asks before it withdraws a quote.
+    mutationFn: (changes) => api.put(path, { keep_quotes: true, ...changes }),
+    async onSuccess(user) {
+      await queryClient.cancelQueries({ queryKey: SYNC_KEY });
+      if (queryClient !== useSession.getState().queryClient) return;
+      onSaved?.();
+      await session.updateUser(user);
+      queryClient.invalidateQueries();
+    },
+    onError,
+  });
+}
+
+export const isAboutQuotes = (error) => error?.code === "quotes_at_stake";
+
+/** What the operator has set up: the ways to sign in, and whom to ask for help. */
+export function useServerConfig() {
+  const { api } = usePorts();
+  const { data } = useQuery({
+    queryKey: ["config"],
+    queryFn: () => api.get("/config"),
+    staleTime: HOUR,
+  });
+  return data ?? UNTIL_KNOWN;
+}
+
+/** Signs out at once, whatever the signal: a phone that is handed on must not stay signed in. */
+export function useSignOut() {
+  const { auth, session } = usePorts();
+  return () => Promise.allSettled([auth.signOut(), session.end()]);
+}

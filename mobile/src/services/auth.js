@@ -1,3 +1,7 @@
+/**
+ * The auth port. A `contact` is `{ phone }` or `{ email }`; `requestCode` has a code sent to it, and
+ * `signIn` trades that code for `{ token, user }`.
+ */
 export const createAuth = (api) => ({
   requestCode: (contact) => api.post("/auth/sign-in", contact),
   signIn: (contact, code) => api.post("/auth/sign-in", { ...contact, code }),

@@ -2,18 +2,14 @@ import { accountStores } from "#src/state/account-stores";
 import { useSession } from "#src/state/session";
 
 import { createQueryClient, openQueryCache } from "./query-cache.js";
-
-const ACCOUNT_KEY = "account";
-const ACCOUNT_FORMAT = 1;
+import { createSavedSignIn } from "./saved-sign-in.js";
 
 /** Opens and closes everything on the phone that belongs to the signed-in account. */
 export function createSession({ tokenStore, storage }) {
+  const saved = createSavedSignIn({ tokenStore, storage });
   let cache;
 
-  const saveAccount = (user) =>
-    storage.setItem(ACCOUNT_KEY, JSON.stringify({ version: ACCOUNT_FORMAT, user }));
-
-  async function open(token, user) {
+  async function open({ token, user }) {
     cache = await openQueryCache(storage, user.id);
     await Promise.all(accountStores.map((store) => store.open(storage, user.id)));
     useSession.setState({ token, user, queryClient: cache.queryClient });
@@ -21,27 +17,30 @@ export function createSession({ tokenStore, storage }) {
 
   function showSignedOut() {
     useSession.setState({ token: null, user: null, queryClient: createQueryClient() });
+    for (const store of accountStores) store.close();
+  }
+
+  async function end() {
+    showSignedOut();
+    await Promise.allSettled([saved.clear(), cache?.close()]);
   }
 
   return {
     async restore() {
-      const [token, account] = await Promise.all([tokenStore.read(), storage.getItem(ACCOUNT_KEY)]);
-      if (token && account) await open(token, JSON.parse(account).user);
+      const signIn = await saved.read();
+      if (signIn) await open(signIn).catch(showSignedOut);
       else showSignedOut();
     },
-    async begin({ token, user }) {
-      await tokenStore.write(token);
-      await saveAccount(user);
-      await open(token, user);
+    async begin(signIn) {
+      await saved.save(signIn);
+      await open(signIn);
     },
     async updateUser(user) {
+      // A reply can arrive after its account has signed out.
+      if (user.id !== useSession.getState().user?.id) return;
       useSession.setState({ user });
-      await saveAccount(user);
+      await saved.saveUser(user);
     },
-    async end() {
-      showSignedOut();
-      for (const store of accountStores) store.close();
-      await Promise.all([cache?.close(), tokenStore.clear(), storage.removeItem(ACCOUNT_KEY)]);
-    },
+    end,
   };
 }

@@ -1,6 +1,7 @@
 import { NEW_PROVIDER } from "@fourways/domain/schemas/accounts";
 
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
+import { assertServicesOffered } from "#src/features/service-types/offered-services";
 import { transact } from "#src/platform/context";
 import { conflict, unauthenticated } from "#src/platform/errors";
 
@@ -22,6 +23,7 @@ export const saveProfile = (context, user, changes) =>
   });
 
 async function saveBusiness(tx, account, profile) {
+  await assertServicesOffered(tx.db, profile.service_types, account.provider?.service_types);
   await upsertProviderProfile(tx.db, account.id, { ...NEW_PROVIDER, ...profile });
 
   const withdrawn = await withdrawUnmatchedQuotes(tx, account.id);

@@ -1,4 +1,70 @@
-import { Header } from "#src/components/header";
-import { Screen } from "#src/components/screen";
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
 
-export const WelcomeScreen = () => <Screen header={<Header title="Welcome" />} />;
+import { BrandMark } from "#src/components/brand-mark";
+import { Button } from "#src/components/button";
+import { Column } from "#src/components/layout";
+import { Summary } from "#src/components/list-row";
+import { Panel } from "#src/components/panel";
+import { Screen } from "#src/components/screen";
+import { Text } from "#src/components/text";
+import { radius, space, tint } from "#src/design/tokens";
+
+const PITCH = [
+  { icon: "map-pin", title: "Post where you are", caption: "Nearby shops hear about it at once" },
+  {
+    icon: "badge-check",
+    iconTone: "success",
+    title: "Pick price, time and rating",
+    caption: "No charge grows without your approval",
+  },
+  {
+    icon: "receipt-text",
+    iconTone: "violet",
+    title: "Pay when the job is done",
+    caption: "With a receipt for your carrier",
+  },
+];
+
+export const WelcomeScreen = () => (
+  <Screen
+    footer={
+      <>
+        <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />
+        <Text variant="caption" align="center">
+          New here? The same button sets you up.
+        </Text>
+      </>
+    }
+  >
+    <View style={styles.above} />
+    <Column align="center" gap="xxs">
+      <View style={styles.glow}>
+        <BrandMark size={76} />
+      </View>
+      <Text role="heading" variant="amount">
+        Fourways
+      </Text>
+      <Text variant="heading" weight="medium" tone="soft" align="center">
+        {"Broken down? Get firm prices\nfrom shops near your truck."}
+      </Text>
+    </Column>
+    <Panel leading style={styles.pitch}>
+      {PITCH.map((point) => (
+        <Summary key={point.title} {...point} />
+      ))}
+    </Panel>
+    <View style={styles.below} />
+  </Screen>
+);
+
+const styles = StyleSheet.create({
+  above: { flexGrow: 1 },
+  below: { flexGrow: 2 },
+  glow: {
+    marginBottom: space.lg,
+    borderRadius: radius.leading,
+    boxShadow: `0 0 56px 6px ${tint("accent", 0.24)}`,
+  },
+  pitch: { gap: space.lg, marginTop: space.lg },
+});

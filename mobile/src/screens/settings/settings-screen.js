@@ -1,4 +1,55 @@
-import { Header } from "#src/components/header";
-import { Screen } from "#src/components/screen";
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
 
-export const SettingsScreen = () => <Screen header={<Header title="Settings" />} />;
+import { SectionTitle, TabHeader } from "#src/components/header";
+import { ListRow } from "#src/components/list-row";
+import { Screen } from "#src/components/screen";
+import { useUser } from "#src/hooks/use-account";
+
+import { AlertsRow } from "./alerts-row.js";
+import { AvailabilityRow } from "./availability-button.js";
+import { NotSavedSheet } from "./not-saved-sheet.js";
+import { ProfileCard } from "./profile-card.js";
+import { SignOutRow } from "./sign-out-row.js";
+import { SupportRow } from "./support-row.js";
+import { useAccountSwitch } from "./use-account-switch.js";
+
+const TruckerRows = () => (
+  <ListRow
+    icon="credit-card"
+    label="Payment methods"
+    title="Payment methods"
+    caption="Add a card before you need one"
+    onPress={() => router.navigate("/payment-methods")}
+  />
+);
+
+const ProviderRows = () => (
+  <>
+    <AvailabilityRow />
+  </>
+);
+
+export function SettingsScreen() {
+  const user = useUser();
+  const queryClient = useQueryClient();
+  const alerts = useAccountSwitch("/me/alerts", "alerts_enabled", user.alerts_enabled);
+
+  return (
+    <Screen
+      header={<TabHeader title="Settings" />}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
+      <ProfileCard user={user} />
+      {user.provider ? <ProviderRows /> : <TruckerRows />}
+
+      <SectionTitle title="Notifications" />
+      <AlertsRow value={alerts.value} onChange={alerts.set} />
+      <NotSavedSheet change={alerts.change} />
+
+      <SectionTitle title="Account" />
+      <SupportRow />
+      <SignOutRow />
+    </Screen>
+  );
+}

@@ -1,1 +1,6 @@
-export const AccountSync = () => null;
+import { useAccountSync } from "#src/hooks/use-account";
+
+export function AccountSync() {
+  useAccountSync();
+  return null;
+}

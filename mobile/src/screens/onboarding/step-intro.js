@@ -1,0 +1,12 @@
+import { Column } from "#src/components/layout";
+import { Text } from "#src/components/text";
+import { space } from "#src/design/tokens";
+
+export const StepIntro = ({ title, children }) => (
+  <Column gap="xs" style={{ paddingVertical: space.xs }}>
+    <Text role="heading" aria-level={2} variant="title">
+      {title}
+    </Text>
+    <Text tone="soft">{children}</Text>
+  </Column>
+);

@@ -1,0 +1,36 @@
+import { useFormState } from "react-hook-form";
+
+import { Button } from "#src/components/button";
+import { ErrorNotice } from "#src/components/notice";
+import { Screen } from "#src/components/screen";
+import { space } from "#src/design/tokens";
+import { useIsOffline } from "#src/hooks/use-connection";
+
+import { ProviderFields, TruckerFields } from "./profile-fields.js";
+import { WithdrawQuotesSheet } from "./withdraw-quotes-sheet.js";
+
+/** The page of a `profile` (see useProfileForm). `children` follow the role's own fields. */
+export function ProfileForm({ profile: { role, form, change, save }, header, intro, children }) {
+  const isOffline = useIsOffline();
+  const { errors } = useFormState({ control: form.control });
+  const Fields = role === "trucker" ? TruckerFields : ProviderFields;
+
+  return (
+    <Screen
+      header={header}
+      contentStyle={{ gap: space.md }}
+      footer={
+        <>
+          {/* A text field scrolls to its own error; these can be out of sight. */}
+          <ErrorNotice error={errors.root ?? errors.service_types ?? errors.base} />
+          <Button label="Save" busy={change.isPending} offline={isOffline} onPress={save} />
+        </>
+      }
+    >
+      {intro}
+      <Fields control={form.control} />
+      {children}
+      <WithdrawQuotesSheet change={change} title="Save this profile?" action="Save and withdraw" />
+    </Screen>
+  );
+}
