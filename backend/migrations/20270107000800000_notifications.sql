@@ -22,6 +22,7 @@ create table alerts (
   notification_id uuid primary key,
   user_id uuid not null,
   request_id uuid not null,
+  is_lead boolean not null,
   tries integer not null default 0,
   sent boolean not null default false,
   -- The next try or, once it is sent, when it stops counting toward the hourly cap.

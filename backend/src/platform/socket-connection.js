@@ -1,3 +1,7 @@
+export const RECONNECT = { code: 1012, reason: "Reconnect and catch up" };
+export const SIGNED_OUT = { code: 4401, reason: "Signed out" };
+export const TOO_FAST = { code: 4429, reason: "Too many frames" };
+
 const MAX_UNREAD_BYTES = 1024 * 1024;
 
 const uncork = (stream) => stream.uncork();

@@ -2,12 +2,11 @@ import { id } from "@fourways/domain/schemas/fields";
 
 import { invalid, Refusal, unauthenticated } from "./errors.js";
 import { createRateLimit } from "./rate-limits.js";
+import { SIGNED_OUT, TOO_FAST } from "./socket-connection.js";
 import { validate } from "./validate.js";
 
 const FRAMES_BY_ACCOUNT = { points: 600, seconds: 60 };
-
-export const SIGNED_OUT = { code: 4401, reason: "Signed out" };
-const CLOSINGS = { 401: SIGNED_OUT, 429: { code: 4429, reason: "Too many frames" } };
+const CLOSINGS = { 401: SIGNED_OUT, 429: TOO_FAST };
 
 function parse(data) {
   try {

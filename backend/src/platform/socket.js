@@ -6,12 +6,11 @@ import { SECOND } from "@fourways/domain/time";
 import { WebSocketServer } from "ws";
 
 import { notFound, Refusal, tooMany, unauthenticated } from "./errors.js";
-import { Connection } from "./socket-connection.js";
-import { createFrameHandler, SIGNED_OUT } from "./socket-frames.js";
+import { Connection, RECONNECT, SIGNED_OUT } from "./socket-connection.js";
+import { createFrameHandler } from "./socket-frames.js";
 
 const HEARTBEAT = 25 * SECOND;
 const SOCKETS_BY_ACCOUNT = 50;
-const RECONNECT = { code: 1012, reason: "Reconnect and catch up" };
 
 /** Closes a user's sockets on every server: those of one session, or all of them. */
 export const closeSockets = ({ events }, { userId, sessionId }) =>

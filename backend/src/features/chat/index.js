@@ -1,1 +1,4 @@
-export const chat = { routes: [] };
+import { routes } from "./routes.js";
+import { socketEvents } from "./socket-events.js";
+
+export const chat = { routes, socketEvents };

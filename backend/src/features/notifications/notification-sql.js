@@ -12,8 +12,8 @@ export function insertNotifications(db, { ids, userIds, shared, alert }) {
   // The statement cannot see its own rows, so any notification that it finds is an earlier one.
   return db.run(sql`
     with added as (${insert} returning id, user_id, request_id, type)
-    insert into alerts (notification_id, user_id, request_id, due_at)
-    select id, user_id, request_id, ${alert.dueAt} from added
+    insert into alerts (notification_id, user_id, request_id, is_lead, due_at)
+    select id, user_id, request_id, type = 'new_lead', ${alert.dueAt} from added
     ${
       alert.always
         ? empty
@@ -25,22 +25,25 @@ export function insertNotifications(db, { ids, userIds, shared, alert }) {
 
 export const selectNotifications = (db, userId, { cursor, limit }) =>
   db.all(sql`
-    select id, user_id, type, request_id, title, body, read, created_at from notifications
+    select id, user_id, type, request_id, title, body, read, created_at,
+      (select count(*) from (
+        select from notifications where user_id = ${userId} and not read limit ${COUNT_UP_TO}
+      ) counted) as unread
+    from notifications
     where user_id = ${userId}
       ${cursor ? sql`and (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
     order by created_at desc, id desc
     limit ${limit}`);
 
-export const unreadCount = (userId) => sql`(
-  select count(*) from (
-    select from notifications where user_id = ${userId} and not read limit ${COUNT_UP_TO}
-  ) unread
-)`;
-
 export const markRead = (db, userId, ids) =>
   db.run(sql`
     update notifications set read = true
     where user_id = ${userId} and not read ${ids ? sql`and id = any (${ids})` : empty}`);
+
+export const deleteOldNotifications = (db, userIds, before) =>
+  db.run(sql`
+    delete from notifications
+    where user_id between ${userIds.from} and ${userIds.to} and created_at < ${before}`);
 
 const aboutChat = (userId, requestId) =>
   sql`request_id = ${requestId} and user_id = ${userId} and type = 'message'`;

@@ -1,0 +1,17 @@
+import { after, DAY, MINUTE } from "@fourways/domain/time";
+
+import { deleteOldNotifications } from "./notification-sql.js";
+
+const KEPT_FOR = 90 * DAY;
+export const PRUNE_EVERY = 5 * MINUTE;
+
+/**
+ * An index by age would slow every write. Each run instead takes the users whose id starts with
+ * one byte, chosen by the clock, which covers everyone about once a day.
+ */
+export async function pruneNotifications({ db, clock }) {
+  const now = clock.now();
+  const byte = (Math.floor(now / PRUNE_EVERY) % 256).toString(16).padStart(2, "0");
+  const userIds = { from: byte.padEnd(32, "0"), to: byte.padEnd(32, "f") };
+  await deleteOldNotifications(db, userIds, after(now, -KEPT_FOR));
+}

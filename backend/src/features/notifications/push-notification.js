@@ -1,0 +1,21 @@
+import { createBatcher } from "#src/platform/batcher";
+
+import { deleteUntriedAlerts } from "./alert-sql.js";
+
+const takenByServer = new WeakMap();
+
+// Hundreds of apps take one lead within moments of each other.
+function takenAt(context) {
+  const callOffAlerts = (ids) =>
+    deleteUntriedAlerts(context.db, ids).catch((err) =>
+      context.log.warn({ err }, "alerts not called off"),
+    );
+  if (!takenByServer.has(context)) takenByServer.set(context, createBatcher(callOffAlerts));
+  return takenByServer.get(context);
+}
+
+/** A locked phone can leave its socket open, so only an answer shows that an app took the news. */
+export function pushNotification(context, { connection, event: { urgent, ...event } }) {
+  connection.send(event);
+  if (urgent) connection.whenReceived(() => takenAt(context).add(event.notification.id));
+}
