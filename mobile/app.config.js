@@ -1,3 +1,34 @@
+import { withEntitlementsPlist } from "expo/config-plugins";
+
+const apiUrl = process.env.API_URL?.replace(/\/+$/, "");
+const appId = process.env.APP_ID || "com.fourways.roadside";
+const buildNumber = process.env.BUILD_NUMBER || "1";
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+
+if (!/^https?:\/\/\S+$/.test(apiUrl)) {
+  throw new Error("Set API_URL to the server's address, like https://api.example.com.");
+}
+
+const PAGE_COLOR = "#060A13";
+
+// Libraries ask for these on behalf of features that Fourways does not use.
+const UNUSED_PERMISSIONS = [
+  "ACCESS_WIFI_STATE",
+  "READ_EXTERNAL_STORAGE",
+  "RECEIVE_BOOT_COMPLETED",
+  "SYSTEM_ALERT_WINDOW",
+  "USE_BIOMETRIC",
+  "USE_FINGERPRINT",
+];
+
+/** Our notifications are local, so the app needs no right to Apple's push service. */
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
+
 export default {
   name: "Fourways",
   slug: "fourways",
@@ -6,6 +37,60 @@ export default {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "dark",
-  plugins: ["expo-router"],
-  extra: { apiUrl: process.env.API_URL },
+  backgroundColor: PAGE_COLOR,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: appId,
+    versionCode: Number(buildNumber),
+    // Drafts and cached jobs hold places and phone numbers.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon-foreground.png",
+      monochromeImage: "./assets/icon-foreground.png",
+      backgroundImage: "./assets/icon-background.png",
+    },
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    // Mods run from last to first, so this one has the final word.
+    withoutRemotePush,
+    "expo-router",
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash.png", imageWidth: 96, backgroundColor: PAGE_COLOR },
+    ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#5B8CFF" }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Fourways uses your location to show providers where your truck is, or to set your shop's base.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission:
+          "Fourways uses the camera for photos of the problem and the finished work.",
+        photosPermission: "Fourways adds the photos you pick to a request or a chat.",
+        microphonePermission: false,
+      },
+    ],
+    ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+  ],
+  extra: {
+    apiUrl,
+    hasMapsKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
+  },
 };
