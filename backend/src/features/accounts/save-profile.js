@@ -27,7 +27,7 @@ async function saveBusiness(tx, account, profile) {
   await upsertProviderProfile(tx.db, account.id, { ...NEW_PROVIDER, ...profile });
 
   const withdrawn = await withdrawUnmatchedQuotes(tx, account.id);
-  if (profile.keep_quotes && withdrawn?.length > 0) {
+  if (profile.keep_quotes && withdrawn.length > 0) {
     throw conflict("quotes_at_stake", "This change would withdraw quotes that are still pending.", {
       quotes: withdrawn.length,
     });

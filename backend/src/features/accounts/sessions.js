@@ -2,6 +2,8 @@ import { hash, randomBytes } from "node:crypto";
 
 import { after, DAY } from "@fourways/domain/time";
 
+import { closeSockets } from "#src/platform/socket";
+
 import { deleteSession, extendSession, findSession, insertSession } from "./session-sql.js";
 
 const SESSION_LIFE = 90 * DAY;
@@ -33,4 +35,5 @@ export async function authenticate({ db, clock }, token) {
 
 export async function signOut(context, user) {
   await deleteSession(context.db, user.session_id);
+  closeSockets(context, { userId: user.id, sessionId: user.session_id });
 }

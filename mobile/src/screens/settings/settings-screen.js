@@ -5,6 +5,7 @@ import { SectionTitle, TabHeader } from "#src/components/header";
 import { ListRow } from "#src/components/list-row";
 import { Screen } from "#src/components/screen";
 import { useUser } from "#src/hooks/use-account";
+import { PushPermissionRow } from "#src/screens/notifications/push-permission-row";
 
 import { AlertsRow } from "./alerts-row.js";
 import { AvailabilityRow } from "./availability-button.js";
@@ -44,6 +45,7 @@ export function SettingsScreen() {
       {user.provider ? <ProviderRows /> : <TruckerRows />}
 
       <SectionTitle title="Notifications" />
+      <PushPermissionRow />
       <AlertsRow value={alerts.value} onChange={alerts.set} />
       <NotSavedSheet change={alerts.change} />
 
