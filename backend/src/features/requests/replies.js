@@ -65,6 +65,7 @@ export const requestReply = requestCore
     photos: z.array(photoReply),
     quotes: z.array(quoteReply),
     rating: ratingReply.nullable(),
+    unread_messages: z.int(),
     ...moneyFields,
   })
   .meta({ id: "Request" });

@@ -1,4 +1,5 @@
 import { moneyOfRequest, totalOfRequest } from "#src/features/bookings/money-view";
+import { unreadMessagesOf } from "#src/features/chat/message-sql";
 import { photosOfRequest } from "#src/features/photos/photo-sql";
 import {
   pendingQuoteCount,
@@ -26,6 +27,7 @@ export const selectRequestDetail = (db, id, viewerId) =>
       ${photosOfRequest} as photos,
       ${quotesOfRequest(viewerId)} as quotes,
       ${ratingOfRequest} as rating,
+      ${unreadMessagesOf(viewerId)} as unread_messages,
       ${moneyOfRequest} as money
     from service_requests r left join provider_profiles p on p.user_id = ${viewerId}
     where r.id = ${id}`);
