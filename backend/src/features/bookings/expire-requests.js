@@ -1,8 +1,10 @@
-import { notify } from "#src/features/notifications/notify";
+import { movePaymentsOf } from "#src/features/payments/payment-state";
 import { closePendingQuotes } from "#src/features/quotes/quote-state";
 import { lockLapsedRequests } from "#src/features/requests/request-sql";
 import { moveRequest } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
+
+import { authorsOf, nameOfJob, tell } from "./announce.js";
 
 const BATCH = 50;
 
@@ -20,12 +22,14 @@ export async function expireRequests(context) {
 
 async function expire(tx, request) {
   await moveRequest(tx, request, "expire", { updated_at: request.expires_at });
-  await closePendingQuotes(tx, request, "expired");
-  await notify(tx, {
-    to: [request.trucker_id],
-    type: "status_changed",
-    requestId: request.id,
+  const quotes = await closePendingQuotes(tx, request, "expired");
+  await movePaymentsOf(tx, request, "abandoned");
+  await tell(tx, request, [request.trucker_id], {
     title: "Your request expired",
     body: `${request.service_label}. Post it again if you still need help.`,
+  });
+  await tell(tx, request, authorsOf(quotes), {
+    title: "A request you quoted expired",
+    body: nameOfJob(request),
   });
 }

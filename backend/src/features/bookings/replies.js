@@ -1,8 +1,28 @@
 import * as z from "zod";
 
+import { refundReply } from "#src/features/earnings/replies";
+import { paymentReply } from "#src/features/payments/replies";
+
+export const extraReply = z
+  .strictObject({
+    id: z.guid(),
+    request_id: z.guid(),
+    description: z.string(),
+    amount_cents: z.int(),
+    status: z.enum(["pending", "approved", "declined", "lapsed", "voided"]),
+    created_at: z.iso.datetime(),
+    answered_at: z.iso.datetime().nullable(),
+  })
+  .meta({ id: "Extra" });
+
 export const moneyFields = {
-  payment: z.null(),
-  payment_pending: z.boolean(),
-  extras: z.array(z.never()),
-  total_cents: z.int().nullable(),
+  payment: paymentReply.nullable().describe("The latest payment for the quote"),
+  payment_pending: z.boolean().describe("A hold or a capture is waiting on the processor"),
+  extras: z.array(extraReply),
+  total_cents: z.int().nullable().describe("What the job costs as it stands, before refunds"),
+  held_cents: z.int(),
+  captured_cents: z.int(),
+  due_cents: z.int().describe("What failed to capture, for the trucker to pay again"),
+  refunds: z.array(refundReply),
+  refunded_cents: z.int(),
 };

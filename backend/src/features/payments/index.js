@@ -1,1 +1,9 @@
-export const payments = { routes: [] };
+import { SECOND } from "@fourways/domain/time";
+
+import { sweepRemovedMethods } from "./payment-methods.js";
+import { routes } from "./routes.js";
+
+export const payments = {
+  routes,
+  sweeps: [{ name: "remove cards", every: 15 * SECOND, run: sweepRemovedMethods }],
+};

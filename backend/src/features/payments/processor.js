@@ -31,7 +31,7 @@ export const UNKNOWN = Object.freeze({ state: "unknown" });
 /** Calls the processor. A throw, or ten seconds of silence, resolves to `UNKNOWN`. */
 export async function askProcessor({ processor, log }, method, args) {
   try {
-    return await pTimeout(processor[method](args), { milliseconds: PATIENCE });
+    return await pTimeout(Promise.resolve(processor[method](args)), { milliseconds: PATIENCE });
   } catch (err) {
     log.warn({ err, method, ref: args.ref }, "the processor did not answer");
     return UNKNOWN;
@@ -44,3 +44,14 @@ export async function needProcessor(context, method, args) {
   if (answer === UNKNOWN) throw processorTimeout("The payment service isn't answering. Try again.");
   return answer;
 }
+
+/** Asks the processor to capture, void or look up a payment. Resolves to a Charge or `UNKNOWN`. */
+export const askAboutCharge = (context, method, payment, args) =>
+  askProcessor(context, method, {
+    ref: payment.id,
+    txnId: payment.processor_txn_id ?? undefined,
+    ...args,
+  });
+
+/** Whether the charge holds no money, and never will. `not_found` does not prove that. */
+export const isReleased = (charge) => ["voided", "expired", "declined"].includes(charge.state);

@@ -1,0 +1,48 @@
+import { authorizeSchema, requestPaymentSchema } from "@fourways/domain/schemas/payments";
+
+import { paymentOutcomeReply } from "#src/features/payments/replies";
+import { showRequest } from "#src/features/requests/views";
+
+import { acceptQuote } from "./accept-quote.js";
+import { voidBooking } from "./cancel-request.js";
+import { collectPayments } from "./collect-payments.js";
+
+const outcomeOf = ({ status, processor_txn_id }) => ({ status, processor_txn_id });
+
+/** What the phone's PaymentGateway calls. */
+export const gatewayRoutes = [
+  {
+    method: "post",
+    path: "/payments/authorize",
+    summary: "The same as accepting the quote",
+    access: "trucker",
+    body: authorizeSchema,
+    reply: paymentOutcomeReply,
+    async handle(context, { user, body }) {
+      await acceptQuote(context, user, body.request_id, body.quote_id);
+      return outcomeOf((await showRequest(context, user, body.request_id)).payment);
+    },
+  },
+  {
+    method: "post",
+    path: "/payments/capture",
+    summary: "Retry a capture. From the trucker, pay again for one that failed",
+    access: "either_role",
+    body: requestPaymentSchema,
+    reply: paymentOutcomeReply,
+    handle: async (context, { user, body }) =>
+      outcomeOf(await collectPayments(context, user, body.request_id)),
+  },
+  {
+    method: "post",
+    path: "/payments/void",
+    summary: "Cancel an assigned job at no charge",
+    access: "trucker",
+    body: requestPaymentSchema,
+    reply: paymentOutcomeReply,
+    async handle(context, { user, body }) {
+      await voidBooking(context, user, body.request_id);
+      return outcomeOf((await showRequest(context, user, body.request_id)).payment);
+    },
+  },
+];

@@ -1,0 +1,49 @@
+import { findPaymentsToCheck } from "#src/features/payments/payment-sql";
+import { checkLater, movePayment } from "#src/features/payments/payment-state";
+import { UNKNOWN } from "#src/features/payments/processor";
+
+import { capturePayment, releaseUncollected } from "./capture-payment.js";
+import { voidPayment } from "./void-payment.js";
+
+const BATCH = 50;
+
+/** What finishes a payment in each unfinished state. Any of them can safely run twice at once. */
+const NEXT_STEP = {
+  authorizing: abandonAttempt,
+  awaiting_bank: abandonAttempt,
+  abandoned: voidPayment,
+  voiding: voidPayment,
+  capturing: capturePayment,
+  uncollected: releaseUncollected,
+};
+
+// Abandoning and assigning both move the same row, and only one of them can. So the hold that is
+// voided here is never one that another server is about to assign a job on.
+async function abandonAttempt(context, attempt) {
+  const abandoned = await movePayment(context, attempt, "abandoned");
+  if (abandoned) await voidPayment(context, abandoned);
+}
+
+/**
+ * Carries out the intents that were committed for `payments`. It does not reject when one fails:
+ * the intent stands, and the sweep comes back to it.
+ */
+export const settlePayments = (context, payments) =>
+  Promise.all(
+    payments.map((payment) =>
+      NEXT_STEP[payment.state](context, payment).catch((err) => {
+        context.log.error({ err, ref: payment.id }, "a payment could not be settled");
+        return checkLater(context, payment, UNKNOWN);
+      }),
+    ),
+  );
+
+/** Finishes whatever a crash or a timeout left between the steps. */
+export async function sweepPayments(context) {
+  const startedAt = context.clock.now();
+  let due;
+  do {
+    due = await findPaymentsToCheck(context.db, startedAt, BATCH);
+    await settlePayments(context, due);
+  } while (due.length === BATCH);
+}

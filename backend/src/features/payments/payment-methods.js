@@ -1,0 +1,65 @@
+import { MAX_PAYMENT_METHODS } from "@fourways/domain/schemas/payments";
+
+import { invalid, notFound } from "#src/platform/errors";
+
+import {
+  deleteRemovedMethod,
+  findUnusedRemovedMethod,
+  findUnusedRemovedMethods,
+  markMethodRemoved,
+  markMethodSelected,
+  markMethodsRemoved,
+  selectMethods,
+  upsertMethod,
+} from "./method-sql.js";
+import { clearCardsFromPayments } from "./payment-sql.js";
+import { askProcessor, needProcessor, UNKNOWN } from "./processor.js";
+
+const REMOVALS_PER_SWEEP = 50;
+
+export async function startCardEntry(context, user) {
+  const { url } = await needProcessor(context, "startCardEntry", { userId: user.id });
+  return { url };
+}
+
+export async function savePaymentMethod(context, user, token) {
+  const { db, clock, config } = context;
+  const saved = await selectMethods(db, user.id);
+  if (saved.length >= MAX_PAYMENT_METHODS * config.rateLimitFactor) {
+    throw invalid({ token: `You have ${saved.length} saved cards. Remove one to add another.` });
+  }
+
+  const card = await needProcessor(context, "saveMethod", { userId: user.id, token });
+  if (!card) throw invalid({ token: "That card couldn't be saved. Enter it again." });
+  return upsertMethod(db, user.id, card, clock.now());
+}
+
+export async function selectPaymentMethod({ db }, user, id) {
+  const method = await markMethodSelected(db, user.id, id);
+  if (!method) throw notFound("card");
+  return method;
+}
+
+export async function removePaymentMethod(context, user, id) {
+  const { db, clock } = context;
+  if (!(await markMethodRemoved(db, user.id, id, clock.now()))) throw notFound("card");
+
+  const unused = await findUnusedRemovedMethod(db, id);
+  if (unused) await removeFromProcessor(context, unused);
+}
+
+/** For the deletion of an account. The sweep then removes the cards from the processor. */
+export async function forgetPaymentMethods({ db, clock }, userId) {
+  await markMethodsRemoved(db, userId, clock.now());
+  await clearCardsFromPayments(db, userId);
+}
+
+export async function sweepRemovedMethods(context) {
+  const unused = await findUnusedRemovedMethods(context.db, REMOVALS_PER_SWEEP);
+  await Promise.all(unused.map((method) => removeFromProcessor(context, method)));
+}
+
+async function removeFromProcessor(context, method) {
+  const answer = await askProcessor(context, "removeMethod", { methodRef: method.method_ref });
+  if (answer !== UNKNOWN) await deleteRemovedMethod(context.db, method.id);
+}

@@ -1,0 +1,93 @@
+import { CURRENCY, platformFee } from "@fourways/domain/money";
+
+import { sql } from "#src/platform/database";
+
+import { selectedMethodOf } from "./method-sql.js";
+
+export const paymentColumns = sql`
+  id, request_id, trucker_id, kind, quote_id, extra_id, amount_cents, currency, method_ref, state,
+  status, processor_txn_id, decline_code, action_url, check_at, created_at, updated_at`;
+
+/** An item is what one payment pays for: a request's job, or one of its extras. */
+const isFor = (item) =>
+  sql`request_id = ${item.request_id} and extra_id is not distinct from ${item.extra_id}`;
+
+const undecidedAttemptFor = (item) => sql`
+  select ${paymentColumns} from payments
+  where ${isFor(item)} and state in ('authorizing', 'awaiting_bank')`;
+
+export const findPayment = (db, id) =>
+  db.first(sql`select ${paymentColumns} from payments where id = ${id}`);
+
+export const findUndecidedAttempt = (db, item) => db.first(undecidedAttemptFor(item));
+
+export const findUncollected = (db, item) =>
+  db.first(sql`
+    select ${paymentColumns} from payments where ${isFor(item)} and state = 'uncollected'`);
+
+/** The payments of a request that have come due, collected or not. The job's own is first. */
+export const findCharged = (db, requestId) =>
+  db.all(sql`
+    select ${paymentColumns} from payments
+    where request_id = ${requestId} and state in ('capturing', 'uncollected', 'captured', 'refunded')
+    order by extra_id is not null, position`);
+
+export const findPaymentsToCheck = (db, now, limit) =>
+  db.all(sql`
+    select ${paymentColumns} from payments where check_at <= ${now} order by check_at limit ${limit}`);
+
+/** All that decides whether a trucker can try to pay for an item, in one round trip. */
+export const selectPayerStanding = (db, truckerId, item) =>
+  db.first(sql`
+    select ${selectedMethodOf(truckerId)} as card,
+      (select to_json(attempt) from (${undecidedAttemptFor(item)}) attempt) as attempt,
+      (select request_id from payments where trucker_id = ${truckerId} and state = 'uncollected'
+        limit 1) as unpaid_request_id`);
+
+export const insertPayment = (db, payment, card) =>
+  db.first(sql`
+    insert into payments (request_id, trucker_id, kind, quote_id, extra_id, held_cents,
+      amount_cents, platform_fee_cents, currency, method_ref, card_brand, card_last4, state,
+      check_at, created_at, updated_at)
+    values (${payment.request_id}, ${payment.trucker_id}, ${payment.kind}, ${payment.quote_id},
+      ${payment.extra_id}, ${payment.amount_cents}, ${payment.amount_cents},
+      ${platformFee(payment.amount_cents)}, ${CURRENCY}, ${card.method_ref}, ${card.brand},
+      ${card.last4}, ${payment.state}, ${payment.check_at}, ${payment.updated_at},
+      ${payment.updated_at})
+    returning ${paymentColumns}`);
+
+const updateWhere = (condition, fromStates, changes) => sql`
+  update payments
+  set state = ${changes.state}, updated_at = ${changes.updated_at}, check_at = ${changes.check_at},
+    captured_at = coalesce(${changes.captured_at}, captured_at),
+    processor_txn_id = coalesce(${changes.processor_txn_id}, processor_txn_id),
+    decline_code = coalesce(${changes.decline_code}, decline_code),
+    action_url = coalesce(${changes.action_url}, action_url)
+  where ${condition} and state = any (${fromStates})
+  returning ${paymentColumns}`;
+
+export const updatePayment = (db, id, fromStates, changes) =>
+  db.first(updateWhere(sql`id = ${id}`, fromStates, changes));
+
+export const updatePaymentsOf = (db, requestId, fromStates, changes) =>
+  db.all(
+    updateWhere(sql`request_id = ${requestId} and state <> ${changes.state}`, fromStates, changes),
+  );
+
+export const updateCheckTime = (db, payment, checkAt) =>
+  db.run(sql`
+    update payments set check_at = ${checkAt}
+    where id = ${payment.id} and state = ${payment.state} and check_at is not null`);
+
+/** Turns the hold behind a request's quote into the payment of its callout fee. */
+export const lowerToCalloutFee = (db, requestId, feeCents) =>
+  db.first(sql`
+    update payments
+    set kind = 'callout_fee', amount_cents = ${feeCents}, platform_fee_cents = ${platformFee(feeCents)}
+    where request_id = ${requestId} and kind = 'job' and state = 'authorized'
+    returning ${paymentColumns}`);
+
+export const clearCardsFromPayments = (db, truckerId) =>
+  db.run(sql`
+    update payments set card_brand = null, card_last4 = null, action_url = null
+    where request_id in (select id from service_requests where trucker_id = ${truckerId})`);

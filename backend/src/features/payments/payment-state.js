@@ -1,0 +1,96 @@
+import { after, DAY, MINUTE, SECOND } from "@fourways/domain/time";
+
+import { insertPayment, updateCheckTime, updatePayment, updatePaymentsOf } from "./payment-sql.js";
+
+const UNDECIDED = ["authorizing", "awaiting_bank"];
+const BANK_CHECK_WINDOW = 15 * MINUTE;
+
+const within = (delay) => (now) => after(now, delay);
+// Whoever commits an intent gets the first try at it.
+const shortly = within(5 * SECOND);
+
+/**
+ * Every state of a payment, and those that it can follow. A state with `checkAt` is unfinished:
+ * unless something moves the payment on first, the sweep takes it up at that time.
+ */
+const STATES = {
+  // We are asking for a hold.
+  authorizing: { from: UNDECIDED, checkAt: within(30 * SECOND) },
+  // The bank wants to hear from the cardholder first.
+  awaiting_bank: {
+    from: UNDECIDED,
+    checkAt: (_now, payment) => after(payment.created_at, BANK_CHECK_WINDOW),
+  },
+  declined: { from: UNDECIDED },
+  // We gave up on the attempt. It can never be captured, and any hold that turns up is voided.
+  abandoned: { from: [...UNDECIDED, "abandoned"], checkAt: within(0) },
+
+  // The hold stands behind a running job.
+  authorized: { from: UNDECIDED },
+  voiding: { from: ["authorized"], checkAt: shortly },
+  voided: { from: ["voiding", "abandoned"] },
+
+  capturing: { from: ["authorized"], checkAt: shortly },
+  // The capture failed, so the trucker owes this. What is left of the hold is released.
+  uncollected: { from: ["capturing"], checkAt: shortly },
+  // The trucker paid again, and a newer payment has taken this one's place.
+  replaced: { from: ["uncollected"] },
+  // Of two tries at once, one can be refused and the other go through.
+  captured: { from: ["capturing", "uncollected"] },
+  refunded: { from: ["captured"] },
+};
+
+export const isCollected = (payment) => ["captured", "refunded"].includes(payment.state);
+
+export const totalOf = (payments) =>
+  payments.reduce((sum, { amount_cents }) => sum + amount_cents, 0);
+
+/** The columns that change when `payment` enters `state`, on the word of the processor's `charge`. */
+const changesFor = (state, now, payment, charge = {}) => ({
+  state,
+  updated_at: now,
+  check_at: STATES[state].checkAt?.(now, payment),
+  captured_at: state === "captured" ? now : null,
+  processor_txn_id: charge.txnId,
+  decline_code: charge.declineCode,
+  action_url: charge.actionUrl,
+});
+
+/** Records the intent to ask for a hold on `card`. */
+export const startPayment = ({ db, clock }, payment, card) =>
+  insertPayment(db, { ...payment, ...changesFor("authorizing", clock.now()) }, card);
+
+/**
+ * Moves a payment to `state` and returns it. Resolves to nothing if the payment has meanwhile gone
+ * where that is not allowed, so of any callers who race, only one gets to act on the move.
+ */
+export const movePayment = ({ db, clock }, payment, state, charge) =>
+  updatePayment(
+    db,
+    payment.id,
+    STATES[state].from,
+    changesFor(state, clock.now(), payment, charge),
+  );
+
+/** Moves each of a locked request's payments that can go to `state`, and returns those. */
+export const movePaymentsOf = ({ db, clock }, request, state) =>
+  updatePaymentsOf(db, request.id, STATES[state].from, changesFor(state, clock.now()));
+
+/** Leaves a payment to the sweep, after an answer that settled nothing. */
+export function checkLater({ db, clock }, payment, charge) {
+  const now = clock.now();
+  const delay = delayAfter(payment, charge, now - payment.updated_at);
+  return updateCheckTime(db, payment, delay && after(now, delay));
+}
+
+export const stopChecking = ({ db }, payment) => updateCheckTime(db, payment, null);
+
+// Money that may be held is chased for ever. A hold that has not appeared is awaited for a day.
+function delayAfter(payment, charge, waited) {
+  const isOnlyWatched =
+    payment.state === "abandoned" && ["not_found", "requires_action"].includes(charge.state);
+
+  if (waited < MINUTE) return 10 * SECOND;
+  if (waited < 15 * MINUTE || !isOnlyWatched) return 50 * SECOND;
+  return waited < DAY ? 15 * MINUTE : null;
+}
