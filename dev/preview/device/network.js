@@ -1,1 +1,9 @@
-export const network = {};
+export const network = {
+  onChange(listener) {
+    const listening = new AbortController();
+    for (const type of ["online", "offline"]) {
+      window.addEventListener(type, () => listener(), { signal: listening.signal });
+    }
+    return () => listening.abort();
+  },
+};

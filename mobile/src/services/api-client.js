@@ -1,8 +1,17 @@
 import { SECOND } from "@fourways/domain/time";
 
-const CALL_TIMEOUT = 15 * SECOND;
+import { useConnection } from "#src/state/connection";
 
-/** A failed call. `status` is 0, and `code` "offline" or "timeout", when no answer came. */
+const CALL_TIMEOUT = 15 * SECOND;
+const PROBE_TIMEOUT = 8 * SECOND;
+
+const NO_ANSWER = {
+  offline: "No connection. Try again when you have signal.",
+  timeout: "This is taking too long. Try again.",
+  unavailable: "Fourways isn't answering. Try again in a moment.",
+};
+
+/** A failed call. A `status` of 0 means that our API gave no answer, so a write may have happened. */
 export class ApiError extends Error {
   constructor(status, { message, ...details }) {
     super(message);
@@ -10,43 +19,91 @@ export class ApiError extends Error {
   }
 }
 
-const OFFLINE = { code: "offline", message: "No connection. Try again when you have signal." };
-const TIMEOUT = { code: "timeout", message: "This is taking too long. Try again." };
+const noAnswer = (code) => new ApiError(0, { code, message: NO_ANSWER[code] });
+
+/** The timeout covers the body too: a weak link can stall halfway through one. */
+async function fetchText(url, { timeout, signal, ...request }) {
+  const deadline = new AbortController();
+  const abort = () => deadline.abort();
+  const timer = setTimeout(abort, timeout);
+  signal?.addEventListener("abort", abort);
+  if (signal?.aborted) abort();
+  try {
+    const response = await fetch(url, { ...request, signal: deadline.signal });
+    return { status: response.status, text: await response.text() };
+  } catch {
+    throw noAnswer(deadline.signal.aborted ? "timeout" : "offline");
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abort);
+  }
+}
+
+/** A proxy's error page and a truck stop's Wi-Fi login are not answers, whatever their status. */
+function readAnswer({ status, text }) {
+  if (status === 204) return { status, reply: null };
+  let reply;
+  try {
+    reply = JSON.parse(text);
+  } catch {
+    throw noAnswer("unavailable");
+  }
+  if (status >= 300 && !reply?.error?.message) throw noAnswer("unavailable");
+  return { status, reply };
+}
 
 export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
-  async function call(method, path, { body, query, timeout = CALL_TIMEOUT } = {}) {
+  let answers = 0;
+  let probe = null;
+
+  async function exchange(path, request) {
+    const answer = readAnswer(await fetchText(baseUrl + path, request));
+    answers++;
+    useConnection.setState({ isOnline: true, isServerDown: false });
+    return answer;
+  }
+
+  async function askHealth() {
+    const answersBefore = answers;
+    await exchange("/health", { timeout: PROBE_TIMEOUT }).catch(({ code }) => {
+      if (answers > answersBefore) return;
+      useConnection.setState({ isOnline: false, isServerDown: code === "unavailable" });
+    });
+    probe = null;
+    return useConnection.getState().isOnline;
+  }
+
+  /** Resolves to whether we are online. Nothing else can decide that we are not. */
+  const checkConnection = () => (probe ??= askHealth());
+
+  async function call(method, path, { body, query, timeout = CALL_TIMEOUT, signal } = {}) {
     const token = getToken();
     const given = Object.entries(query ?? {}).filter(([, value]) => value != null);
     const search = given.length > 0 ? `?${new URLSearchParams(given)}` : "";
     const isForm = body instanceof FormData;
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), timeout);
 
-    let response, reply;
-    try {
-      response = await fetch(baseUrl + path + search, {
-        method,
-        headers: {
-          ...(token && { Authorization: `Bearer ${token}` }),
-          ...(body && !isForm && { "Content-Type": "application/json" }),
-        },
-        body: isForm ? body : JSON.stringify(body),
-        signal: deadline.signal,
-      });
-      reply = response.status === 204 ? null : await response.json();
-    } catch {
-      throw new ApiError(0, deadline.signal.aborted ? TIMEOUT : OFFLINE);
-    } finally {
-      clearTimeout(timer);
-    }
+    const { status, reply } = await exchange(path + search, {
+      method,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(body && !isForm && { "Content-Type": "application/json" }),
+      },
+      body: isForm ? body : JSON.stringify(body),
+      timeout,
+      signal,
+    }).catch((error) => {
+      checkConnection();
+      throw error;
+    });
 
-    if (response.ok) return reply;
-    if (response.status === 401 && token === getToken()) onUnauthorized();
-    throw new ApiError(response.status, reply.error);
+    if (status < 300) return reply;
+    if (status === 401 && token === getToken()) onUnauthorized();
+    throw new ApiError(status, reply.error);
   }
 
   return {
     baseUrl,
+    checkConnection,
     get: (path, query, options) => call("GET", path, { query, ...options }),
     post: (path, body, options) => call("POST", path, { body, ...options }),
     put: (path, body, options) => call("PUT", path, { body, ...options }),

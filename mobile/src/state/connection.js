@@ -1,3 +1,4 @@
 import { create } from "zustand";
 
-export const useConnection = create(() => ({ isOnline: true }));
+/** Whether our API answers. `isServerDown` means that something else answered in its place. */
+export const useConnection = create(() => ({ isOnline: true, isServerDown: false }));

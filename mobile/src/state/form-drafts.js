@@ -1,4 +1,5 @@
 import { DAY } from "@fourways/domain/time";
+import * as z from "zod";
 
 import { createAccountStore } from "./account-store.js";
 
@@ -8,6 +9,9 @@ const KEPT_FOR = 7 * DAY;
 export const useFormDrafts = createAccountStore({
   name: "form-drafts",
   version: 1,
+  schema: z.object({
+    forms: z.record(z.string(), z.object({ values: z.looseObject({}), savedAt: z.number() })),
+  }),
   initial: { forms: {} },
 });
 
