@@ -1,0 +1,47 @@
+import { uploadPhoto } from "#src/services/upload-photo";
+import { useFormDrafts, writeFormDraft } from "#src/state/form-drafts";
+
+import { usePhotoPicker } from "./use-photo-picker.js";
+import { usePorts } from "./use-ports.js";
+import { useRequestMutation } from "./use-requests.js";
+
+/**
+ * A job's optional final photo, for a FinalPhoto. It is uploaded as soon as it is picked, and kept
+ * on the phone until that works. Complete should wait while `isPending`.
+ */
+export function useFinalPhoto(request) {
+  const ports = usePorts();
+  const key = `final-photo/${request.id}`;
+  const unsent = useFormDrafts(({ forms }) => forms[key]?.values);
+  const sent = request.photos.find((photo) => photo.kind === "completion");
+
+  function forget(photo) {
+    writeFormDraft(key);
+    ports.camera.discard(photo.file);
+  }
+
+  const upload = useRequestMutation(request.id, (photo) =>
+    uploadPhoto(ports, request.id, photo, { kind: "completion" }),
+  );
+  const removal = useRequestMutation(request.id, () =>
+    ports.api.delete(`/requests/${request.id}/photos/completion`),
+  );
+  const send = (photo) => upload.mutate(photo, { onSuccess: () => forget(photo) });
+  const picker = usePhotoPicker((photo) => {
+    writeFormDraft(key, photo);
+    send(photo);
+  });
+
+  const unsentStatus = upload.isPending ? "waiting" : "failed";
+  return {
+    photo: sent ? { ...sent, status: "uploaded" } : unsent && { ...unsent, status: unsentStatus },
+    picker,
+    error: sent ? removal.error : unsent && upload.error,
+    isPending: picker.preparing > 0 || removal.isPending || Boolean(unsent && !sent),
+    retry: () => send(unsent),
+    remove() {
+      if (unsent) forget(unsent);
+      removal.mutate();
+    },
+  };
+}
