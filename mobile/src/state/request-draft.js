@@ -1,14 +1,41 @@
+import { HOUR } from "@fourways/domain/time";
 import { randomUUID } from "expo-crypto";
+import * as z from "zod";
 
 import { createAccountStore } from "./account-store.js";
 
 export const STEP = { service: 1, location: 2, details: 3, review: 4 };
 
-/** The request that a trucker is writing. `errors` are the fields that were last refused. */
+const PLACE_TRUSTED_FOR = HOUR;
+const NO_DRAFT = { draft: null, errors: {}, submission: null, mayHaveArrived: false };
+
+const point = z.looseObject({ lat: z.number(), lng: z.number() });
+
+/**
+ * The request that a trucker is writing, and how far it is on its way:
+ *
+ *   errors           the fields that were last refused; `form` holds any other refusal
+ *   submission       set by Submit: `from` (where the phone was), `isDelayed` once it has had to
+ *                    wait, and `movedTo` while the trucker is asked which place to send
+ *   mayHaveArrived   a try at posting it got no verdict
+ */
 export const useRequestDraft = createAccountStore({
   name: "request-draft",
   version: 1,
-  initial: { draft: null, errors: {} },
+  schema: z.looseObject({
+    draft: z
+      .looseObject({
+        id: z.string(),
+        step: z.enum(STEP),
+        place: point.nullable(),
+        answers: z.looseObject({}),
+        description: z.string(),
+        photos: z.array(z.looseObject({ status: z.enum(["waiting", "uploaded", "failed"]) })),
+      })
+      .nullable(),
+    errors: z.record(z.string(), z.string()),
+  }),
+  initial: NO_DRAFT,
 });
 
 export function startDraft(fields) {
@@ -23,15 +50,67 @@ export function startDraft(fields) {
     urgency: "emergency",
     scheduled_for: null,
     photos: [],
+    editedAt: Date.now(),
     ...fields,
   };
-  useRequestDraft.setState({ draft, errors: {} });
+  useRequestDraft.setState({ ...NO_DRAFT, draft });
 }
+
+/** Goes on with the draft, or starts one. A truck may have left the place in an old draft. */
+export function resumeDraft() {
+  const { draft } = useRequestDraft.getState();
+  if (!draft) return startDraft();
+  if (Date.now() - draft.editedAt < PLACE_TRUSTED_FOR) return;
+  updateDraft({
+    step: Math.min(draft.step, STEP.location),
+    place: draft.place?.source === "gps" ? null : draft.place,
+  });
+}
+
+/** The part of a draft that a field of the API comes from. */
+export const draftKeyOf = (field) =>
+  ["lat", "lng", "address"].includes(field) ? "place" : field.split(".")[0];
 
 /** `change` is a patch, or a function from the draft to one. */
 export function updateDraft(change) {
-  const { draft } = useRequestDraft.getState();
+  const { draft, errors } = useRequestDraft.getState();
   if (!draft) return;
   const patch = typeof change === "function" ? change(draft) : change;
-  useRequestDraft.setState({ draft: { ...draft, ...patch } });
+  const standing = Object.entries(errors).filter(([field]) => !(draftKeyOf(field) in patch));
+  useRequestDraft.setState({
+    draft: { ...draft, ...patch, editedAt: Date.now() },
+    errors: Object.fromEntries(standing),
+  });
+}
+
+/** Whether losing the draft would lose anything that the trucker entered. */
+export const hasEntries = (draft) =>
+  Boolean(draft?.description || draft?.photos.length || draft?.step > STEP.location);
+
+export const photosThatAre = (status, draft) =>
+  draft.photos.filter((photo) => photo.status === status);
+
+export const addDraftPhoto = (photo) =>
+  updateDraft(({ photos }) => ({ photos: [...photos, { ...photo, status: "waiting" }] }));
+
+export const markDraftPhotos = (marked, status, problem) =>
+  updateDraft(({ photos }) => ({
+    photos: photos.map((photo) => (isAmong(marked, photo) ? { ...photo, status, problem } : photo)),
+  }));
+
+export function removeDraftPhotos(camera, removed) {
+  updateDraft(({ photos }) => ({ photos: photos.filter((photo) => !isAmong(removed, photo)) }));
+  discardFiles(camera, removed);
+}
+
+export function clearDraft(camera) {
+  const { draft } = useRequestDraft.getState();
+  useRequestDraft.setState(NO_DRAFT);
+  discardFiles(camera, draft?.photos ?? []);
+}
+
+const isAmong = (photos, { id }) => photos.some((photo) => photo.id === id);
+
+function discardFiles(camera, photos) {
+  for (const { file } of photos) if (file) camera.discard(file);
 }

@@ -1,27 +1,53 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect } from "react";
 
 import { goBack } from "#src/components/header";
-import { startDraft, STEP, updateDraft, useRequestDraft } from "#src/state/request-draft";
+import { Screen } from "#src/components/screen";
+import { useDraftPicker } from "#src/hooks/use-draft-picker";
+import { useServiceType } from "#src/hooks/use-service-types";
+import { chooseService } from "#src/screens/questions/draft-changes";
+import { resumeDraft, STEP, updateDraft, useRequestDraft } from "#src/state/request-draft";
 
-import { StepFrame, StepScreen } from "./step-screen.js";
+import { ReviewStep } from "./review-step.js";
+import { StepFrame } from "./step-screen.js";
 import { stepScreens } from "./steps.js";
+import { UnsentScreen } from "./unsent-screen.js";
 
 export function NewRequestScreen() {
   const { type } = useLocalSearchParams();
-  const { draft, errors } = useRequestDraft();
+  const { draft, errors, submission } = useRequestDraft();
 
   useEffect(() => {
-    if (type) startDraft({ service_type: type, step: STEP.location });
-    else if (!useRequestDraft.getState().draft) startDraft();
+    // The shortcut is used once: coming back to this address must not restart the form.
+    if (type) router.setParams({ type: undefined });
+    if (useRequestDraft.getState().submission) return;
+    resumeDraft();
+    if (type) updateDraft((open) => ({ ...chooseService(open, type), step: STEP.location }));
   }, [type]);
-  if (!draft) return null;
 
+  if (!draft) return <Screen />;
+  if (submission?.isDelayed) return <UnsentScreen draft={draft} />;
+  return <Form draft={draft} errors={errors} isSending={Boolean(submission)} />;
+}
+
+function Form({ draft, errors, isSending }) {
   const { step } = draft;
-  const Step = stepScreens[step] ?? StepScreen;
-  const onBack = () => (step === STEP.service ? goBack() : updateDraft({ step: step - 1 }));
+  const picker = useDraftPicker();
+  const navigation = useNavigation();
+  const { label } = useServiceType(draft.service_type);
+
+  const canStepBack = step > STEP.service && !isSending;
+  const stepBack = () => updateDraft({ step: step - 1 });
+  // Android's back button and the iOS swipe do what the header's Back does.
+  usePreventRemove(canStepBack, ({ data: { action } }) =>
+    ["GO_BACK", "POP"].includes(action.type) ? stepBack() : navigation.dispatch(action),
+  );
+
+  const Step = stepScreens[step] ?? ReviewStep;
+  const formTitle = step === STEP.service ? "New request" : label;
   return (
-    <StepFrame value={{ step, formTitle: "New request", onBack }}>
+    <StepFrame value={{ step, formTitle, picker, onBack: canStepBack ? stepBack : goBack }}>
       <Step
         draft={draft}
         update={updateDraft}

@@ -10,7 +10,7 @@ import { STEP } from "#src/state/request-draft";
 
 const STEPS = Object.values(STEP);
 
-/** What the form tells its steps' frame: `{ step, formTitle, onBack }`. */
+/** What the form shares between its steps: `{ step, formTitle, onBack, picker }`. */
 export const StepFrame = createContext(null);
 
 /** The frame of one step of New Request. `title` is its question; the rest goes to Screen. */

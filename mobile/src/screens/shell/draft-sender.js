@@ -1,1 +1,46 @@
-export const DraftSender = () => null;
+import { useQueryClient } from "@tanstack/react-query";
+import { router, usePathname } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { Button } from "#src/components/button";
+import { Sheet } from "#src/components/sheet";
+import { Text } from "#src/components/text";
+import { usePorts } from "#src/hooks/use-ports";
+import { requestKeys } from "#src/hooks/use-requests";
+import { buzz } from "#src/services/haptics";
+import { startSending } from "#src/services/send-draft";
+import { clearDraft } from "#src/state/request-draft";
+
+/** Sends the draft from whichever screen is open, and shows the request that it became. */
+export function DraftSender() {
+  const ports = usePorts();
+  const queryClient = useQueryClient();
+  const pathname = usePathname();
+  const [wasSentEarlier, setSentEarlier] = useState(false);
+
+  const onSaved = useEffectEvent((request, { isEarlier }) => {
+    queryClient.setQueryData(requestKeys.detail(request.id), request);
+    queryClient.invalidateQueries({ queryKey: requestKeys.lists });
+    clearDraft(ports.camera);
+    buzz();
+    setSentEarlier(isEarlier);
+    if (pathname === "/new-request") router.replace(`/request/${request.id}`);
+    else if (pathname === "/home") router.push(`/request/${request.id}`);
+  });
+  useEffect(() => startSending(ports, (...saved) => onSaved(...saved)), [ports]);
+
+  if (!wasSentEarlier) return null;
+  const close = () => setSentEarlier(false);
+  return (
+    <Sheet
+      title="Your request was already sent"
+      onClose={close}
+      footer={<Button label="Got it" onPress={close} />}
+    >
+      <Text tone="soft">
+        An earlier try got through, so providers see it as it was then. If you changed something
+        that matters since, cancel it and post again.
+      </Text>
+    </Sheet>
+  );
+}
