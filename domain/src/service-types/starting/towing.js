@@ -11,13 +11,19 @@ export const towing = {
       kind: "choice",
       label: "Problem",
       options: [
-        { value: "wont_move", label: "Won't move", says: "Truck won't move and needs a tow" },
+        { value: "wont_move", label: "Won't move", says: "Truck won't move" },
         { value: "stuck", label: "Stuck", says: "Stuck and need a winch-out" },
         { value: "accident", label: "Accident", says: "Need a tow after an accident" },
         { value: "move_trailer", label: "Move a trailer", says: "Need a trailer moved" },
       ],
     },
-    { key: "destination", kind: "place", label: "Tow to", prompt: "Where to?", says: "to {}" },
+    {
+      key: "destination",
+      kind: "place",
+      label: "Tow to",
+      prompt: "Where to?",
+      says: "Take it to {}",
+    },
     {
       key: "unit",
       kind: "choice",
@@ -53,6 +59,14 @@ export const towing = {
       says: "to {} gross",
     },
     {
+      key: "hazmat",
+      kind: "yes_no",
+      label: "Hazmat",
+      prompt: "Hazmat on board?",
+      says_yes: "Hazmat on board",
+      says_no: "No hazmat",
+    },
+    {
       key: "condition",
       kind: "choices",
       label: "It still",
@@ -64,15 +78,6 @@ export const towing = {
         { value: "holds_air", label: "Holds air", says: "holds air" },
       ],
       says: "It still {}",
-    },
-    {
-      key: "hazmat",
-      kind: "yes_no",
-      label: "Hazmat",
-      prompt: "Hazmat on board?",
-      folded: true,
-      says_yes: "Hazmat on board",
-      says_no: "No hazmat",
     },
   ],
   presets: [
