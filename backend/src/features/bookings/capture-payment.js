@@ -53,20 +53,19 @@ const recordCapture = (context, payment, charge) =>
     });
 
     const charged = await findCharged(tx.db, request.id);
-    if (request.status === "completed" && charged.every(isCollected)) {
-      await markPaid(tx, request, charged);
-    } else {
-      announceChange(tx, request);
+    const isJobPaid = request.status === "completed" && charged.every(isCollected);
+    if (isJobPaid) await moveRequest(tx, request, "settle");
+    else announceChange(tx, request);
+
+    // A callout fee that is collected at once is already in the news of the cancellation.
+    const isFeePaidLate = request.status === "cancelled" && payment.created_at > request.ended_at;
+    if (isJobPaid || isFeePaidLate) {
+      await tell(tx, request, [request.provider_id], {
+        title: `Paid: ${formatMoney(totalOf(charged))}`,
+        body: nameOfJob(request),
+      });
     }
   });
-
-async function markPaid(tx, request, payments) {
-  await moveRequest(tx, request, "settle");
-  await tell(tx, request, [request.provider_id], {
-    title: `Paid: ${formatMoney(totalOf(payments))}`,
-    body: nameOfJob(request),
-  });
-}
 
 const recordFailure = (context, payment, charge) =>
   transact(context, async (tx) => {

@@ -2,7 +2,7 @@ import { hasPassed } from "@fourways/domain/time";
 
 import { findPayment, selectPayerStanding } from "#src/features/payments/payment-sql";
 import { movePayment, startPayment } from "#src/features/payments/payment-state";
-import { askAboutCharge, askProcessor, UNKNOWN } from "#src/features/payments/processor";
+import { askAboutCharge, UNKNOWN } from "#src/features/payments/processor";
 import {
   balanceDue,
   noPaymentMethod,
@@ -14,7 +14,7 @@ import { transact } from "#src/platform/context";
 
 import { voidPayment } from "./void-payment.js";
 
-// Any other answer, or none, leaves the attempt abandoned.
+// No other answer decides anything, and nor does silence.
 const STATE_FOR_ANSWER = {
   authorized: "authorized",
   requires_action: "awaiting_bank",
@@ -32,10 +32,12 @@ const STATE_FOR_ANSWER = {
  * Resolves to what `grant` does, or to nothing if the purchase was already made.
  */
 export async function placeHold(context, trucker, purchase) {
-  const attempt = await transact(context, (tx) => openAttempt(tx, trucker, purchase));
+  const { attempt, isShared } = await transact(context, (tx) => openAttempt(tx, trucker, purchase));
   if (!attempt) return;
 
   const charge = await askForHold(context, attempt);
+  // The call that began the attempt may yet be answered, so it is not this one's to abandon.
+  if (isShared && !STATE_FOR_ANSWER[charge.state]) throw paymentInProgress();
 
   const { granted, refusal } = await transact(context, (tx) =>
     recordAnswer(tx, purchase, attempt, charge),
@@ -49,37 +51,40 @@ export async function placeHold(context, trucker, purchase) {
 
 async function openAttempt(tx, trucker, { item, price }) {
   const request = await lockOwnRequest(tx, trucker, item.request_id);
-  const { card, attempt, unpaid_request_id } = await selectPayerStanding(tx.db, trucker.id, item);
+  const { card, earlier, unpaid_request_id } = await selectPayerStanding(tx.db, trucker.id, item);
+  const isLive = earlier && !hasPassed(earlier.check_at, tx.clock.now());
+  const isInFlight = isLive && earlier.state === "authorizing";
 
   // A repeated call carries on under the same ref, so it can't place a second hold.
-  const isLive = attempt && !hasPassed(attempt.check_at, tx.clock.now());
-  const isRepeat =
-    isLive && attempt.quote_id === item.quote_id && attempt.method_ref === card?.method_ref;
-  const resumed = isRepeat && (await movePayment(tx, attempt, "authorizing"));
-  if (resumed) return resumed;
+  if (isLive && earlier.quote_id === item.quote_id && earlier.method_ref === card?.method_ref) {
+    if (isInFlight) return { attempt: earlier, isShared: true };
+    const resumed = await movePayment(tx, earlier, "authorizing");
+    if (resumed) return { attempt: resumed };
+  }
 
   const amount_cents = await price(tx, request);
-  if (amount_cents === null) return null;
-  if (isLive && attempt.state === "authorizing") throw paymentInProgress();
+  if (amount_cents === null) return {};
+  if (isInFlight) throw paymentInProgress();
   if (unpaid_request_id && request.status === "open") throw balanceDue(unpaid_request_id);
   if (!card) throw noPaymentMethod();
 
-  if (attempt) await movePayment(tx, attempt, "abandoned");
-  return startPayment(tx, { ...item, trucker_id: trucker.id, amount_cents }, card);
+  if (earlier) await movePayment(tx, earlier, "abandoned");
+  return {
+    attempt: await startPayment(tx, { ...item, trucker_id: trucker.id, amount_cents }, card),
+  };
 }
 
 function askForHold(context, attempt) {
   const isBackFromBank = attempt.action_url !== null;
   if (isBackFromBank) return askAboutCharge(context, "lookup", attempt);
-  return askProcessor(context, "authorize", {
-    ref: attempt.id,
+  return askAboutCharge(context, "authorize", attempt, {
     amountCents: attempt.amount_cents,
     currency: attempt.currency,
     methodRef: attempt.method_ref,
   });
 }
 
-// A refusal is returned when the answer should be committed, and thrown when it should not.
+// A refusal that is returned keeps what was written. One that is thrown gives the attempt up.
 async function recordAnswer(tx, { price, grant }, attempt, charge) {
   const request = await lockRequest(tx, attempt.request_id);
   const state = STATE_FOR_ANSWER[charge.state] ?? "abandoned";

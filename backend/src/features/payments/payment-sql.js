@@ -40,7 +40,7 @@ export const findPaymentsToCheck = (db, now, limit) =>
 export const selectPayerStanding = (db, truckerId, item) =>
   db.first(sql`
     select ${selectedMethodOf(truckerId)} as card,
-      (select to_json(attempt) from (${undecidedAttemptFor(item)}) attempt) as attempt,
+      (select to_json(attempt) from (${undecidedAttemptFor(item)}) attempt) as earlier,
       (select request_id from payments where trucker_id = ${truckerId} and state = 'uncollected'
         limit 1) as unpaid_request_id`);
 

@@ -15,7 +15,7 @@ const shortly = within(5 * SECOND);
  */
 const STATES = {
   // We are asking for a hold.
-  authorizing: { from: UNDECIDED, checkAt: within(30 * SECOND) },
+  authorizing: { from: ["awaiting_bank"], checkAt: within(30 * SECOND) },
   // The bank wants to hear from the cardholder first.
   awaiting_bank: {
     from: UNDECIDED,

@@ -45,13 +45,13 @@ export async function needProcessor(context, method, args) {
   return answer;
 }
 
-/** Asks the processor to capture, void or look up a payment. Resolves to a Charge or `UNKNOWN`. */
-export const askAboutCharge = (context, method, payment, args) =>
-  askProcessor(context, method, {
-    ref: payment.id,
-    txnId: payment.processor_txn_id ?? undefined,
-    ...args,
-  });
+/** Has the processor authorize, capture, void or look up a payment: a Charge, or `UNKNOWN`. */
+export async function askAboutCharge(context, method, payment, args) {
+  const { id: ref, processor_txn_id: txnId } = payment;
+  return (
+    (await askProcessor(context, method, { ref, ...(txnId && { txnId }), ...args })) ?? UNKNOWN
+  );
+}
 
 /** Whether the charge holds no money, and never will. `not_found` does not prove that. */
 export const isReleased = (charge) => ["voided", "expired", "declined"].includes(charge.state);

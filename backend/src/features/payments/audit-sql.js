@@ -1,0 +1,48 @@
+import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
+
+import { sql } from "#src/platform/database";
+
+import { paymentColumns } from "./payment-sql.js";
+
+/** A page of the payments that changed after `since`, and of those that are not yet at rest. */
+export const selectPaymentsToAudit = (db, since, afterId, limit) =>
+  db.all(sql`
+    select ${paymentColumns} from payments
+    where id > ${afterId} and (updated_at >= ${since} or check_at is not null or state = 'authorized')
+    order by id limit ${limit}`);
+
+/** Requests whose payments do not come to what the trucker approved, or do not fit their status. */
+export const selectUnbalancedRequests = (db, since) =>
+  db.all(sql`
+    select r.id, r.status, approved, held, charged, collected
+    from service_requests r left join quotes q on q.id = r.accepted_quote_id,
+      lateral (
+        select case when r.status <> 'cancelled' then coalesce(q.price_cents, 0)
+            when r.ending = 'call_off' then q.callout_fee_cents else 0 end
+          + coalesce(sum(amount_cents), 0) as approved
+        from extras where request_id = r.id and status = 'approved') approvals,
+      lateral (
+        select coalesce(sum(amount_cents) filter (where state = 'authorized'), 0) as held,
+          coalesce(sum(amount_cents) filter (where captured_at is not null), 0) as collected,
+          coalesce(sum(amount_cents) filter (
+            where captured_at is not null or state in ('capturing', 'uncollected')), 0) as charged
+        from payments where request_id = r.id) money
+    where r.updated_at >= ${since} and not case
+      when r.status = any (${RUNNING_STATUSES}) then held = approved and charged = 0
+      when r.status = 'completed' then held = 0 and charged = approved and collected < approved
+      when r.status = 'paid' then held = 0 and charged = approved and collected = approved
+      else held = 0 and charged = approved end`);
+
+/** Captures without their earnings entry, entries without their capture, and pairs that differ. */
+export const selectMiscreditedPayments = (db, since) =>
+  db.all(sql`
+    select p.id, p.request_id
+    from payments p left join earning_entries e on e.payment_id = p.id and e.kind <> 'refund'
+    where p.updated_at >= ${since} and case when p.captured_at is null then e.id is not null
+      else (e.gross_cents, e.fee_cents) is distinct from (p.amount_cents, p.platform_fee_cents) end`);
+
+export const selectDebts = (db) =>
+  db.all(sql`
+    select p.request_id, sum(p.amount_cents) as cents, bool_or(u.deleted_at is not null) as is_deleted
+    from payments p join users u on u.id = p.trucker_id
+    where p.state = 'uncollected' group by p.request_id order by p.request_id`);
