@@ -1,9 +1,11 @@
 import { newRequestSchema, scheduleProblem } from "@fourways/domain/schemas/requests";
+import { fieldOf } from "@fourways/domain/service-types/answers";
+import { ROAD_QUESTIONS } from "@fourways/domain/service-types/common-questions";
 
 import { useConnection } from "./connection.js";
 import { draftKeyOf, STEP, useRequestDraft } from "./request-draft.js";
 
-const ROAD_FIELDS = ["answers.direction", "answers.mile_marker", "answers.road_position"];
+const ROAD_FIELDS = ROAD_QUESTIONS.map(fieldOf);
 const STEP_OF_KEY = {
   service_type: STEP.service,
   place: STEP.location,

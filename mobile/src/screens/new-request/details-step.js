@@ -14,6 +14,7 @@ import { MoreDetails } from "#src/screens/questions/more-details";
 import { Question } from "#src/screens/questions/question";
 import { UrgencyPicker } from "#src/screens/questions/urgency-picker";
 
+import { DraftPhotos } from "./draft-photos.js";
 import { StepScreen } from "./step-screen.js";
 
 const problemsOf = ({ description, urgency, scheduled_for }, now) => ({
@@ -83,6 +84,7 @@ export function DetailsStep({ draft, update, onNext, errors }) {
         onChangeText={(text) => update({ description: text, isDescriptionEdited: text !== "" })}
         error={(hasTried && description) || errors.description}
       />
+      <DraftPhotos />
     </StepScreen>
   );
 }
