@@ -1,9 +1,10 @@
+import { squeezeAt } from "./flat-map.js";
 import { formatCoordinates, milesBetween } from "./geo.js";
 
 /** From the most exact answer that the geocoder gives to the least. */
 export const PRECISIONS = ["address", "exit", "street", "highway", "town", "zip"];
 
-const COMPASS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
+export const COMPASS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 const IN_TOWN_MILES = 0.5;
 
 const ROAD_POSITIONS = {
@@ -26,7 +27,7 @@ export function relativeToTown(point, town) {
   const miles = milesBetween(town, point);
   if (miles < IN_TOWN_MILES) return townLabel(town);
 
-  const east = (point.lng - town.lng) * Math.cos((town.lat * Math.PI) / 180);
+  const east = (point.lng - town.lng) * squeezeAt(town.lat);
   const eighths = Math.round((Math.atan2(east, point.lat - town.lat) * 4) / Math.PI);
   return `${miles.toFixed(miles < 9.95 ? 1 : 0)} mi ${COMPASS.at(eighths)} of ${townLabel(town)}`;
 }

@@ -1,0 +1,46 @@
+import { readRouteName } from "../text/highways.js";
+import { degreesIn, nameIn, pairOnTheMap, refuse, stateIn } from "./cells.js";
+import { readCsv } from "./csv-file.js";
+
+const LAYOUT = {
+  columns: {
+    interstate: ["interstate", "interstate_name"],
+    exit: ["exit", "exit_number"],
+    lat: ["lat", "latitude"],
+    lon: ["lon", "lng", "longitude"],
+    state: ["state"],
+  },
+  optional: ["state"],
+};
+
+// What a spreadsheet makes of exit "1-2", and of "1A" where it reads that as one in the morning.
+const DATE_OR_TIME = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|\d[-/.]\d+[-/.]\d|\d:\d\d/i;
+
+const withoutDecimals = (value) => value.replace(/^(\d+)[.,]0+$/, "$1");
+
+function highwayIn(value) {
+  const name = withoutDecimals(nameIn("interstate", value));
+  return readRouteName(/^[AH]?\d/.test(name) ? `I-${name}` : name)?.name ?? name;
+}
+
+/** A row for each number on the sign, since "72;73" is searched for as either. No number, no row. */
+export function exitRows({ interstate, exit, lat, lon, state }) {
+  if (DATE_OR_TIME.test(exit)) {
+    refuse("exit", exit, "A spreadsheet made a date or time of it: format the column as text.");
+  }
+  if (exit.startsWith("#")) refuse("exit", exit, "Give an exit number, like 284 or 11A-B.");
+  const place = {
+    highway: highwayIn(interstate),
+    state: state ? stateIn("state", state) : null,
+    spot: `(${pairOnTheMap([degreesIn("lon", lon), degreesIn("lat", lat)])})`,
+  };
+  if (!/\d/.test(exit)) return [];
+
+  const sign = withoutDecimals(nameIn("exit", exit))
+    .toUpperCase()
+    .replace(/ ?[;,] ?/g, "/");
+  const numbers = new Set(sign.match(/\d{1,4}/g).map(Number));
+  return [...numbers].map((number) => ({ ...place, number, sign }));
+}
+
+export const readExits = (file) => readCsv(file, LAYOUT, exitRows);

@@ -1,0 +1,45 @@
+import { PRECISIONS } from "@fourways/domain/address";
+import { latitude, longitude } from "@fourways/domain/schemas/fields";
+import { geocodeSchema } from "@fourways/domain/schemas/places";
+import * as z from "zod";
+
+import { notFound } from "#src/platform/errors";
+import { pageOf } from "#src/platform/paging";
+import { numberInQuery } from "#src/platform/validate";
+
+import { reverse } from "./reverse.js";
+import { geocode } from "./search/geocode.js";
+
+const placeReply = z.strictObject({ address: z.string(), precision: z.enum(PRECISIONS) });
+
+const matchReply = placeReply.extend({
+  lat: latitude,
+  lng: longitude,
+  approximate: z.boolean().describe("True unless the point is a house, an exit or coordinates"),
+  as_typed: z.string().optional().describe("The address asked for, when only part of it was found"),
+});
+
+export const routes = [
+  {
+    method: "post",
+    path: "/geocode",
+    summary: "The places that typed text may mean, best first",
+    access: "signed_in",
+    body: geocodeSchema,
+    reply: pageOf(matchReply),
+    handle: async (context, { body }) => ({ items: await geocode(context, body), next: null }),
+  },
+  {
+    method: "get",
+    path: "/reverse",
+    summary: "A point in a trucker's words",
+    access: "signed_in",
+    query: z.object({ lat: numberInQuery(latitude), lng: numberInQuery(longitude) }),
+    reply: placeReply,
+    async handle(context, { query }) {
+      const place = await reverse(context, query);
+      if (!place) throw notFound("place");
+      return place;
+    },
+  },
+];

@@ -1,0 +1,46 @@
+import { milesBetween } from "@fourways/domain/geo";
+
+import { reverse } from "../reverse.js";
+import { readCoordinates } from "../text/coordinates.js";
+import { readHighwaySpot } from "../text/highways.js";
+import { readOffset } from "../text/offsets.js";
+import { findAddresses } from "./find-addresses.js";
+import { findHighwaySpots } from "./find-highway-spots.js";
+import { findOffsetSpots } from "./find-offset-spots.js";
+
+const MAX_MATCHES = 6;
+const SAME_PLACE_MILES = 2;
+
+const nameOf = ({ address }) => address.split(",")[0];
+
+// An exit has a point for each ramp, and a town can have two names for one point.
+function isSamePlace(a, b) {
+  const miles = milesBetween(a, b);
+  const isNamesake = a.precision === "exit" ? nameOf(a) === nameOf(b) : a.address === b.address;
+  return miles === 0 || (isNamesake && miles <= SAME_PLACE_MILES);
+}
+
+function findByWords(db, text, near) {
+  // "1200 US Hwy 17" is a house on a highway.
+  const spot = readHighwaySpot(text);
+  if (spot.exit || (spot.highways && !/^\d+ /.test(text))) return findHighwaySpots(db, spot, near);
+
+  const offset = readOffset(text);
+  return offset ? findOffsetSpots(db, offset, near) : findAddresses(db, text, near);
+}
+
+/** The places that typed text may mean, best first. */
+export async function geocode(context, { query, near }) {
+  const text = query.replace(/\s*\n\s*/g, ", ").replace(/\s+/g, " ");
+
+  const point = readCoordinates(text);
+  if (point) {
+    const place = await reverse(context, point);
+    return place ? [{ ...place, ...point, approximate: false }] : [];
+  }
+
+  const matches = await findByWords(context.db, text, near);
+  return matches
+    .filter((match, index) => !matches.slice(0, index).some((other) => isSamePlace(match, other)))
+    .slice(0, MAX_MATCHES);
+}

@@ -1,0 +1,56 @@
+import { sql } from "#src/platform/database";
+
+import { cellsAround } from "../address-ranges.js";
+import { rangeColumns } from "../reverse-sql.js";
+
+const pointOf = (near) => sql`point(${near?.lng}, ${near?.lat})`;
+
+/** Exits by number, nearest first. One imported without a state is in those of the towns around it. */
+export const findExits = (db, { highways, exit: { number, sign, spread = 0 }, states, near }) =>
+  db.all(sql`
+    select highway, sign, spot[1] as lat, spot[0] as lng, town from (
+      select * from highway_exits e
+      where number between ${number - spread} and ${number + spread}
+        and (${highways}::text[] is null or highway = any(${highways}))
+        and (${states}::text[] is null or coalesce(state = any(${states}), ${states} && array(
+          select t.state from towns t where is_landmark order by t.spot <-> e.spot limit 4)))
+      order by sign = ${sign} desc, abs(number - ${number}), spot <-> ${pointOf(near)}, highway, sign, spot[0]
+      limit 16
+    ) found, nearest_town(spot) town`);
+
+export const findHighwayPieces = (db, highways, { lat, lng }, miles) =>
+  db.all(sql`
+    select name, line from road_pieces
+    where name = any(${highways}) and bounds && (select box_around(${lat}, ${lng}, ${miles}))`);
+
+/** One range for each street and ZIP among `candidates`: the one with the number, or the closest. */
+const bestRanges = (candidates, number, near) => sql`
+  select ${rangeColumns}, a.has_number, town from (
+    select * from (
+      select distinct on (street, zip) *,
+        coalesce(${number}::int between symmetric first_number and last_number
+          and (${number} - first_number) % step = 0, false) as has_number
+      from (${candidates}) candidate
+      order by street, zip, has_number desc, abs(first_number - ${number}),
+        center(bounds) <-> ${pointOf(near)}, id
+    ) best
+    order by center(bounds) <-> ${pointOf(near)}, has_number desc
+    limit 24
+  ) a, nearest_town(center(a.bounds)) town`;
+
+/** Streets around a point with this key or, if `isUnfinished`, one that starts with it. */
+export function findRangesAround(db, { key, number, isUnfinished }, near) {
+  const candidates = sql`
+    select * from address_ranges
+    where cell = any(${cellsAround(near)}) and key between ${key} and ${isUnfinished ? `${key}~` : key}`;
+  return db.all(bestRanges(candidates, number, near));
+}
+
+/** With no town to look around, only so many ranges are read: enough for any but a common name. */
+export function findRangesAnywhere(db, { key, number }, states, near) {
+  const candidates = sql`
+    select * from address_ranges
+    where key = ${key} and state between ${states?.[0] ?? "AA"} and ${states?.[0] ?? "ZZ"}
+    limit 500`;
+  return db.all(bestRanges(candidates, number, near));
+}

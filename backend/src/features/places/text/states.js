@@ -1,0 +1,23 @@
+import { wordsOf } from "./words.js";
+
+const STATES = `AL Alabama, AK Alaska, AZ Arizona, AR Arkansas, CA California, CO Colorado,
+  CT Connecticut, DE Delaware, DC District of Columbia, FL Florida, GA Georgia, HI Hawaii, ID Idaho,
+  IL Illinois, IN Indiana, IA Iowa, KS Kansas, KY Kentucky, LA Louisiana, ME Maine, MD Maryland,
+  MA Massachusetts, MI Michigan, MN Minnesota, MS Mississippi, MO Missouri, MT Montana, NE Nebraska,
+  NV Nevada, NH New Hampshire, NJ New Jersey, NM New Mexico, NY New York, NC North Carolina,
+  ND North Dakota, OH Ohio, OK Oklahoma, OR Oregon, PA Pennsylvania, RI Rhode Island,
+  SC South Carolina, SD South Dakota, TN Tennessee, TX Texas, UT Utah, VT Vermont, VA Virginia,
+  WA Washington, WV West Virginia, WI Wisconsin, WY Wyoming, PR Puerto Rico, VI Virgin Islands,
+  GU Guam, AS American Samoa, MP Northern Mariana Islands`
+  .split(/,\s+/)
+  .map((entry) => ({ code: entry.slice(0, 2), name: wordsOf(entry.slice(3)).join("") }));
+
+/** The code of the state that `words` spell, by its code or its name. */
+export function stateNamed(words) {
+  const typed = words.join("");
+  return STATES.find(({ code, name }) => typed === name || typed === code.toLowerCase())?.code;
+}
+
+/** The codes of the states that `words` are the start of, as "Calif." is. */
+export const statesStarting = (words) =>
+  STATES.filter(({ name }) => name.startsWith(words.join(""))).map(({ code }) => code);
