@@ -21,4 +21,9 @@ export const location = {
     if (mode === "denied") throw new Error("Location is not allowed.");
     return position;
   },
+
+  /** As if the person allowed location there, and came back. */
+  async openSettings() {
+    sessionStorage.setItem("dev/position", JSON.stringify({ ...setting(), mode: "granted" }));
+  },
 };

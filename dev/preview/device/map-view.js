@@ -1,9 +1,9 @@
 import "./map/map.css";
 
+import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import { MapMarker } from "@fourways/mobile/components/map-marker";
 import { Tap } from "@fourways/mobile/components/tap";
 import { mapColors, MARKER_SIZE } from "@fourways/mobile/design/map";
-import { METERS_IN_A_MILE } from "@fourways/mobile/design/map-frame";
 import L from "leaflet";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { createPortal } from "react-dom";

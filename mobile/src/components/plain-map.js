@@ -1,8 +1,9 @@
+import { MILES_IN_A_DEGREE } from "@fourways/domain/flat-map";
 import { Pressable, StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { mapColors, MARKER_SIZE } from "#src/design/map";
-import { fromScreen, MILES_IN_A_DEGREE, toScreen } from "#src/design/map-frame";
+import { fromScreen, toScreen } from "#src/design/map-frame";
 
 import { MapMarker } from "./map-marker.js";
 import { Tap } from "./tap.js";

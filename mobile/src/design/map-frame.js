@@ -1,13 +1,10 @@
+import { MILES_IN_A_DEGREE, squeezeAt } from "@fourways/domain/flat-map";
+
 // A frame is what a map shows: its center's `lat` and `lng`, its `width` and `height` in points,
 // and its `scale` in points to a degree of latitude.
 
-export const MILES_IN_A_DEGREE = 69.09;
-export const METERS_IN_A_MILE = 1609.344;
-
 const MARKER_MARGIN = 36;
 const CIRCLE_MARGIN = 12;
-
-const squeezeAt = (lat) => Math.cos((lat * Math.PI) / 180);
 
 export const toScreen = (frame, { lat, lng }) => ({
   x: frame.width / 2 + (lng - frame.lng) * squeezeAt(frame.lat) * frame.scale,

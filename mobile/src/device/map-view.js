@@ -1,3 +1,4 @@
+import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import Constants from "expo-constants";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
@@ -7,7 +8,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { MapMarker } from "#src/components/map-marker";
 import { PlainMap } from "#src/components/plain-map";
 import { mapColors } from "#src/design/map";
-import { fromScreen, METERS_IN_A_MILE } from "#src/design/map-frame";
+import { fromScreen } from "#src/design/map-frame";
 
 const GLIDE_MS = 250;
 const CENTER = { x: 0.5, y: 0.5 };

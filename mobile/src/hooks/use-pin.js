@@ -3,10 +3,12 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { pinFromFix, pinMovedTo } from "#src/services/pin";
 
 import { useAddressOf } from "./use-places.js";
+import { usePorts } from "./use-ports.js";
 import { useGps } from "./use-position.js";
 
 /** The three ways to set a pin (GPS, a search, by hand), and the lookup of its address. */
 export function usePin(pin, onChange) {
+  const { location } = usePorts();
   const gps = useGps();
   // The map follows the GPS and a search, but stays where it is under a finger.
   const [focus, setFocus] = useState({ point: pin, key: 0 });
@@ -22,6 +24,12 @@ export function usePin(pin, onChange) {
   function jumpTo(next) {
     choose(next);
     focusOn(next);
+  }
+
+  async function locate(options) {
+    const choice = ++choices.current;
+    const fix = await gps.locate(options);
+    if (fix && choice === choices.current) jumpTo(pinFromFix(fix));
   }
 
   const lookup = useAddressOf(pin && !pin.address ? pin : null);
@@ -41,10 +49,7 @@ export function usePin(pin, onChange) {
     // A first tap lands on a map of the whole country, so it is only a start.
     place: (point) =>
       pin ? choose(pinMovedTo(point, pin)) : jumpTo({ ...pinMovedTo(point), isApproximate: true }),
-    async locate() {
-      const choice = ++choices.current;
-      const fix = await gps.locate({ mayPrompt: true });
-      if (fix && choice === choices.current) jumpTo(pinFromFix(fix));
-    },
+    locate: () => locate({ mayPrompt: true }),
+    openSettings: () => location.openSettings().then(() => locate({ mayPrompt: false })),
   };
 }

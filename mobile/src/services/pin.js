@@ -18,13 +18,13 @@ export const pinFromFix = ({ lat, lng, accuracy }) => ({
   isApproximate: accuracy == null || accuracy > GOOD_FIX_METERS,
 });
 
-export const pinFromMatch = ({ lat, lng, address, approximate, unmatched }) => ({
+export const pinFromMatch = ({ lat, lng, address, approximate, as_typed }) => ({
   lat,
   lng,
-  address: unmatched ? `${unmatched}, ${address}` : address,
+  address: as_typed ?? address,
   source: "search",
   isApproximate: approximate,
-  ...(unmatched && { typedNear: { lat, lng } }),
+  ...(as_typed && { typedNear: { lat, lng } }),
 });
 
 /** A typed address goes along with the pin for as long as that stays around its town. */

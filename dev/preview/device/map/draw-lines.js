@@ -59,13 +59,7 @@ export function drawLines(pen, view, { areas, borders, roads, towns }) {
   }
   drawTownLights(pen, view, towns);
   stroke(pen, land, mapColors.county, 1, zoom > 8.5 ? [2, 4] : []);
-  stroke(
-    pen,
-    pathOf(borders, project),
-    mapColors.state,
-    zoom > 5 ? 1.1 : 0.4,
-    zoom > 5 ? [5, 4] : [],
-  );
+  stroke(pen, pathOf(borders, project), mapColors.state, 1);
 
   const weight = clamp((zoom - 3) / 7, 0.3, 1.6);
   for (const { kind, color, width: lineWidth } of ROAD_LOOKS) {

@@ -1,6 +1,5 @@
 import { describePlace } from "@fourways/domain/address";
-import { openSettings } from "expo-linking";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { Button, IconButton } from "#src/components/button";
 import { Column } from "#src/components/layout";
@@ -28,7 +27,7 @@ function wordsFor({ pin, gpsStatus, isLookingUp }) {
   return { ...describePlace(pin), detail };
 }
 
-function GpsTrouble({ status }) {
+function GpsTrouble({ picker: { gpsStatus: status, openSettings } }) {
   if (status === "unavailable") {
     return <Notice icon="locate-off" title="No GPS signal" message={WITHOUT_GPS} />;
   }
@@ -40,13 +39,25 @@ function GpsTrouble({ status }) {
   );
 }
 
-/** The map, the address and the search of a `picker` (see usePin). */
-export function PinPicker({ picker, searchLabel, error, ...map }) {
-  const { pin, gpsStatus } = picker;
+/**
+ * The map, the address and the search of a `picker` (see usePin). With `scrollTo(y)` of the page
+ * that it is in, it keeps suggestions above the keyboard, and brings the map back after a pick.
+ */
+export function PinPicker({ picker, searchLabel, scrollTo, error, ...map }) {
+  const { pin } = picker;
   const { headline, detail } = wordsFor(picker);
   // Trouble with the GPS matters only until the pin is set some other way.
   const [pinWhenAsked, setPinWhenAsked] = useState(null);
   const awaitsGps = !pin || pin === pinWhenAsked || pin.source === "gps";
+
+  const top = useRef(0);
+  const isTyping = useRef(false);
+
+  function pick(found) {
+    isTyping.current = false;
+    picker.pick(found);
+    scrollTo?.(0);
+  }
 
   function locate() {
     setPinWhenAsked(pin);
@@ -54,7 +65,7 @@ export function PinPicker({ picker, searchLabel, error, ...map }) {
   }
 
   return (
-    <Column>
+    <Column onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
       <PinMap picker={picker} {...map} />
       <ListRow leading icon="map-pin" title={headline} caption={detail}>
         <IconButton icon="locate-fixed" label="Use my location" onPress={locate} />
@@ -70,11 +81,16 @@ export function PinPicker({ picker, searchLabel, error, ...map }) {
         label={searchLabel}
         hideLabel
         near={pin}
-        onPick={picker.pick}
+        onPick={pick}
+        onFocus={() => (isTyping.current = true)}
+        onBlur={() => (isTyping.current = false)}
+        onLayout={({ nativeEvent }) =>
+          isTyping.current && scrollTo?.(top.current + nativeEvent.layout.y)
+        }
         otherwise="Or tap the map to place the pin by hand."
         error={error}
       />
-      {awaitsGps && <GpsTrouble status={gpsStatus} />}
+      {awaitsGps && <GpsTrouble picker={picker} />}
     </Column>
   );
 }

@@ -32,7 +32,7 @@ function Suggestion({ match, near, isFirst, onPick }) {
       <Summary
         picture={<Icon name={ICONS[match.precision] ?? "map-pin"} tone="accent" />}
         title={headline}
-        caption={dotted(detail, match.unmatched && "approximate")}
+        caption={dotted(detail, match.as_typed && "approximate")}
       >
         {near && <Text variant="caption">{formatMiles(milesBetween(near, match))}</Text>}
       </Summary>
@@ -44,7 +44,7 @@ function Suggestion({ match, near, isFirst, onPick }) {
  * A field that suggests places, those around `near` first, and gives `onPick` a pin (see
  * services/pin). `otherwise` says what else a person can do when the search lets them down.
  */
-export function PlaceSearch({ label, near, onPick, otherwise = "", ...field }) {
+export function PlaceSearch({ label, near, onPick, onLayout, otherwise = "", ...field }) {
   const [typed, setTyped] = useState("");
   const { isOpen, isCurrent, matches, error, refetch } = usePlaceSuggestions(typed, near);
   const hasAnswer = isOpen && isCurrent;
@@ -56,7 +56,7 @@ export function PlaceSearch({ label, near, onPick, otherwise = "", ...field }) {
   }
 
   return (
-    <Column gap="xs">
+    <Column gap="xs" onLayout={onLayout}>
       <TextField
         label={label}
         icon="search"

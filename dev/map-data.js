@@ -1,0 +1,64 @@
+import { createRequire } from "node:module";
+
+import { sql } from "@fourways/backend/platform/database";
+import { Router } from "express";
+import { feature } from "topojson-client";
+
+// The widest view, in degrees of longitude, that still shows each thing.
+const SHOWN_UP_TO = { counties: 14, exits: 0.3, street: 0.8, state: 3, us: 14, interstate: 360 };
+
+let atlas;
+
+function areasOf(topology, name) {
+  return feature(topology, topology.objects[name]).features.map(({ id, geometry }) => {
+    const rings = geometry.type === "Polygon" ? geometry.coordinates : geometry.coordinates.flat();
+    const [lngs, lats] = [0, 1].map((axis) => rings.flat().map((pair) => pair[axis]));
+    const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
+    return { rings, shade: id % 5, west, east, south: Math.min(...lats), north: Math.max(...lats) };
+  });
+}
+
+function readAtlas() {
+  const topology = createRequire(import.meta.url)("us-atlas/counties-10m.json");
+  return { counties: areasOf(topology, "counties"), states: areasOf(topology, "states") };
+}
+
+const overlaps = (a) => (b) =>
+  a.west < b.east && b.west < a.east && a.south < b.north && b.south < a.north;
+
+function findPlaces(db, { west, south, east, north }, shown) {
+  const view = sql`box(point(${west}, ${south}), point(${east}, ${north}))`;
+  const list = (rows) => sql`(select coalesce(json_agg(found), '[]') from (${rows}) found)`;
+  return db.first(sql`
+    select
+      ${list(sql`
+        select name, population, array[spot[0], spot[1]] as point from towns
+        where is_landmark and spot <@ ${view} order by population desc, name limit 150`)} as towns,
+      ${list(sql`
+        select name, kind, line from road_pieces where bounds && ${view} and kind = any(${shown})
+        union all
+        select street, 'street', line from address_ranges
+        where bounds && ${view} and 'street' = any(${shown})
+        limit 6000`)} as roads,
+      ${list(sql`
+        select number, array[avg(spot[0]), avg(spot[1])] as point from highway_exits
+        where spot <@ ${view} and 'exits' = any(${shown}) group by highway, number`)} as exits`);
+}
+
+/** What the preview's map draws within `?bounds=west,south,east,north`. */
+export const mapData = (db) =>
+  Router().get("/", async (req, res) => {
+    const [west, south, east, north] = String(req.query.bounds).split(",").map(Number);
+    const view = { west, south, east, north };
+    if (!Object.values(view).every(Number.isFinite)) return res.sendStatus(422);
+
+    atlas ??= readAtlas();
+    const shown = Object.keys(SHOWN_UP_TO).filter((thing) => east - west <= SHOWN_UP_TO[thing]);
+    const states = atlas.states.filter(overlaps(view));
+    const hasCounties = shown.includes("counties");
+    res.json({
+      areas: hasCounties ? atlas.counties.filter(overlaps(view)) : states,
+      borders: hasCounties ? states.flatMap((state) => state.rings) : [],
+      ...(await findPlaces(db, view, shown)),
+    });
+  });

@@ -1,0 +1,79 @@
+import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
+import { readAnswers } from "@fourways/domain/service-types/answers";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+
+import { Button } from "#src/components/button";
+import { ConfirmSheet } from "#src/components/sheet";
+import { usePin } from "#src/hooks/use-pin";
+import { PinPicker } from "#src/screens/places/pin-picker";
+import { RoadQuestions } from "#src/screens/questions/road-questions";
+
+import { StepScreen } from "./step-screen.js";
+
+const TRUCK = { icon: "truck", tone: "amber", label: "Your truck" };
+const FEET_IN_A_MILE = 5280;
+
+function badgeFor(pin) {
+  if (!pin) return { title: "No pin yet", caption: "tap the map to place it" };
+  const caption = "drag or tap to adjust";
+  if (pin.source !== "gps" || pin.accuracy == null) {
+    return { title: pin.isApproximate ? "Approximate" : "Pin set", caption };
+  }
+  const miles = pin.accuracy / METERS_IN_A_MILE;
+  const margin =
+    miles < 0.2 ? `${Math.round(miles * FEET_IN_A_MILE)} ft` : `${miles.toFixed(1)} mi`;
+  return { title: `GPS ±${margin}`, caption };
+}
+
+export function LocationStep({ draft: { place, answers }, update, onNext, errors }) {
+  const picker = usePin(place, (pin) => update({ place: pin }));
+  const scroller = useRef(null);
+  const [wasPinMissed, setPinMissed] = useState(false);
+  const [isChecking, setChecking] = useState(false);
+
+  // A saved fix may be from miles back, but a pin that a person set is theirs to move.
+  const locateUnlessSet = useEffectEvent(
+    () => (!place || place.source === "gps") && picker.locate(),
+  );
+  useEffect(() => void locateUnlessSet(), []);
+
+  function confirm() {
+    if (!place) return setPinMissed(true);
+    const { problems } = readAnswers({ questions: [] }, answers);
+    if (problems["answers.mile_marker"]) return scroller.current.scrollToEnd();
+    return place.isApproximate ? setChecking(true) : onNext();
+  }
+
+  const missing = wasPinMissed && !place && "Type an address, or tap the map to place the pin.";
+  return (
+    <StepScreen
+      title="Where is the truck?"
+      scrollRef={scroller}
+      footer={<Button label="Confirm location" onPress={confirm} />}
+    >
+      <PinPicker
+        picker={picker}
+        marker={TRUCK}
+        badge={badgeFor(place)}
+        searchLabel="Address, town or exit"
+        scrollTo={(y) => scroller.current.scrollTo({ y })}
+        error={missing || errors?.address || errors?.lat || errors?.lng}
+      />
+      <RoadQuestions
+        answers={answers}
+        onChange={(changed) => update({ answers: changed })}
+        errors={errors}
+        address={place?.address}
+      />
+      {isChecking && (
+        <ConfirmSheet
+          title="Is the pin on your truck?"
+          message="Help drives to the pin, and this one could be miles off."
+          confirm={{ label: "Yes, use this pin", onPress: onNext }}
+          dismissLabel="Move the pin"
+          onClose={() => setChecking(false)}
+        />
+      )}
+    </StepScreen>
+  );
+}
