@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { SECOND } from "@fourways/domain/time";
+import pLimit from "p-limit";
 import pg from "pg";
 
 const CHANNEL = "fourways_events";
@@ -48,7 +49,7 @@ export async function openEventChannel({ url, log, onPayload, onGap }) {
     if (!isClosed) onGap();
   }
 
-  async function send(payloads) {
+  async function notify(payloads) {
     while (!isClosed) {
       const current = client;
       try {
@@ -64,6 +65,9 @@ export async function openEventChannel({ url, log, onPayload, onGap }) {
       }
     }
   }
+
+  const inTurn = pLimit(1);
+  const send = (payloads) => inTurn(notify, payloads);
 
   // A connection that only listens would never learn that the network has dropped it.
   const probe = setInterval(() => client && send([]), PATIENCE);

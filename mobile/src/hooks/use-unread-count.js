@@ -1,1 +1,3 @@
-export const useUnreadCount = () => 0;
+import { useNotifications } from "./use-notifications.js";
+
+export const useUnreadCount = () => useNotifications().data?.unread ?? 0;

@@ -1,4 +1,108 @@
-import { Header } from "#src/components/header";
-import { Screen } from "#src/components/screen";
+import { chatClosesAt, chatState, WHY_NO_CHAT } from "@fourways/domain/chat";
+import { STATUS_LABELS } from "@fourways/domain/lifecycle";
+import { useLocalSearchParams } from "expo-router";
+import { useMemo, useRef } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
-export const ChatScreen = () => <Screen header={<Header title="Chat" />} />;
+import { IconButton } from "#src/components/button";
+import { Header } from "#src/components/header";
+import { LastUpdated } from "#src/components/last-updated";
+import { Divider } from "#src/components/layout";
+import { Notice } from "#src/components/notice";
+import { Screen } from "#src/components/screen";
+import { EmptyState, QueryFallback } from "#src/components/states";
+import { Text } from "#src/components/text";
+import { dotted, formatMoment } from "#src/design/format";
+import { gutter } from "#src/design/tokens";
+import { useUser } from "#src/hooks/use-account";
+import { useUnsentMessages } from "#src/hooks/use-chat-outbox";
+import { useNow } from "#src/hooks/use-now";
+import { useRequest } from "#src/hooks/use-requests";
+import { useThread } from "#src/hooks/use-thread";
+import { isGone, RequestFallback } from "#src/screens/request/request-fallback";
+import { dial } from "#src/services/dialer";
+
+import { Composer } from "./composer.js";
+import { MessageList } from "./message-list.js";
+import { threadRows } from "./thread-rows.js";
+
+const WHAT_TO_SAY = {
+  trucker: "Say how to find your truck, or send a photo of the trouble.",
+  provider: "Tell the driver when to expect you, or ask for a photo.",
+};
+
+export function ChatScreen() {
+  const { id } = useLocalSearchParams();
+  const request = useRequest(id);
+  const thread = useThread(id);
+  if (!request.data || isGone(request)) return <RequestFallback title="Chat" query={request} />;
+  return <Chat request={request.data} {...thread} />;
+}
+
+function Chat({ request, query, older }) {
+  const { id: userId, role } = useUser();
+  const now = useNow();
+  const listRef = useRef(null);
+  const unsent = useUnsentMessages();
+  const rows = useMemo(() => {
+    const outbox = unsent.filter((message) => message.request_id === request.id);
+    return threadRows({ thread: query.data ?? [], outbox, userId });
+  }, [query.data, unsent, request.id, userId]);
+
+  const state = chatState(request, now);
+  const other = role === "trucker" ? request.provider : request.trucker;
+  const otherName = other?.business_name ?? other?.display_name;
+
+  const header = (
+    <>
+      <Header
+        title={otherName ?? "Chat"}
+        subtitle={dotted(request.service_label, STATUS_LABELS[request.status])}
+      >
+        {other?.phone && <IconButton icon="phone" label="Call" onPress={() => dial(other.phone)} />}
+      </Header>
+      <LastUpdated query={query} at="head" />
+    </>
+  );
+  const footer =
+    state === "open" ? (
+      <>
+        {request.ended_at && (
+          <Text variant="caption" align="center">
+            This job has ended. Chat closes {formatMoment(chatClosesAt(request), now)}.
+          </Text>
+        )}
+        <Composer
+          request={request}
+          onSent={() => listRef.current?.scrollToEnd({ animated: false })}
+        />
+      </>
+    ) : (
+      <Notice tone="muted" icon="lock" message={WHY_NO_CHAT[state]} />
+    );
+
+  return (
+    <Screen scroll={false} header={header} footer={footer}>
+      <Divider />
+      {rows.length > 0 ? (
+        <MessageList requestId={request.id} {...{ listRef, rows, older, otherName, now }} />
+      ) : (
+        <ScrollView contentContainerStyle={styles.empty}>
+          {query.data || state === "unopened" ? (
+            <EmptyState
+              icon="message-circle"
+              title="No messages yet"
+              message={state === "open" && WHAT_TO_SAY[role]}
+            />
+          ) : (
+            <QueryFallback query={query} rows={4} height={48} />
+          )}
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, justifyContent: "center", paddingHorizontal: gutter },
+});

@@ -1,4 +1,93 @@
-import { Header } from "#src/components/header";
-import { Screen } from "#src/components/screen";
+import { router } from "expo-router";
+import { useEffect, useState } from "react";
 
-export const NotificationsScreen = () => <Screen header={<Header title="Notifications" />} />;
+import { Button } from "#src/components/button";
+import { TabHeader } from "#src/components/header";
+import { QueryList, section } from "#src/components/query-list";
+import { Screen } from "#src/components/screen";
+import { EmptyState } from "#src/components/states";
+import { useUser } from "#src/hooks/use-account";
+import { useIsLooking } from "#src/hooks/use-is-looking";
+import { useMarkRead, useNotifications } from "#src/hooks/use-notifications";
+import { useNow } from "#src/hooks/use-now";
+
+import { ActiveJobRow, PendingRow } from "./agenda-rows.js";
+import { HistoryRow } from "./history-row.js";
+
+// Enough to act on, without pushing the active jobs out of reach.
+const LEADS_SHOWN = 4;
+
+const WHEN_EMPTY = {
+  trucker: {
+    message: "Quotes, job updates and messages will show up here.",
+    next: { label: "Ask for help", onPress: () => router.push("/new-request") },
+  },
+  provider: {
+    message: "Leads, accepted quotes and messages will show up here.",
+    next: { label: "See leads", onPress: () => router.navigate("/leads") },
+  },
+};
+
+export function NotificationsScreen() {
+  const { role } = useUser();
+  const now = useNow();
+  const query = useNotifications();
+  const newIds = useNewThisVisit(query.data);
+
+  return (
+    <Screen scroll={false} header={<TabHeader title="Notifications" />}>
+      <QueryList
+        query={query}
+        items={query.data ? rowsOf(query.data, newIds) : []}
+        renderItem={({ Row, ...item }) => <Row item={item} role={role} now={now} />}
+        empty={
+          <EmptyState icon="bell" title="You're all caught up" message={WHEN_EMPTY[role].message}>
+            <Button variant="secondary" size="compact" {...WHEN_EMPTY[role].next} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+const AllLeadsRow = () => (
+  <Button label="See all leads" variant="link" onPress={() => router.navigate("/leads")} />
+);
+
+function rowsOf({ pending, active, items }, newIds) {
+  const leftOut = pending
+    .filter((item) => item.status === "open" && item.reason !== "quotes")
+    .slice(LEADS_SHOWN);
+  const pendingRows = pending
+    .filter((item) => !leftOut.includes(item))
+    .map((item) => ({ ...item, id: `${item.reason}/${item.id}`, Row: PendingRow }));
+  if (leftOut.length > 0) pendingRows.push({ id: "all-leads", Row: AllLeadsRow });
+
+  const activeRows = active.map((job) => ({ ...job, Row: ActiveJobRow }));
+  const historyRows = items.map((item) => ({
+    ...item,
+    isNew: newIds.includes(item.id),
+    Row: HistoryRow,
+  }));
+  return [
+    ...section("Pending", pendingRows),
+    ...section("Active jobs", activeRows),
+    ...section("History", historyRows),
+  ];
+}
+
+/** Looking at the list clears the tab's badge. What was unread stays marked until one leaves. */
+function useNewThisVisit(data) {
+  const isLooking = useIsLooking();
+  const markRead = useMarkRead();
+  const [ids, setIds] = useState([]);
+
+  const unseen = data?.items.filter((item) => !item.read && !ids.includes(item.id)) ?? [];
+  if (isLooking && unseen.length > 0) setIds([...ids, ...unseen.map(({ id }) => id)]);
+  if (!isLooking && ids.length > 0) setIds([]);
+
+  useEffect(() => {
+    if (isLooking && data?.unread > 0) markRead();
+  }, [isLooking, data, markRead]);
+  return ids;
+}

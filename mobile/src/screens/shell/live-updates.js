@@ -1,18 +1,71 @@
-import { useQueryClient } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { router, usePathname } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
 
+import { useOutboxSender } from "#src/hooks/use-chat-outbox";
+import { useIsForeground } from "#src/hooks/use-is-foreground";
+import { useLiveQueries } from "#src/hooks/use-live-queries";
+import { screenOf, useMarkRead, useNotifications } from "#src/hooks/use-notifications";
 import { usePorts } from "#src/hooks/use-ports";
-import { refreshRequest } from "#src/hooks/use-requests";
-import { useSession } from "#src/state/session";
+import { usePushPermission } from "#src/hooks/use-push-permission";
+import { useStayConnected } from "#src/hooks/use-realtime";
+import { PushBanner } from "#src/screens/notifications/push-banner";
+import { buzz } from "#src/services/haptics";
 
+const open = (notification) => router.push(screenOf(notification));
+
+/** Keeps the signed-in app current, and shows its news as it comes. */
 export function LiveUpdates() {
-  const { realtime } = usePorts();
-  const queryClient = useQueryClient();
-  const token = useSession((session) => session.token);
-  useEffect(() => realtime.connect(token), [realtime, token]);
-  useEffect(
-    () => realtime.onEvent((event) => refreshRequest(queryClient, event.request_id)),
-    [realtime, queryClient],
+  useLiveQueries();
+  useStayConnected();
+  useOutboxSender();
+  useReadOnSight();
+  return <Pushes />;
+}
+
+function Pushes() {
+  const { push, notifier } = usePorts();
+  const pathname = usePathname();
+  const isForeground = useIsForeground();
+  const isAllowed = usePushPermission().status === "granted";
+  const [banner, setBanner] = useState(null);
+  if (banner && banner.shownOn !== pathname) setBanner(null);
+
+  const show = useEffectEvent((notification) => {
+    if (!isForeground) return notifier.show(notification);
+    if (notification.type === "quote_received") buzz();
+    if (screenOf(notification) !== pathname) setBanner({ notification, shownOn: pathname });
+  });
+  const openFromTray = useEffectEvent((notification) => {
+    if (screenOf(notification) !== pathname) open(notification);
+  });
+  useEffect(() => push.onMessage((notification) => show(notification)), [push]);
+  useEffect(() => notifier.onOpen((notification) => openFromTray(notification)), [notifier]);
+  useEffect(() => {
+    if (isAllowed) push.register();
+  }, [push, isAllowed]);
+
+  if (!banner) return null;
+  return (
+    <PushBanner
+      key={banner.notification.id}
+      notification={banner.notification}
+      onOpen={() => open(banner.notification)}
+      onDismiss={() => setBanner(null)}
+    />
   );
-  return null;
+}
+
+/** Whoever is looking at a request has had its news. */
+function useReadOnSight() {
+  const pathname = usePathname();
+  const isForeground = useIsForeground();
+  const markRead = useMarkRead();
+  const inSight = useNotifications()
+    .data?.items.filter((notification) => !notification.read && screenOf(notification) === pathname)
+    .map(({ id }) => id)
+    .join();
+
+  useEffect(() => {
+    if (inSight && isForeground) markRead(inSight.split(","));
+  }, [inSight, isForeground, markRead]);
 }

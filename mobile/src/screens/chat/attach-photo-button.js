@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button, IconButton } from "#src/components/button";
+import { ListRow } from "#src/components/list-row";
+import { Sheet } from "#src/components/sheet";
+import { Skeleton } from "#src/components/states";
+import { colors, radius } from "#src/design/tokens";
+import { usePhotoPicker } from "#src/hooks/use-photo-picker";
+import { usePorts } from "#src/hooks/use-ports";
+import { PhotoImage } from "#src/screens/photos/photo-image";
+import { PickerProblem } from "#src/screens/photos/picker-problem";
+
+const PREVIEW_HEIGHT = 260;
+
+export function AttachPhotoButton({ onPick }) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="camera" label="Add a photo" onPress={() => setOpen(true)} />
+      {isOpen && <PhotoSheet onPick={onPick} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** Shows the picture before it goes, since a message cannot be taken back. */
+function PhotoSheet({ onPick, onClose }) {
+  const { camera } = usePorts();
+  const [photo, setPhoto] = useState(null);
+  const { pick, preparing, problem } = usePhotoPicker(setPhoto);
+
+  function send() {
+    onPick(photo);
+    onClose();
+  }
+
+  function abandon() {
+    if (photo) camera.discard(photo.file);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Send a photo"
+      onClose={abandon}
+      footer={photo && <Button label="Send photo" icon="send" onPress={send} />}
+    >
+      {photo && (
+        <View style={styles.preview}>
+          <PhotoImage photo={photo} contentFit="contain" alt="The photo to send" />
+        </View>
+      )}
+      {!photo && preparing > 0 && <Skeleton rows={1} height={PREVIEW_HEIGHT} />}
+      {!photo && preparing === 0 && (
+        <>
+          <ListRow icon="camera" title="Take a photo" onPress={() => pick("camera")} />
+          <ListRow
+            icon="images"
+            iconTone="violet"
+            title="Choose from library"
+            onPress={() => pick("library")}
+          />
+        </>
+      )}
+      <PickerProblem problem={problem} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    height: PREVIEW_HEIGHT,
+    borderRadius: radius.panel,
+    backgroundColor: colors.page,
+    overflow: "hidden",
+  },
+});

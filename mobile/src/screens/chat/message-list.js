@@ -1,0 +1,96 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { Button } from "#src/components/button";
+import { Chip } from "#src/components/chip";
+import { Text } from "#src/components/text";
+import { countOf } from "#src/design/format";
+import { colors, gutter, radius, space, touch } from "#src/design/tokens";
+import { PhotoViewer } from "#src/screens/photos/photo-viewer";
+
+import { MessageRow } from "./message-row.js";
+import { useSeen } from "./use-seen.js";
+
+// Within this share of its height from the end, the list follows new messages.
+const NEAR_THE_END = 0.25;
+const KEEP_PLACE = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: NEAR_THE_END,
+  animateAutoScrollToBottom: false,
+};
+
+const isNearTheEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }) =>
+  contentSize.height - contentOffset.y - height <= height * NEAR_THE_END;
+
+export function MessageList({ listRef, requestId, rows, older, otherName, now }) {
+  const [isAtEnd, setAtEnd] = useState(true);
+  const [photo, setPhoto] = useState(null);
+  const unseen = useSeen(requestId, rows, isAtEnd);
+  const hasOlder = rows[0].seq > 1;
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        role="log"
+        aria-label="Messages"
+        tabIndex={0}
+        data={rows}
+        keyExtractor={(message) => message.id}
+        getItemType={(message) => (message.text ? "text" : "photo")}
+        renderItem={({ item }) => (
+          <MessageRow message={item} otherName={otherName} now={now} onViewPhoto={setPhoto} />
+        )}
+        ListHeaderComponent={<ThreadStart hasOlder={hasOlder} older={older} />}
+        maintainVisibleContentPosition={KEEP_PLACE}
+        onStartReached={() => hasOlder && !older.isPending && older.mutate()}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setAtEnd(isNearTheEnd(nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {!isAtEnd && (
+        <Chip
+          role="button"
+          icon="arrow-down"
+          label={unseen > 0 ? countOf(unseen, "new message") : "Latest"}
+          selected={unseen > 0}
+          onPress={() => listRef.current.scrollToEnd({ animated: false })}
+          style={styles.jump}
+        />
+      )}
+      {photo && <PhotoViewer photos={[photo]} onClose={() => setPhoto(null)} />}
+    </>
+  );
+}
+
+// Its height never changes, so that the messages below it hold still.
+const ThreadStart = ({ hasOlder, older }) => (
+  <View style={styles.start}>
+    {!hasOlder && (
+      <Text variant="caption" align="center">
+        This chat is between the two of you.
+      </Text>
+    )}
+    {hasOlder && older.isPending && (
+      <ActivityIndicator aria-label="Loading earlier messages" color={colors.accent} />
+    )}
+    {hasOlder && !older.isPending && (
+      <Button label="Load earlier messages" variant="link" onPress={() => older.mutate()} />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: gutter },
+  start: { minHeight: touch.min, alignItems: "center", justifyContent: "center" },
+  jump: {
+    position: "absolute",
+    bottom: space.xs,
+    alignSelf: "center",
+    borderRadius: radius.round,
+    backgroundColor: colors.sheet,
+    boxShadow: `0 4px 16px ${colors.scrim}`,
+  },
+});
