@@ -35,7 +35,7 @@ create index refunds_by_issuer on refunds (issued_by);
 create table refund_parts (
   id uuid primary key default gen_random_uuid(),
   refund_id uuid not null references refunds,
-  payment_id uuid not null,
+  payment_id uuid not null references payments,
   amount_cents integer not null check (amount_cents > 0),
   fee_cents integer not null check (fee_cents between 0 and amount_cents),
   status text not null default 'pending' check (status in ('pending', 'refunded', 'failed')),
@@ -49,7 +49,7 @@ create table earning_entries (
   id bigint primary key generated always as identity,
   provider_id uuid not null references provider_profiles,
   request_id uuid not null references service_requests,
-  payment_id uuid not null,
+  payment_id uuid not null references payments,
   refund_part_id uuid references refund_parts,
   kind text not null check (kind in ('job', 'extra', 'callout_fee', 'refund')),
   gross_cents integer not null,

@@ -1,11 +1,66 @@
 import { formatMoney } from "@fourways/domain/money";
+import { after, DAY, hasPassed } from "@fourways/domain/time";
 
-import { selectStrandedBalances } from "./audit-sql.js";
+import { askProcessor } from "#src/features/payments/processor";
+
+import {
+  selectMiscreditedPayments,
+  selectPayoutsToCompare,
+  selectStrandedBalances,
+} from "./audit-sql.js";
+import { forEachRow } from "./batches.js";
+import { selectPendingRefunds } from "./refund-sql.js";
+
+// A bank can send a payout back weeks after taking it.
+const PAYOUTS_COMPARED_FOR = 30 * DAY;
+const LONGEST_TRANSIT = 7 * DAY;
+
+/** For each status of ours, the processor's states that fit it. The sweep can be a minute behind. */
+const AGREEING_STATES = {
+  pending: [],
+  in_transit: ["in_transit", "paid", "failed"],
+  paid: ["paid"],
+  failed: ["failed", "not_found"],
+};
 
 /** A sentence for each refund, payout or balance that is stuck or differs. It changes nothing. */
-export async function auditEarnings({ db }) {
-  return (await selectStrandedBalances(db)).map(
-    ({ user_id, cents }) =>
-      `Deleted account ${user_id} has a balance of ${formatMoney(cents)} that no payout can settle.`,
+export async function auditEarnings(context) {
+  const { db, clock } = context;
+  const findings = [
+    ...(await selectMiscreditedPayments(db)).map(
+      ({ id, kept_cents, credited_cents }) =>
+        `Payment ${id} brought in ${formatMoney(kept_cents)}, but its earnings come to ${formatMoney(credited_cents)}.`,
+    ),
+    ...(await selectPendingRefunds(db, { limit: null })).map(
+      ({ id }) => `Refund ${id} is still waiting for the processor.`,
+    ),
+    ...(await selectStrandedBalances(db)).map(
+      ({ user_id, cents }) =>
+        `Deleted account ${user_id} has a balance of ${formatMoney(cents)} that no payout can settle.`,
+    ),
+  ];
+
+  const since = after(clock.now(), -PAYOUTS_COMPARED_FOR);
+  await forEachRow(
+    (page) => selectPayoutsToCompare(db, since, page),
+    async (payout) => {
+      const fault = await faultOf(context, payout);
+      if (fault)
+        findings.push(`Payout ${payout.id} of ${formatMoney(payout.amount_cents)} ${fault}.`);
+    },
   );
+  return findings;
+}
+
+async function faultOf(context, { id, status, amount_cents, entry_cents, created_at }) {
+  if (entry_cents !== (status === "failed" ? 0 : amount_cents)) {
+    return `holds entries that come to ${formatMoney(entry_cents)}`;
+  }
+  const { state } = await askProcessor(context, "lookupPayout", { ref: id });
+  if (!AGREEING_STATES[status].includes(state))
+    return `is ${status} here and ${state} at the processor`;
+
+  const isLate =
+    status === "in_transit" && hasPassed(after(created_at, LONGEST_TRANSIT), context.clock.now());
+  return isLate ? `has been in transit since ${created_at.toISOString()}` : null;
 }

@@ -13,3 +13,11 @@ export async function unpayableBalance(db, userId) {
     where p.user_id = ${userId} and not p.payouts_ready`);
   return Math.max(owed?.cents ?? 0, 0);
 }
+
+/** Makes a provider's refunds and payouts take turns, and resolves to the balance that they share. */
+export async function lockBalance(db, providerId) {
+  await db.run(sql`select pg_advisory_xact_lock(hashtextextended(${`balance ${providerId}`}, 0))`);
+  const { cents } = await db.first(sql`
+    select ${balanceOfProvider} as cents from provider_profiles p where p.user_id = ${providerId}`);
+  return cents;
+}

@@ -1,4 +1,4 @@
-import { sql } from "#src/platform/database";
+import { empty, sql } from "#src/platform/database";
 
 // These are for a query that has a request `r`. Pending refunds count, and failed ones do not.
 const standingRefunds = sql`
@@ -18,3 +18,57 @@ export const refundedOfRequest = sql`(
 
 export const eraseRefundReasons = (db, userId) =>
   db.run(sql`update refunds set reason = '', body_hash = null where issued_by = ${userId}`);
+
+export const findRefundOrigin = (db, id) =>
+  db.first(sql`select issued_by as owner_id, body_hash from refunds where id = ${id}`);
+
+/** A request's captures, newest first, each with what refunds have left of it. */
+export const selectRefundableCaptures = (db, requestId) =>
+  db.all(sql`
+    select payment_id, sum(gross_cents) as gross_cents, sum(fee_cents) as fee_cents
+    from earning_entries e join payments payment on payment.id = e.payment_id
+    where e.request_id = ${requestId}
+    group by payment_id, payment.position order by payment.position desc`);
+
+/** Resolves to the parts with their ids, or to none if the refund's id is taken. */
+export const insertRefund = (db, refund, parts) =>
+  db.all(sql`
+    with refund as (
+      insert into refunds (id, request_id, issued_by, reason, body_hash, created_at)
+      values (${refund.id}, ${refund.request_id}, ${refund.issued_by}, ${refund.reason},
+        ${refund.body_hash}, ${refund.created_at})
+      on conflict (id) do nothing
+      returning id
+    )
+    insert into refund_parts (refund_id, payment_id, amount_cents, fee_cents)
+    select refund.id, part.payment_id, part.amount_cents, part.fee_cents
+    from refund, json_populate_recordset(null::refund_parts, ${JSON.stringify(parts)}) part
+    returning *`);
+
+export const selectRefund = (db, id) =>
+  db.first(sql`
+    select f.id, f.request_id, f.issued_by, f.reason, f.created_at, (
+      select json_agg(part) from (
+        select part.*, payment.processor_txn_id
+        from refund_parts part join payments payment on payment.id = part.payment_id
+        where part.refund_id = f.id
+      ) part
+    ) as parts
+    from refunds f where f.id = ${id}`);
+
+export const selectPendingRefunds = (db, { after, limit }) =>
+  db.all(sql`
+    select distinct refund_id as id from refund_parts
+    where status = 'pending' ${after ? sql`and refund_id > ${after.id}` : empty}
+    order by refund_id limit ${limit}`);
+
+/** Resolves to 0 if the part was already settled. */
+export const updatePartStatus = (db, id, status) =>
+  db.run(sql`update refund_parts set status = ${status} where id = ${id} and status = 'pending'`);
+
+export const findEmptiedPayment = (db, paymentId) =>
+  db.first(sql`
+    select id from payments payment
+    where id = ${paymentId} and amount_cents = (
+      select sum(amount_cents) from refund_parts where payment_id = payment.id and status = 'refunded'
+    )`);

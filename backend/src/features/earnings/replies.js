@@ -1,4 +1,7 @@
+import { ENTRY_LABELS, PAYOUT_STATUS_LABELS } from "@fourways/domain/earnings";
 import * as z from "zod";
+
+import { pageOf } from "#src/platform/paging";
 
 const time = z.iso.datetime();
 
@@ -11,3 +14,50 @@ export const refundReply = z
     created_at: time,
   })
   .meta({ id: "Refund" });
+
+const payoutStatus = z.enum(Object.keys(PAYOUT_STATUS_LABELS));
+
+const entryReply = z.strictObject({
+  kind: z.enum(Object.keys(ENTRY_LABELS)),
+  gross_cents: z.int().describe("Negative for a refund, and positive again for one that failed"),
+  fee_cents: z.int(),
+  net_cents: z.int(),
+  payout_status: payoutStatus,
+  created_at: time,
+});
+
+const jobEarningsReply = z
+  .strictObject({
+    request_id: z.guid(),
+    service_label: z.string(),
+    service_icon: z.string(),
+    earned_at: time,
+    amount_cents: z.int().describe("What was charged, less refunds"),
+    refunded_cents: z.int(),
+    fee_cents: z.int(),
+    net_cents: z.int(),
+    payout_status: payoutStatus.describe("That of the least settled entry"),
+    entries: z.array(entryReply),
+  })
+  .meta({ id: "JobEarnings" });
+
+export const earningsReply = pageOf(jobEarningsReply).extend({
+  month: z.string(),
+  month_total_cents: z.int().describe("After fees and refunds"),
+  month_gross_cents: z.int(),
+  month_fee_cents: z.int(),
+  job_count: z.int(),
+  days: z.array(z.strictObject({ date: z.iso.date(), net_cents: z.int() })),
+  today: z.iso.date(),
+  first_month: z.string().describe("The month of the provider's first earnings"),
+});
+
+export const payoutsReply = pageOf(
+  z
+    .strictObject({ id: z.guid(), amount_cents: z.int(), status: payoutStatus, created_at: time })
+    .meta({ id: "Payout" }),
+).extend({
+  setup: z.enum(["not_started", "unfinished", "ready"]),
+  balance_cents: z.int().describe("Not yet paid out. An operator's refund can make it negative"),
+  next_payout_at: time,
+});

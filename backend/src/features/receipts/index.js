@@ -1,1 +1,3 @@
-export const receipts = { routes: [] };
+import { routes } from "./routes.js";
+
+export const receipts = { routes };

@@ -1,3 +1,4 @@
+import { refundsOfRequest } from "#src/features/earnings/refund-sql";
 import { sql } from "#src/platform/database";
 
 /** Numbers a job's receipt at its first capture, and notes who the two parties were. */
@@ -20,3 +21,24 @@ export const eraseReceiptParty = (db, userId) =>
       provider = case when r.provider_id = ${userId} then '{}' else provider end
     from service_requests r
     where r.id = request_id and (r.trucker_id = ${userId} or r.provider_id = ${userId})`);
+
+export const findReceiptByNumber = (db, number) =>
+  db.first(sql`select request_id from receipts where number = ${number}`);
+
+/** All that goes on a receipt, for one of its parties. `number` is null until a capture. */
+export const selectReceiptRecord = (db, requestId, userId) =>
+  db.first(sql`
+    select receipt.number, receipt.issued_at, receipt.trucker, receipt.provider,
+      r.status, r.service_label, r.description, r.address, r.facts, r.timeline,
+      (select line_items from quotes where id = r.accepted_quote_id),
+      (
+        select json_agg(capture order by kind, approved_at) from (
+          select p.kind, p.amount_cents, p.card_brand, p.card_last4,
+            extra.description, extra.answered_at as approved_at
+          from payments p left join extras extra on extra.id = p.extra_id
+          where p.request_id = r.id and p.state in ('captured', 'refunded')
+        ) capture
+      ) as captures,
+      ${refundsOfRequest} as refunds
+    from service_requests r left join receipts receipt on receipt.request_id = r.id
+    where r.id = ${requestId} and ${userId} in (r.trucker_id, r.provider_id)`);

@@ -1,0 +1,23 @@
+import pLimit from "p-limit";
+
+const BATCH_SIZE = 250;
+const CALLS_AT_ONCE = 4;
+
+/** Reads any number of rows in batches. `select({ after, limit })` gets the last row it returned. */
+export async function* batchesOf(select) {
+  let rows = [];
+  do {
+    rows = await select({ after: rows.at(-1), limit: BATCH_SIZE });
+    yield rows;
+  } while (rows.length === BATCH_SIZE);
+}
+
+/** Does `work` for every row, a few at a time. One row's failure is thrown after the rest are done. */
+export async function forEachRow(select, work) {
+  const limit = pLimit(CALLS_AT_ONCE);
+  const failures = [];
+  for await (const rows of batchesOf(select)) {
+    await limit.map(rows, (row) => work(row).catch((error) => failures.push(error)));
+  }
+  if (failures.length > 0) throw failures[0];
+}

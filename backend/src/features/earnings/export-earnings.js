@@ -1,0 +1,54 @@
+import { pipeline } from "node:stream/promises";
+
+import { monthOf, PAYOUT_STATUS_LABELS } from "@fourways/domain/earnings";
+import { stringify } from "csv-stringify";
+
+import { batchesOf } from "./batches.js";
+import { datesIn, daysOfMonth, spanOfDays, spanOfYear } from "./calendar.js";
+import { selectJobsForExport } from "./job-earnings-sql.js";
+
+const dollars = (cents) => (cents / 100).toFixed(2);
+
+const COLUMNS = {
+  Date: (job, dateOf) => dateOf(job.earned_at),
+  Receipt: (job) => job.number,
+  Service: (job) => job.service_label + (job.is_callout_fee ? " (callout fee)" : ""),
+  Customer: (job) => job.trucker?.name,
+  Unit: (job) => job.trucker?.unit,
+  Place: (job) => job.address,
+  Billed: (job) => dollars(job.amount_cents + job.refunded_cents),
+  Refunded: (job) => dollars(job.refunded_cents),
+  Fee: (job) => dollars(job.fee_cents),
+  Net: (job) => dollars(job.net_cents),
+  Payout: (job) => PAYOUT_STATUS_LABELS[job.payout_status],
+};
+
+// Excel reads UTF-8 only after a byte order mark, and would run a name that starts like a formula.
+const FOR_SPREADSHEETS = {
+  bom: true,
+  escape_formulas: true,
+  record_delimiter: "windows",
+  quoted_match: /[\r\n;\t]/,
+};
+
+/** Streams a year's or a month's jobs to `res`, oldest first, as fast as the reader takes them. */
+export async function exportEarnings({ db, clock }, provider, { year, month, tz }, res) {
+  const dateOf = datesIn(tz);
+  const period = year ?? month ?? monthOf(dateOf(clock.now()));
+  const span = year ? spanOfYear(dateOf, Number(year)) : spanOfDays(daysOfMonth(dateOf, period));
+
+  async function* records() {
+    for await (const jobs of batchesOf((page) =>
+      selectJobsForExport(db, provider.id, span, page),
+    )) {
+      yield* jobs.map((job) => Object.values(COLUMNS).map((cell) => cell(job, dateOf)));
+    }
+  }
+
+  const csv = stringify({ header: true, columns: Object.keys(COLUMNS), ...FOR_SPREADSHEETS });
+  try {
+    await pipeline(records, csv, res.attachment(`fourways-earnings-${period}.csv`));
+  } catch (error) {
+    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+  }
+}

@@ -1,0 +1,47 @@
+import { nextPayoutAfter } from "@fourways/domain/earnings";
+
+import { askProcessor, needProcessor } from "#src/features/payments/processor";
+import { toPage } from "#src/platform/paging";
+
+import {
+  selectPayoutAccount,
+  selectPayouts,
+  updateAccountRef,
+  updateReadiness,
+} from "./payout-sql.js";
+
+/** Resolves to the processor's page that takes the provider's bank details. */
+export async function startPayoutSetup(context, provider) {
+  const { accountRef, url } = await needProcessor(context, "startPayoutSetup", {
+    userId: provider.id,
+  });
+  await updateAccountRef(context.db, provider.id, accountRef, nextPayoutAfter(context.clock.now()));
+  return { url };
+}
+
+/** Asks whether an account can be paid, and keeps the answer. Undefined if none came. */
+export async function checkReadiness(context, account) {
+  const { ready } = await askProcessor(context, "lookupPayoutAccount", {
+    accountRef: account.account_ref,
+  });
+  if (ready === !account.is_ready) await updateReadiness(context.db, account, ready);
+  return ready;
+}
+
+async function setupOf(context, account) {
+  if (!account.account_ref) return "not_started";
+  return account.is_ready || (await checkReadiness(context, account)) ? "ready" : "unfinished";
+}
+
+export async function listPayouts(context, provider, { cursor, limit }) {
+  const [account, payouts] = await Promise.all([
+    selectPayoutAccount(context.db, provider.id),
+    selectPayouts(context.db, provider.id, { cursor, limit: limit + 1 }),
+  ]);
+  return {
+    ...toPage(payouts, limit, (payout) => [payout.created_at, payout.id]),
+    setup: await setupOf(context, account),
+    balance_cents: account.balance_cents,
+    next_payout_at: nextPayoutAfter(context.clock.now()),
+  };
+}

@@ -1,0 +1,74 @@
+import { empty, sql } from "#src/platform/database";
+
+import { balanceOfProvider } from "./balance-sql.js";
+
+const accountColumns = sql`
+  p.user_id as provider_id, p.payout_account_ref as account_ref, p.payouts_ready as is_ready,
+  p.payout_due_at as due_at, ${balanceOfProvider} as balance_cents`;
+
+export const selectPayoutAccount = (db, providerId) =>
+  db.first(sql`select ${accountColumns} from provider_profiles p where p.user_id = ${providerId}`);
+
+export const selectDueAccounts = (db, dueBy, { after, limit }) =>
+  db.all(sql`
+    select ${accountColumns} from provider_profiles p
+    where p.payout_account_ref is not null and p.payout_due_at <= ${dueBy}
+      ${after ? sql`and (p.payout_due_at, p.user_id) > (${after.due_at}, ${after.provider_id})` : empty}
+    order by p.payout_due_at, p.user_id limit ${limit}`);
+
+export const updateAccountRef = (db, providerId, accountRef, firstDueAt) =>
+  db.run(sql`
+    update provider_profiles
+    set payout_account_ref = ${accountRef}, payouts_ready = false, payout_due_at = ${firstDueAt}
+    where user_id = ${providerId} and payout_account_ref is distinct from ${accountRef}`);
+
+export const updateReadiness = (db, account, isReady) =>
+  db.run(sql`
+    update provider_profiles set payouts_ready = ${isReady}
+    where user_id = ${account.provider_id} and payout_account_ref = ${account.account_ref}`);
+
+/** Resolves to 0 if another server has taken this turn. */
+export const takePayoutTurn = (db, account, nextDueAt) =>
+  db.run(sql`
+    update provider_profiles set payout_due_at = ${nextDueAt}
+    where user_id = ${account.provider_id} and payout_due_at = ${account.due_at}`);
+
+/** One statement, so that the amount is the sum of exactly the entries that it takes. */
+export const insertPayoutOfBalance = (db, { provider_id, account_ref }, now) =>
+  db.first(sql`
+    with payout as (
+      insert into payouts (provider_id, account_ref, amount_cents, created_at)
+      select p.user_id, ${account_ref}, balance.cents, ${now}
+      from provider_profiles p, lateral (select ${balanceOfProvider} as cents) balance
+      where p.user_id = ${provider_id} and balance.cents > 0
+      returning *
+    ), taken as (
+      update earning_entries e set payout_id = payout.id, payout_status = payout.status
+      from payout where e.provider_id = payout.provider_id and e.payout_id is null
+    )
+    select * from payout`);
+
+export const selectUnsettledPayouts = (db, { after, limit }) =>
+  db.all(sql`
+    select * from payouts where status in ('pending', 'in_transit')
+      ${after ? sql`and (created_at, id) > (${after.created_at}, ${after.id})` : empty}
+    order by created_at, id limit ${limit}`);
+
+/** Paid and failed are final. A failure frees the payout's entries for the next one. */
+export const updatePayoutStatus = (db, id, status) =>
+  db.run(sql`
+    with payout as (
+      update payouts set status = ${status}
+      where id = ${id} and status in ('pending', 'in_transit')
+      returning id, status
+    )
+    update earning_entries e
+    set payout_status = payout.status, payout_id = case when payout.status <> 'failed' then payout.id end
+    from payout where e.payout_id = payout.id`);
+
+export const selectPayouts = (db, providerId, { cursor, limit }) =>
+  db.all(sql`
+    select id, amount_cents, status, created_at from payouts
+    where provider_id = ${providerId}
+      ${cursor ? sql`and (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    order by created_at desc, id desc limit ${limit}`);

@@ -1,0 +1,74 @@
+import { nextPayoutAfter } from "@fourways/domain/earnings";
+
+import { askProcessor } from "#src/features/payments/processor";
+import { transact } from "#src/platform/context";
+
+import { lockBalance } from "./balance-sql.js";
+import { forEachRow } from "./batches.js";
+import { checkReadiness } from "./payout-account.js";
+import {
+  insertPayoutOfBalance,
+  selectDueAccounts,
+  selectUnsettledPayouts,
+  takePayoutTurn,
+  updatePayoutStatus,
+} from "./payout-sql.js";
+
+const OUTCOMES = ["in_transit", "paid", "failed"];
+
+/** Pays each provider whose turn has come today. */
+export function payDueProviders(context) {
+  const now = context.clock.now();
+  const takeTurn = (db, account) => takePayoutTurn(db, account, nextPayoutAfter(now));
+  return payAccounts(context, now, takeTurn);
+}
+
+/** Pays every provider now, out of turn. Resolves to each `{ provider_id, amount_cents, status }`. */
+export async function runPayouts(context) {
+  await followPayouts(context);
+  return payAccounts(context, "infinity", () => true);
+}
+
+/** Takes each payout that is not yet paid or failed as far as the processor will. */
+export const followPayouts = (context) =>
+  forEachRow(
+    (page) => selectUnsettledPayouts(context.db, page),
+    (payout) => advancePayout(context, payout),
+  );
+
+async function payAccounts(context, dueBy, takeTurn) {
+  const attempts = [];
+  await forEachRow(
+    (page) => selectDueAccounts(context.db, dueBy, page),
+    async (account) => {
+      const attempt = await payAccount(context, account, takeTurn);
+      if (attempt) attempts.push({ provider_id: account.provider_id, ...attempt });
+    },
+  );
+  return attempts;
+}
+
+async function payAccount(context, account, takeTurn) {
+  const isPayable = account.balance_cents > 0 && (await checkReadiness(context, account));
+  // With no word from the processor, the provider keeps their turn for the next sweep.
+  if (isPayable === undefined) return { amount_cents: account.balance_cents, status: "pending" };
+
+  const payout = await transact(context, async ({ db, clock }) => {
+    await lockBalance(db, account.provider_id);
+    const hasTurn = await takeTurn(db, account);
+    return hasTurn && isPayable ? insertPayoutOfBalance(db, account, clock.now()) : null;
+  });
+  return payout && { ...payout, status: await advancePayout(context, payout) };
+}
+
+async function advancePayout(context, { id: ref, account_ref, amount_cents, status }) {
+  let answer = status === "in_transit" && (await askProcessor(context, "lookupPayout", { ref }));
+  if (!answer || answer.state === "not_found") {
+    const order = { ref, accountRef: account_ref, amountCents: amount_cents };
+    answer = await askProcessor(context, "payOut", order);
+  }
+  if (answer.state === status || !OUTCOMES.includes(answer.state)) return status;
+
+  await updatePayoutStatus(context.db, ref, answer.state);
+  return answer.state;
+}

@@ -1,0 +1,31 @@
+import { MINUTE } from "@fourways/domain/time";
+import { Piscina } from "piscina";
+
+import { conflict, notFound, tooMany } from "#src/platform/errors";
+
+import { describeReceipt } from "./describe-receipt.js";
+import { selectReceiptRecord } from "./receipt-sql.js";
+
+const MAX_WAITING = 100;
+
+// Setting type takes tens of milliseconds, which other calls should not have to wait for.
+const printer = new Piscina({
+  filename: import.meta.resolve("./receipt-pdf.js"),
+  name: "drawReceipt",
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 5 * MINUTE,
+});
+
+export async function showReceipt({ db }, user, requestId, timeZone) {
+  const record = await selectReceiptRecord(db, requestId, user.id);
+  if (!record) throw notFound("request");
+  if (!record.number) throw conflict("no_receipt", "There is a receipt once the job is charged.");
+  return describeReceipt(record, timeZone);
+}
+
+/** Resolves to the bytes of a PDF. */
+export function printReceipt(receipt) {
+  if (printer.queueSize >= MAX_WAITING) throw tooMany(5, "We're busy. Try again in a moment.");
+  return printer.run(receipt);
+}
