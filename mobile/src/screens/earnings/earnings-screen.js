@@ -1,4 +1,83 @@
-import { Header } from "#src/components/header";
-import { Screen } from "#src/components/screen";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
 
-export const EarningsScreen = () => <Screen header={<Header title="Earnings" />} />;
+import { Button } from "#src/components/button";
+import { TabHeader } from "#src/components/header";
+import { QueryList } from "#src/components/query-list";
+import { Screen } from "#src/components/screen";
+import { EmptyState } from "#src/components/states";
+import { useEarnings, useRefreshEarnings } from "#src/hooks/use-earnings";
+
+import { ExportButton } from "./export-button.js";
+import { JobEarningsRow, JobEarningsSheet } from "./job-earnings.js";
+import { MonthCard } from "./month-card.js";
+import { MonthPicker } from "./month-picker.js";
+import { monthName } from "./months.js";
+import { PayoutCard } from "./payout-card.js";
+
+export function EarningsScreen() {
+  const [pastMonth, setPastMonth] = useState(null);
+  const [openId, setOpenId] = useState(null);
+  const current = useEarnings(null).data;
+  const query = useEarnings(pastMonth);
+  const refresh = useRefreshEarnings();
+  useFocusEffect(useCallback(() => void refresh(), [refresh]));
+
+  const earnings = query.data;
+  const jobs = earnings?.items.map((job) => ({ ...job, id: job.request_id }));
+  const openJob = jobs?.find((job) => job.id === openId);
+  const month = pastMonth ?? current?.month;
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <TabHeader title="Earnings">
+          {current && (
+            <>
+              <MonthPicker
+                month={month}
+                first={current.first_month}
+                last={current.month}
+                onPick={(picked) => setPastMonth(picked === current.month ? null : picked)}
+              />
+              <ExportButton month={month} />
+            </>
+          )}
+        </TabHeader>
+      }
+    >
+      <QueryList
+        key={pastMonth}
+        query={{ ...query, refetch: refresh }}
+        items={jobs}
+        renderItem={(job) => <JobEarningsRow job={job} onPress={() => setOpenId(job.id)} />}
+        header={
+          earnings && (
+            <>
+              <MonthCard earnings={earnings} />
+              {!pastMonth && <PayoutCard />}
+            </>
+          )
+        }
+        empty={month && <NothingEarned month={month} />}
+      />
+      {openJob && <JobEarningsSheet job={openJob} onClose={() => setOpenId(null)} />}
+    </Screen>
+  );
+}
+
+const NothingEarned = ({ month }) => (
+  <EmptyState
+    icon="wallet"
+    title={`No earnings in ${monthName(month)}`}
+    message="A job shows here as soon as it's paid."
+  >
+    <Button
+      label="See leads"
+      variant="secondary"
+      size="compact"
+      onPress={() => router.navigate("/leads")}
+    />
+  </EmptyState>
+);

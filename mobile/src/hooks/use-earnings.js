@@ -1,0 +1,47 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
+
+import { currentTimeZone } from "#src/services/time-zone";
+
+import { usePagedQuery } from "./use-paged-query.js";
+import { usePorts } from "./use-ports.js";
+import { useRequestMutation } from "./use-requests.js";
+
+const EARNINGS = ["earnings"];
+const PAYOUTS = [...EARNINGS, "payouts"];
+
+/** `month` is "YYYY-MM", or null for whichever month it is now. */
+export const useEarnings = (month) =>
+  usePagedQuery({
+    queryKey: [...EARNINGS, "month", month],
+    path: "/earnings",
+    query: { month, tz: currentTimeZone() },
+  });
+
+export const usePayouts = () => usePagedQuery({ queryKey: PAYOUTS, path: "/payouts" });
+
+/** Opens the processor's page for bank details, and is pending until its outcome shows. */
+export function usePayoutSetup() {
+  const { api, browser } = usePorts();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async () => browser.open((await api.post("/payouts/setup")).url),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: PAYOUTS }),
+  });
+}
+
+export function useRefund(requestId) {
+  const { api } = usePorts();
+  return useRequestMutation(requestId, (refund) =>
+    api.post(`/requests/${requestId}/refunds`, refund),
+  );
+}
+
+/** Payouts move with no live event, so a screen calls this whenever it comes into view. */
+export function useRefreshEarnings() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey: EARNINGS }, { cancelRefetch: false }),
+    [queryClient],
+  );
+}

@@ -1,0 +1,15 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { currentTimeZone } from "#src/services/time-zone";
+
+import { usePorts } from "./use-ports.js";
+
+export const receiptPath = (requestId) => `/requests/${encodeURIComponent(requestId)}/receipt`;
+
+export function useReceipt(requestId) {
+  const { api } = usePorts();
+  return useQuery({
+    queryKey: ["receipt", requestId],
+    queryFn: () => api.get(`${receiptPath(requestId)}.json`, { tz: currentTimeZone() }),
+  });
+}

@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { Button } from "#src/components/button";
+import { Chip, ChipGroup } from "#src/components/chip";
+import { Sheet } from "#src/components/sheet";
+import { Field } from "#src/components/text-field";
+import { space } from "#src/design/tokens";
+
+import { monthAndYear, monthName, monthsBack, shortMonthName, yearOf } from "./months.js";
+
+// The width at which "September" fits beside the screen's title.
+const ROOM_FOR_FULL_NAME = 375;
+
+export function MonthPicker({ month, first, last, onPick }) {
+  const [isOpen, setOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const nameOf = width / fontScale >= ROOM_FOR_FULL_NAME ? monthName : shortMonthName;
+  const months = monthsBack(last, first);
+
+  function pick(picked) {
+    setOpen(false);
+    onPick(picked);
+  }
+
+  return (
+    <>
+      <Button
+        label={nameOf(month)}
+        spokenLabel={`Month, ${monthAndYear(month)}`}
+        icon="chevron-down"
+        variant="secondary"
+        size="compact"
+        style={styles.button}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="Choose a month" onClose={() => setOpen(false)}>
+          {[...new Set(months.map(yearOf))].map((year) => (
+            <Field key={year} label={year}>
+              <ChipGroup label={year}>
+                {months
+                  .filter((each) => yearOf(each) === year)
+                  .map((each) => (
+                    <Chip
+                      key={each}
+                      label={monthName(each)}
+                      spokenLabel={monthAndYear(each)}
+                      selected={each === month}
+                      onPress={() => pick(each)}
+                    />
+                  ))}
+              </ChipGroup>
+            </Field>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: "row-reverse", gap: space.xxs, paddingHorizontal: space.sm },
+});

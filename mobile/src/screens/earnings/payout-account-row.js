@@ -1,0 +1,27 @@
+import { ListRow } from "#src/components/list-row";
+import { ErrorNotice } from "#src/components/notice";
+import { usePayouts, usePayoutSetup } from "#src/hooks/use-earnings";
+
+const LOOKS = {
+  not_started: { iconTone: "amber", caption: "Add your bank account to get paid" },
+  unfinished: { iconTone: "amber", caption: "Finish setting it up to get paid" },
+  ready: { caption: "Ready for daily payouts" },
+};
+
+export function PayoutAccountRow() {
+  const payouts = usePayouts().data;
+  const setup = usePayoutSetup();
+  return (
+    <>
+      <ListRow
+        icon="landmark"
+        title="Payout account"
+        caption="Where your earnings go"
+        {...LOOKS[payouts?.setup]}
+        disabled={setup.isPending}
+        onPress={() => setup.mutate()}
+      />
+      <ErrorNotice error={setup.error} />
+    </>
+  );
+}
