@@ -16,6 +16,10 @@ export const calloutWithin = (priceCents, calloutCents) => Math.min(calloutCents
 const dollars = new Intl.NumberFormat("en-US", { style: "currency", currency: CURRENCY });
 export const formatMoney = (cents) => dollars.format(cents / 100);
 
+/** "12.5 mi × $8.75", or null for a line of one. */
+export const describeRate = ({ quantity, unit, rate_cents }) =>
+  quantity === 1 ? null : `${unit ? `${quantity} ${unit}` : quantity} × ${formatMoney(rate_cents)}`;
+
 const US_AMOUNT = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
 
 /** Reads dollars as people type them. Returns `{ cents }`, or `{ problem }` with a sentence. */

@@ -28,7 +28,7 @@ export const lineItemSchema = z.object({
   rate_cents: cents(RATE_CENTS),
 });
 
-export const etaMinutes = wholeNumber(
+const etaMinutes = wholeNumber(
   ETA_MINUTES,
   `Enter an arrival from ${ETA_MINUTES.min} to ${ETA_MINUTES.max} minutes.`,
 );

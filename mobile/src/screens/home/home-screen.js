@@ -1,4 +1,42 @@
-import { Header } from "#src/components/header";
-import { Screen } from "#src/components/screen";
+import { router } from "expo-router";
 
-export const HomeScreen = () => <Screen header={<Header title="Home" />} />;
+import { Button } from "#src/components/button";
+import { BrandHeader } from "#src/components/header";
+import { Screen } from "#src/components/screen";
+import { EmptyState } from "#src/components/states";
+import { useUser } from "#src/hooks/use-account";
+import { DraftCard } from "#src/screens/new-request/draft-card";
+import { RequestList } from "#src/screens/request/request-list";
+
+import { CoverageMap } from "./coverage-map.js";
+import { Shortcuts } from "./shortcuts.js";
+
+export function HomeScreen() {
+  const { truck_unit, display_name } = useUser();
+  return (
+    <Screen scroll={false} header={<BrandHeader subtitle={truck_unit ?? display_name} />}>
+      <RequestList
+        header={
+          <>
+            <DraftCard />
+            <CoverageMap />
+            <Button
+              label="Get Help"
+              icon="siren"
+              size="hero"
+              onPress={() => router.push("/new-request")}
+            />
+            <Shortcuts />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="truck"
+            title="No requests yet"
+            message="When you need a hand, tap Get Help. Nearby shops answer with firm prices."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,4 +1,89 @@
-import { Header } from "#src/components/header";
-import { Screen } from "#src/components/screen";
+import { router } from "expo-router";
 
-export const LeadsScreen = () => <Screen header={<Header title="Leads" />} />;
+import { BrandHeader, SectionTitle } from "#src/components/header";
+import { QueryList } from "#src/components/query-list";
+import { Screen } from "#src/components/screen";
+import { EmptyState } from "#src/components/states";
+import { Text } from "#src/components/text";
+import { countOf, formatMiles } from "#src/design/format";
+import { useUser } from "#src/hooks/use-account";
+import { useNow } from "#src/hooks/use-now";
+import { useLeads } from "#src/hooks/use-requests";
+import { PushPrompt } from "#src/screens/notifications/push-prompt";
+import { MapCard } from "#src/screens/places/map-card";
+import { baseMarker } from "#src/screens/request/markers";
+import { AvailabilityButton } from "#src/screens/settings/availability-button";
+
+import { LeadCard } from "./lead-card.js";
+
+// More than these would bury a map of this size.
+const MAX_MARKERS = 8;
+
+const openLead = (lead) => router.push(`/request/${lead.id}`);
+
+const leadMarker = (lead) => ({
+  id: lead.id,
+  lat: lead.lat,
+  lng: lead.lng,
+  icon: lead.service_icon,
+  tone: lead.urgency === "emergency" ? "amber" : "violet",
+  label: `On the map: ${lead.service_label}`,
+  onPress: () => openLead(lead),
+});
+
+export function LeadsScreen() {
+  const { provider } = useUser();
+  const query = useLeads();
+  const now = useNow();
+  const { items: leads = [], total } = query.data ?? {};
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <BrandHeader subtitle={provider.business_name}>
+          <AvailabilityButton />
+        </BrandHeader>
+      }
+    >
+      <QueryList
+        query={query}
+        items={leads}
+        renderItem={(lead) => <LeadCard lead={lead} now={now} onPress={() => openLead(lead)} />}
+        header={
+          <>
+            <MapCard
+              markers={[baseMarker(provider), ...leads.slice(0, MAX_MARKERS).map(leadMarker)]}
+              badge={{ title: formatMiles(provider.radius_miles), caption: "service radius" }}
+              height={170}
+            />
+            <PushPrompt />
+            {total > 0 && (
+              <SectionTitle title={countOf(total, "lead")}>
+                <Text variant="caption">Emergencies first, then nearest</Text>
+              </SectionTitle>
+            )}
+          </>
+        }
+        empty={provider.available ? <NoLeads /> : <OffDuty />}
+      />
+    </Screen>
+  );
+}
+
+const NoLeads = () => (
+  <EmptyState
+    icon="radar"
+    title="No leads in your area right now"
+    message="New ones show up here at once. You can widen your area in Settings."
+  />
+);
+
+const OffDuty = () => (
+  <EmptyState
+    icon="power"
+    tone="muted"
+    title="You're not taking leads"
+    message="Switch to Available to see the trucks that need you."
+  />
+);

@@ -1,0 +1,29 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { usePorts } from "./use-ports.js";
+import { useRequestMutation } from "./use-requests.js";
+
+const DEFAULTS_KEY = ["quote-defaults"];
+
+/** The provider's last quote and last-used rates for each service. */
+export function useQuoteDefaults() {
+  const { api } = usePorts();
+  return useQuery({
+    queryKey: DEFAULTS_KEY,
+    queryFn: async () => (await api.get("/quote-defaults")).items,
+  });
+}
+
+export function useSendQuote(requestId) {
+  const { api } = usePorts();
+  const queryClient = useQueryClient();
+  return useRequestMutation(requestId, async (offer) => {
+    await api.post(`/requests/${requestId}/quotes`, offer);
+    queryClient.invalidateQueries({ queryKey: DEFAULTS_KEY });
+  });
+}
+
+export function useWithdrawQuote(quote) {
+  const { api } = usePorts();
+  return useRequestMutation(quote.request_id, () => api.post(`/quotes/${quote.id}/withdraw`));
+}

@@ -1,0 +1,58 @@
+import { describePlace } from "@fourways/domain/address";
+import { formatMoney } from "@fourways/domain/money";
+import { StyleSheet } from "react-native";
+
+import { IconBadge } from "#src/components/icon";
+import { Column, Row } from "#src/components/layout";
+import { Summary } from "#src/components/list-row";
+import { Panel } from "#src/components/panel";
+import { Pill } from "#src/components/pill";
+import { UrgencyPill } from "#src/components/status-pill";
+import { Text } from "#src/components/text";
+import { dotted, formatAge, formatMiles } from "#src/design/format";
+import { PhotoThumb } from "#src/screens/photos/photo-thumb";
+
+const PICTURE_SIZE = 54;
+
+export function LeadCard({ lead, now, onPress }) {
+  const [photo] = lead.photos;
+  const place = describePlace(lead).short;
+  const miles = formatMiles(lead.distance_miles);
+  const age = formatAge(lead.created_at, now);
+  const quoted = lead.own_quote && `Quoted ${formatMoney(lead.own_quote.price_cents)}`;
+
+  return (
+    <Panel
+      leading={lead.urgency === "emergency"}
+      label={dotted(lead.service_label, lead.urgency, miles, place, lead.summary, age, quoted)}
+      onPress={onPress}
+    >
+      <Summary
+        picture={
+          photo ? (
+            <PhotoThumb photo={photo} size={PICTURE_SIZE} />
+          ) : (
+            <IconBadge name={lead.service_icon} size={PICTURE_SIZE} />
+          )
+        }
+        title={lead.service_label}
+        caption={place}
+        lines={2}
+      >
+        <Column gap="none" align="flex-end">
+          <Text variant="section">{miles}</Text>
+          <Text variant="caption">{age}</Text>
+        </Column>
+      </Summary>
+      <Row gap="xs" wrap>
+        <UrgencyPill request={lead} />
+        {quoted && <Pill label={quoted} icon="check" tone="success" />}
+        <Text variant="caption" tone="soft" numberOfLines={1} style={styles.summary}>
+          {lead.summary || lead.description}
+        </Text>
+      </Row>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexBasis: 150 } });

@@ -1,0 +1,119 @@
+import { useState } from "react";
+
+import { Button } from "#src/components/button";
+import { SectionTitle } from "#src/components/header";
+import { ErrorNotice, Footnote } from "#src/components/notice";
+import { Panel } from "#src/components/panel";
+import { Pill } from "#src/components/pill";
+import { ConfirmSheet } from "#src/components/sheet";
+import { UrgencyPill } from "#src/components/status-pill";
+import { dotted, formatAge, formatMiles } from "#src/design/format";
+import { useUser } from "#src/hooks/use-account";
+import { useIsOffline } from "#src/hooks/use-connection";
+import { useNow } from "#src/hooks/use-now";
+import { useQuoteForm } from "#src/hooks/use-quote-form";
+import { useWithdrawQuote } from "#src/hooks/use-quotes";
+import { MapCard } from "#src/screens/places/map-card";
+import { QuoteBuilder } from "#src/screens/quotes/quote-builder";
+import { netTerms, QuoteTerms } from "#src/screens/quotes/quote-terms";
+import { baseMarker, truckMarker } from "#src/screens/request/markers";
+import { RequestFacts } from "#src/screens/request/request-facts";
+import { RequestPage } from "#src/screens/request/request-page";
+
+export function LeadDetailScreen({ query, ...pricing }) {
+  const { quotes } = query.data;
+  const pending = quotes.find(({ status }) => status === "pending");
+  return pending ? (
+    <QuotedLead query={query} quote={pending} />
+  ) : (
+    <UnquotedLead key={quotes.length} query={query} {...pricing} />
+  );
+}
+
+function UnquotedLead({ query, presets, lastQuote }) {
+  const { form, offeredLines, submit } = useQuoteForm({ request: query.data, presets, lastQuote });
+  const footer = (
+    <>
+      <ErrorNotice error={form.formState.errors.root} />
+      <Button
+        label="Send quote"
+        icon="send"
+        busy={form.formState.isSubmitting}
+        offline={useIsOffline()}
+        onPress={submit}
+      />
+    </>
+  );
+  return (
+    <LeadPage query={query} footer={footer}>
+      <QuoteBuilder control={form.control} offeredLines={offeredLines} />
+    </LeadPage>
+  );
+}
+
+function QuotedLead({ query, quote }) {
+  const withdraw = useWithdrawQuote(quote);
+  const offline = useIsOffline();
+  const [isConfirming, setConfirming] = useState(false);
+
+  return (
+    <LeadPage
+      query={query}
+      footer={
+        <Button
+          label="Withdraw or change"
+          variant="secondary"
+          offline={offline}
+          onPress={() => setConfirming(true)}
+        />
+      }
+    >
+      <Panel leading>
+        <SectionTitle title="Quote sent">
+          <Pill label="Pending" icon="hourglass" tone="amber" />
+        </SectionTitle>
+        <QuoteTerms quote={quote} priceCaption={netTerms(quote.price_cents)} />
+        <Footnote icon="bell">{"Don't roll yet. We'll tell you when the driver accepts."}</Footnote>
+      </Panel>
+      {isConfirming && (
+        <ConfirmSheet
+          title="Withdraw this quote?"
+          message="The driver can no longer accept it. You can then change it and send it again."
+          confirm={{
+            label: "Withdraw quote",
+            variant: "danger",
+            busy: withdraw.isPending,
+            offline,
+            onPress: () => withdraw.mutate(),
+          }}
+          error={withdraw.error}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </LeadPage>
+  );
+}
+
+function LeadPage({ query, footer, children }) {
+  const request = query.data;
+  const { provider } = useUser();
+  const miles = formatMiles(request.distance_miles);
+  const age = formatAge(request.created_at, useNow());
+
+  return (
+    <RequestPage
+      query={query}
+      subtitle={dotted(`${miles} away`, age)}
+      badge={<UrgencyPill request={request} />}
+      footer={footer}
+    >
+      <RequestFacts request={request} withPlace />
+      {children}
+      <MapCard
+        markers={[baseMarker(provider), truckMarker(request)]}
+        badge={{ title: miles, caption: "in a straight line" }}
+        height={170}
+      />
+    </RequestPage>
+  );
+}

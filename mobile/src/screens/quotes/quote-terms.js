@@ -1,0 +1,44 @@
+import { describeRate, FEE_PERCENT, formatMoney, netOf } from "@fourways/domain/money";
+import { formatMinutes } from "@fourways/domain/time";
+
+import { Fact } from "#src/components/facts";
+import { Divider } from "#src/components/layout";
+import { Summary } from "#src/components/list-row";
+import { Text } from "#src/components/text";
+
+export const calloutTerms = ({ callout_fee_cents }) =>
+  callout_fee_cents ? `${formatMoney(callout_fee_cents)} callout included.` : "No callout fee.";
+
+export const netTerms = (priceCents) =>
+  `You get ${formatMoney(netOf(priceCents))} after the ${FEE_PERCENT}% fee`;
+
+export const PriceRow = ({ cents, caption }) => (
+  <Summary title="Price" caption={caption}>
+    <Text variant="price">{formatMoney(cents)}</Text>
+  </Summary>
+);
+
+/** All that a sent quote says, for either side to read. */
+export const QuoteTerms = ({ quote, priceCaption }) => (
+  <>
+    {quote.line_items.map((line, index) => (
+      <Fact
+        key={index}
+        label={line.label}
+        caption={describeRate(line)}
+        value={formatMoney(line.amount_cents)}
+      />
+    ))}
+    {quote.line_items.length > 0 && <Divider />}
+    <PriceRow cents={quote.price_cents} caption={priceCaption} />
+    <Fact label="Arrival" value={formatMinutes(quote.eta_minutes)} />
+    {quote.callout_fee_cents > 0 && (
+      <Fact
+        label="Callout fee"
+        caption="In the price. Owed alone if the driver calls off once the shop is en route."
+        value={formatMoney(quote.callout_fee_cents)}
+      />
+    )}
+    {quote.note && <Text tone="soft">“{quote.note}”</Text>}
+  </>
+);

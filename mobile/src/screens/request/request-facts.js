@@ -1,0 +1,35 @@
+import { describePlace } from "@fourways/domain/address";
+
+import { Fact } from "#src/components/facts";
+import { Divider } from "#src/components/layout";
+import { Summary } from "#src/components/list-row";
+import { Panel } from "#src/components/panel";
+import { Text } from "#src/components/text";
+import { PhotoStrip } from "#src/screens/photos/photo-strip";
+
+// These answers are already in the words of the place.
+const ROAD_ANSWERS = ["direction", "mile_marker", "road_position"];
+
+/** What the trucker said: their answers, description and photos. */
+export function RequestFacts({ request, withPlace }) {
+  const { headline, detail } = describePlace(request);
+  const facts = request.facts.filter(({ key }) => !ROAD_ANSWERS.includes(key));
+
+  return (
+    <Panel>
+      {withPlace && (
+        <>
+          <Summary icon="map-pin" title={headline} caption={detail} />
+          <Divider />
+        </>
+      )}
+      {facts.map(({ key, label, value }) => (
+        <Fact key={key} label={label} value={value} />
+      ))}
+      <Text variant="label" weight="medium" tone="soft">
+        “{request.description}”
+      </Text>
+      {request.photos.length > 0 && <PhotoStrip photos={request.photos} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,33 @@
+import { STATUS_LABELS } from "@fourways/domain/lifecycle";
+import { AccessibilityInfo } from "react-native";
+
+import { Header } from "#src/components/header";
+import { LastUpdated } from "#src/components/last-updated";
+import { Screen } from "#src/components/screen";
+import { StatusPill } from "#src/components/status-pill";
+import { useStatusChange } from "#src/hooks/use-status-change";
+
+const announce = ({ service_label, status }) =>
+  AccessibilityInfo.announceForAccessibility(`${service_label}: ${STATUS_LABELS[status]}`);
+
+/** The frame that Request Detail, Lead Detail and Job Detail share. */
+export function RequestPage({ query, subtitle, badge, footer, children }) {
+  const request = query.data;
+  useStatusChange(request, announce);
+
+  return (
+    <Screen
+      header={
+        <Header title={request.service_label} subtitle={subtitle}>
+          {badge ?? <StatusPill status={request.status} />}
+        </Header>
+      }
+      footer={footer}
+      onRefresh={query.refetch}
+    >
+      <LastUpdated query={query} at="head" />
+      {children}
+      <LastUpdated query={query} at="foot" />
+    </Screen>
+  );
+}

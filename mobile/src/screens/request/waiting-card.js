@@ -1,0 +1,67 @@
+import { formatMinutes, MINUTE } from "@fourways/domain/time";
+import { useState } from "react";
+
+import { IconBadge } from "#src/components/icon";
+import { Column, Row } from "#src/components/layout";
+import { Panel } from "#src/components/panel";
+import { Radar } from "#src/components/radar";
+import { Text } from "#src/components/text";
+import { countOf } from "#src/design/format";
+import { space } from "#src/design/tokens";
+import { useNow } from "#src/hooks/use-now";
+import { PhotoThumb } from "#src/screens/photos/photo-thumb";
+
+import { TrianglesSheet } from "./triangles-sheet.js";
+
+const TRIANGLES = "Set out your triangles";
+
+export function WaitingCard({ request }) {
+  const [showsTriangles, setShowsTriangles] = useState(false);
+  const minutesLeft = Math.max(1, Math.floor((new Date(request.expires_at) - useNow()) / MINUTE));
+  const isOnRoad = request.urgency === "emergency" && request.answers.road_position !== "lot";
+
+  // A provider who came on duty later was not notified, but can still have quoted.
+  const reached = Math.max(
+    request.providers_notified,
+    new Set(request.quotes.map((quote) => quote.provider_id)).size,
+  );
+  const title = reached
+    ? `${countOf(reached, "provider")} notified`
+    : "No providers cover this spot yet";
+  const timeLeft = `Open for ${formatMinutes(minutesLeft)} more`;
+
+  return (
+    <>
+      <Panel
+        tone={reached ? undefined : "amber"}
+        style={{ padding: space.sm }}
+        {...(isOnRoad && {
+          label: `${title}. ${timeLeft}. ${TRIANGLES}`,
+          onPress: () => setShowsTriangles(true),
+        })}
+      >
+        <Row>
+          {reached ? <Radar /> : <IconBadge name="triangle-alert" tone="amber" />}
+          <Column gap="xxs" grow>
+            <Text variant="heading">{title}</Text>
+            {!reached && (
+              <Text variant="caption" tone="soft">
+                Any shop that comes on duty will see it. Try your dispatcher too.
+              </Text>
+            )}
+            <Text variant="caption">{timeLeft}</Text>
+            {isOnRoad && (
+              <Text variant="caption" tone="amber">
+                {TRIANGLES} ›
+              </Text>
+            )}
+          </Column>
+          {request.photos[0] && <PhotoThumb photo={request.photos[0]} size={54} />}
+        </Row>
+      </Panel>
+      {showsTriangles && (
+        <TrianglesSheet title={TRIANGLES} onClose={() => setShowsTriangles(false)} />
+      )}
+    </>
+  );
+}
