@@ -51,7 +51,7 @@ export async function startStack({
     photoStore: await openDiskStore(photoDir),
   });
   const apiUrl = `http://${host}:${server.port}`;
-  serveSite(site, { apiUrl, db: server.context.db, outbox, processor, preview });
+  serveSite(site, { apiUrl, context: server.context, outbox, processor, preview });
 
   return {
     apiUrl,

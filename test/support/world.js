@@ -32,6 +32,7 @@ export async function startWorld(options) {
     /** Takes earlier tests' providers and open requests off the market. */
     async clearMarket() {
       stack.clock.reset();
+      stack.processor.faults.clear();
       await context.db.run(sql`update provider_profiles set available = false where available`);
       await context.db.run(sql`
         update service_requests set status = 'cancelled', ending = 'cancel', ended_at = updated_at

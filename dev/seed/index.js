@@ -1,0 +1,73 @@
+import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
+import { openDatabase, sql } from "@fourways/backend/platform/database";
+
+import { createClient } from "../client.js";
+import { signInWithoutCode } from "../sign-in-without-code.js";
+import { TEST_CARDS } from "../test-cards.js";
+import { DRIVERS, SHOPS } from "./cast.js";
+import { playOpenRequest, playPastJob } from "./play.js";
+import { seedSamplePlaces } from "./sample-places.js";
+import { OPEN_REQUESTS, PAST_JOBS } from "./stories.js";
+
+const CAST = { ...SHOPS, ...DRIVERS };
+
+/** Made-up shops and one-tap logins must never land in a database that holds real people. */
+export async function assertSafeToSeed({ databaseUrl, log }) {
+  const db = openDatabase({ url: databaseUrl, log });
+  try {
+    const { isMigrated } = await db.first(
+      sql`select to_regclass('identities') is not null as "isMigrated"`,
+    );
+    if (!isMigrated) return;
+    const phones = Object.values(CAST).map(({ phone }) => phone);
+    const { isOurs } = await db.first(
+      sql`select bool_or(address = any (${phones})) as "isOurs" from identities`,
+    );
+    if (isOurs === false) {
+      throw new Error(
+        "That database already holds other accounts. Name a new one in DATABASE_URL.",
+      );
+    }
+  } finally {
+    await db.close();
+  }
+}
+
+async function join({ context, apiUrl }, profile) {
+  const person = createClient(apiUrl, await signInWithoutCode(context, profile.phone));
+  if ((await person.get("/me")).role) return person;
+
+  await person.put("/me/profile", { ...profile, alerts_enabled: false });
+  if (profile.role === "trucker")
+    await person.post("/payment-methods", { token: TEST_CARDS.visa.token });
+  return { ...person, isNew: true };
+}
+
+async function playHistory({ context, clock }, people) {
+  const { url } = await people.quadCities.post("/payouts/setup");
+  await fetch(url, { method: "POST", body: new URLSearchParams({ answer: "finish" }) });
+  for (const story of PAST_JOBS) {
+    await runPayouts(context);
+    await playPastJob(people, clock, story);
+  }
+}
+
+async function clearOpenRequests(driver) {
+  const { items } = await driver.get("/requests?group=active");
+  for (const { id, status } of items) {
+    if (status === "open") await driver.post(`/requests/${id}/cancel`);
+  }
+}
+
+/** A day around Walcott, Iowa, played through the API: its history once, its leads at every start. */
+export async function seed(stack) {
+  await seedSamplePlaces(stack.context);
+  const people = {};
+  for (const [name, profile] of Object.entries(CAST)) people[name] = await join(stack, profile);
+
+  if (Object.values(people).every(({ isNew }) => isNew)) await playHistory(stack, people);
+  for (const name of Object.keys(DRIVERS)) await clearOpenRequests(people[name]);
+  for (const person of Object.values(people)) await person.post("/notifications/read", {});
+  for (const story of OPEN_REQUESTS) await playOpenRequest(people, stack.clock, story);
+  stack.clock.reset();
+}
