@@ -9,10 +9,19 @@ import { useServiceType } from "#src/hooks/use-service-types";
 import { chooseService } from "#src/screens/questions/draft-changes";
 import { resumeDraft, STEP, updateDraft, useRequestDraft } from "#src/state/request-draft";
 
+import { DetailsStep } from "./details-step.js";
+import { LocationStep } from "./location-step.js";
 import { ReviewStep } from "./review-step.js";
+import { ServiceStep } from "./service-step.js";
 import { StepFrame } from "./step-screen.js";
-import { stepScreens } from "./steps.js";
 import { UnsentScreen } from "./unsent-screen.js";
+
+const STEP_SCREENS = {
+  [STEP.service]: ServiceStep,
+  [STEP.location]: LocationStep,
+  [STEP.details]: DetailsStep,
+  [STEP.review]: ReviewStep,
+};
 
 export function NewRequestScreen() {
   const { type } = useLocalSearchParams();
@@ -44,7 +53,7 @@ function Form({ draft, errors, isSending }) {
     ["GO_BACK", "POP"].includes(action.type) ? stepBack() : navigation.dispatch(action),
   );
 
-  const Step = stepScreens[step] ?? ReviewStep;
+  const Step = STEP_SCREENS[step];
   const formTitle = step === STEP.service ? "New request" : label;
   return (
     <StepFrame value={{ step, formTitle, picker, onBack: canStepBack ? stepBack : goBack }}>
