@@ -28,8 +28,6 @@ export function NewRequestScreen() {
   const { draft, errors, submission } = useRequestDraft();
 
   useEffect(() => {
-    // The shortcut is used once: coming back to this address must not restart the form.
-    if (type) router.setParams({ type: undefined });
     if (useRequestDraft.getState().submission) return;
     resumeDraft();
     if (type) updateDraft((open) => ({ ...chooseService(open, type), step: STEP.location }));
@@ -46,8 +44,14 @@ function Form({ draft, errors, isSending }) {
   const navigation = useNavigation();
   const { label } = useServiceType(draft.service_type);
 
+  function goTo(next) {
+    updateDraft({ step: next });
+    // A shortcut is spent by now: reloading this address must not lead back to its step.
+    router.setParams({ type: undefined });
+  }
+
   const canStepBack = step > STEP.service && !isSending;
-  const stepBack = () => updateDraft({ step: step - 1 });
+  const stepBack = () => goTo(step - 1);
   // Android's back button and the iOS swipe do what the header's Back does.
   usePreventRemove(canStepBack, ({ data: { action } }) =>
     ["GO_BACK", "POP"].includes(action.type) ? stepBack() : navigation.dispatch(action),
@@ -57,12 +61,7 @@ function Form({ draft, errors, isSending }) {
   const formTitle = step === STEP.service ? "New request" : label;
   return (
     <StepFrame value={{ step, formTitle, picker, onBack: canStepBack ? stepBack : goBack }}>
-      <Step
-        draft={draft}
-        update={updateDraft}
-        errors={errors}
-        onNext={() => updateDraft({ step: step + 1 })}
-      />
+      <Step draft={draft} update={updateDraft} errors={errors} onNext={() => goTo(step + 1)} />
     </StepFrame>
   );
 }
