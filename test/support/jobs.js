@@ -47,6 +47,10 @@ export async function advanceTo(job, status) {
 export const cancel = (person, request, body = {}) =>
   person.post(`/requests/${request.id}/cancel`, body);
 
+/** Retries a capture. From the trucker, it pays again for one that failed. */
+export const collect = (person, request) =>
+  person.post("/payments/capture", { request_id: request.id });
+
 export const proposeExtra = ({ provider, request }, fields) =>
   provider.post(`/requests/${request.id}/extras`, {
     description: "Replace the valve stem",

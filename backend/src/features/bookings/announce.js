@@ -8,10 +8,8 @@ export function announceChange({ events }, request) {
 }
 
 /** Sends `news`, a `{ title, body, urgent? }` about a request, to each of `userIds`. */
-export async function tell(tx, request, userIds, news) {
-  if (userIds.length === 0) return;
-  await notify(tx, { to: userIds, type: "status_changed", requestId: request.id, ...news });
-}
+export const tell = (tx, request, userIds, news) =>
+  notify(tx, { to: userIds, type: "status_changed", requestId: request.id, ...news });
 
 /** Names a job to a provider, who may have several. */
 export const nameOfJob = (request) => `${request.service_label} at ${request.address}`;
