@@ -110,6 +110,7 @@ test("the audit names each thing that is stuck or differs, and fails", async () 
 });
 
 test("the audit does not pass what the processor would not confirm", async () => {
+  processor.faults.clear();
   const { id } = await finishedRequest();
   processor.faults.add("lookup", "fail", Infinity);
   const { output } = await operator(world, "payments audit");

@@ -1,0 +1,59 @@
+import fc from "fast-check";
+
+const fault = fc.option(
+  fc.record({
+    on: fc.constantFrom("holding", "settling"),
+    kind: fc.constantFrom("fail", "lose_reply", "pending", "late"),
+  }),
+  { freq: 2 },
+);
+const bank = fc.constantFrom("approve", "approve", "deny", "ignore");
+const quote = fc.constantFrom(0, 1);
+
+const action = (name, fields) => fc.record({ name: fc.constant(name), ...fields });
+
+const chooseCard = (...cards) => action("chooseCard", { card: fc.constantFrom(...cards) });
+const workingCard = chooseCard("visa", "bankCheck", "captureFails");
+const anyCard = fc.oneof(workingCard, chooseCard("mastercard", "noFunds", "timeout"));
+const step = (...statuses) => action("step", { status: fc.constantFrom(...statuses), fault });
+const accept = action("accept", { quote, bank, fault });
+const propose = action("propose", { cents: fc.constantFrom(105, 4505, 99_999) });
+const approve = action("approve", { bank, fault });
+const payAgain = action("payAgain", { bank, fault });
+const refund = action("refund", { share: fc.constantFrom(0.33, 1), fault });
+
+const anything = fc.oneof(
+  ...[anyCard, accept, propose, approve, payAgain, refund],
+  step("en_route", "on_site", "completed"),
+  action("decline"),
+  action("withdraw", { quote }),
+  action("lapseHolds"),
+  action("wait", { minutes: fc.constantFrom(1, 16, 80, 125) }),
+  action("end", { reason: fc.constantFrom(null, null, "no_show", "backed_out"), fault }),
+);
+
+const just = (...actions) => actions.map((one) => fc.tuple(one));
+const mostly = (...likely) => fc.array(fc.oneof(anything, ...likely), { maxLength: 4 });
+
+const quoteTerms = (...prices) =>
+  fc.record({ price: fc.constantFrom(...prices), callout: fc.constantFrom(0, 1005, 1005) });
+
+/**
+ * Two quotes, and groups of actions. Chance alone would rarely get a job to its end, so the usual
+ * steps are always there, and anything at all can come between them.
+ */
+export const plans = fc.record({
+  quotes: fc.tuple(quoteTerms(25_000, 10_005, 10_000_000), quoteTerms(1300, 61_200)),
+  groups: fc.tuple(
+    mostly(anyCard, accept),
+    ...just(workingCard, action("accept", { quote: fc.constant(0), bank: fc.constant("approve") })),
+    mostly(),
+    ...just(step("en_route")),
+    mostly(),
+    ...just(step("on_site"), propose),
+    mostly(anyCard, propose, approve, approve),
+    mostly(approve, step("completed")),
+    ...just(step("completed")),
+    mostly(anyCard, payAgain, payAgain, refund),
+  ),
+});
