@@ -1,4 +1,4 @@
-export const DIRECTION = {
+const DIRECTION = {
   key: "direction",
   kind: "choice",
   label: "Direction",
@@ -10,7 +10,7 @@ export const DIRECTION = {
   ],
 };
 
-export const MILE_MARKER = {
+const MILE_MARKER = {
   key: "mile_marker",
   kind: "number",
   label: "Mile marker",
@@ -21,7 +21,7 @@ export const MILE_MARKER = {
   example: 284,
 };
 
-export const ROAD_POSITION = {
+const ROAD_POSITION = {
   key: "road_position",
   kind: "choice",
   label: "Stopped",

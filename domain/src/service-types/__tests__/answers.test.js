@@ -28,7 +28,7 @@ for (const [type, given, description, summary] of [
       size: "295 75 22.5",
       replacement: "retread",
     },
-    "Had a blowout on the trailer's rear axle, right outer. Size 295/75R22.5. A retread is fine.",
+    "Had a blowout on the right outer tire of the trailer's rear axle. Size 295/75R22.5. A retread is fine.",
     "Blowout · 1 trailer tire · 295/75R22.5",
   ],
   [
@@ -94,6 +94,13 @@ test("eighteen wheels read back by axle", () => {
       "drive_rear_left_outer",
     ]),
     "Steer, left; drive rear, both left and right inner",
+  );
+  assert.equal(
+    descriptionOf(tire, {
+      problem: "flat",
+      positions: ["steer_left", "drive_front_left_outer", "drive_front_left_inner"],
+    }),
+    "Got a flat on the left steer tire and both left tires of the front drive axle.",
   );
   assert.equal(
     descriptionOf(tire, { problem: "flat", positions: WHEELS.map(({ id }) => id) }),

@@ -2,7 +2,7 @@ import { capitalize, listOf } from "../words.js";
 
 /** A five-axle rig from nose to tail. Left is the driver's side. */
 export const AXLES = [
-  { id: "steer", group: "steer", name: "steer", words: "the steer axle" },
+  { id: "steer", group: "steer", name: "steer" },
   { id: "drive_front", group: "drive", name: "drive front", words: "the front drive axle" },
   { id: "drive_rear", group: "drive", name: "drive rear", words: "the rear drive axle" },
   {
@@ -28,13 +28,21 @@ const MOST_AXLES_IN_A_SENTENCE = 2;
 
 const distinct = (items) => [...new Set(items)];
 
-/** "right outer", "both left" or "both left and right inner", for the wheels of one axle. */
+/** The picked wheels of one axle, as in ["both left", "right inner"]. */
 function spotsOf(picked) {
-  if (picked.length === 4) return "all four";
+  if (picked.length === 4) return ["all four"];
   const hasTwin = (wheel) => picked.some((other) => other !== wheel && other.side === wheel.side);
-  return listOf(
-    distinct(picked.map((wheel) => (hasTwin(wheel) ? `both ${wheel.side}` : wheel.spot))),
+  return distinct(picked.map((wheel) => (hasTwin(wheel) ? `both ${wheel.side}` : wheel.spot)));
+}
+
+/** "the left steer tire", or "both right tires of the trailer's rear axle" */
+function inWords({ group, words, spots }) {
+  if (group === "steer")
+    return spots.length > 1 ? "both steer tires" : `the ${spots[0]} steer tire`;
+  const tires = spots.map((spot) =>
+    /^(both|all)/.test(spot) ? `${spot} tires` : `the ${spot} tire`,
   );
+  return `${listOf(tires)} of ${words}`;
 }
 
 /** "2 drive tires", or "1 steer tire and 2 drive tires" */
@@ -63,10 +71,9 @@ export const wheels = {
       spots: spotsOf(picked.filter((wheel) => wheel.axle === axle)),
     }));
     const brief = countByGroup(picked);
-    const inFull = axles.map(({ words, spots }) => `${words}, ${spots}`).join(", and ");
     return {
-      value: capitalize(axles.map(({ name, spots }) => `${name}, ${spots}`).join("; ")),
-      words: axles.length > MOST_AXLES_IN_A_SENTENCE ? brief : inFull,
+      value: capitalize(axles.map(({ name, spots }) => `${name}, ${listOf(spots)}`).join("; ")),
+      words: axles.length > MOST_AXLES_IN_A_SENTENCE ? brief : listOf(axles.map(inWords)),
       brief,
     };
   },

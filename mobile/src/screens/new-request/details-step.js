@@ -1,6 +1,5 @@
 import { DESCRIPTION_LENGTH } from "@fourways/domain/limits";
 import { newRequestSchema, scheduleProblem } from "@fourways/domain/schemas/requests";
-import { fieldOf, readAnswers } from "@fourways/domain/service-types/answers";
 import { ROAD_QUESTIONS } from "@fourways/domain/service-types/common-questions";
 import { useState } from "react";
 import { Keyboard } from "react-native";
@@ -12,10 +11,13 @@ import { useServiceType } from "#src/hooks/use-service-types";
 import { giveAnswer } from "#src/screens/questions/draft-changes";
 import { MoreDetails } from "#src/screens/questions/more-details";
 import { Question } from "#src/screens/questions/question";
+import { questionStates } from "#src/screens/questions/question-states";
 import { UrgencyPicker } from "#src/screens/questions/urgency-picker";
 
 import { DraftPhotos } from "./draft-photos.js";
 import { StepScreen } from "./step-screen.js";
+
+const ASK_FOR_WORDS = "Tap what's wrong, or describe it.";
 
 const problemsOf = ({ description, urgency, scheduled_for }, now) => ({
   description: newRequestSchema.shape.description.safeParse(description).error?.issues[0].message,
@@ -27,17 +29,23 @@ export function DetailsStep({ draft, update, onNext, errors }) {
   const now = useNow();
   const [hasTried, setTried] = useState(false);
 
-  const { asked, answers, problems } = readAnswers(type, draft.answers, draft.place);
-  const questions = asked.filter((question) => !ROAD_QUESTIONS.includes(question));
-  const folded = questions.filter((question) => question.folded);
-  const errorOf = (question) => problems[fieldOf(question)] ?? errors[fieldOf(question)];
+  const states = questionStates(type, {
+    given: draft.answers,
+    origin: draft.place,
+    errors,
+    onAnswer: (key, value) => update((current) => giveAnswer(current, type, key, value)),
+  }).filter(({ question }) => !ROAD_QUESTIONS.includes(question));
+  const upFront = states.filter(({ question }) => !question.folded);
 
   const { description, scheduled_for } = problemsOf(draft, now);
   const toFix = [
     scheduled_for && "Day and time",
-    ...questions.map((question) => problems[fieldOf(question)] && question.label),
+    ...states.map(({ error, question }) => error && question.label),
     description && "Description",
   ].filter(Boolean);
+  // The field at fault may be scrolled out of sight, so the footer names it too.
+  const holdup =
+    toFix.length === 1 && !draft.description ? ASK_FOR_WORDS : `Still to fix: ${toFix.join(", ")}`;
 
   function review() {
     Keyboard.dismiss();
@@ -45,40 +53,29 @@ export function DetailsStep({ draft, update, onNext, errors }) {
     if (toFix.length === 0) onNext();
   }
 
-  const ask = (question) => (
-    <Question
-      key={question.key}
-      question={question}
-      hideTitle={question === questions[0]}
-      given={draft.answers[question.key]}
-      answer={answers[question.key]}
-      origin={draft.place}
-      error={errorOf(question)}
-      onChange={(value) => update((current) => giveAnswer(current, type, question.key, value))}
-    />
-  );
-
   return (
     <StepScreen
       footer={
         <>
-          {hasTried && toFix.length > 0 && (
-            <FieldError message={`Check above: ${toFix.join(", ")}`} />
-          )}
+          {hasTried && toFix.length > 0 && <FieldError message={holdup} />}
           <Button label="Review" onPress={review} />
         </>
       }
     >
       <UrgencyPicker draft={draft} update={update} error={scheduled_for || errors.scheduled_for} />
-      {questions.filter((question) => !question.folded).map(ask)}
-      <MoreDetails questions={folded} needsLook={folded.some(errorOf)}>
-        {folded.map(ask)}
-      </MoreDetails>
+      {upFront.map((state, index) => (
+        <Question
+          key={state.question.key}
+          state={state}
+          hideTitle={index === 0 && !state.question.prompt}
+        />
+      ))}
+      <MoreDetails states={states.filter(({ question }) => question.folded)} />
       <TextField
         label="Description"
         hideLabel
         multiline
-        placeholder="Tap what's wrong above, or describe it here"
+        placeholder={ASK_FOR_WORDS}
         limit={DESCRIPTION_LENGTH.max}
         value={draft.description}
         onChangeText={(text) => update({ description: text, isDescriptionEdited: text !== "" })}

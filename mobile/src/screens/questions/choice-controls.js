@@ -1,5 +1,9 @@
+import { StyleSheet } from "react-native";
+
 import { Chip, ChipGroup } from "#src/components/chip";
+import { Text } from "#src/components/text";
 import { Field } from "#src/components/text-field";
+import { space, touch } from "#src/design/tokens";
 
 const YES_AND_NO = [
   { value: true, label: "Yes" },
@@ -9,32 +13,45 @@ const YES_AND_NO = [
 export const toggled = (list, item) =>
   list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 
+/** Answers stretch to fill their row, which makes the most of each target. */
+export const AnswerChip = (chip) => <Chip style={styles.stretched} {...chip} />;
+
 /** Every question is optional, so a second tap takes the answer back. */
-export const OptionChips = ({ options, answer, onChange }) =>
+export const OptionChips = ({ options, state: { answer, onChange }, ...chip }) =>
   options.map(({ value, label }) => (
-    <Chip
+    <AnswerChip
       key={label}
       label={label}
       selected={value === answer}
       onPress={() => onChange(value === answer ? undefined : value)}
+      {...chip}
     />
   ));
 
-export const ChoiceControl = ({ question, title, hideTitle, error, ...chips }) => (
-  <Field label={hideTitle ? undefined : title} error={error}>
-    <ChipGroup label={title}>
-      <OptionChips options={question.options} {...chips} />
+export const ChoiceControl = ({ state, hideTitle }) => (
+  <Field label={hideTitle ? undefined : state.title} error={state.error}>
+    <ChipGroup label={state.title}>
+      <OptionChips state={state} options={state.question.options} />
     </ChipGroup>
   </Field>
 );
 
-export const YesNoControl = (props) => <ChoiceControl {...props} options={YES_AND_NO} />;
+export const YesNoControl = ({ state }) => (
+  <Field error={state.error}>
+    <ChipGroup label={state.title}>
+      <Text variant="label" tone="soft" grow>
+        {state.title}
+      </Text>
+      <OptionChips state={state} options={YES_AND_NO} style={styles.yesOrNo} />
+    </ChipGroup>
+  </Field>
+);
 
-export const ChoicesControl = ({ question, title, answer = [], error, onChange }) => (
+export const ChoicesControl = ({ state: { question, title, answer = [], error, onChange } }) => (
   <Field label={title} error={error}>
     <ChipGroup label={title}>
       {question.options.map(({ value, label }) => (
-        <Chip
+        <AnswerChip
           key={value}
           role="checkbox"
           label={label}
@@ -45,3 +62,8 @@ export const ChoicesControl = ({ question, title, answer = [], error, onChange }
     </ChipGroup>
   </Field>
 );
+
+const styles = StyleSheet.create({
+  stretched: { flexGrow: 1, paddingHorizontal: space.xs },
+  yesOrNo: { minWidth: touch.hero },
+});

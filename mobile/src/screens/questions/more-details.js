@@ -6,10 +6,13 @@ import { Tap } from "#src/components/tap";
 import { Text } from "#src/components/text";
 import { space, touch } from "#src/design/tokens";
 
-/** Folds `questions` away behind their names. It opens by itself when one of them `needsLook`. */
-export function MoreDetails({ questions, needsLook, children }) {
+import { Question } from "./question.js";
+
+/** The questions that seldom change a price. It opens by itself when one of them has an error. */
+export function MoreDetails({ states }) {
   const [isOpen, setOpen] = useState(false);
-  if (needsLook && !isOpen) setOpen(true);
+  if (!isOpen && states.some((state) => state.error)) setOpen(true);
+  const answered = states.filter((state) => state.answer !== undefined).length;
 
   return (
     <>
@@ -22,12 +25,12 @@ export function MoreDetails({ questions, needsLook, children }) {
         <Text variant="label" tone="accent">
           More details
         </Text>
-        <Text variant="caption" numberOfLines={1} grow>
-          {isOpen ? "All optional" : questions.map((question) => question.label).join(" · ")}
+        <Text variant="caption" align="right" grow>
+          {answered > 0 ? `${answered} added` : "Optional"}
         </Text>
         <Icon name={isOpen ? "chevron-up" : "chevron-down"} tone="accent" />
       </Tap>
-      {isOpen && children}
+      {isOpen && states.map((state) => <Question key={state.question.key} state={state} />)}
     </>
   );
 }

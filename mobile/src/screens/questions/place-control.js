@@ -3,7 +3,7 @@ import { ListRow } from "#src/components/list-row";
 import { Field } from "#src/components/text-field";
 import { PlaceSearch } from "#src/screens/places/place-search";
 
-export const PlaceControl = ({ title, answer, origin, error, onChange }) => (
+export const PlaceControl = ({ state: { title, answer, origin, error, onChange } }) => (
   <Field label={title} error={error}>
     {answer ? (
       <ListRow

@@ -20,9 +20,7 @@ const CONTROLS = {
   fault_codes: FaultCodesControl,
 };
 
-/** `given` is what was tapped or typed, and `answer` is how that reads, if it can be read. */
 export function Question(props) {
-  const { kind, prompt, label } = props.question;
-  const Control = CONTROLS[kind];
-  return <Control title={prompt ?? label} {...props} />;
+  const Control = CONTROLS[props.state.question.kind];
+  return <Control {...props} />;
 }

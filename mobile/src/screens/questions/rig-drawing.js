@@ -4,7 +4,7 @@ import { Circle, G, Path, Rect, Svg, Text } from "react-native-svg";
 import { colors, tint, type } from "#src/design/tokens";
 
 // Seen from above, nose to the left, which puts the rig's right side on top. y is 0 at the frame.
-export const RIG = { width: 320, height: 120 };
+export const RIG = { width: 320, height: 122 };
 
 // One axle stands in each fifth of the width, under its own tap targets.
 const AXLE_X = {

@@ -2,31 +2,38 @@ import { formatFigure } from "@fourways/domain/service-types/kinds/number";
 import { readBack } from "@fourways/domain/service-types/read-back";
 import { useState } from "react";
 
-import { Chip, ChipGroup } from "#src/components/chip";
+import { ChipGroup } from "#src/components/chip";
 import { Text } from "#src/components/text";
 import { Field, TextField } from "#src/components/text-field";
 
-import { OptionChips } from "./choice-controls.js";
+import { AnswerChip, OptionChips } from "./choice-controls.js";
 
 const SIZES_UP_FRONT = 2;
 
 /** Keeps what was typed as it was typed, and holds back its complaint until the typing is over. */
-function TypedField({ question, title, given, answer, error, onChange, spell, ...input }) {
+function TypedField({
+  state: { question, title, given, answer, error, onChange },
+  spell,
+  ...input
+}) {
   const [isTyping, setTyping] = useState(false);
-  const spelled = answer === undefined ? "" : (spell?.(answer) ?? readBack(question, answer).value);
+  const reading = answer === undefined ? "" : readBack(question, answer).value;
+  const spelled = reading && spell ? spell(answer) : reading;
   const typed = typeof given === "string" ? given : spelled;
+
+  function change(text) {
+    setTyping(true);
+    onChange(text);
+  }
 
   return (
     <TextField
       label={title}
       value={typed}
-      onChangeText={(text) => {
-        setTyping(true);
-        onChange(text);
-      }}
+      onChangeText={change}
       onBlur={() => setTyping(false)}
       error={isTyping ? undefined : error}
-      hint={spelled && spelled !== typed.trim() && `Read as ${readBack(question, answer).value}`}
+      hint={spelled && spelled !== typed.trim() && `Read as ${reading}`}
       autoCorrect={false}
       enterKeyHint="done"
       {...input}
@@ -34,90 +41,98 @@ function TypedField({ question, title, given, answer, error, onChange, spell, ..
   );
 }
 
-export const TextControl = (props) => (
-  <TypedField placeholder={props.question.example} autoCapitalize="none" {...props} />
-);
+export function TextControl({ state }) {
+  const { example, private: isReference } = state.question;
+  return isReference ? (
+    <TypedField state={state} placeholder="Goes on your receipt" autoCapitalize="characters" />
+  ) : (
+    <TypedField state={state} placeholder={example && `Like ${example}`} autoCapitalize="none" />
+  );
+}
 
-export const FaultCodesControl = (props) => (
+export const FaultCodesControl = ({ state }) => (
   <TypedField
+    state={state}
     icon="gauge"
-    placeholder="SPN 3364 FMI 9, or 3364-9"
+    placeholder="Like SPN 3364 FMI 9 or 3364-9"
     autoCapitalize="characters"
-    {...props}
   />
 );
 
-export function NumberField(props) {
-  const { question } = props;
+export function NumberField(field) {
+  const { question } = field.state;
   const spell = (number) => formatFigure(number, question);
   return (
     <TypedField
       spell={spell}
-      placeholder={spell(question.example)}
+      placeholder={`Like ${spell(question.example)}`}
       // The number pad has no slash.
       inputMode={question.fractions ? "text" : "decimal"}
       trailing={question.unit && <Text tone="muted">{question.unit}</Text>}
-      {...props}
+      {...field}
     />
   );
 }
 
-const TireSizeField = (props) => (
-  <TypedField placeholder="Or type it from the sidewall" autoCapitalize="characters" {...props} />
+// No keyboard at first: it would cover the sizes that have just come into view.
+const TireSizeField = (field) => (
+  <TypedField
+    {...field}
+    autoFocus={false}
+    placeholder="Or type it from the sidewall"
+    autoCapitalize="characters"
+  />
 );
 
 /** The usual answers are one tap each. `otherLabel` opens those past `upFront`, and a field. */
-function Suggested({ TypedAnswer, otherLabel, upFront, ...props }) {
-  const { question, title, given, answer, error, onChange } = props;
+function Suggested({ state, TypedAnswer, otherLabel, upFront = Infinity }) {
+  const { question, title, given, answer, error } = state;
   const [isAskedFor, setAskedFor] = useState(false);
-  if (!question.suggestions) return <TypedAnswer {...props} />;
+  if (!question.suggestions) return <TypedAnswer state={state} />;
 
-  const usual = question.suggestions.slice(0, upFront);
-  const isOpen = isAskedFor || (given != null && !usual.includes(given));
-  const options = (isOpen ? question.suggestions : usual).map((value) => ({
-    value,
-    label: readBack(question, value).value,
-  }));
+  const isOpen = isAskedFor || (Boolean(given) && !question.suggestions.includes(given));
+  const options = question.suggestions
+    .filter((value, index) => isOpen || index < upFront || value === answer)
+    .map((value) => ({ value, label: readBack(question, value).value }));
 
-  const change = (value, staysOpen) => {
+  const change = (staysOpen) => (value) => {
     setAskedFor(staysOpen);
-    onChange(value);
+    state.onChange(value);
   };
 
   return (
     <Field label={title} error={isOpen ? undefined : error}>
       <ChipGroup label={title}>
-        <OptionChips options={options} answer={answer} onChange={(value) => change(value, false)} />
+        <OptionChips state={{ answer, onChange: change(false) }} options={options} />
         {!isOpen && (
-          <Chip
+          <AnswerChip
             role="button"
             label={otherLabel}
             spokenLabel={`Other ${question.label.toLowerCase()}`}
-            onPress={() => change(undefined, true)}
+            onPress={() => change(true)(undefined)}
           />
         )}
       </ChipGroup>
       {isOpen && (
         <TypedAnswer
-          {...props}
+          state={{ ...state, onChange: change(true) }}
           hideLabel
-          autoFocus={isAskedFor && !upFront}
-          onChange={(typed) => change(typed, true)}
+          autoFocus={isAskedFor}
         />
       )}
     </Field>
   );
 }
 
-export const NumberControl = (props) => (
-  <Suggested TypedAnswer={NumberField} otherLabel="Other" {...props} />
+export const NumberControl = ({ state }) => (
+  <Suggested state={state} TypedAnswer={NumberField} otherLabel="Other" />
 );
 
-export const TireSizeControl = (props) => (
+export const TireSizeControl = ({ state }) => (
   <Suggested
+    state={state}
     TypedAnswer={TireSizeField}
     otherLabel="Other size"
     upFront={SIZES_UP_FRONT}
-    {...props}
   />
 );

@@ -24,7 +24,8 @@ const ROWS = ["right", "left"].map((side) => ({
   })),
 }));
 
-export function WheelsControl({ question, title, answer: picked = [], error, onChange }) {
+export function WheelsControl({ state }) {
+  const { question, title, answer: picked = [], error, onChange } = state;
   const [tapped, setTapped] = useState(null);
   const hasPick = (end) => end.wheels.some(({ id }) => picked.includes(id));
   const current = tapped ?? ROWS.flatMap((row) => row.ends).find(hasPick);
@@ -96,7 +97,7 @@ export function WheelsControl({ question, title, answer: picked = [], error, onC
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.xxs, paddingVertical: space.sm },
+  panel: { gap: space.xxs, padding: space.sm },
   rig: {
     width: "100%",
     maxWidth: 1.5 * RIG.width,
