@@ -33,7 +33,7 @@ export function DraftSummary({ draft, onEdit }) {
 
   return (
     <Panel>
-      <Summary icon="map-pin" title={headline} caption={detail}>
+      <Summary title={headline} caption={detail}>
         {edit(STEP.location, "location")}
       </Summary>
       <Divider />

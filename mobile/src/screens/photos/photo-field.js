@@ -5,7 +5,7 @@ import { Icon } from "#src/components/icon";
 import { Column, Row } from "#src/components/layout";
 import { Tap } from "#src/components/tap";
 import { Text } from "#src/components/text";
-import { colors, gutter, radius, space } from "#src/design/tokens";
+import { colors, gutter, radius, space, touch } from "#src/design/tokens";
 
 import { photoName, PhotoViewer } from "./photo-viewer.js";
 import { PickerProblem } from "./picker-problem.js";
@@ -29,7 +29,7 @@ export function PhotoField({ label, photos, limit, picker, onRemove, children })
   const size = useTileSize();
   const isPreparing = picker?.preparing > 0;
   const room = limit - photos.length;
-  const slot = [styles.slot, photos.length > 0 ? { width: size, minHeight: size } : styles.wide];
+  const slot = [styles.slot, { flexBasis: size }];
 
   return (
     <Column gap="xs">
@@ -85,6 +85,8 @@ export function PhotoField({ label, photos, limit, picker, onRemove, children })
 
 const styles = StyleSheet.create({
   slot: {
+    flexGrow: 1,
+    minHeight: touch.hero,
     alignItems: "center",
     justifyContent: "center",
     gap: space.xxs,
@@ -93,5 +95,4 @@ const styles = StyleSheet.create({
     borderColor: colors.leadingBorder,
     borderRadius: radius.control,
   },
-  wide: { flex: 1, minHeight: 72 },
 });

@@ -53,14 +53,15 @@ const styles = StyleSheet.create({
   tile: { borderRadius: radius.control, overflow: "hidden" },
   state: { ...shade, position: "absolute", left: 0, right: 0, bottom: 0, height: 24 },
   spinner: { width: 14, transform: [{ scale: 0.7 }] },
+  // It overhangs the corner, so that a tap in the middle of a small tile never removes the photo.
   remove: {
     position: "absolute",
-    top: 0,
-    right: 0,
+    top: -space.xs,
+    right: -space.xs,
     width: touch.min,
     height: touch.min,
     alignItems: "flex-end",
-    padding: space.xxs,
+    padding: space.sm,
   },
   cross: { ...shade, padding: 5, borderRadius: radius.round },
 });
