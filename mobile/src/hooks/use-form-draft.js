@@ -10,9 +10,16 @@ export function useFormDraft(key, { getValues, reset, subscribe }) {
   useEffect(() => {
     const saved = readFormDraft(key);
     if (saved) reset({ ...getValues(), ...saved }, { keepDefaultValues: true });
+
+    // The form also reports when nothing was typed, which must not save a draft or bring one back.
+    let lastSeen = JSON.stringify(getValues());
     return subscribe({
       formState: { values: true },
-      callback: ({ values }) => writeFormDraft(key, values),
+      callback({ values }) {
+        const seen = JSON.stringify(values);
+        if (seen !== lastSeen) writeFormDraft(key, JSON.parse(seen));
+        lastSeen = seen;
+      },
     });
   }, [key, getValues, reset, subscribe]);
 

@@ -34,7 +34,7 @@ export function PhotoImage({ photo, size, onError, ...image }) {
       key={hasFailed && isOffline}
       source={source}
       recyclingKey={photo.file ?? photo.storage_key}
-      alt=""
+      accessibilityLabel=""
       draggable={false}
       onError={() => {
         setFailed(true);

@@ -68,7 +68,7 @@ export function PhotoViewer({ photos, startAt = 0, onClose }) {
               photo={photo}
               size="full"
               contentFit="contain"
-              alt={photoName(photos, index)}
+              accessibilityLabel={photoName(photos, index)}
               onLoad={report("shown")}
               onError={report("failed")}
             />
