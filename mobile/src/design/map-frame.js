@@ -48,10 +48,15 @@ export function frameOfPoints(size, points, { milesAcross, corner }) {
 }
 
 /** Zooms in steps, so that a circle is seen to grow rather than the land to shrink under it. */
-export function frameOfCircle(size, { lat, lng, miles }) {
+export function frameOfCircle(size, { lat, lng, miles }, corner) {
   const reach = [25, 60, 100, 150].find((step) => step >= miles) ?? miles;
   const radius = Math.min(size.width, size.height) / 2 - CIRCLE_MARGIN;
-  return { ...size, lat, lng, scale: (radius * MILES_IN_A_DEGREE) / reach };
+  const centered = { ...size, lat, lng, scale: (radius * MILES_IN_A_DEGREE) / reach };
+  const aside = Math.min((corner?.width ?? 0) / 4, size.width / 2 - radius - CIRCLE_MARGIN);
+  return {
+    ...centered,
+    ...fromScreen(centered, { x: size.width / 2 + aside, y: size.height / 2 }),
+  };
 }
 
 export const frameOfCountry = (size) => ({

@@ -3,7 +3,7 @@ import { colors, tint } from "./tokens.js";
 export const mapColors = {
   land: "#0D1729",
   water: "#060C19",
-  county: "#1E2C4C",
+  county: "#2A3B63",
   state: "#55608F",
   street: "#26375E",
   highway: "#354C85",

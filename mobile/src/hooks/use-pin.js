@@ -10,6 +10,7 @@ import { useGps } from "./use-position.js";
 export function usePin(pin, onChange) {
   const { location } = usePorts();
   const gps = useGps();
+  const [typed, type] = useState("");
   // The map follows the GPS and a search, but stays where it is under a finger.
   const [focus, setFocus] = useState({ point: pin, key: 0 });
   const focusOn = (point) => setFocus(({ key }) => ({ point, key: key + 1 }));
@@ -29,7 +30,7 @@ export function usePin(pin, onChange) {
   async function locate(options) {
     const choice = ++choices.current;
     const fix = await gps.locate(options);
-    if (fix && choice === choices.current) jumpTo(pinFromFix(fix));
+    if (fix && choice === choices.current) jumpTo(pinFromFix(fix, pin));
   }
 
   const lookup = useAddressOf(pin && !pin.address ? pin : null);
@@ -43,13 +44,21 @@ export function usePin(pin, onChange) {
     pin,
     focus,
     focusOn,
+    typed,
+    type,
     gpsStatus: gps.status,
     isLookingUp: lookup.isFetching,
     pick: jumpTo,
-    // A first tap lands on a map of the whole country, so it is only a start.
-    place: (point) =>
-      pin ? choose(pinMovedTo(point, pin)) : jumpTo({ ...pinMovedTo(point), isApproximate: true }),
-    locate: () => locate({ mayPrompt: true }),
+    place(point) {
+      type("");
+      // A first tap lands on a map of the whole country, so it is only a start.
+      if (pin) choose(pinMovedTo(point, pin));
+      else jumpTo({ ...pinMovedTo(point), isApproximate: true });
+    },
+    locate() {
+      type("");
+      locate({ mayPrompt: true });
+    },
     openSettings: () => location.openSettings().then(() => locate({ mayPrompt: false })),
   };
 }

@@ -35,7 +35,8 @@ export function useGps(initialStatus = "undetermined") {
           report({ status: "found", position });
           return position;
         }
-        giveUp(permission);
+        // A prompt that was waved away counts as a no.
+        giveUp(mayPrompt ? "denied" : permission);
       } catch {
         giveUp("unavailable");
       } finally {

@@ -1,22 +1,33 @@
 import { milesBetween } from "@fourways/domain/geo";
+import { MINUTE } from "@fourways/domain/time";
 
 // A pin is `{ lat, lng, address }`, the address null until it is known, and says how it was set:
 //
-//   source          "gps" (with its `accuracy` in meters), "search" or "hand"
+//   source          "gps" (with `fixedAt` and its `accuracy` in meters), "search" or "hand"
 //   isApproximate   true if a person should check it
 //   typedNear       the town's center, where the address is typed text that we could not place
 
 const GOOD_FIX_METERS = 100;
+const FRESH_FIX = 10 * MINUTE;
+const DRIFT_MILES = 0.02;
 const TOWN_REACH_MILES = 15;
 
-export const pinFromFix = ({ lat, lng, accuracy }) => ({
-  lat,
-  lng,
-  address: null,
-  source: "gps",
-  accuracy,
-  isApproximate: accuracy == null || accuracy > GOOD_FIX_METERS,
-});
+/** A truck that has not moved keeps its address, which a weak signal might not bring back. */
+export function pinFromFix({ lat, lng, accuracy }, pin) {
+  const isParked = pin?.source === "gps" && milesBetween(pin, { lat, lng }) <= DRIFT_MILES;
+  return {
+    lat,
+    lng,
+    address: isParked ? pin.address : null,
+    source: "gps",
+    accuracy,
+    fixedAt: Date.now(),
+    isApproximate: accuracy == null || accuracy > GOOD_FIX_METERS,
+  };
+}
+
+/** A saved fix may be from miles back down the road. */
+export const isOldFix = (pin) => Date.now() - pin?.fixedAt > FRESH_FIX;
 
 export const pinFromMatch = ({ lat, lng, address, approximate, as_typed }) => ({
   lat,

@@ -17,24 +17,31 @@ function createLayout({ width, height }, covered) {
     Math.abs(box.y - height / 2) < (height - box.height) / 2 - EDGE / 2 &&
     !taken.some((other) => overlap(box, other));
 
-  return (choices) => {
-    const box = choices.find(isFree);
-    if (box) taken.push({ ...box, width: box.width + 10, height: box.height + 10 });
-    return box;
+  return {
+    coverAt: (box) => taken.find((other) => overlap(box, other)),
+    claim(choices) {
+      const box = choices.find(isFree);
+      if (box) taken.push({ ...box, width: box.width + 20, height: box.height + 14 });
+      return box;
+    },
   };
 }
 
-function drawTown(pen, claim, { x, y }, { name, population }) {
+function spotsAround({ x, y, width, height }, size) {
+  const [across, down] = [(width + size.width) / 2 + 1, (height + size.height) / 2 + 1];
+  const offsets = [{ y: y + down }, { x: x + across }, { x: x - across }, { y: y - down }];
+  return offsets.map((offset) => ({ x, y, ...offset, ...size }));
+}
+
+function drawTown(pen, { claim, coverAt }, { x, y }, { name, population }) {
+  // A town under a marker is named beside it. One under anything else is left out.
+  const cover = coverAt({ x, y, width: 4, height: 4 });
+  if (cover && !cover.isMarker) return false;
+
   const isCity = population >= CITY_POPULATION;
   pen.font = isCity ? `13px ${weights.semibold}` : `12px ${weights.medium}`;
   const size = { width: pen.measureText(name).width, height: 14 };
-  const aside = size.width / 2 + 7;
-  const box = claim([
-    { x, y: y + 11, ...size },
-    { x: x + aside, y, ...size },
-    { x: x - aside, y, ...size },
-    { x, y: y - 11, ...size },
-  ]);
+  const box = claim(spotsAround(cover ?? { x, y, width: 12, height: 6 }, size));
   if (!box) return false;
 
   Object.assign(pen, { strokeStyle: mapColors.land, lineWidth: 3 });
@@ -42,12 +49,12 @@ function drawTown(pen, claim, { x, y }, { name, population }) {
   pen.fillStyle = isCity ? colors.soft : mapColors.label;
   pen.fillText(name, box.x, box.y);
   pen.beginPath();
-  pen.arc(x, y, isCity ? 2.5 : 1.8, 0, 2 * Math.PI);
+  if (!cover) pen.arc(x, y, isCity ? 2.5 : 1.8, 0, 2 * Math.PI);
   pen.fill();
   return true;
 }
 
-function drawSign(pen, claim, spots, text, color) {
+function drawSign(pen, { claim }, spots, text, color) {
   pen.font = `10px ${weights.bold}`;
   const size = { width: pen.measureText(text).width + 10, height: 16 };
   const box = claim(spots.map(({ x, y }) => ({ x, y, ...size })));
@@ -72,12 +79,12 @@ const spotsAlong = (points) =>
 
 export function drawLabels(pen, view, { towns, roads, exits }, covered) {
   const { width, height, project, zoom } = view;
-  const claim = createLayout(view, covered);
+  const layout = createLayout(view, covered);
   Object.assign(pen, { textAlign: "center", textBaseline: "middle" });
 
   let room = (width * height) / PIXELS_FOR_A_TOWN;
   for (const town of towns) {
-    if (room >= 1 && drawTown(pen, claim, project(town.point), town)) room--;
+    if (room >= 1 && drawTown(pen, layout, project(town.point), town)) room--;
   }
 
   const isSigned = ({ kind, name }) =>
@@ -88,12 +95,12 @@ export function drawLabels(pen, view, { towns, roads, exits }, covered) {
     const spots = pieces.flatMap(({ line }) => spotsAlong(line.map(project)));
     spots.sort((a, b) => awkwardness(a) - awkwardness(b));
     const color = pieces[0].kind === "interstate" ? mapColors.interstate : mapColors.highway;
-    drawSign(pen, claim, spots, name, color);
+    drawSign(pen, layout, spots, name, color);
   }
 
   for (const { number, point } of exits) {
     const { x, y } = project(point);
     const spots = [-16, 16, -36].map((offset) => ({ x, y: y + offset }));
-    drawSign(pen, claim, spots, `Exit ${number}`, mapColors.highway);
+    drawSign(pen, layout, spots, `Exit ${number}`, mapColors.highway);
   }
 }

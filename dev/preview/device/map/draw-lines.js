@@ -28,6 +28,14 @@ function stroke(pen, path, strokeStyle, lineWidth, dashes = []) {
   pen.setLineDash([]);
 }
 
+/** A faint grid that is fixed to the ground, so that open country still moves under a finger. */
+function drawGrid(pen, { width, height, corner, zoom }) {
+  const cell = 24 * 2 ** (zoom % 1);
+  pen.fillStyle = tint("blue", 0.045);
+  for (let x = -(corner.x % cell); x < width; x += cell) pen.fillRect(Math.round(x), 0, 1, height);
+  for (let y = -(corner.y % cell); y < height; y += cell) pen.fillRect(0, Math.round(y), width, 1);
+}
+
 /** Towns glow as they do from the air at night, each about as wide as its people spread. */
 function drawTownLights(pen, { project, zoom }, towns) {
   const pixelsInAMile = 2 ** zoom / 75;
@@ -35,7 +43,7 @@ function drawTownLights(pen, { project, zoom }, towns) {
     const { x, y } = project(point);
     const reach = clamp((0.7 + Math.sqrt(population) / 55) * pixelsInAMile, 5, 400);
     const glow = pen.createRadialGradient(x, y, 0, x, y, reach);
-    glow.addColorStop(0, tint("blue", 0.17));
+    glow.addColorStop(0, tint("blue", 0.14));
     glow.addColorStop(1, tint("blue", 0));
     pen.fillStyle = glow;
     pen.fillRect(x - reach, y - reach, 2 * reach, 2 * reach);
@@ -57,8 +65,12 @@ export function drawLines(pen, view, { areas, borders, roads, towns }) {
     pen.fillStyle = tint("blue", shade * 0.008);
     pen.fill(pathOf(rings, project));
   }
+  pen.save();
+  pen.clip(land);
+  if (zoom > 8.5) drawGrid(pen, view);
   drawTownLights(pen, view, towns);
-  stroke(pen, land, mapColors.county, 1, zoom > 8.5 ? [2, 4] : []);
+  pen.restore();
+  stroke(pen, land, mapColors.county, zoom > 8.5 ? 1 : 0.6, zoom > 8.5 ? [3, 4] : []);
   stroke(pen, pathOf(borders, project), mapColors.state, 1);
 
   const weight = clamp((zoom - 3) / 7, 0.3, 1.6);

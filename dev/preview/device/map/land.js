@@ -11,6 +11,7 @@ function coveredBoxes(canvas) {
     .map(({ x, y, width, height }) => ({
       x: x - origin.x + width / 2,
       y: y - origin.y + height / 2,
+      isMarker: width === height,
       width: width - 6,
       height: height - 6,
     }));
@@ -31,7 +32,7 @@ export function attachLand(map, canvas) {
 
     const corner = map.getPixelBounds().min;
     const project = ([lng, lat]) => map.project([lat, lng]).subtract(corner);
-    const view = { width, height, project, zoom: map.getZoom() };
+    const view = { width, height, project, corner, zoom: map.getZoom() };
     drawLines(pen, view, land);
     drawLabels(pen, view, land, coveredBoxes(canvas));
   }

@@ -7,6 +7,7 @@ import { ConfirmSheet } from "#src/components/sheet";
 import { usePin } from "#src/hooks/use-pin";
 import { PinPicker } from "#src/screens/places/pin-picker";
 import { RoadQuestions } from "#src/screens/questions/road-questions";
+import { isOldFix } from "#src/services/pin";
 
 import { StepScreen } from "./step-screen.js";
 
@@ -25,31 +26,40 @@ function badgeFor(pin) {
   return { title: `GPS ±${margin}`, caption };
 }
 
+/** Text that was typed but never picked would send help to the pin, and not to what it says. */
+function problemOf({ pin, typed }) {
+  if (!pin) return "Search and pick a place, or tap the map.";
+  return typed.trim() && "Pick a suggestion, or clear the search to use the pin.";
+}
+
 export function LocationStep({ draft: { place, answers }, update, onNext, errors }) {
   const picker = usePin(place, (pin) => update({ place: pin }));
   const scroller = useRef(null);
-  const [wasPinMissed, setPinMissed] = useState(false);
+  const [wasTried, setTried] = useState(false);
   const [isChecking, setChecking] = useState(false);
 
-  // A saved fix may be from miles back, but a pin that a person set is theirs to move.
-  const locateUnlessSet = useEffectEvent(
-    () => (!place || place.source === "gps") && picker.locate(),
-  );
+  // A fix is always taken afresh, but a pin that a person set is theirs to move.
+  const locateUnlessSet = useEffectEvent(() => {
+    if (isOldFix(place)) update({ place: { ...place, accuracy: null, isApproximate: true } });
+    if (!place || place.source === "gps") picker.locate();
+  });
   useEffect(() => void locateUnlessSet(), []);
 
   function confirm() {
-    if (!place) return setPinMissed(true);
+    setTried(true);
+    if (problemOf(picker)) return;
     const { problems } = readAnswers({ questions: [] }, answers);
-    if (problems["answers.mile_marker"]) return scroller.current.scrollToEnd();
-    return place.isApproximate ? setChecking(true) : onNext();
+    if (problems["answers.mile_marker"]) scroller.current.scrollToEnd();
+    else if (place.isApproximate) setChecking(true);
+    else onNext();
   }
 
-  const missing = wasPinMissed && !place && "Type an address, or tap the map to place the pin.";
+  const awaitsFix = !place && ["undetermined", "locating"].includes(picker.gpsStatus);
   return (
     <StepScreen
       title="Where is the truck?"
       scrollRef={scroller}
-      footer={<Button label="Confirm location" onPress={confirm} />}
+      footer={<Button label="Confirm location" busy={awaitsFix} onPress={confirm} />}
     >
       <PinPicker
         picker={picker}
@@ -57,7 +67,7 @@ export function LocationStep({ draft: { place, answers }, update, onNext, errors
         badge={badgeFor(place)}
         searchLabel="Address, town or exit"
         scrollTo={(y) => scroller.current.scrollTo({ y })}
-        error={missing || errors?.address || errors?.lat || errors?.lng}
+        error={(wasTried && problemOf(picker)) || errors?.address || errors?.lat || errors?.lng}
       />
       <RoadQuestions
         answers={answers}
@@ -68,7 +78,7 @@ export function LocationStep({ draft: { place, answers }, update, onNext, errors
       {isChecking && (
         <ConfirmSheet
           title="Is the pin on your truck?"
-          message="Help drives to the pin, and this one could be miles off."
+          message="Help drives to the pin. This one is approximate, and could be miles from your truck."
           confirm={{ label: "Yes, use this pin", onPress: onNext }}
           dismissLabel="Move the pin"
           onClose={() => setChecking(false)}

@@ -23,7 +23,7 @@ export function BasePicker({ value, radiusMiles, onChange, error }) {
     <PinPicker
       picker={picker}
       marker={BASE}
-      circle={pin && { lat: pin.lat, lng: pin.lng, miles: radiusMiles }}
+      radiusMiles={radiusMiles}
       badge={pin && { title: `${radiusMiles} mi`, caption: "service radius" }}
       searchLabel="Base address"
       error={error}

@@ -17,9 +17,11 @@ function useSize() {
   return [size, onLayout];
 }
 
-function frameFor(size, { points, circle, ...options }) {
-  if (circle && points.length <= 1) return frameOfCircle(size, { ...circle, ...points[0] });
-  return points.length > 0 ? frameOfPoints(size, points, options) : frameOfCountry(size);
+function frameFor(size, { points, circle, milesAcross, corner }) {
+  const fitsCircle = circle && points.length <= 1 && !milesAcross;
+  if (fitsCircle) return frameOfCircle(size, { ...circle, ...points[0] }, corner);
+  if (points.length === 0) return frameOfCountry(size);
+  return frameOfPoints(size, points, { milesAcross: milesAcross ?? NEIGHBORHOOD_MILES, corner });
 }
 
 /**
@@ -31,7 +33,7 @@ export function MapCard({
   circle,
   badge,
   height = 190,
-  milesAcross = NEIGHBORHOOD_MILES,
+  milesAcross,
   focus,
   onPlace,
   children,

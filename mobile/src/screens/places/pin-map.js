@@ -1,54 +1,77 @@
+import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { IconButton } from "#src/components/button";
-import { Column } from "#src/components/layout";
-import { tint } from "#src/design/tokens";
+import { Icon } from "#src/components/icon";
+import { Row } from "#src/components/layout";
+import { Tap } from "#src/components/tap";
+import { colors, radius, space, tint, touch } from "#src/design/tokens";
 
 import { MapCard } from "./map-card.js";
 
 const MILES_ACROSS = [0.4, 1.5, 5, 15, 60, 250, 1000];
-const USUAL_ZOOM = MILES_ACROSS.indexOf(15);
-const ROUGH_ZOOM = MILES_ACROSS.indexOf(250);
+const TOWN_ZOOM = MILES_ACROSS.indexOf(15);
+const REGION_ZOOM = MILES_ACROSS.indexOf(250);
 
-/** The map on which a `picker` (see usePin) moves its pin. Its buttons zoom, since gloves can't pinch. */
-export function PinMap({ picker: { pin, focus, focusOn, place }, marker, circle, badge }) {
+const ZoomButton = ({ icon, ...tap }) => (
+  <Tap style={styles.target} {...tap}>
+    <View style={styles.disc}>
+      <Icon name={icon} size={18} />
+    </View>
+  </Tap>
+);
+
+/**
+ * The map on which a `picker` (see usePin) moves its pin, ringed by `radiusMiles` or else by the
+ * doubt of a rough fix. Its buttons zoom, since a gloved hand cannot pinch.
+ */
+export function PinMap({ picker: { pin, focus, focusOn, place }, marker, radiusMiles, badge }) {
+  const ringMiles = radiusMiles ?? (pin?.isApproximate && pin.accuracy / METERS_IN_A_MILE);
+  const isFarOut = radiusMiles || (focus.point?.source === "hand" && focus.point.isApproximate);
+
+  // A chosen zoom lasts until the map is sent somewhere else, or the radius changes.
   const [chosen, setChosen] = useState(null);
-  const isRough = focus.point?.source === "hand" && focus.point.isApproximate;
-  const openingZoom = isRough ? ROUGH_ZOOM : USUAL_ZOOM;
-  const zoom = chosen?.key === focus.key ? chosen.zoom : openingZoom;
+  const isChosen = chosen?.key === focus.key && chosen.radiusMiles === radiusMiles;
+  const openingZoom = isFarOut ? REGION_ZOOM : TOWN_ZOOM;
+  const zoom = isChosen ? chosen.zoom : openingZoom;
 
-  const zoomButton = (label, icon, step) => (
-    <IconButton
-      {...{ label, icon }}
-      disabled={!MILES_ACROSS[zoom + step]}
-      onPress={() => {
-        setChosen({ zoom: zoom + step, key: focus.key + 1 });
-        focusOn(pin);
-      }}
-      style={styles.button}
-    />
-  );
+  const zoomBy = (step) => ({
+    disabled: !MILES_ACROSS[zoom + step],
+    onPress() {
+      setChosen({ zoom: zoom + step, key: focus.key + 1, radiusMiles });
+      focusOn(pin);
+    },
+  });
 
   return (
     <MapCard
       markers={pin ? [{ id: "pin", lat: pin.lat, lng: pin.lng, ...marker }] : []}
-      milesAcross={MILES_ACROSS[zoom]}
+      circle={pin && ringMiles ? { lat: pin.lat, lng: pin.lng, miles: ringMiles } : undefined}
+      milesAcross={radiusMiles && !isChosen ? undefined : MILES_ACROSS[zoom]}
       height={228}
       onPlace={place}
-      {...{ focus, circle, badge }}
+      {...{ focus, badge }}
     >
-      {pin && !circle && (
-        <Column gap="xxs" style={styles.zoom}>
-          {zoomButton("Zoom in", "plus", -1)}
-          {zoomButton("Zoom out", "minus", 1)}
-        </Column>
+      {pin && (
+        <Row gap="none" style={styles.zoom}>
+          <ZoomButton label="Zoom out" icon="minus" {...zoomBy(1)} />
+          <ZoomButton label="Zoom in" icon="plus" {...zoomBy(-1)} />
+        </Row>
       )}
     </MapCard>
   );
 }
 
 const styles = StyleSheet.create({
-  zoom: { position: "absolute", left: 10, bottom: 10 },
-  button: { backgroundColor: tint("page", 0.8) },
+  zoom: { position: "absolute", left: space.xxs, bottom: space.xxs },
+  target: { width: touch.min, height: touch.min, padding: 6 },
+  disc: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.round,
+    backgroundColor: tint("page", 0.88),
+  },
 });

@@ -7,12 +7,12 @@ import { ListRow } from "#src/components/list-row";
 import { Notice } from "#src/components/notice";
 
 import { PinMap } from "./pin-map.js";
-import { PlaceSearch } from "./place-search.js";
+import { SearchField } from "./place-search.js";
 
-const WITHOUT_GPS = "Type an address, or tap the map to place the pin.";
+const WITHOUT_GPS = "Type an address, or tap the map.";
 
 const WHY_APPROXIMATE = {
-  gps: "Your phone has only a rough fix.",
+  gps: "The GPS fix is rough or old.",
   search: "We found the area, not the exact spot.",
   hand: "It was placed from far out.",
 };
@@ -34,7 +34,12 @@ function GpsTrouble({ picker: { gpsStatus: status, openSettings } }) {
   if (status !== "denied") return null;
   return (
     <Notice icon="locate-off" title="Location is off for Fourways" message={WITHOUT_GPS}>
-      <Button label="Open settings" variant="secondary" size="compact" onPress={openSettings} />
+      <Button
+        label="Open settings"
+        variant="secondary"
+        size="compact"
+        onPress={() => openSettings()}
+      />
     </Notice>
   );
 }
@@ -77,7 +82,9 @@ export function PinPicker({ picker, searchLabel, scrollTo, error, ...map }) {
           message={`${WHY_APPROXIMATE[pin.source]} Drag the pin or tap the map to move it.`}
         />
       )}
-      <PlaceSearch
+      <SearchField
+        typed={picker.typed}
+        onType={picker.type}
         label={searchLabel}
         hideLabel
         near={pin}

@@ -44,13 +44,18 @@ function Suggestion({ match, near, isFirst, onPick }) {
  * A field that suggests places, those around `near` first, and gives `onPick` a pin (see
  * services/pin). `otherwise` says what else a person can do when the search lets them down.
  */
-export function PlaceSearch({ label, near, onPick, onLayout, otherwise = "", ...field }) {
+export function PlaceSearch(props) {
   const [typed, setTyped] = useState("");
+  return <SearchField {...props} typed={typed} onType={setTyped} />;
+}
+
+/** A PlaceSearch whose text its parent holds. */
+export function SearchField({ typed, onType, near, onPick, onLayout, otherwise = "", ...field }) {
   const { isOpen, isCurrent, matches, error, refetch } = usePlaceSuggestions(typed, near);
   const hasAnswer = isOpen && isCurrent;
 
   function pick(pin) {
-    setTyped("");
+    onType("");
     Keyboard.dismiss();
     onPick(pin);
   }
@@ -58,18 +63,25 @@ export function PlaceSearch({ label, near, onPick, onLayout, otherwise = "", ...
   return (
     <Column gap="xs" onLayout={onLayout}>
       <TextField
-        label={label}
         icon="search"
         placeholder="Type an address, town or exit"
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={onType}
         onSubmitEditing={() => hasAnswer && matches.length === 1 && pick(pinFromMatch(matches[0]))}
         maxLength={PLACE_QUERY_LENGTH.max}
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
         trailing={
-          isOpen && !isCurrent && <ActivityIndicator aria-label="Searching" color={colors.muted} />
+          typed !== "" && (
+            <Tap label="Clear search" onPress={() => onType("")} style={styles.clear}>
+              {isCurrent ? (
+                <Icon name="x" tone="muted" />
+              ) : (
+                <ActivityIndicator aria-hidden color={colors.muted} />
+              )}
+            </Tap>
+          )
         }
         {...field}
       />
@@ -106,6 +118,13 @@ export function PlaceSearch({ label, near, onPick, onLayout, otherwise = "", ...
 }
 
 const styles = StyleSheet.create({
+  clear: {
+    width: touch.min,
+    height: touch.min,
+    marginRight: -space.sm,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   list: { gap: 0, padding: 0 },
   suggestion: {
     minHeight: touch.main,
