@@ -1,0 +1,165 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { after, test } from "node:test";
+
+import { sql } from "@fourways/backend/platform/database";
+import { DAY } from "@fourways/domain/time";
+
+import { chargesOf, entriesOf } from "#test/support/books";
+import { giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
+import { accept, advanceTo, bookJob, cancel, quotedJob, takeStep } from "#test/support/jobs";
+import { reread } from "#test/support/requests";
+import { until } from "#test/support/until";
+
+import { startRig } from "./rig.js";
+
+const rig = await startRig();
+after(() => rig.close());
+const { faults, books } = rig.processor;
+
+/**
+ * Each move of money, by the processor's method: the table that records it, a job that is ready for
+ * it, the call that makes it, and what must be true once it has happened, exactly once.
+ */
+const MOVES = {
+  authorize: {
+    table: sql`payments`,
+    prepare: () => quotedJob(rig),
+    make: accept,
+    // The sweep never assigns a job, so the trucker has to try again.
+    needsRetry: true,
+    async check({ request }) {
+      const charges = await chargesOf(rig, request);
+      assert.deepEqual(
+        charges.filter((charge) => charge !== "voided 25000"),
+        ["authorized 25000"],
+      );
+    },
+  },
+  capture: {
+    table: sql`payments`,
+    async prepare() {
+      const job = await bookJob(rig);
+      await advanceTo(job, "on_site");
+      return job;
+    },
+    make: (job) => takeStep(job, "completed"),
+    async check({ trucker, request }) {
+      assert.equal((await reread(trucker, request)).status, "paid");
+      assert.deepEqual(await chargesOf(rig, request), ["captured 25000"]);
+      assert.deepEqual(await entriesOf(rig, request), ["job 25000 = 2500 + 22500"]);
+    },
+  },
+  void: {
+    table: sql`payments`,
+    prepare: () => bookJob(rig),
+    make: ({ trucker, request }) => cancel(trucker, request),
+    async check({ trucker, request }) {
+      assert.equal((await reread(trucker, request)).payment.status, "voided");
+      assert.deepEqual(await chargesOf(rig, request), ["voided 25000"]);
+    },
+  },
+  refund: {
+    table: sql`refund_parts`,
+    prepare: async () => ({ ...(await paidJob(rig)), refundId: randomUUID() }),
+    make: (job) => giveRefund(job, 4000, { id: job.refundId }),
+    async check({ request }) {
+      const charge = (await books.charges()).find(({ ref }) => ref === request.payment.id);
+      assert.equal(charge.refunded_cents, 4000);
+      assert.deepEqual((await entriesOf(rig, request)).slice(1), ["refund -4000 = -400 + -3600"]);
+    },
+  },
+  payOut: {
+    table: sql`payouts`,
+    async prepare() {
+      const job = await paidJob(rig);
+      await setUpPayouts(job.provider);
+      await rig.kill();
+      rig.clock.advance(DAY);
+      return job;
+    },
+    // The server pays out by itself, as soon as it finds that a day has passed.
+    make: () => rig.start(),
+    isUnprompted: true,
+    async check({ provider }) {
+      const isAnswered = ({ status }) => status !== "pending";
+      await until(async () => (await provider.get("/payouts")).items.some(isAnswered));
+      const sent = (await books.payouts()).filter((it) => it.account_ref.includes(provider.id));
+      assert.deepEqual(
+        sent.map(({ amount_cents }) => amount_cents),
+        [22_500],
+      );
+    },
+  },
+};
+
+/** Kills the server in the middle of its next write to `table`, which `cause` leads up to. */
+const killInWrite = (table, cause) =>
+  rig.db.transaction(async (blocker) => {
+    await blocker.run(sql`lock table ${table} in share mode`);
+    const { pid } = await blocker.first(sql`select pg_backend_pid() as pid`);
+    cause();
+    await until(() =>
+      rig.db.run(sql`select from pg_stat_activity where ${pid} = any (pg_blocking_pids(pid))`),
+    );
+    await rig.kill();
+  });
+
+/** Resolves, once `method` is called, to that call: `act` carries it out and `answer` replies. */
+const intercept = (method) =>
+  new Promise((reached) =>
+    faults.add(method, (act) => new Promise((answer) => reached({ act, answer }))),
+  );
+
+const STEPS = {
+  "while it commits the intent": ({ table, begin }) => killInWrite(table, begin),
+
+  async "before the call reaches the processor"({ reachProcessor }) {
+    await reachProcessor();
+    await rig.kill();
+  },
+
+  async "after the processor has acted"({ reachProcessor }) {
+    await (await reachProcessor()).act();
+    await rig.kill();
+  },
+
+  async "while it commits the answer"({ table, reachProcessor }) {
+    const call = await reachProcessor();
+    await killInWrite(table, () => call.answer(call.act()));
+  },
+
+  async "with a call in flight that lands only after the restart"({ reachProcessor }) {
+    const call = await reachProcessor();
+    await rig.kill();
+    await rig.recover();
+    await call.act();
+    await rig.kill();
+  },
+};
+
+// Payouts come first, because the days that they skip would lapse the other moves' holds.
+for (const [method, move] of Object.entries(MOVES).reverse()) {
+  for (const [index, [when, kill]] of Object.entries(STEPS).entries()) {
+    test(
+      `${method} happens once when the server is killed ${when}`,
+      { timeout: 60_000 },
+      async () => {
+        const job = await move.prepare();
+        const begin = () => void move.make(job).catch(() => {});
+        function reachProcessor() {
+          const call = intercept(method);
+          begin();
+          return call;
+        }
+
+        await kill({ table: move.table, begin, reachProcessor });
+        await rig.recover();
+
+        const wasIntentLost = index === 0 && !move.isUnprompted;
+        if (wasIntentLost || move.needsRetry) await move.make(job);
+        await move.check(job);
+      },
+    );
+  }
+}
