@@ -52,8 +52,9 @@ create table payments (
   amount_cents integer not null check (amount_cents between 1 and held_cents),
   platform_fee_cents integer not null check (platform_fee_cents between 0 and amount_cents),
   currency text not null default 'USD' check (currency = 'USD'),
-  -- The card as it was when charged. Cleared when its owner deletes their account.
+  -- Cleared when the card is removed.
   method_ref text,
+  -- These two stay for the receipt, until the trucker deletes their account.
   card_brand text,
   card_last4 text,
   state payment_state not null default 'authorizing',

@@ -101,7 +101,7 @@ test("the audit names each thing that is stuck or differs, and fails", async () 
     `${released.id} is authorized here, but voided at the processor.`,
     `${short.id} is for $250.00, but the processor captured $1.00.`,
     `${unpaid.id} is paid with $250.00 approved, but $250.00 held, $0.00 charged`,
-    `${miscredited.id} does not match its earnings entry.`,
+    `${miscredited.id} differs in its fee from its earnings entry.`,
     `${stuck.id} has been stuck capturing since`,
     "Problems: 5.",
   ]) {

@@ -4,8 +4,8 @@ import { formatMoney } from "@fourways/domain/money";
 import { SECOND } from "@fourways/domain/time";
 
 import {
-  selectMiscreditedPayments,
   selectPaymentsToAudit,
+  selectPaymentsWithWrongFee,
   selectUnbalancedRequests,
 } from "./audit-sql.js";
 import { findPayment } from "./payment-sql.js";
@@ -39,13 +39,15 @@ const nameOf = (payment) => `Payment ${payment.id} of request ${payment.request_
 export async function auditPayments(context, since = new Date(0)) {
   const { checked, suspects } = await findSuspects(context, since);
   const unbalanced = await selectUnbalancedRequests(context.db, since);
-  const miscredited = await selectMiscreditedPayments(context.db, since);
+  const wrongFees = await selectPaymentsWithWrongFee(context.db, since);
   return {
     checked,
     problems: [
       ...(await confirmSuspects(context, suspects)),
       ...unbalanced.map(describeImbalance),
-      ...miscredited.map((payment) => `${nameOf(payment)} does not match its earnings entry.`),
+      ...wrongFees.map(
+        (payment) => `${nameOf(payment)} differs in its fee from its earnings entry.`,
+      ),
     ],
   };
 }

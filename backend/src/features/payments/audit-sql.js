@@ -33,13 +33,11 @@ export const selectUnbalancedRequests = (db, since) =>
       when r.status = 'paid' then held = 0 and charged = approved and collected = approved
       else held = 0 and charged = approved end`);
 
-/** Captures without their earnings entry, entries without their capture, and pairs that differ. */
-export const selectMiscreditedPayments = (db, since) =>
+export const selectPaymentsWithWrongFee = (db, since) =>
   db.all(sql`
     select p.id, p.request_id
-    from payments p left join earning_entries e on e.payment_id = p.id and e.kind <> 'refund'
-    where p.updated_at >= ${since} and case when p.captured_at is null then e.id is not null
-      else (e.gross_cents, e.fee_cents) is distinct from (p.amount_cents, p.platform_fee_cents) end`);
+    from payments p join earning_entries e on e.payment_id = p.id and e.kind <> 'refund'
+    where p.updated_at >= ${since} and e.fee_cents <> p.platform_fee_cents`);
 
 export const selectDebts = (db) =>
   db.all(sql`

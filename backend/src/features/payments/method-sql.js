@@ -51,4 +51,11 @@ export const findUnusedRemovedMethods = (db, limit) =>
   db.all(sql`${unusedRemovedMethods} order by removed_at desc limit ${limit}`);
 
 export const deleteRemovedMethod = (db, id) =>
-  db.run(sql`delete from payment_methods where id = ${id} and removed_at is not null`);
+  db.run(sql`
+    with m as (
+      delete from payment_methods where id = ${id} and removed_at is not null
+      returning user_id, method_ref
+    )
+    update payments p set method_ref = null
+    from m join service_requests r on r.trucker_id = m.user_id
+    where p.request_id = r.id and p.method_ref = m.method_ref`);
