@@ -16,6 +16,8 @@ const chooseCard = (...cards) => action("chooseCard", { card: fc.constantFrom(..
 const workingCard = chooseCard("visa", "bankCheck", "captureFails");
 const anyCard = fc.oneof(workingCard, chooseCard("mastercard", "noFunds", "timeout"));
 const step = (...statuses) => action("step", { status: fc.constantFrom(...statuses), fault });
+const wait = (...spans) => action("wait", { minutes: fc.constantFrom(...spans) });
+const end = (...reasons) => action("end", { reason: fc.constantFrom(...reasons), fault });
 const accept = action("accept", { quote, bank, fault });
 const propose = action("propose", { cents: fc.constantFrom(105, 4505, 99_999) });
 const approve = action("approve", { bank, fault });
@@ -28,8 +30,8 @@ const anything = fc.oneof(
   action("decline"),
   action("withdraw", { quote }),
   action("lapseHolds"),
-  action("wait", { minutes: fc.constantFrom(1, 16, 80, 125) }),
-  action("end", { reason: fc.constantFrom(null, null, "no_show", "backed_out"), fault }),
+  wait(1, 16, 80, 125),
+  end(null, null, "no_show", "backed_out"),
 );
 
 const just = (...actions) => actions.map((one) => fc.tuple(one));
@@ -49,10 +51,10 @@ export const plans = fc.record({
     ...just(workingCard, action("accept", { quote: fc.constant(0), bank: fc.constant("approve") })),
     mostly(),
     ...just(step("en_route")),
-    mostly(),
+    mostly(wait(80), end("no_show")),
     ...just(step("on_site"), propose),
     mostly(anyCard, propose, approve, approve),
-    mostly(approve, step("completed")),
+    mostly(approve, approve, step("completed"), step("completed"), end(null)),
     ...just(step("completed")),
     mostly(anyCard, payAgain, payAgain, refund),
   ),
