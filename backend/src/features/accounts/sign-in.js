@@ -19,7 +19,7 @@ const CHANNEL_CLOSED = {
   phone: "We can't send texts. Sign in with your email address.",
   email: "We can't send email. Sign in with your phone number.",
 };
-const WRONG_CODE = "That code isn't right. Use the newest one we sent.";
+const WRONG_CODE = "That code isn't right. Use the newest one.";
 const DEAD_CODE = "That code no longer works. Send a new one.";
 
 /** Never looks at accounts, so neither its reply nor its timing can tell who has one. */

@@ -73,7 +73,7 @@ export function CodeStep({ contact }) {
     >
       <StepIntro title="Enter your code">
         We sent it to <Text weight="semibold">{formatContact(contact.phone ?? contact.email)}</Text>
-        . It works for {CODE_MINUTES} minutes.
+        .{"\n"}It works for {CODE_MINUTES} minutes.
       </StepIntro>
       <CodeInput value={code} onChange={enter} isInvalid={Boolean(signIn.error?.fields?.code)} />
       <Row justify="space-between" wrap>

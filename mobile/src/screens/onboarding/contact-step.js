@@ -21,8 +21,8 @@ const CHANNELS = {
   phone: {
     option: { value: "phone", label: "Phone", icon: "smartphone" },
     title: "What's your number?",
-    promise: "We'll text you a six-digit code. There's no password to remember.",
-    smallPrint: "US and Canadian numbers. Message and data rates may apply.",
+    promise: "We'll text you a six-digit code.\nThere's no password to remember.",
+    smallPrint: "US and Canada only. Message rates may apply.",
     field: {
       label: "Phone number",
       icon: "phone",
@@ -34,7 +34,7 @@ const CHANNELS = {
   email: {
     option: { value: "email", label: "Email", icon: "mail" },
     title: "What's your email?",
-    promise: "We'll email you a six-digit code. There's no password to remember.",
+    promise: "We'll email you a six-digit code.\nThere's no password to remember.",
     smallPrint: "We use it only for sign-in codes and the alerts you choose.",
     field: {
       label: "Email address",

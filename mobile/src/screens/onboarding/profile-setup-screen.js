@@ -13,7 +13,7 @@ const WORDS = {
   trucker: {
     subtitle: "Trucker",
     title: "Who's driving?",
-    intro: "The provider you pick uses this to find you and call you.",
+    intro: "So the provider you pick knows who to call, and which truck to look for.",
   },
   provider: {
     subtitle: "Provider",

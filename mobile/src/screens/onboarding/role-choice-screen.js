@@ -35,7 +35,7 @@ const ROLES = [
     points: [
       "Get leads in your service area",
       "Payment is held before you roll",
-      `Free to quote, ${FEE_PERCENT}% of what you're paid`,
+      `Quote free, keep ${100 - FEE_PERCENT}% of each job`,
     ],
   },
 ];

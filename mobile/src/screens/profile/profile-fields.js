@@ -9,7 +9,14 @@ import { BasePicker } from "#src/screens/places/base-picker";
 import { RadiusSlider } from "./radius-slider.js";
 
 const PhoneField = (props) => (
-  <FormField name="phone" label="Phone number" inputMode="tel" autoComplete="tel" {...props} />
+  <FormField
+    name="phone"
+    icon="phone"
+    label="Phone number"
+    inputMode="tel"
+    autoComplete="tel"
+    {...props}
+  />
 );
 
 export const TruckerFields = ({ control }) => (
@@ -18,6 +25,7 @@ export const TruckerFields = ({ control }) => (
       control={control}
       name="display_name"
       label="Your name"
+      icon="user"
       autoComplete="name"
       autoCapitalize="words"
     />
@@ -26,6 +34,7 @@ export const TruckerFields = ({ control }) => (
       control={control}
       name="truck_unit"
       label="Truck unit (optional)"
+      icon="truck"
       autoCapitalize="words"
       hint="Like Unit 4471, white Cascadia. It goes on your receipts."
     />
@@ -38,6 +47,7 @@ export const ProviderFields = ({ control }) => (
       control={control}
       name="business_name"
       label="Business name"
+      icon="store"
       autoCapitalize="words"
     />
     <PhoneField control={control} hint="Truckers see it once they accept your quote." />

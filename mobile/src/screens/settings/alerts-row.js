@@ -10,7 +10,7 @@ export function AlertsRow(props) {
     <SwitchRow
       icon={isText ? "message-square-text" : "mail"}
       title="Alert me when the app is closed"
-      caption={`Urgent news by ${isText ? "text" : "email"} to ${formatContact(address)}`}
+      caption={`By ${isText ? "text" : "email"} to ${formatContact(address)}`}
       {...props}
     />
   );
