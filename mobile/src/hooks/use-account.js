@@ -16,7 +16,7 @@ export function useAccountSync() {
   useQuery({
     queryKey: SYNC_KEY,
     async queryFn({ signal }) {
-      const user = await api.get("/me");
+      const user = await api.get("/me", {}, { signal });
       if (!signal.aborted) await session.updateUser(user);
       return user.id;
     },
@@ -58,4 +58,17 @@ export function useServerConfig() {
 export function useSignOut() {
   const { auth, session } = usePorts();
   return () => Promise.allSettled([auth.signOut(), session.end()]);
+}
+
+/** The query of what deleting the account would do as things stand, and the mutation that does it. */
+export function useAccountDeletion() {
+  const { api, session } = usePorts();
+  return {
+    preview: useQuery({
+      queryKey: ["deletion"],
+      queryFn: () => api.get("/me/deletion"),
+      gcTime: 0,
+    }),
+    deletion: useMutation({ mutationFn: () => session.endForGood(() => api.delete("/me")) }),
+  };
 }

@@ -5,9 +5,10 @@ import { createQueryClient, openQueryCache } from "./query-cache.js";
 import { createSavedSignIn } from "./saved-sign-in.js";
 
 /** Opens and closes everything on the phone that belongs to the signed-in account. */
-export function createSession({ tokenStore, storage }) {
+export function createSession({ tokenStore, storage, camera }) {
   const saved = createSavedSignIn({ tokenStore, storage });
   let cache;
+  let isBeingDeleted = false;
 
   async function open({ token, user }) {
     cache = await openQueryCache(storage, user.id);
@@ -20,9 +21,19 @@ export function createSession({ tokenStore, storage }) {
     for (const store of accountStores) store.close();
   }
 
+  // Drafts outlast a sign-out, under their account's id, and go only with the account.
+  const eraseDrafts = (userId) =>
+    Promise.allSettled([
+      ...accountStores.map((store) => store.erase(storage, userId)),
+      camera.discardAll(userId),
+    ]);
+
   async function end() {
+    const deleted = isBeingDeleted && useSession.getState().user;
+    isBeingDeleted = false;
     showSignedOut();
     await Promise.allSettled([saved.clear(), cache?.close()]);
+    if (deleted) await eraseDrafts(deleted.id);
   }
 
   return {
@@ -42,5 +53,16 @@ export function createSession({ tokenStore, storage }) {
       await saved.saveUser(user);
     },
     end,
+    /** If `deleteAccount` goes unanswered it may have worked, and the next 401 finishes this. */
+    async endForGood(deleteAccount) {
+      isBeingDeleted = true;
+      try {
+        await deleteAccount();
+      } catch (error) {
+        if (error.status !== 0) isBeingDeleted = false;
+        throw error;
+      }
+      if (isBeingDeleted) await end();
+    },
   };
 }

@@ -1,5 +1,6 @@
-import { HOUR } from "@fourways/domain/time";
+import { HOUR, MINUTE } from "@fourways/domain/time";
 
+import { eraseAgain } from "./delete-account.js";
 import { routes } from "./routes.js";
 import { deleteLapsedSessions } from "./session-sql.js";
 import { deleteLapsedCodes, deleteLapsedQuotas } from "./sign-in-sql.js";
@@ -12,5 +13,8 @@ async function clearLapsedSignIns({ db, clock }) {
 
 export const accounts = {
   routes,
-  sweeps: [{ name: "clear lapsed sign-ins", every: HOUR, run: clearLapsedSignIns }],
+  sweeps: [
+    { name: "clear lapsed sign-ins", every: HOUR, run: clearLapsedSignIns },
+    { name: "erase deleted accounts again", every: MINUTE, run: eraseAgain },
+  ],
 };

@@ -9,7 +9,8 @@ import {
 import { openChannels } from "#src/platform/messengers";
 
 import { findAccount } from "./account-sql.js";
-import { accountReply, configReply, signInReply } from "./replies.js";
+import { deleteAccount, previewDeletion } from "./delete-account.js";
+import { accountReply, configReply, deletionReply, signInReply } from "./replies.js";
 import { saveProfile } from "./save-profile.js";
 import { updatePushToken } from "./session-sql.js";
 import { signOut } from "./sessions.js";
@@ -97,5 +98,21 @@ export const routes = [
     async handle({ db }, { user, body }) {
       await updatePushToken(db, user, body.push_token);
     },
+  },
+  {
+    method: "get",
+    path: "/me/deletion",
+    summary: "What deleting the account would end, and what it would leave unsettled",
+    access: "signed_in",
+    reply: deletionReply,
+    handle: (context, { user }) => previewDeletion(context, user),
+  },
+  {
+    method: "delete",
+    path: "/me",
+    summary: "Delete the account, unless it has a job under way",
+    access: "signed_in",
+    status: 204,
+    handle: (context, { user }) => deleteAccount(context, user),
   },
 ];

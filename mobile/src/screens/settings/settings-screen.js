@@ -9,6 +9,7 @@ import { PushPermissionRow } from "#src/screens/notifications/push-permission-ro
 
 import { AlertsRow } from "./alerts-row.js";
 import { AvailabilityRow } from "./availability-button.js";
+import { DeleteAccountRow } from "./delete-account-row.js";
 import { NotSavedSheet } from "./not-saved-sheet.js";
 import { ProfileCard } from "./profile-card.js";
 import { SignOutRow } from "./sign-out-row.js";
@@ -52,6 +53,7 @@ export function SettingsScreen() {
       <SectionTitle title="Account" />
       <SupportRow />
       <SignOutRow />
+      <DeleteAccountRow />
     </Screen>
   );
 }

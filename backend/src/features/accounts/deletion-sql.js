@@ -1,0 +1,45 @@
+import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
+
+import { requestColumns } from "#src/features/requests/request-sql";
+import { sql } from "#src/platform/database";
+
+export const isPartyTo = (userId) => sql`(r.trucker_id = ${userId} or r.provider_id = ${userId})`;
+
+const openRequestsOf = (userId, now) => sql`
+  from service_requests r
+  where r.trucker_id = ${userId} and r.ended_at is null
+    and r.provider_id is null and r.expires_at > ${now}`;
+
+export const selectOpenRequests = (db, userId, now) =>
+  db.all(sql`select ${requestColumns} ${openRequestsOf(userId, now)}`);
+
+export const lockRequestsOf = (db, userId) =>
+  db.run(
+    sql`select from service_requests r where ${isPartyTo(userId)} order by id for no key update`,
+  );
+
+export const selectUnfinished = (db, userId, now) =>
+  db.first(sql`
+    select
+      (select count(*) from service_requests r
+        where ${isPartyTo(userId)} and r.ended_at is null and r.status = any (${RUNNING_STATUSES})
+      ) as running_jobs,
+      (select count(*) ${openRequestsOf(userId, now)}) as open_requests,
+      (select count(*) from quotes q join service_requests r on r.id = q.request_id
+        where q.provider_id = ${userId} and q.status = 'pending' and r.expires_at > ${now}
+      ) as pending_quotes,
+      (select coalesce(sum(amount_cents), 0) from payments
+        where trucker_id = ${userId} and state = 'uncollected') as due_cents`);
+
+export const markDeleted = (db, userId, now, eraseAgainAt) =>
+  db.run(sql`
+    with off_the_market as (update provider_profiles set available = false where user_id = ${userId})
+    update users set deleted_at = ${now}, erase_again_at = ${eraseAgainAt} where id = ${userId}`);
+
+/** Takes one account that is due its second erasing. */
+export const claimUserToErase = (db, now) =>
+  db.first(sql`
+    update users set erase_again_at = null
+    where id = (
+      select id from users where erase_again_at <= ${now} limit 1 for no key update skip locked)
+    returning id`);
