@@ -57,7 +57,7 @@ export async function startServerProcess({
     return find();
   }
 
-  const { port, exitCode } = await Promise.race([
+  const { port, pid, exitCode } = await Promise.race([
     logged("listening"),
     exited.then((exitCode) => ({ exitCode })),
   ]);
@@ -90,7 +90,7 @@ export async function startServerProcess({
     },
     /** Resolves to the exit code once the process is gone. */
     kill(signal = "SIGKILL") {
-      child.kill(signal);
+      if (child.exitCode === null && child.signalCode === null) process.kill(pid, signal);
       return exited;
     },
   };

@@ -1,0 +1,233 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { readdir } from "node:fs/promises";
+import { test } from "node:test";
+
+import { sql } from "@fourways/backend/platform/database";
+import { TEST_CARDS } from "@fourways/dev/test-cards";
+import { DAY, MINUTE } from "@fourways/domain/time";
+import sharp from "sharp";
+import { WebSocket } from "ws";
+
+import { worldForFile } from "#test/support/api-world";
+import { chargesOf, operator, sweepAfter } from "#test/support/books";
+import { accept, advanceTo, answerPage, bookJob, cancel, quotedJob } from "#test/support/jobs";
+import { reread } from "#test/support/requests";
+import { findStored } from "#test/support/stored-text";
+
+const world = await worldForFile();
+
+async function say(person, request, text) {
+  const socket = new WebSocket(`${world.apiUrl}/ws?token=${person.token}`);
+  await once(socket, "open");
+  const echoed = new Promise((resolve) =>
+    socket.on("message", (frame) => JSON.parse(frame).text === text && resolve()),
+  );
+  socket.send(JSON.stringify({ type: "join", request_id: request.id }));
+  socket.send(JSON.stringify({ type: "message", request_id: request.id, text }));
+  await echoed;
+  return { closed: once(socket, "close") };
+}
+
+async function addPhoto(person, request, kind) {
+  const create = { width: 8, height: 8, channels: 3, background: "gray" };
+  const form = new FormData();
+  form.set("kind", kind);
+  form.set("photo", new Blob([await sharp({ create }).jpeg().toBuffer()], { type: "image/jpeg" }));
+  return person.post(`/requests/${request.id}/photos`, form);
+}
+
+const isOnDisk = async ({ storage_key }) =>
+  (await readdir(world.photoDir, { recursive: true })).some((file) => file.includes(storage_key));
+
+/** Deletes an account, and shows that each of `details` was in the database and no longer is. */
+async function assertErased(person, details) {
+  const before = await findStored(world.databaseUrl, details);
+  assert.deepEqual(
+    details.filter((detail) => !before.some((found) => found.endsWith(detail))),
+    [],
+  );
+
+  await person.delete("/me");
+  await world.sweep();
+
+  assert.deepEqual(await findStored(world.databaseUrl, details), []);
+  await assert.rejects(person.get("/me"), { status: 401 });
+}
+
+test("nothing personal is left of a trucker, and the provider keeps the money records", async () => {
+  const trucker = await world.trucker({ display_name: "zzName", truck_unit: "zzUnit" });
+  await trucker.put("/me/push-token", { push_token: "zzPush" });
+  const request = {
+    description: "zzDescription",
+    address: "zzAddress",
+    lat: 41.6165432,
+    lng: -90.7834567,
+    answers: { po_number: "zzOrder", trailer_number: "zzTrailer" },
+  };
+  const job = await bookJob(world, { trucker, request });
+  const { provider } = job;
+  const photo = await addPhoto(trucker, job.request, "chat");
+  const socket = await say(trucker, job.request, "zzChat");
+  await advanceTo(job, "paid");
+  await trucker.post(`/requests/${job.request.id}/rating`, { stars: 4, comment: "zzComment" });
+  const calledOff = await bookJob(world, { trucker, provider, request });
+  await cancel(trucker, calledOff.request, { note: "zzNote" });
+  const open = await quotedJob(world, { trucker, request });
+  const [{ method_ref }] = await world.db.all(
+    sql`select method_ref from payment_methods where user_id = ${trucker.id}`,
+  );
+  assert.equal((await trucker.get("/me/deletion")).open_requests, 1);
+  assert.ok(await isOnDisk(photo));
+
+  await assertErased(trucker, [
+    ...["zzName", "zzUnit", "zzPush", "zzDescription", "zzAddress", "zzOrder", "zzTrailer"],
+    ...["zzChat", "zzComment", "zzNote", "41.6165432", "90.7834567"],
+    ...[trucker.phone, photo.storage_key, method_ref],
+  ]);
+
+  await socket.closed;
+  assert.equal(await isOnDisk(photo), false);
+  assert.deepEqual((await open.provider.get("/leads")).items, []);
+  const kept = await reread(provider, job.request);
+  assert.deepEqual(kept.trucker, {
+    display_name: "Deleted account",
+    phone: null,
+    truck_unit: null,
+  });
+  assert.deepEqual([kept.captured_cents, kept.payment.card, kept.rating.stars], [25_000, null, 4]);
+
+  await world.client().post("/auth/sign-in", { phone: trucker.phone });
+  const code = world.outbox.lastCodeFor(trucker.phone);
+  const { user } = await world.client().post("/auth/sign-in", { phone: trucker.phone, code });
+  assert.notEqual(user.id, trucker.id);
+  assert.equal(user.role, null);
+});
+
+test("nothing personal is left of a provider, whose earnings are still paid out", async () => {
+  const provider = await world.provider({
+    business_name: "yyBusiness",
+    base_address: "yyBase",
+    base: { lat: 41.7012345, lng: -90.7054321 },
+  });
+  await answerPage((await provider.post("/payouts/setup")).url, "finish");
+  const quote = { note: "yyQuote" };
+  const job = await bookJob(world, { provider, quote });
+  const socket = await say(provider, job.request, "yyChat");
+  await advanceTo(job, "on_site");
+  const photo = await addPhoto(provider, job.request, "completion");
+  await advanceTo(job, "paid");
+  await provider.post(`/requests/${job.request.id}/refunds`, {
+    amount_cents: 5000,
+    reason: "yyRefund",
+  });
+  const dropped = await bookJob(world, { provider, quote });
+  await cancel(provider, dropped.request, { reason: "backed_out", note: "yyExcuse" });
+  const pending = await quotedJob(world, { provider, quote });
+  assert.equal((await provider.get("/me/deletion")).pending_quotes, 1);
+
+  await assertErased(provider, [
+    ...["yyBusiness", "yyBase", "yyQuote", "yyChat", "yyRefund", "yyExcuse"],
+    ...["41.7012345", "90.7054321", provider.phone, photo.storage_key],
+  ]);
+
+  await socket.closed;
+  assert.equal((await reread(pending.trucker, pending.request)).quotes[0].status, "withdrawn");
+  const receipt = await job.trucker.send("GET", `/requests/${job.request.id}/receipt`);
+  assert.equal(receipt.status, 200);
+  await sweepAfter(world, DAY);
+  assert.deepEqual(
+    await world.db.first(
+      sql`select sum(amount_cents) from payouts where provider_id = ${provider.id}`,
+    ),
+    { sum: 18_000 },
+  );
+});
+
+test("neither party can leave during a job, and a refusal changes nothing", async () => {
+  const job = await bookJob(world);
+  const other = await quotedJob(world, { trucker: job.trucker, provider: job.provider });
+
+  for (const status of ["assigned", "en_route", "on_site"]) {
+    await advanceTo(job, status);
+    for (const person of [job.trucker, job.provider]) {
+      await assert.rejects(person.delete("/me"), { status: 409, code: "job_running" });
+    }
+  }
+  assert.equal((await reread(job.provider, other.request)).quotes[0].status, "pending");
+});
+
+for (const role of ["trucker", "provider"]) {
+  test(`a ${role} who leaves while the hold is being placed is in no job, and it is voided`, async () => {
+    const job = await quotedJob(world);
+    const authorize = world.processor.faults.pause("authorize");
+    const refused = assert.rejects(accept(job), { status: 409 });
+    await authorize.reached;
+
+    await job[role].delete("/me");
+    authorize.release();
+
+    await refused;
+    await sweepAfter(world, 2 * MINUTE);
+    assert.deepEqual(await chargesOf(world, job.request), ["voided 25000"]);
+  });
+
+  test(`an accept and the ${role}'s deletion, sent together, never both succeed`, async () => {
+    for (let round = 0; round < 8; round++) {
+      const job = await quotedJob(world);
+      const authorize = world.processor.faults.pause("authorize");
+      const accepting = Promise.allSettled([accept(job)]);
+      await authorize.reached;
+
+      const deleting = Promise.allSettled([job[role].delete("/me")]);
+      authorize.release();
+
+      const outcomes = [...(await accepting), ...(await deleting)];
+      assert.deepEqual(outcomes.map(({ reason }) => reason?.status ?? 200).sort(), [200, 409]);
+    }
+  });
+}
+
+test("a capture that was under way still finishes, and its receipt names nobody", async () => {
+  const job = await bookJob(world, { trucker: await world.trucker({ display_name: "xxName" }) });
+  world.processor.faults.add("capture", "fail");
+  assert.equal((await advanceTo(job, "completed")).status, "completed");
+
+  await job.trucker.delete("/me");
+  await sweepAfter(world, 2 * MINUTE);
+
+  assert.equal((await reread(job.provider, job.request)).status, "paid");
+  assert.deepEqual(await findStored(world.databaseUrl, ["xxName"]), []);
+});
+
+test("what a late call writes after the deletion is erased a minute later", async () => {
+  const job = await bookJob(world);
+  await advanceTo(job, "paid");
+  await job.trucker.delete("/me");
+  await world.db.run(sql`
+    insert into ratings (request_id, provider_id, stars, comment, created_at)
+    values (${job.request.id}, ${job.provider.id}, 5, 'wwLate', ${world.clock.now()})`);
+
+  await sweepAfter(world, MINUTE);
+
+  assert.deepEqual(await findStored(world.databaseUrl, ["wwLate"]), []);
+});
+
+test("money that cannot move is stated beforehand, and listed by the audit afterward", async () => {
+  const earned = await bookJob(world, { quote: { price_cents: 77_700 } });
+  const unpaid = await bookJob(world, {
+    quote: { price_cents: 33_300 },
+    card: TEST_CARDS.captureFails,
+  });
+  await advanceTo(earned, "paid");
+  await advanceTo(unpaid, "completed");
+
+  assert.equal((await earned.provider.get("/me/deletion")).unpayable_cents, 69_930);
+  assert.equal((await unpaid.trucker.get("/me/deletion")).due_cents, 33_300);
+  await earned.provider.delete("/me");
+  await unpaid.trucker.delete("/me");
+
+  const { output } = await operator(world, "payments audit");
+  assert.match(output, /\$699\.30/);
+  assert.match(output, /\$333\.00/);
+});

@@ -1,0 +1,64 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { text } from "node:stream/consumers";
+import { test } from "node:test";
+
+import { SMTPServer } from "smtp-server";
+
+import { createTestDatabase } from "#test/support/database";
+import { startServerProcess } from "#test/support/server-process";
+
+async function startMailServer() {
+  const inbox = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ["STARTTLS"],
+    allowInsecureAuth: true,
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, _session, answer) =>
+      answer(null, { user: password === "p@ss" && username }),
+    onRcptTo: ({ address }, _session, answer) =>
+      answer(address.startsWith("nobody") ? new Error(`No mailbox ${address}`) : null),
+    async onData(stream, { envelope }, answer) {
+      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
+      answer();
+    },
+  });
+  const listener = smtp.listen(0, "127.0.0.1");
+  await once(listener, "listening");
+  return { inbox, port: listener.address().port, close: () => smtp.close() };
+}
+
+test("with only SMTP set, sign-in offers email and its code arrives by mail", async (t) => {
+  const mail = await startMailServer();
+  t.after(mail.close);
+  const database = await createTestDatabase();
+  const server = await startServerProcess({
+    databaseUrl: database.url,
+    env: {
+      SMS_MODULE: "",
+      SMTP_URL: `smtp://fourways:p%40ss@127.0.0.1:${mail.port}`,
+      MAIL_FROM: "Fourways <codes@fourways.example>",
+      SUPPORT_CONTACT: "(800) 555-0199",
+    },
+  });
+  t.after(() => server.kill().then(database.drop));
+  const signIn = (body) => server.client().post("/auth/sign-in", body);
+
+  assert.deepEqual(await server.client().get("/config"), {
+    sign_in_channels: ["email"],
+    support_contact: "+18005550199",
+  });
+  await assert.rejects(signIn({ phone: "563-555-0142" }), { status: 422, message: /email/ });
+
+  await signIn({ email: " Dana@Example.com" });
+  const [{ to, source }] = mail.inbox;
+  assert.deepEqual(to, ["dana@example.com"]);
+  assert.match(source, /^From: Fourways <codes@fourways\.example>\r$/m);
+  assert.match(source, /^Subject: Your Fourways sign-in code\r$/m);
+  const { user } = await signIn({ email: to[0], code: source.match(/code is (\d{6})/)[1] });
+  assert.deepEqual(user.identity, { channel: "email", address: "dana@example.com" });
+
+  await assert.rejects(signIn({ email: "nobody@example.com" }), { status: 503 });
+  const { err } = await server.logged("sign-in code not sent");
+  assert.match(err.message, /No mailbox \[redacted\]/);
+});
