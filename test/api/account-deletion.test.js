@@ -1,44 +1,22 @@
 import assert from "node:assert/strict";
-import { once } from "node:events";
-import { readdir } from "node:fs/promises";
 import { test } from "node:test";
 
 import { sql } from "@fourways/backend/platform/database";
 import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { DAY, MINUTE } from "@fourways/domain/time";
-import sharp from "sharp";
-import { WebSocket } from "ws";
 
 import { worldForFile } from "#test/support/api-world";
 import { chargesOf, operator, sweepAfter } from "#test/support/books";
-import { accept, advanceTo, answerPage, bookJob, cancel, quotedJob } from "#test/support/jobs";
+import { setUpPayouts } from "#test/support/earnings";
+import { accept, advanceTo, bookJob, cancel, quotedJob } from "#test/support/jobs";
+import { addPhoto, storedPhotos } from "#test/support/photos";
 import { reread } from "#test/support/requests";
+import { openSocket } from "#test/support/socket";
 import { findStored } from "#test/support/stored-text";
 
 const world = await worldForFile();
 
-async function say(person, request, text) {
-  const socket = new WebSocket(`${world.apiUrl}/ws?token=${person.token}`);
-  await once(socket, "open");
-  const echoed = new Promise((resolve) =>
-    socket.on("message", (frame) => JSON.parse(frame).text === text && resolve()),
-  );
-  socket.send(JSON.stringify({ type: "join", request_id: request.id }));
-  socket.send(JSON.stringify({ type: "message", request_id: request.id, text }));
-  await echoed;
-  return { closed: once(socket, "close") };
-}
-
-async function addPhoto(person, request, kind) {
-  const create = { width: 8, height: 8, channels: 3, background: "gray" };
-  const form = new FormData();
-  form.set("kind", kind);
-  form.set("photo", new Blob([await sharp({ create }).jpeg().toBuffer()], { type: "image/jpeg" }));
-  return person.post(`/requests/${request.id}/photos`, form);
-}
-
-const isOnDisk = async ({ storage_key }) =>
-  (await readdir(world.photoDir, { recursive: true })).some((file) => file.includes(storage_key));
+const isOnDisk = async (photo) => (await storedPhotos(world)).files.includes(photo.storage_key);
 
 /** Deletes an account, and shows that each of `details` was in the database and no longer is. */
 async function assertErased(person, details) {
@@ -67,8 +45,10 @@ test("nothing personal is left of a trucker, and the provider keeps the money re
   };
   const job = await bookJob(world, { trucker, request });
   const { provider } = job;
-  const photo = await addPhoto(trucker, job.request, "chat");
-  const socket = await say(trucker, job.request, "zzChat");
+  const photo = await addPhoto(trucker, job.request, { kind: "chat" });
+  const socket = await openSocket(world, trucker);
+  await socket.join(job.request);
+  await socket.say(job.request, "zzChat");
   await advanceTo(job, "paid");
   await trucker.post(`/requests/${job.request.id}/rating`, { stars: 4, comment: "zzComment" });
   const calledOff = await bookJob(world, { trucker, provider, request });
@@ -110,12 +90,14 @@ test("nothing personal is left of a provider, whose earnings are still paid out"
     base_address: "yyBase",
     base: { lat: 41.7012345, lng: -90.7054321 },
   });
-  await answerPage((await provider.post("/payouts/setup")).url, "finish");
+  await setUpPayouts(provider);
   const quote = { note: "yyQuote" };
   const job = await bookJob(world, { provider, quote });
-  const socket = await say(provider, job.request, "yyChat");
+  const socket = await openSocket(world, provider);
+  await socket.join(job.request);
+  await socket.say(job.request, "yyChat");
   await advanceTo(job, "on_site");
-  const photo = await addPhoto(provider, job.request, "completion");
+  const photo = await addPhoto(provider, job.request, { kind: "completion" });
   await advanceTo(job, "paid");
   await provider.post(`/requests/${job.request.id}/refunds`, {
     amount_cents: 5000,

@@ -5,6 +5,7 @@ import { SectionTitle, TabHeader } from "#src/components/header";
 import { ListRow } from "#src/components/list-row";
 import { Screen } from "#src/components/screen";
 import { useUser } from "#src/hooks/use-account";
+import { PayoutAccountRow } from "#src/screens/earnings/payout-account-row";
 import { PushPermissionRow } from "#src/screens/notifications/push-permission-row";
 
 import { AlertsRow } from "./alerts-row.js";
@@ -29,6 +30,7 @@ const TruckerRows = () => (
 const ProviderRows = () => (
   <>
     <AvailabilityRow />
+    <PayoutAccountRow />
   </>
 );
 
