@@ -23,7 +23,9 @@ export function Panel({ leading, tone, selected, style, children, ...rest }) {
       ]}
       {...rest}
     >
-      {!selected && <LinearGradient colors={gradients.panel} style={StyleSheet.absoluteFill} />}
+      {!selected && (
+        <LinearGradient colors={gradients.panel} style={[StyleSheet.absoluteFill, styles.behind]} />
+      )}
       {children}
     </Frame>
   );
@@ -38,6 +40,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     overflow: "hidden",
   },
+  behind: { zIndex: -1 },
   leading: { borderColor: colors.leadingBorder, borderRadius: radius.leading },
   selected: { backgroundColor: tint("accent", 0.11) },
 });

@@ -1,10 +1,10 @@
-import { BlurView } from "expo-blur";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, gutter, radius, space, tint } from "#src/design/tokens";
+import { colors, gutter, radius, space } from "#src/design/tokens";
 
 import { Button, IconButton } from "./button.js";
+import { Frost } from "./frost.js";
 import { Column, Row } from "./layout.js";
 import { ErrorNotice } from "./notice.js";
 import { useFootMargin } from "./screen.js";
@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, footer, children }) {
           style={StyleSheet.absoluteFill}
         />
         <Column style={[styles.sheet, { paddingBottom }]}>
-          <BlurView tint="dark" intensity={20} style={StyleSheet.absoluteFill} />
+          <Frost />
           <Row style={styles.inset}>
             <Text role="heading" variant="section" grow>
               {title}
@@ -91,7 +91,6 @@ const styles = StyleSheet.create({
     borderColor: colors.leadingBorder,
     borderTopLeftRadius: radius.leading,
     borderTopRightRadius: radius.leading,
-    backgroundColor: tint("sheet", 0.98),
     overflow: "hidden",
   },
   inset: { paddingHorizontal: gutter },

@@ -1,8 +1,8 @@
-import { BlurView } from "expo-blur";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radius, space, tabBarHeight, tint, touch } from "#src/design/tokens";
 
+import { Frost } from "./frost.js";
 import { Icon } from "./icon.js";
 import { CountBadge } from "./pill.js";
 import { useFootMargin } from "./screen.js";
@@ -13,7 +13,7 @@ import { Text } from "./text.js";
 export function TabBar({ tabs, current, onSelect }) {
   return (
     <View role="tablist" style={[styles.bar, { bottom: useFootMargin() }]}>
-      <BlurView tint="dark" intensity={20} style={StyleSheet.absoluteFill} />
+      <Frost />
       {tabs.map(({ name, label, icon, count }) => {
         const isCurrent = name === current;
         const tone = isCurrent ? "text" : "muted";
@@ -51,7 +51,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.leading,
-    backgroundColor: tint("sheet", 0.96),
     overflow: "hidden",
   },
   tab: {

@@ -20,9 +20,9 @@ export function FieldError({ message }) {
 }
 
 /** A label above any control, and its error or hint below. */
-export function Field({ label, hint, error, style, children }) {
+export function Field({ label, hint, error, children, ...column }) {
   return (
-    <Column gap="xs" style={style}>
+    <Column gap="xs" {...column}>
       {label && (
         <Text variant="label" tone="soft">
           {label}

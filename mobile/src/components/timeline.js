@@ -59,6 +59,8 @@ function Step({ status, at, state, isFirst, next }) {
         variant="tiny"
         weight={isLatest ? "bold" : "medium"}
         tone={isLatest ? "text" : "muted"}
+        align="center"
+        style={styles.label}
         allowFontScaling={false}
       >
         {LABELS[status]}
@@ -77,6 +79,7 @@ const filled = (tone) => ({ borderColor: colors[tone], backgroundColor: colors[t
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.xxs, paddingTop: 14, paddingBottom: space.xs },
   step: { flexGrow: 1, alignItems: "center" },
+  label: { minWidth: 42 },
   rail: { alignSelf: "stretch", marginBottom: 6 },
   line: { flex: 1, height: 2, backgroundColor: colors.track },
   travelled: { backgroundColor: colors.accent },

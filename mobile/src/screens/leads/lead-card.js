@@ -47,7 +47,7 @@ export function LeadCard({ lead, now, onPress }) {
       <Row gap="xs" wrap>
         <UrgencyPill request={lead} />
         {quoted && <Pill label={quoted} icon="check" tone="success" />}
-        <Text variant="caption" tone="soft" numberOfLines={1} style={styles.summary}>
+        <Text variant="caption" tone="soft" numberOfLines={2} style={styles.summary}>
           {lead.summary || lead.description}
         </Text>
       </Row>

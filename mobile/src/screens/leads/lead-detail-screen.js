@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { Button } from "#src/components/button";
 import { SectionTitle } from "#src/components/header";
@@ -14,7 +14,7 @@ import { useNow } from "#src/hooks/use-now";
 import { useQuoteForm } from "#src/hooks/use-quote-form";
 import { useWithdrawQuote } from "#src/hooks/use-quotes";
 import { MapCard } from "#src/screens/places/map-card";
-import { QuoteBuilder } from "#src/screens/quotes/quote-builder";
+import { QuoteBuilder, QuoteRecap } from "#src/screens/quotes/quote-builder";
 import { netTerms, QuoteTerms } from "#src/screens/quotes/quote-terms";
 import { baseMarker, truckMarker } from "#src/screens/request/markers";
 import { RequestFacts } from "#src/screens/request/request-facts";
@@ -32,9 +32,11 @@ export function LeadDetailScreen({ query, ...pricing }) {
 
 function UnquotedLead({ query, presets, lastQuote }) {
   const { form, offeredLines, submit } = useQuoteForm({ request: query.data, presets, lastQuote });
+  const scrollRef = useRef(null);
   const footer = (
     <>
       <ErrorNotice error={form.formState.errors.root} />
+      <QuoteRecap control={form.control} />
       <Button
         label="Send quote"
         icon="send"
@@ -45,8 +47,8 @@ function UnquotedLead({ query, presets, lastQuote }) {
     </>
   );
   return (
-    <LeadPage query={query} footer={footer}>
-      <QuoteBuilder control={form.control} offeredLines={offeredLines} />
+    <LeadPage query={query} footer={footer} scrollRef={scrollRef}>
+      <QuoteBuilder scrollRef={scrollRef} control={form.control} offeredLines={offeredLines} />
     </LeadPage>
   );
 }
@@ -94,7 +96,7 @@ function QuotedLead({ query, quote }) {
   );
 }
 
-function LeadPage({ query, footer, children }) {
+function LeadPage({ query, children, ...page }) {
   const request = query.data;
   const { provider } = useUser();
   const miles = formatMiles(request.distance_miles);
@@ -105,7 +107,7 @@ function LeadPage({ query, footer, children }) {
       query={query}
       subtitle={dotted(`${miles} away`, age)}
       badge={<UrgencyPill request={request} />}
-      footer={footer}
+      {...page}
     >
       <RequestFacts request={request} withPlace />
       {children}

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
 import { useController } from "react-hook-form";
 
 import { Chip, ChipGroup } from "#src/components/chip";
@@ -7,25 +7,40 @@ import { Field, TextField } from "#src/components/text-field";
 const USUAL_MINUTES = ["20", "35", "60", "90"];
 const LABEL = "Arrival in minutes";
 
-export function ArrivalField({ control }) {
-  const { field, fieldState } = useController({ control, name: "eta_minutes" });
+export function ArrivalField({ control, scrollRef }) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: "eta_minutes" });
   const [choseOther, setChoseOther] = useState(false);
-  const isOther = choseOther || !["", ...USUAL_MINUTES].includes(field.value);
+  const isOther = choseOther || !["", ...USUAL_MINUTES].includes(value);
+
+  // The form focuses its first field at fault, which for chips means scrolling them into view.
+  const top = useRef(0);
+  useImperativeHandle(
+    ref,
+    () => ({ focus: () => scrollRef.current.scrollTo({ y: top.current }) }),
+    [scrollRef],
+  );
 
   function choose(minutes) {
     setChoseOther(false);
-    field.onChange(minutes);
+    onChange(minutes);
   }
 
   return (
-    <Field label={LABEL} error={fieldState.error?.message}>
+    <Field
+      onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}
+      label={LABEL}
+      error={fieldState.error?.message}
+    >
       <ChipGroup label={LABEL}>
         {USUAL_MINUTES.map((minutes) => (
           <Chip
             key={minutes}
             label={minutes}
             spokenLabel={`${minutes} minutes`}
-            selected={!isOther && field.value === minutes}
+            selected={!isOther && value === minutes}
             onPress={() => choose(minutes)}
           />
         ))}
@@ -44,8 +59,8 @@ export function ArrivalField({ control }) {
           inputMode="numeric"
           autoFocus={choseOther}
           selectTextOnFocus
-          value={field.value}
-          onChangeText={field.onChange}
+          value={value}
+          onChangeText={onChange}
         />
       )}
     </Field>

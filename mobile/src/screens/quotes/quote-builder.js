@@ -1,6 +1,7 @@
 import { MAX_LINE_ITEMS, NOTE_LENGTH } from "@fourways/domain/limits";
-import { calloutWithin } from "@fourways/domain/money";
-import { BLANK_LINE, isCallout, typedTotal } from "@fourways/domain/quote-form";
+import { calloutWithin, formatMoney } from "@fourways/domain/money";
+import { BLANK_LINE, isCallout, quoteFormSchema, typedTotal } from "@fourways/domain/quote-form";
+import { formatMinutes } from "@fourways/domain/time";
 import { useState } from "react";
 import { useFieldArray, useFormState, useWatch } from "react-hook-form";
 
@@ -11,6 +12,7 @@ import { Column, Divider } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
 import { FieldError, FormField, MoneyField } from "#src/components/text-field";
+import { space } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 
 import { ArrivalField } from "./arrival-field.js";
@@ -18,7 +20,7 @@ import { LineEditor } from "./line-editor.js";
 import { calloutTerms, netTerms, PriceRow } from "./quote-terms.js";
 
 /** One price, or lines that add up to it; then the arrival and a note. */
-export function QuoteBuilder({ control, offeredLines }) {
+export function QuoteBuilder({ control, offeredLines, scrollRef }) {
   const { fields: lines, append, remove } = useFieldArray({ control, name: "line_items" });
   const [isAdding, setAdding] = useState(false);
   const { errors } = useFormState({ control });
@@ -36,7 +38,7 @@ export function QuoteBuilder({ control, offeredLines }) {
 
   return (
     <>
-      <Panel leading>
+      <Panel leading style={{ gap: space.xs, paddingTop: 0 }}>
         <SectionTitle title="Your quote">
           {lines.length < MAX_LINE_ITEMS && (
             <Button
@@ -84,7 +86,7 @@ export function QuoteBuilder({ control, offeredLines }) {
           <Text variant="caption">{calloutTerms({ callout_fee_cents })}</Text>
         )}
       </Panel>
-      <ArrivalField control={control} />
+      <ArrivalField control={control} scrollRef={scrollRef} />
       <FormField
         control={control}
         name="note"
@@ -94,5 +96,16 @@ export function QuoteBuilder({ control, offeredLines }) {
         multiline
       />
     </>
+  );
+}
+
+/** Sits by the Send button, since a filled-in price or arrival can be scrolled out of sight. */
+export function QuoteRecap({ control }) {
+  const { data: quote } = quoteFormSchema.safeParse(useWatch({ control }));
+  if (!quote) return null;
+  return (
+    <Text variant="label" tone="soft" align="center">
+      {formatMoney(quote.price_cents)} firm, arriving in {formatMinutes(quote.eta_minutes)}
+    </Text>
   );
 }

@@ -35,7 +35,7 @@ export const QuoteTerms = ({ quote, priceCaption }) => (
     {quote.callout_fee_cents > 0 && (
       <Fact
         label="Callout fee"
-        caption="In the price. Owed alone if the driver calls off once the shop is en route."
+        caption="Part of the price. Charged if the job is called off after the shop leaves."
         value={formatMoney(quote.callout_fee_cents)}
       />
     )}

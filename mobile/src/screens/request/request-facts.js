@@ -13,13 +13,20 @@ const ROAD_ANSWERS = ["direction", "mile_marker", "road_position"];
 /** What the trucker said: their answers, description and photos. */
 export function RequestFacts({ request, withPlace }) {
   const { headline, detail } = describePlace(request);
+  const { photos } = request;
+  const hasLeadingPhoto = withPlace && photos.length === 1;
   const facts = request.facts.filter(({ key }) => !ROAD_ANSWERS.includes(key));
 
   return (
     <Panel>
       {withPlace && (
         <>
-          <Summary icon="map-pin" title={headline} caption={detail} />
+          <Summary
+            picture={hasLeadingPhoto && <PhotoStrip photos={photos} size={54} />}
+            icon="map-pin"
+            title={headline}
+            caption={detail}
+          />
           <Divider />
         </>
       )}
@@ -29,7 +36,7 @@ export function RequestFacts({ request, withPlace }) {
       <Text variant="label" weight="medium" tone="soft">
         “{request.description}”
       </Text>
-      {request.photos.length > 0 && <PhotoStrip photos={request.photos} />}
+      {photos.length > 0 && !hasLeadingPhoto && <PhotoStrip photos={photos} />}
     </Panel>
   );
 }

@@ -11,7 +11,7 @@ const announce = ({ service_label, status }) =>
   AccessibilityInfo.announceForAccessibility(`${service_label}: ${STATUS_LABELS[status]}`);
 
 /** The frame that Request Detail, Lead Detail and Job Detail share. */
-export function RequestPage({ query, subtitle, badge, footer, children }) {
+export function RequestPage({ query, subtitle, badge, children, ...screen }) {
   const request = query.data;
   useStatusChange(request, announce);
 
@@ -22,8 +22,8 @@ export function RequestPage({ query, subtitle, badge, footer, children }) {
           {badge ?? <StatusPill status={request.status} />}
         </Header>
       }
-      footer={footer}
       onRefresh={query.refetch}
+      {...screen}
     >
       <LastUpdated query={query} at="head" />
       {children}
