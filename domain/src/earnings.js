@@ -15,6 +15,9 @@ export const PAYOUT_STATUS_LABELS = {
   failed: "Payout failed",
 };
 
+/** How many refunds a provider can ask for on one job. The operator has no such limit. */
+export const MAX_REFUNDS = 20;
+
 export const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 
 export const monthOf = (date) => date.slice(0, "YYYY-MM".length);

@@ -164,7 +164,7 @@ test("the export opens cleanly in a spreadsheet, where people's words stay words
       Customer: "'=1+1",
       Unit: "'-4471;=2+2",
       Place: 'Peña\'s "Big" Lot, Walcott',
-      Billed: "250.00",
+      Charged: "250.00",
       Refunded: "10.05",
       Fee: "24.00",
       Net: "215.95",

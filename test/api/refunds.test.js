@@ -83,6 +83,14 @@ test("only the job's provider can refund, and only what was captured", async () 
   assert.deepEqual(await returned(job), [0]);
 });
 
+test("a provider cannot flood a job with refunds", async () => {
+  const job = await paidJob(world);
+  await Promise.all(Array.from({ length: 20 }, () => giveRefund(job, 1)));
+
+  await assert.rejects(giveRefund(job, 1), { status: 409, code: "too_many_refunds" });
+  assert.deepEqual([await returned(job), await balanceOf(job)], [[20], 22_482]);
+});
+
 test("sending a refund again, even at once, refunds once", async () => {
   const job = await paidJob(world);
   const id = randomUUID();

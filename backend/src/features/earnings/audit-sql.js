@@ -1,6 +1,6 @@
 import { empty, sql } from "#src/platform/database";
 
-import { balanceOfProvider } from "./balance-sql.js";
+import { balanceOfProvider, providerIsUnpayable } from "./balance-sql.js";
 
 export const selectStrandedBalances = (db) =>
   db.all(sql`
@@ -8,7 +8,7 @@ export const selectStrandedBalances = (db) =>
     from provider_profiles p join users u on u.id = p.user_id,
       lateral (select ${balanceOfProvider} as cents) balance
     where u.deleted_at is not null
-      and (balance.cents < 0 or (balance.cents > 0 and not p.payouts_ready))`);
+      and (balance.cents < 0 or (balance.cents > 0 and ${providerIsUnpayable}))`);
 
 /** Payments whose entries do not add up to what was captured, less the refunds that stand. */
 export const selectMiscreditedPayments = (db) =>

@@ -6,11 +6,17 @@ export const balanceOfProvider = sql`(
   where provider_id = p.user_id and payout_id is null
 )`;
 
-/** What a user is owed with no payout account ready to take it. */
+/** For the same: their payout account is not ready, or their bank refused the last payout. */
+export const providerIsUnpayable = sql`(not p.payouts_ready or exists (
+  select from earning_entries
+  where provider_id = p.user_id and payout_id is null and payout_status = 'failed'
+))`;
+
+/** What a user is owed that no payout can bring them. */
 export async function unpayableBalance(db, userId) {
   const owed = await db.first(sql`
     select ${balanceOfProvider} as cents from provider_profiles p
-    where p.user_id = ${userId} and not p.payouts_ready`);
+    where p.user_id = ${userId} and ${providerIsUnpayable}`);
   return Math.max(owed?.cents ?? 0, 0);
 }
 

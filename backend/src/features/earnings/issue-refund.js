@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { splitRefund, sumOf } from "@fourways/domain/earnings";
+import { MAX_REFUNDS, splitRefund, sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 
 import { lockOwnRequest, lockRequest } from "#src/features/requests/request-state";
@@ -11,7 +11,12 @@ import { assertReplay, hashBody } from "#src/platform/replay";
 import { lockBalance } from "./balance-sql.js";
 import { debitRefundPart } from "./entry-sql.js";
 import { announceRefunds, failureOf } from "./refund-news.js";
-import { findRefundOrigin, insertRefund, selectRefundableCaptures } from "./refund-sql.js";
+import {
+  countRefunds,
+  findRefundOrigin,
+  insertRefund,
+  selectRefundableCaptures,
+} from "./refund-sql.js";
 import { settleRefund } from "./settle-refund.js";
 
 /**
@@ -43,6 +48,12 @@ async function openRefund(tx, { provider, requestId, id }, body) {
   const body_hash = hashBody({ requestId, ...body });
   const earlier = await findRefundOrigin(db, id);
   if (earlier) return assertReplay("refund", earlier, issuer, body_hash);
+  if (provider && (await countRefunds(db, requestId)) >= MAX_REFUNDS) {
+    throw conflict(
+      "too_many_refunds",
+      `A job can have ${MAX_REFUNDS} refunds. Contact support for more.`,
+    );
+  }
 
   const planned = planParts(await selectRefundableCaptures(db, requestId), body.amount_cents);
   const balance = await lockBalance(db, request.provider_id);

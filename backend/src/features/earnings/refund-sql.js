@@ -22,6 +22,9 @@ export const eraseRefundReasons = (db, userId) =>
 export const findRefundOrigin = (db, id) =>
   db.first(sql`select issued_by as owner_id, body_hash from refunds where id = ${id}`);
 
+export const countRefunds = async (db, requestId) =>
+  (await db.first(sql`select count(*) from refunds where request_id = ${requestId}`)).count;
+
 /** A request's captures, newest first, each with what refunds have left of it. */
 export const selectRefundableCaptures = (db, requestId) =>
   db.all(sql`

@@ -1,6 +1,6 @@
 import { sumOf } from "@fourways/domain/earnings";
 import { STATUS_LABELS } from "@fourways/domain/lifecycle";
-import { formatMoney, lineAmount } from "@fourways/domain/money";
+import { describeRate, formatMoney, lineAmount } from "@fourways/domain/money";
 import { formatPhone } from "@fourways/domain/phone";
 
 const STEP_LABELS = { ...STATUS_LABELS, open: "Posted", cancelled: "Called off" };
@@ -87,19 +87,16 @@ function markOf(status, charged, refunded) {
 
 function chargeRows({ kind, amount_cents, description, approved_at }, record, moment) {
   if (kind === "extra") {
-    return moneyRow(description, amount_cents, `Extra work, approved ${moment(approved_at)}`);
+    return moneyRow(description, amount_cents, `Extra, approved ${moment(approved_at)}`);
   }
   if (kind === "callout_fee") {
     return moneyRow("Callout fee", amount_cents, "Called off after the provider had left");
   }
   if (record.line_items.length === 0)
     return moneyRow(record.service_label, amount_cents, "As quoted");
-  return record.line_items.map((line) => moneyRow(line.label, lineAmount(line), workingOf(line)));
-}
-
-function workingOf({ quantity, unit, rate_cents }) {
-  if (quantity === 1 && !unit) return null;
-  return [quantity, unit, "×", formatMoney(rate_cents)].filter(Boolean).join(" ");
+  return record.line_items.map((line) =>
+    moneyRow(line.label, lineAmount(line), describeRate(line)),
+  );
 }
 
 const refundRow = ({ status, amount_cents, reason, created_at }, moment) =>

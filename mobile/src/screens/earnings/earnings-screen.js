@@ -6,7 +6,7 @@ import { TabHeader } from "#src/components/header";
 import { QueryList } from "#src/components/query-list";
 import { Screen } from "#src/components/screen";
 import { EmptyState } from "#src/components/states";
-import { useEarnings, useRefreshEarnings } from "#src/hooks/use-earnings";
+import { useEarnings, usePayouts, useRefreshEarnings } from "#src/hooks/use-earnings";
 
 import { ExportButton } from "./export-button.js";
 import { JobEarningsRow, JobEarningsSheet } from "./job-earnings.js";
@@ -20,6 +20,7 @@ export function EarningsScreen() {
   const [openId, setOpenId] = useState(null);
   const current = useEarnings(null).data;
   const query = useEarnings(pastMonth);
+  const payouts = usePayouts();
   const refresh = useRefreshEarnings();
   useFocusEffect(useCallback(() => void refresh(), [refresh]));
 
@@ -56,7 +57,7 @@ export function EarningsScreen() {
           earnings && (
             <>
               <MonthCard earnings={earnings} />
-              {!pastMonth && <PayoutCard />}
+              {!pastMonth && <PayoutCard query={payouts} />}
             </>
           )
         }

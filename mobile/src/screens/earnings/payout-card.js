@@ -8,14 +8,13 @@ import { Panel } from "#src/components/panel";
 import { formatMoment } from "#src/design/format";
 import { space } from "#src/design/tokens";
 import { useIsOffline } from "#src/hooks/use-connection";
-import { usePayouts, usePayoutSetup } from "#src/hooks/use-earnings";
+import { usePayoutSetup } from "#src/hooks/use-earnings";
 
 import { PayoutsSheet } from "./payouts-sheet.js";
 
 /** Where the provider's money goes next, or what stands in its way. */
-export function PayoutCard() {
+export function PayoutCard({ query }) {
   const [isOpen, setOpen] = useState(false);
-  const query = usePayouts();
   const payouts = query.data;
   if (!payouts) return null;
   if (payouts.setup !== "ready") return <SetupCard {...payouts} />;

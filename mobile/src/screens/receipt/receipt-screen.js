@@ -15,6 +15,7 @@ import { dotted } from "#src/design/format";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { receiptPath, useReceipt } from "#src/hooks/use-receipt";
 import { useShareFile } from "#src/hooks/use-share-file";
+import { SupportRow } from "#src/screens/settings/support-row";
 
 export function ReceiptScreen() {
   const { id } = useLocalSearchParams();
@@ -57,6 +58,7 @@ export function ReceiptScreen() {
       <Section title={receipt.report.label}>
         <Text tone="soft">{receipt.report.value}</Text>
       </Section>
+      <SupportRow />
     </Screen>
   );
 }
