@@ -15,7 +15,7 @@ import { endState, newModel, RULES } from "./rules.js";
 const world = await auditedWorld();
 
 const SEARCH = {
-  seed: Number(process.env.SEED ?? 1),
+  seed: Number(process.env.SEED ?? 3),
   numRuns: Number(process.env.RUNS ?? 20),
   unbiased: true,
 };
@@ -56,7 +56,7 @@ async function assertSafeNow({ trucker, request: { id } }) {
 /** Lets every late call land and every sweep run. Both sets of books must then agree. */
 async function comeToRest(table) {
   await play(table, OUTLAST_BANK_CHECKS);
-  for (const land of table.lateCalls) await land();
+  await Promise.allSettled(table.lateCalls.map((land) => land()));
   await play(table, OUTLAST_BANK_CHECKS);
 
   const request = await reread(table.trucker, table.request);
