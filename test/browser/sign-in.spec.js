@@ -144,13 +144,11 @@ test("nothing of one account shows or is sent after another signs in", async ({
   ];
   await postRequest(first);
   const held = [];
-  const phone = await openPhone(first, "/new-request?type=tire", {
-    prepare: (page) =>
-      page.route("**/api/{me,me/alerts,requests}", (route) =>
-        route.request().headers().authorization.endsWith(first.token)
-          ? held.push(route)
-          : route.continue(),
-      ),
+  const phone = await openPhone(first, "/new-request?type=tire");
+  await phone.sees("Where is the truck?");
+  await phone.route("**/api/{me,me/alerts,requests}", (route) => {
+    if (route.request().headers().authorization.endsWith(first.token)) held.push(route);
+    else route.continue();
   });
   for (const name of ["Confirm location", "Blowout", "Review", "Submit"]) await phone.tapOn(name);
   await expect.poll(() => held.map((route) => route.request().method())).toContain("POST");
