@@ -14,7 +14,7 @@ import { validate } from "./validate.js";
 const CALLS_BY_ADDRESS = { points: 12_000, seconds: 60 };
 const CALLS_BY_ACCOUNT = { points: 1200, seconds: 60 };
 
-const readJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
+const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
 
 /**
  * Serves a list of routes. A route is plain data:
@@ -49,9 +49,8 @@ export function createHttpApp(context, { routes, authenticate }) {
 
   const serve = (route) => async (req, res) => {
     const user = await admit(req, route.access);
-    if (route.body) await readJson(req, res);
     const params = readParams(req.params);
-    const body = route.body && validate(route.body, req.body ?? {});
+    const body = route.body && validate(route.body, await readJson(req, res));
     const query = route.query && validate(route.query, req.query);
 
     res.status(route.status ?? 200).setHeader("Cache-Control", "no-store");
@@ -67,6 +66,15 @@ export function createHttpApp(context, { routes, authenticate }) {
   app.use(() => Promise.reject(notFound("address")));
   app.use(answerError(context.log));
   return app;
+}
+
+async function readJson(req, res) {
+  await parseJson(req, res);
+  // Taken for empty, a no-show report sent under another type would be a call-off with a fee.
+  if (req.is("json") === false && req.headers["content-length"] !== "0") {
+    throw invalid({ body: "Send JSON, with Content-Type: application/json." });
+  }
+  return req.body ?? {};
 }
 
 function readParams(params) {
