@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from "react";
+
 import { uploadPhoto } from "#src/services/upload-photo";
 import { useFormDrafts, writeFormDraft } from "#src/state/form-drafts";
 
@@ -15,22 +17,28 @@ export function useFinalPhoto(request) {
   const unsent = useFormDrafts(({ forms }) => forms[key]?.values);
   const sent = request.photos.find((photo) => photo.kind === "completion");
 
-  function forget(photo) {
-    writeFormDraft(key);
-    ports.camera.discard(photo.file);
-  }
-
-  const upload = useRequestMutation(request.id, (photo) =>
-    uploadPhoto(ports, request.id, photo, { kind: "completion" }),
+  const upload = useRequestMutation(request.id, ({ photo, stopping: { signal } }) =>
+    uploadPhoto(ports, request.id, photo, { kind: "completion", signal }),
   );
   const removal = useRequestMutation(request.id, () =>
     ports.api.delete(`/requests/${request.id}/photos/completion`),
   );
-  const send = (photo) => upload.mutate(photo, { onSuccess: () => forget(photo) });
+  const send = (photo) => upload.mutate({ photo, stopping: new AbortController() });
   const picker = usePhotoPicker((photo) => {
     writeFormDraft(key, photo);
     send(photo);
   });
+
+  function dropUnsent() {
+    if (!unsent) return;
+    writeFormDraft(key);
+    ports.camera.discard(unsent.file);
+  }
+  // The request is the judge, because the reply to an upload that worked can be lost.
+  const onSent = useEffectEvent(dropUnsent);
+  useEffect(() => {
+    if (sent) onSent();
+  }, [sent]);
 
   const unsentStatus = upload.isPending ? "waiting" : "failed";
   return {
@@ -40,7 +48,8 @@ export function useFinalPhoto(request) {
     isPending: picker.preparing > 0 || removal.isPending || Boolean(unsent && !sent),
     retry: () => send(unsent),
     remove() {
-      if (unsent) forget(unsent);
+      upload.variables?.stopping.abort();
+      dropUnsent();
       removal.mutate();
     },
   };

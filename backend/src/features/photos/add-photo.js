@@ -2,6 +2,7 @@ import { hash, randomUUID } from "node:crypto";
 
 import { after, HOUR } from "@fourways/domain/time";
 
+import { lockUser } from "#src/features/accounts/account-sql";
 import { transact } from "#src/platform/context";
 import { notFound, unauthenticated } from "#src/platform/errors";
 import { assertReplay, hashBody } from "#src/platform/replay";
@@ -9,7 +10,7 @@ import { assertReplay, hashBody } from "#src/platform/replay";
 import { admitPhoto } from "./admit-photo.js";
 import { cleanJpeg } from "./jpeg.js";
 import { deleteLooseFiles, insertLooseFile } from "./loose-file-sql.js";
-import { findPhoto, insertPhoto, lockUploader } from "./photo-sql.js";
+import { findPhoto, insertPhoto } from "./photo-sql.js";
 import { readPhoto } from "./read-photo.js";
 import { newStorageKey } from "./storage-keys.js";
 
@@ -30,7 +31,7 @@ export async function addPhoto(context, user, requestId, upload) {
   const body_hash = hashBody({ requestId, kind, content: hash("sha256", sent) });
 
   return withFile(context, photo.storage_key, bytes, async (tx) => {
-    if (!(await lockUploader(tx.db, user.id))) throw unauthenticated();
+    if (!(await lockUser(tx.db, user.id))) throw unauthenticated();
     const earlier = await findPhoto(tx.db, id);
     if (earlier) {
       assertReplay("photo", earlier, user, body_hash);

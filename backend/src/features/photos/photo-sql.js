@@ -11,10 +11,6 @@ export const photosOfRequest = sql`(
   select coalesce(json_agg(${photoJson} order by f.kind, f.position, f.created_at, f.id), '[]')
   from request_photos f where f.request_id = r.id and f.kind <> 'chat' and not f.staged)`;
 
-/** Makes an account's uploads take turns with each other, its posts and its deletion. */
-export const lockUploader = (db, userId) =>
-  db.first(sql`select id from users where id = ${userId} and deleted_at is null for no key update`);
-
 export const findPhoto = (db, id) =>
   db.first(sql`
     select f.uploaded_by as owner_id, f.body_hash, ${photoJson} as photo

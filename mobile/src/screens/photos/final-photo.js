@@ -10,7 +10,7 @@ export const FinalPhoto = ({ photo, picker, error, retry, remove }) => (
     photos={photo ? [photo] : []}
     limit={1}
     picker={picker}
-    onRemove={photo?.status !== "waiting" && remove}
+    onRemove={remove}
   >
     {photo?.status === "failed" ? (
       <Notice
