@@ -70,3 +70,19 @@ test("a scheduled request is for the day and time picked, by the phone's clock",
   expect(scheduled_for).toMatch(/T18:30:00.000Z$/);
   expect(dayLabel).toMatch(new RegExp(` ${new Date(scheduled_for).getUTCDate()}$`));
 });
+
+test("a destination that was typed but not picked is neither sent nor lost", async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await openDetails(openPhone, await world.trucker(), "towing");
+
+  await phone.tapOn("Stuck");
+  await phone.enter("Where to?", "davenport ia");
+  await phone.tapOn("Review");
+  await phone.sees("Still to fix: Tow to");
+
+  await phone.tapOn(/^Davenport, IA/);
+  await phone.tapOn("Review");
+  await phone.sees("Davenport, IA (12 mi in a straight line)");
+});

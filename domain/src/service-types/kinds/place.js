@@ -10,7 +10,8 @@ const spot = z.object({ lat: latitude, lng: longitude, address: optionalText(ADD
 export const place = {
   read(given, _question, origin) {
     const { data } = spot.safeParse(given);
-    if (!data) return { problem: "Search for the place and pick it, like Davenport, IA." };
+    if (!data)
+      return { problem: "Pick a place from the search, like Davenport, IA, or leave this empty." };
 
     const address = data.address ?? formatCoordinates(data);
     const miles = origin ? Math.max(1, Math.round(milesBetween(origin, data))) : null;

@@ -1,30 +1,41 @@
 import { IconButton } from "#src/components/button";
 import { ListRow } from "#src/components/list-row";
 import { Field } from "#src/components/text-field";
-import { PlaceSearch } from "#src/screens/places/place-search";
+import { SearchField } from "#src/screens/places/place-search";
 
-export const PlaceControl = ({ state: { title, answer, origin, error, onChange } }) => (
-  <Field label={title} error={error}>
-    {answer ? (
-      <ListRow
-        icon="flag"
-        title={answer.address}
-        caption={answer.miles && `${answer.miles} mi away in a straight line`}
-      >
-        <IconButton
-          icon="x"
-          label={`Remove ${answer.address}`}
-          onPress={() => onChange(undefined)}
+import { useTyping } from "./use-typing.js";
+
+/** A search stays in the draft until a place is picked, so it cannot be mistaken for an answer. */
+export function PlaceControl({ state }) {
+  const { title, given, answer, origin, onChange } = state;
+  const { error, onBlur, onChangeText } = useTyping(state);
+
+  return (
+    <Field label={title} error={error}>
+      {answer ? (
+        <ListRow
+          icon="flag"
+          title={answer.address}
+          caption={answer.miles && `${answer.miles} mi away in a straight line`}
+        >
+          <IconButton
+            icon="x"
+            label={`Remove ${answer.address}`}
+            onPress={() => onChange(undefined)}
+          />
+        </ListRow>
+      ) : (
+        <SearchField
+          label={title}
+          hideLabel
+          typed={typeof given === "string" ? given : ""}
+          onType={onChangeText}
+          onBlur={onBlur}
+          near={origin}
+          otherwise="Or clear it, and name the place in the description."
+          onPick={({ lat, lng, address }) => onChange({ lat, lng, address })}
         />
-      </ListRow>
-    ) : (
-      <PlaceSearch
-        label={title}
-        hideLabel
-        otherwise="You can also name the place in the description."
-        near={origin}
-        onPick={({ lat, lng, address }) => onChange({ lat, lng, address })}
-      />
-    )}
-  </Field>
-);
+      )}
+    </Field>
+  );
+}

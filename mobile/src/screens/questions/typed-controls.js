@@ -7,32 +7,23 @@ import { Text } from "#src/components/text";
 import { Field, TextField } from "#src/components/text-field";
 
 import { AnswerChip, OptionChips } from "./choice-controls.js";
+import { useTyping } from "./use-typing.js";
 
 const SIZES_UP_FRONT = 2;
 
-/** Keeps what was typed as it was typed, and holds back its complaint until the typing is over. */
-function TypedField({
-  state: { question, title, given, answer, error, onChange },
-  spell,
-  ...input
-}) {
-  const [isTyping, setTyping] = useState(false);
+/** Keeps what was typed as it was typed, and says how it reads where that differs. */
+function TypedField({ state, spell, ...input }) {
+  const { question, title, given, answer } = state;
+  const typing = useTyping(state);
   const reading = answer === undefined ? "" : readBack(question, answer).value;
   const spelled = reading && spell ? spell(answer) : reading;
   const typed = typeof given === "string" ? given : spelled;
-
-  function change(text) {
-    setTyping(true);
-    onChange(text);
-  }
 
   return (
     <TextField
       label={title}
       value={typed}
-      onChangeText={change}
-      onBlur={() => setTyping(false)}
-      error={isTyping ? undefined : error}
+      {...typing}
       hint={spelled && spelled !== typed.trim() && `Read as ${reading}`}
       autoCorrect={false}
       enterKeyHint="done"
