@@ -14,7 +14,9 @@ export const toggled = (list, item) =>
   list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 
 /** Answers stretch to fill their row, which makes the most of each target. */
-export const AnswerChip = (chip) => <Chip style={styles.stretched} {...chip} />;
+export const AnswerChip = ({ style, ...chip }) => (
+  <Chip style={[styles.stretched, style]} {...chip} />
+);
 
 /** Every question is optional, so a second tap takes the answer back. */
 export const OptionChips = ({ options, state: { answer, onChange }, ...chip }) =>
@@ -65,5 +67,5 @@ export const ChoicesControl = ({ state: { question, title, answer = [], error, o
 
 const styles = StyleSheet.create({
   stretched: { flexGrow: 1, paddingHorizontal: space.xs },
-  yesOrNo: { minWidth: touch.hero },
+  yesOrNo: { flexGrow: 0, minWidth: touch.hero },
 });

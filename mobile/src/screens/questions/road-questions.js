@@ -8,6 +8,8 @@ import { AnswerChip, ChoiceControl, OptionChips } from "./choice-controls.js";
 import { questionStates } from "./question-states.js";
 import { NumberField } from "./typed-controls.js";
 
+const IN_PAIRS = { flexBasis: "40%" };
+
 /** Where on the road the truck is. `address` narrows the directions to those that its road runs. */
 export function RoadQuestions({ answers: given, onChange, errors, address }) {
   const [isMarkerAskedFor, setMarkerAskedFor] = useState(false);
@@ -25,7 +27,11 @@ export function RoadQuestions({ answers: given, onChange, errors, address }) {
   return (
     <Column>
       <ChipGroup label={direction.title}>
-        <OptionChips state={direction} options={directions} />
+        <OptionChips
+          state={direction}
+          options={directions}
+          style={directions.length > 2 && IN_PAIRS}
+        />
         {!hasMarker && (
           <AnswerChip
             role="button"
