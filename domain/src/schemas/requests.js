@@ -7,6 +7,7 @@ import {
   MAX_SCHEDULE_AHEAD,
 } from "../limits.js";
 import { after, DAY, hasPassed } from "../time.js";
+import { anyAnswers } from "./answers.js";
 import { code, id, instant, latitude, longitude, optionalText, text } from "./fields.js";
 
 export const urgency = z.enum(["emergency", "scheduled"], "Choose emergency or scheduled.");
@@ -21,7 +22,7 @@ export const newRequestSchema = z.object({
   lng: longitude,
   address: optionalText(ADDRESS_LENGTH),
   // Checked against the service type's own questions once the type is known.
-  answers: z.record(z.string(), z.unknown(), "Send answers as an object.").default({}),
+  answers: anyAnswers.default({}),
   photo_ids: z
     .array(id, "Send a list of photo ids.")
     .max(MAX_REQUEST_PHOTOS, `Attach ${MAX_REQUEST_PHOTOS} photos at most.`)
