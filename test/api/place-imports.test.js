@@ -141,6 +141,7 @@ test("a bad file is refused with its line and cause", async () => {
     ["exits", `${EXITS}IA,80,1,41.6`, /line 3: lon is empty/],
     ["exits", `${EXITS}XX,80,1,41.6,-90.7`, /line 3: state is "XX"/],
     ["exits", "state,interstate,exit,lat\n", /no header row has these columns: lon or/],
+    ["exits", `${EXITS}IA,80,2.84E+02,41.6,-90.7`, /line 3: .* Scientific notation/],
     ["exits", EXITS_HEADER, /holds no exits/],
     ["addresses", RANGES.slice(0, -8), /line 2: geometry is "LINESTRING/],
     ["addresses", RANGES.replace("odd", "both"), /line 2: interpolation is "both"/],

@@ -30,16 +30,24 @@ export function degreesIn(column, value) {
   return Number(plain);
 }
 
-/** A house number is whole, so a mark before three digits can only group thousands. */
+/** Undoes the number format of a cell that is whole, where a mark can only group thousands. */
+export function unformatted(column, value) {
+  if (/^\d([.,]\d+)?e[-+]\d+$/i.test(value)) {
+    refuse(column, value, "Scientific notation drops digits: format the column as text.");
+  }
+  const [, whole] = value.match(/^(\d+(?:[,.\s'’]\d{3})*)(?:[.,]00?)?$/) ?? [];
+  return whole?.replace(/\D/g, "") ?? value;
+}
+
 export function houseNumberIn(column, value) {
-  const plain = value.replace(/[,.\s'’](?=\d{3}(?!\d))/g, "").replace(/[.,]00?$/, "");
+  const plain = unformatted(column, value);
   if (!/^\d{1,9}$/.test(plain)) refuse(column, value, "Give a whole house number.");
   return Number(plain);
 }
 
 /** A spreadsheet drops the zeros that lead a New England ZIP. */
 export function zipIn(column, value) {
-  const [, zip] = value.match(/^(\d{3,5})(?:-\d{4}|[.,]00?)?$/) ?? [];
+  const [, zip] = unformatted(column, value).match(/^(\d{3,5})(?:-\d{4})?$/) ?? [];
   return zip?.padStart(5, "0") ?? refuse(column, value, "Give a five-digit ZIP.");
 }
 

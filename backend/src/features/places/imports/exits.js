@@ -1,5 +1,5 @@
 import { readRouteName } from "../text/highways.js";
-import { degreesIn, nameIn, pairOnTheMap, refuse, stateIn } from "./cells.js";
+import { degreesIn, nameIn, pairOnTheMap, refuse, stateIn, unformatted } from "./cells.js";
 import { readCsv } from "./csv-file.js";
 
 const LAYOUT = {
@@ -16,10 +16,8 @@ const LAYOUT = {
 // What a spreadsheet makes of exit "1-2", and of "1A" where it reads that as one in the morning.
 const DATE_OR_TIME = /jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|\d[-/.]\d+[-/.]\d|\d:\d\d/i;
 
-const withoutDecimals = (value) => value.replace(/^(\d+)[.,]0+$/, "$1");
-
 function highwayIn(value) {
-  const name = withoutDecimals(nameIn("interstate", value));
+  const name = unformatted("interstate", nameIn("interstate", value));
   return readRouteName(/^[AH]?\d/.test(name) ? `I-${name}` : name)?.name ?? name;
 }
 
@@ -36,9 +34,9 @@ export function exitRows({ interstate, exit, lat, lon, state }) {
   };
   if (!/\d/.test(exit)) return [];
 
-  const sign = withoutDecimals(nameIn("exit", exit))
-    .toUpperCase()
-    .replace(/ ?[;,] ?/g, "/");
+  // No exit reaches a thousand, so "123,124" is two of them.
+  const listed = nameIn("exit", exit).replace(/ ?[;,] ?(?!0)/g, "/");
+  const sign = unformatted("exit", listed).toUpperCase();
   const numbers = new Set(sign.match(/\d{1,4}/g).map(Number));
   return [...numbers].map((number) => ({ ...place, number, sign }));
 }
