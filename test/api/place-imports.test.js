@@ -97,8 +97,8 @@ test("OpenInterstate's exits have no state, and some have two numbers or none", 
   assert.deepEqual(await search("i80 exit 158 ohio"), []);
 });
 
-test("a descending range counts its houses from the right end", async () => {
-  await load("addresses", csv(RANGES));
+test("a descending range counts its houses from the right end, and a nameless one is left out", async () => {
+  await load("addresses", csv(`${RANGES}2;98;even;;Hampden;MA;;${LINE}`));
 
   const [house] = await search("1197 Pena Road, Agawam, MA");
 

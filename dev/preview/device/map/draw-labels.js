@@ -34,9 +34,10 @@ function spotsAround({ x, y, width, height }, size) {
 }
 
 function drawTown(pen, { claim, coverAt }, { x, y }, { name, population }) {
-  // A town under a marker is named beside it. One under anything else is left out.
+  // The largest town under a marker is named beside it. Any other that is covered is left out.
   const cover = coverAt({ x, y, width: 4, height: 4 });
-  if (cover && !cover.isMarker) return false;
+  if (cover && (!cover.isMarker || cover.isNamed)) return false;
+  if (cover) cover.isNamed = true;
 
   const isCity = population >= CITY_POPULATION;
   pen.font = isCity ? `13px ${weights.semibold}` : `12px ${weights.medium}`;

@@ -37,13 +37,19 @@ function drawGrid(pen, { width, height, corner, zoom }) {
 }
 
 /** Towns glow as they do from the air at night, each about as wide as its people spread. */
-function drawTownLights(pen, { project, zoom }, towns) {
+function drawTownLights(pen, { width, height, project, zoom }, towns) {
   const pixelsInAMile = 2 ** zoom / 75;
-  for (const { point, population } of towns) {
-    const { x, y } = project(point);
-    const reach = clamp((0.7 + Math.sqrt(population) / 55) * pixelsInAMile, 5, 400);
+  const lights = towns.map(({ point, population }) => ({
+    ...project(point),
+    reach: clamp((0.9 + Math.sqrt(population) / 55) * pixelsInAMile, 5, 300),
+  }));
+  // Lights add up, so each is dimmer where a metro area piles them on.
+  const layers =
+    lights.reduce((sum, { reach }) => sum + Math.PI * reach ** 2, 0) / (width * height);
+
+  for (const { x, y, reach } of lights) {
     const glow = pen.createRadialGradient(x, y, 0, x, y, reach);
-    glow.addColorStop(0, tint("blue", 0.14));
+    glow.addColorStop(0, tint("blue", 0.2 / Math.sqrt(1 + 2 * layers)));
     glow.addColorStop(1, tint("blue", 0));
     pen.fillStyle = glow;
     pen.fillRect(x - reach, y - reach, 2 * reach, 2 * reach);

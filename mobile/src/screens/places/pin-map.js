@@ -1,6 +1,6 @@
 import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "#src/components/icon";
 import { Row } from "#src/components/layout";
@@ -9,6 +9,7 @@ import { colors, radius, space, tint, touch } from "#src/design/tokens";
 
 import { MapCard } from "./map-card.js";
 
+const SHORT_SCREEN = 700;
 const MILES_ACROSS = [0.4, 1.5, 5, 15, 60, 250, 1000];
 const TOWN_ZOOM = MILES_ACROSS.indexOf(15);
 const REGION_ZOOM = MILES_ACROSS.indexOf(250);
@@ -26,6 +27,7 @@ const ZoomButton = ({ icon, ...tap }) => (
  * doubt of a rough fix. Its buttons zoom, since a gloved hand cannot pinch.
  */
 export function PinMap({ picker: { pin, focus, focusOn, place }, marker, radiusMiles, badge }) {
+  const screenHeight = useWindowDimensions().height;
   const ringMiles = radiusMiles ?? (pin?.isApproximate && pin.accuracy / METERS_IN_A_MILE);
   const isFarOut = radiusMiles || (focus.point?.source === "hand" && focus.point.isApproximate);
 
@@ -48,7 +50,7 @@ export function PinMap({ picker: { pin, focus, focusOn, place }, marker, radiusM
       markers={pin ? [{ id: "pin", lat: pin.lat, lng: pin.lng, ...marker }] : []}
       circle={pin && ringMiles ? { lat: pin.lat, lng: pin.lng, miles: ringMiles } : undefined}
       milesAcross={radiusMiles && !isChosen ? undefined : MILES_ACROSS[zoom]}
-      height={228}
+      height={screenHeight < SHORT_SCREEN ? 176 : 228}
       onPlace={place}
       {...{ focus, badge }}
     >

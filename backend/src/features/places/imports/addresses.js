@@ -30,8 +30,11 @@ function numbersIn({ from, to, interpolation }) {
 }
 
 export function addressRows(cells) {
-  const street = nameIn("street", cells.street);
   const line = lineIn(cells.geometry);
+  // TIGER numbers some lanes that it has no name for.
+  if (!cells.street) return [];
+
+  const street = nameIn("street", cells.street);
   const [lng, lat] = line[0];
   return [
     {
