@@ -72,9 +72,8 @@ export async function findAddresses(db, text, near) {
   }
   if (!towns[0]?.head) return [...towns.map(townMatch), ...townless];
 
-  const found = await Promise.all(
-    towns.slice(0, TOWNS_SEARCHED).map((town) => searchTown(db, town)),
-  );
+  const likeliest = towns.filter(({ fit }) => fit === towns[0].fit).slice(0, TOWNS_SEARCHED);
+  const found = await Promise.all(likeliest.map((town) => searchTown(db, town)));
   const own = found.flatMap((result) => result.own);
   const [nearest, ...others] = own.length > 0 ? [] : towns.map(townMatch);
   const around = found.flatMap((result) => result.around);
