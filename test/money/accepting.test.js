@@ -198,6 +198,7 @@ const INTERRUPTIONS = {
   expired: () => world.clock.advance(2 * HOUR),
   "left without its quote": ({ provider, quote }) => provider.post(`/quotes/${quote.id}/withdraw`),
   "left by its provider": ({ provider }) => provider.put("/me/availability", { available: false }),
+  "whose provider deletes their account": ({ provider }) => provider.delete("/me"),
 };
 
 for (const [name, interrupt] of Object.entries(INTERRUPTIONS)) {
@@ -211,6 +212,15 @@ for (const [name, interrupt] of Object.entries(INTERRUPTIONS)) {
     assert.deepEqual(await chargesOf(world, job.request), ["voided 25000"]);
   });
 }
+
+test("a trucker who deletes their account while authorize is in flight keeps no hold", async () => {
+  const job = await quotedJob(world);
+  const accepting = await acceptInFlight(job);
+  await job.trucker.delete("/me");
+
+  assert.equal((await accepting.finish()).status, 409);
+  assert.deepEqual(await chargesOf(world, job.request), ["voided 25000"]);
+});
 
 test("the sweep leaves alone an authorization that another server is still waiting on", async () => {
   const job = await quotedJob(world);

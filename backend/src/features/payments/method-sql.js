@@ -12,16 +12,15 @@ export const selectMethods = (db, userId) =>
     select id, brand, last4, exp_month, exp_year, choice = max(choice) over () as selected
     from payment_methods where ${savedBy(userId)} order by created_at, id`);
 
-/** Saving a card again selects it. One that arrives as its account is deleted is removed too. */
+/** Saving a card again selects it. */
 export const upsertMethod = (db, userId, card, now) =>
   db.first(sql`
-    insert into payment_methods (user_id, method_ref, brand, last4, exp_month, exp_year, created_at,
-      removed_at)
+    insert into payment_methods (user_id, method_ref, brand, last4, exp_month, exp_year, created_at)
     values (${userId}, ${card.methodRef}, ${card.brand}, ${card.last4}, ${card.expMonth},
-      ${card.expYear}, ${now}, (select deleted_at from users where id = ${userId} for share))
+      ${card.expYear}, ${now})
     on conflict (user_id, method_ref) do update
     set exp_month = excluded.exp_month, exp_year = excluded.exp_year,
-      choice = default, removed_at = excluded.removed_at
+      choice = default, removed_at = null
     returning id, brand, last4, exp_month, exp_year, true as selected`);
 
 export const markMethodSelected = (db, userId, id) =>
