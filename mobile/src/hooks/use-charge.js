@@ -46,10 +46,11 @@ export function useCharge(request, send) {
   // Keyed by attempt, so that an answer from before it can never count as its verdict.
   const { data: isSettled } = useQuery({
     queryKey: ["payment-settled", request.id, attempt.submittedAt],
-    async queryFn() {
-      const fresh = await api.get(`/requests/${request.id}`);
+    async queryFn({ signal }) {
+      const fresh = await api.get(`/requests/${request.id}`, {}, { signal });
+      if (fresh.payment_pending) return false;
       await refreshRequest(queryClient, request.id, fresh);
-      return !fresh.payment_pending;
+      return true;
     },
     enabled: (check) => needsCheck(check.state.data),
     refetchInterval: CHECK_EVERY,

@@ -18,10 +18,12 @@ export function usePaymentMethods() {
 
 function useMethodChange(mutationFn) {
   const queryClient = useQueryClient();
+  const refresh = () => queryClient.invalidateQueries({ queryKey: KEY });
   return useMutation({
     mutationKey: KEY,
     mutationFn,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: KEY }),
+    onSuccess: refresh,
+    onError: () => void refresh(),
     // A typed card must not linger in the mutation cache.
     gcTime: 0,
   });

@@ -20,13 +20,18 @@ export function BackOutButton({ request }) {
   const [isAsking, setAsking] = useState(false);
   const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { note: "" } });
   const note = useWatch({ control: form.control, name: "note" });
-  const terms = endingTerms("back_out", request);
+  const { label } = endingTerms("back_out", request);
 
   return (
     <>
-      <Button label={terms.label} variant="danger" onPress={() => setAsking(true)} />
+      <Button label={label} variant="danger" onPress={() => setAsking(true)} />
       {isAsking && (
-        <EndingSheet request={request} terms={terms} form={form} onClose={() => setAsking(false)}>
+        <EndingSheet
+          request={request}
+          action="back_out"
+          form={form}
+          onClose={() => setAsking(false)}
+        >
           <FormField
             control={form.control}
             name="note"

@@ -2,44 +2,19 @@ import { canTake } from "@fourways/domain/lifecycle";
 import { useState } from "react";
 
 import { Button } from "#src/components/button";
-import { Sheet } from "#src/components/sheet";
-import { Text } from "#src/components/text";
 import { useUser } from "#src/hooks/use-account";
 import { useNow } from "#src/hooks/use-now";
 
 import { BackOutButton } from "./back-out-button.js";
-import { EndingSheet } from "./ending-sheet.js";
+import { EndingSheet, isOvertaken } from "./ending-sheet.js";
 import { endingTerms } from "./ending-terms.js";
 
 const TRUCKER_ENDINGS = ["cancel", "no_show", "call_off"];
-
-/** Replaces the free Cancel under a thumb that may be on its way down, so no tap here costs money. */
-const ProviderLeftSheet = ({ request, onCallOff, onClose }) => (
-  <Sheet
-    title={`${request.provider.business_name} just left`}
-    onClose={onClose}
-    footer={
-      <>
-        <Button label="Keep the job" onPress={onClose} />
-        <Button
-          label={endingTerms("call_off", request).label}
-          variant="danger"
-          onPress={onCallOff}
-        />
-      </>
-    }
-  >
-    <Text tone="soft">
-      They set out before you cancelled. The job is still on, and nothing was charged.
-    </Text>
-  </Sheet>
-);
 
 function TruckerEndings({ request }) {
   const [asked, setAsked] = useState(null);
   const now = useNow();
   const offered = TRUCKER_ENDINGS.filter((action) => canTake(action, request, now));
-  const close = () => setAsked(null);
 
   return (
     <>
@@ -51,14 +26,12 @@ function TruckerEndings({ request }) {
           onPress={() => setAsked(action)}
         />
       ))}
-      {offered.includes(asked) && (
-        <EndingSheet request={request} terms={endingTerms(asked, request)} onClose={close} />
-      )}
-      {asked === "cancel" && offered.includes("call_off") && (
-        <ProviderLeftSheet
+      {(offered.includes(asked) || isOvertaken(asked, request)) && (
+        <EndingSheet
           request={request}
+          action={asked}
           onCallOff={() => setAsked("call_off")}
-          onClose={close}
+          onClose={() => setAsked(null)}
         />
       )}
     </>

@@ -40,5 +40,5 @@ const WORDS = {
 export function endingTerms(action, request) {
   const booked = request.quotes.find((quote) => quote.id === request.accepted_quote_id);
   const feeCents = endingFee(action, booked);
-  return { action, feeCents, ...WORDS[action](request, feeCents > 0 && formatMoney(feeCents)) };
+  return { feeCents, ...WORDS[action](request, feeCents > 0 && formatMoney(feeCents)) };
 }

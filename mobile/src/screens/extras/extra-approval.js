@@ -30,10 +30,14 @@ export function ExtraApproval({ request, extra }) {
         icon="receipt-text"
         iconTone="amber"
         title="Extra work needs your OK"
-        caption={extra.description}
-      >
+        caption={`Brings the total to ${formatMoney(request.total_cents + extra.amount_cents)}`}
+      />
+      <Row gap="md">
+        <Text tone="soft" grow>
+          {extra.description}
+        </Text>
         <Text variant="section">{formatMoney(extra.amount_cents)}</Text>
-      </Summary>
+      </Row>
       <ChargeNotice charge={approval} offersCards />
       <ErrorNotice error={decline.error} />
       <Row>

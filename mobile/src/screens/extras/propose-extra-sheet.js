@@ -30,18 +30,16 @@ export function ProposeExtraSheet({ request, onClose }) {
   );
   const isOffline = useIsOffline();
 
-  const submit = form.handleSubmit((extra) =>
-    propose.mutate(extra, {
-      onSuccess() {
-        forgetDraft();
-        onClose();
-      },
-      onError(error) {
-        if (error.code === "already_saved") form.setValue("id", randomUUID());
-        showFailure(form, error);
-      },
-    }),
-  );
+  const submit = form.handleSubmit(async (extra) => {
+    try {
+      await propose.mutateAsync(extra);
+      forgetDraft();
+      onClose();
+    } catch (error) {
+      if (error.code === "already_saved") form.setValue("id", randomUUID());
+      showFailure(form, error);
+    }
+  });
 
   return (
     <Sheet

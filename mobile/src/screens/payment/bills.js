@@ -1,14 +1,11 @@
-import { formatMoney } from "@fourways/domain/money";
+import { describeRate, formatMoney } from "@fourways/domain/money";
 import { formatMinutes } from "@fourways/domain/time";
 
 import { formatMoment } from "#src/design/format";
 
 const line = (label, cents, caption) => ({ label, caption, value: formatMoney(cents) });
 
-function quoteLine({ label, quantity, unit, rate_cents, amount_cents }) {
-  const count = unit ? `${quantity} ${unit}` : quantity;
-  return line(label, amount_cents, quantity !== 1 && `${count} × ${formatMoney(rate_cents)}`);
-}
+const quoteLine = (item) => line(item.label, item.amount_cents, describeRate(item));
 
 const cancellationTerms = ({ callout_fee_cents }) =>
   callout_fee_cents > 0
@@ -23,6 +20,10 @@ export const quoteBill = (request, quote) => ({
     : `arrives in ${formatMinutes(quote.eta_minutes)}`,
   title: "Quote total",
   amountCents: quote.price_cents,
+  // On a small phone the full terms are below the fold, and this must be seen before confirming.
+  caveat:
+    quote.callout_fee_cents > 0 &&
+    `Includes a ${formatMoney(quote.callout_fee_cents)} callout, owed once they leave`,
   lines:
     quote.line_items.length > 0
       ? quote.line_items.map(quoteLine)

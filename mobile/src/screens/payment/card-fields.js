@@ -2,9 +2,16 @@ import { brandOf, shapeExpiry, spaceCardNumber } from "@fourways/domain/card";
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
+import { Icon } from "#src/components/icon";
 import { Row } from "#src/components/layout";
 import { Pill } from "#src/components/pill";
 import { FormField } from "#src/components/text-field";
+
+// The full name would cover the number on a small phone.
+const SHORT_NAMES = { "American Express": "Amex" };
+
+const Brand = ({ name }) =>
+  name ? <Pill label={SHORT_NAMES[name] ?? name} /> : <Icon name="credit-card" tone="muted" />;
 
 export function CardFields({ form }) {
   const { control } = form;
@@ -26,9 +33,8 @@ export function CardFields({ form }) {
       <FormField
         {...digitField("number", "expiry")}
         label="Card number"
-        icon="credit-card"
         autoComplete="cc-number"
-        trailing={brand.niceType && <Pill label={brand.niceType} />}
+        trailing={<Brand name={brand.niceType} />}
         onChangeText={reshape("number", spaceCardNumber)}
       />
       <Row align="flex-start">

@@ -1,4 +1,5 @@
 import { formatMoney } from "@fourways/domain/money";
+import { StyleSheet } from "react-native";
 
 import { Button } from "#src/components/button";
 import { Fact } from "#src/components/facts";
@@ -25,6 +26,7 @@ const Total = ({ bill }) => (
       <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
         {formatMoney(bill.amountCents)}
       </Text>
+      {bill.caveat && <Text variant="caption">{bill.caveat}</Text>}
     </Column>
     <Divider />
     {bill.lines.map((line, position) => (
@@ -70,10 +72,10 @@ export function Checkout({ request, bill }) {
       <Total bill={bill} />
       <SectionTitle title="Pay with" />
       <CardList disabled={charge.isBusy} onSelect={charge.forget} />
-      <Row>
+      <Row wrap>
         <AddCardButton
           variant={methods?.length === 0 ? "primary" : "secondary"}
-          grow
+          style={styles.way}
           disabled={charge.isBusy}
           onAdded={charge.forget}
         />
@@ -82,7 +84,7 @@ export function Checkout({ request, bill }) {
             label="Wallet"
             icon="wallet"
             variant="secondary"
-            grow
+            style={styles.way}
             busy={walletCard.isPending}
             disabled={charge.isBusy || isOffline}
             onPress={payByWallet}
@@ -96,3 +98,5 @@ export function Checkout({ request, bill }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ way: { flexGrow: 1 } });

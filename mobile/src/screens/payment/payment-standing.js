@@ -9,11 +9,11 @@ import { useUser } from "#src/hooks/use-account";
 
 import { cardName } from "./card-text.js";
 
+const isApproved = (extra) => extra.status === "approved";
+
 /** The fee is rounded on each charge by itself: the quote or callout fee, and every extra. */
-function providerShare({ status, total_cents, extras }) {
-  const added = extras
-    .filter((extra) => extra.status === "approved" && status !== "cancelled")
-    .map((extra) => extra.amount_cents);
+function providerShare({ total_cents, extras }) {
+  const added = extras.filter(isApproved).map((extra) => extra.amount_cents);
   const base = added.reduce((rest, cents) => rest - cents, total_cents);
   return formatMoney([base, ...added].reduce((sum, cents) => sum + netOf(cents), 0));
 }
@@ -52,6 +52,15 @@ const Processing = ({ request, isTrucker }) => (
   />
 );
 
+function paidCaption(request, isTrucker) {
+  const { refunded_cents, payment, extras } = request;
+  if (refunded_cents > 0) return `${formatMoney(refunded_cents)} of it was refunded`;
+  if (!isTrucker) return `You earned ${providerShare(request)} after the ${FEE_PERCENT}% fee`;
+  // An extra can be on another card than the quote's. The receipt names each.
+  if (extras.some(isApproved)) return "The quote, plus the extra work you approved";
+  return `Charged to ${cardName(payment.card)}`;
+}
+
 const Paid = ({ request, isTrucker }) => (
   <ListRow
     leading
@@ -59,11 +68,7 @@ const Paid = ({ request, isTrucker }) => (
     icon="check"
     iconTone="success"
     title={`${formatMoney(request.captured_cents)} paid`}
-    caption={
-      isTrucker
-        ? request.payment.card && `Charged to ${cardName(request.payment.card)}`
-        : `You earned ${providerShare(request)} after the ${FEE_PERCENT}% fee`
-    }
+    caption={paidCaption(request, isTrucker)}
   />
 );
 
