@@ -1,0 +1,78 @@
+import { MINUTE } from "@fourways/domain/time";
+
+import { chargesOf } from "#test/support/books";
+import { advanceTo, bookJob } from "#test/support/jobs";
+import { reread } from "#test/support/requests";
+
+import { detailPath } from "./support/checkout.js";
+import { expect, test } from "./support/fixtures.js";
+
+const bookWithCallout = async (world) =>
+  bookJob(world, {
+    provider: await world.provider({ callout_fee_cents: 12_500 }),
+    quote: { price_cents: 61_200, eta_minutes: 35 },
+  });
+
+test("a Cancel that En route overtakes asks again before any fee", async ({ world, openPhone }) => {
+  const job = await bookWithCallout(world);
+  const phone = await openPhone(job.trucker, detailPath(job));
+  const sheet = phone.getByRole("dialog");
+  await phone.route("**/api/payments/void", async (route) => {
+    await advanceTo(job, "en_route");
+    await route.continue();
+  });
+
+  await phone.tapOn("Cancel");
+  await expect(sheet).toContainText("You pay$0.00Released to your card$612.00");
+  await phone.tapOn("Cancel request");
+
+  await phone.sees("Quad Cities Tire just left");
+  expect((await reread(job.trucker, job.request)).status).toBe("en_route");
+  expect(await chargesOf(world, job.request)).toEqual(["authorized 61200"]);
+
+  await phone.tapOn("Call off job · $125.00 fee");
+  await expect(sheet).toContainText("You pay$125.00Released to your card$487.00");
+  await phone.tapOn("Call off and pay $125.00");
+
+  await phone.sees("You called off this job");
+  await phone.sees("$125.00 paid");
+  expect(await chargesOf(world, job.request)).toEqual(["captured 12500"]);
+});
+
+test("a no-show is offered 30 minutes late, and costs nothing", async ({ world, openPhone }) => {
+  const job = await bookWithCallout(world);
+  await advanceTo(job, "en_route");
+  const phone = await openPhone(job.trucker, detailPath(job), {
+    prepare: (page) => page.clock.install(),
+  });
+  await phone.sees("Call off job · $125.00 fee");
+  await phone.doesNotSee("Report no-show");
+
+  world.clock.advance(66 * MINUTE);
+  await phone.clock.fastForward(66 * MINUTE);
+  await phone.tapOn("Report no-show");
+  await expect(phone.getByRole("dialog")).toContainText("You pay$0.00");
+  await phone.tapOn("Report no-show");
+
+  await phone.sees("You reported a no-show");
+  await expect.poll(() => chargesOf(world, job.request)).toEqual(["voided 61200"]);
+});
+
+test("a provider backs out with a reason that the trucker reads", async ({ world, openPhone }) => {
+  const job = await bookWithCallout(world);
+  await advanceTo(job, "on_site");
+  const shop = await openPhone(job.provider, detailPath(job));
+  const phone = await openPhone(job.trucker, detailPath(job));
+
+  await shop.tapOn("Back out");
+  await expect(shop.getByRole("dialog")).toContainText("You earn$0.00");
+  await shop.tapOn("Back out");
+  await shop.sees("Tell the driver why.");
+  await shop.tapOn("Don't have the part");
+  await shop.tapOn("Back out");
+
+  await shop.sees("You backed out");
+  await phone.sees("The provider backed out");
+  await phone.sees("“Don't have the part”");
+  await expect.poll(() => chargesOf(world, job.request)).toEqual(["voided 61200"]);
+});

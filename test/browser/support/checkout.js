@@ -1,0 +1,24 @@
+export const detailPath = ({ request }) => `/request/${request.id}`;
+export const payPath = (job) => `${detailPath(job)}/pay?quote=${job.quote.id}`;
+
+export async function fillCard(phone, { number, exp_month, exp_year, cvc, postal_code }) {
+  await phone.enter("Card number", number);
+  await phone.enter("Expiration", `${exp_month}/${exp_year}`);
+  await phone.enter("Security code", cvc);
+  await phone.enter("Billing ZIP", postal_code);
+}
+
+export async function saveCard(phone, card) {
+  await phone.tapOn("Add a card");
+  await fillCard(phone, card);
+  await phone.tapOn("Save card");
+  await phone.doesNotSee("Card number");
+}
+
+/** Gives the bank's page an `answer`, "Approve" or "Deny", and returns to the app. */
+export async function answerBank(phone, answer) {
+  const bank = phone.frameLocator("iframe[title=Browser]");
+  await bank.getByRole("button", { name: answer }).click();
+  await bank.getByText(/^Payment (approved|denied)$/).waitFor();
+  await phone.tapOn("Done");
+}
