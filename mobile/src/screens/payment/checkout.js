@@ -5,6 +5,7 @@ import { Button } from "#src/components/button";
 import { Fact } from "#src/components/facts";
 import { Header, SectionTitle } from "#src/components/header";
 import { Column, Divider, Row } from "#src/components/layout";
+import { ListRow } from "#src/components/list-row";
 import { ErrorNotice, Footnote } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
 import { Screen } from "#src/components/screen";
@@ -18,6 +19,15 @@ import { AddCardButton } from "./add-card-button.js";
 import { BackToRequest } from "./back-to-request.js";
 import { CardList } from "./card-list.js";
 import { ChargeNotice } from "./charge-notice.js";
+
+const NO_CARD = (
+  <ListRow
+    icon="credit-card"
+    iconTone="muted"
+    title="No card saved yet"
+    caption="Add one below. We keep it for next time."
+  />
+);
 
 const Total = ({ bill }) => (
   <Panel leading>
@@ -42,6 +52,7 @@ export function Checkout({ request, bill }) {
   const charge = useCharge(request, () => bill.pay(paymentGateway));
   const walletCard = useSaveWalletCard();
   const isOffline = useIsOffline();
+  const needsCard = methods?.length === 0;
 
   if (charge.isSuccess) return <BackToRequest id={request.id} />;
 
@@ -58,27 +69,33 @@ export function Checkout({ request, bill }) {
       footer={
         <>
           <ChargeNotice charge={charge} />
-          <Button
-            label={`${bill.verb} ${formatMoney(bill.amountCents)}`}
-            icon="lock"
-            busy={charge.isBusy}
-            offline={isOffline && !charge.isBusy}
-            disabled={!selected}
-            onPress={charge.start}
-          />
+          {needsCard ? (
+            <AddCardButton />
+          ) : (
+            <Button
+              label={`${bill.verb} ${formatMoney(bill.amountCents)}`}
+              icon="lock"
+              busy={charge.isBusy}
+              offline={isOffline && !charge.isBusy}
+              disabled={!selected}
+              onPress={charge.start}
+            />
+          )}
         </>
       }
     >
       <Total bill={bill} />
       <SectionTitle title="Pay with" />
-      <CardList disabled={charge.isBusy} onSelect={charge.forget} />
+      <CardList empty={NO_CARD} disabled={charge.isBusy} onSelect={charge.forget} />
       <Row wrap>
-        <AddCardButton
-          variant={methods?.length === 0 ? "primary" : "secondary"}
-          style={styles.way}
-          disabled={charge.isBusy}
-          onAdded={charge.forget}
-        />
+        {!needsCard && (
+          <AddCardButton
+            variant="secondary"
+            style={styles.way}
+            disabled={charge.isBusy}
+            onAdded={charge.forget}
+          />
+        )}
         {wallet && (
           <Button
             label="Wallet"

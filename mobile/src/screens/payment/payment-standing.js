@@ -58,7 +58,7 @@ function paidCaption(request, isTrucker) {
   if (!isTrucker) return `You earned ${providerShare(request)} after the ${FEE_PERCENT}% fee`;
   // An extra can be on another card than the quote's. The receipt names each.
   if (extras.some(isApproved)) return "The quote, plus the extra work you approved";
-  return `Charged to ${cardName(payment.card)}`;
+  return payment.card && `Charged to ${cardName(payment.card)}`;
 }
 
 const Paid = ({ request, isTrucker }) => (
