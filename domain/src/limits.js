@@ -19,6 +19,8 @@ export const MAX_REQUEST_PHOTOS = 6;
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 export const MAX_JSON_BYTES = 64 * 1024;
 export const MAX_OPEN_REQUESTS = 25;
+// From one provider on one request, withdrawn ones included.
+export const MAX_QUOTES_EACH = 20;
 
 export const QUOTING_WINDOW = { emergency: 2 * HOUR, scheduled: 48 * HOUR };
 // Card holds lapse after about seven days.

@@ -23,7 +23,8 @@ test("a request reaches only the available providers who offer its service and c
 
   const request = await postRequest(await world.trucker());
 
-  assert.equal(request.providers_notified, 1);
+  assert.deepEqual([request.providers_notified, request.distance_miles], [1, null]);
+  assert.equal((await reread(inRange, request)).distance_miles.toFixed(1), "49.9");
   assert.deepEqual(await leadIds(inRange), [request.id]);
   for (const provider of others) {
     assert.deepEqual(await leadIds(provider), []);

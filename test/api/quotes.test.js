@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
+import { MAX_QUOTES_EACH } from "@fourways/domain/limits";
+
 import { worldForFile } from "#test/support/api-world";
 import { postRequest, reread, sendQuote } from "#test/support/requests";
 
@@ -75,6 +77,16 @@ test("a provider has one pending quote, and withdraws it to send another", async
       [22_000, "pending"],
     ],
   );
+});
+
+test("a provider cannot bury a trucker by withdrawing and quoting without end", async () => {
+  const { provider, request } = await openLead();
+  for (let sent = 0; sent < MAX_QUOTES_EACH; sent++) {
+    await provider.post(`/quotes/${(await sendQuote(provider, request)).id}/withdraw`);
+  }
+
+  await assert.rejects(sendQuote(provider, request), { status: 409, code: "too_many_quotes" });
+  assert.equal((await sendQuote(await world.provider(), request)).status, "pending");
 });
 
 test("a retried quote gets its first result", async () => {

@@ -73,6 +73,7 @@ test("expiry holds from its instant, and the sweep changes nothing that a reader
   assert.deepEqual([beforeSweep.status, beforeSweep.quotes[0].status], ["expired", "expired"]);
   assert.deepEqual(await listed(trucker, "group=active"), []);
   assert.deepEqual(await listed(trucker, "group=past"), [request.id]);
+  assert.equal((await trucker.get("/requests")).items[0].quote_count, 0);
   assert.deepEqual((await provider.get("/leads")).items, []);
   await assert.rejects(sendQuote(latecomer, request), { status: 409 });
 

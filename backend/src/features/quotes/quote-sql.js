@@ -18,8 +18,8 @@ export const quotesOfRequest = (viewerId) => sql`(
   ) quote
 )`;
 
-export const pendingQuoteCount = sql`case r.status
-  when 'open' then (select count(*) filter (where status = 'pending') from quotes where request_id = r.id)
+export const pendingQuoteCount = (now) => sql`case when r.status = 'open' and r.expires_at > ${now}
+  then (select count(*) filter (where status = 'pending') from quotes where request_id = r.id)
   else 0 end`;
 
 export const pendingQuoteOfProvider = (providerId) => sql`(
@@ -33,14 +33,20 @@ export const findQuote = (db, id) =>
 export const findQuoteOrigin = (db, id) =>
   db.first(sql`select provider_id as owner_id, body_hash from quotes where id = ${id}`);
 
-/** Resolves to nothing if the id is taken, or the provider has a pending quote on the request. */
-export const insertQuote = (db, quote) =>
+const quoteCount = ({ request_id, provider_id }) =>
+  sql`select count(*) from quotes where request_id = ${request_id} and provider_id = ${provider_id}`;
+
+export const countQuotes = (db, bidder) => db.first(quoteCount(bidder));
+
+/** Resolves to nothing if the id is taken, or the provider has a pending quote here, or `most`. */
+export const insertQuote = (db, quote, most) =>
   db.first(sql`
     insert into quotes as q (id, request_id, provider_id, price_cents, callout_fee_cents,
       eta_minutes, note, line_items, body_hash, created_at)
-    values (${quote.id}, ${quote.request_id}, ${quote.provider_id}, ${quote.price_cents},
+    select ${quote.id}, ${quote.request_id}, ${quote.provider_id}, ${quote.price_cents},
       ${quote.callout_fee_cents}, ${quote.eta_minutes}, ${quote.note},
-      ${JSON.stringify(quote.line_items)}, ${quote.body_hash}, ${quote.created_at})
+      ${JSON.stringify(quote.line_items)}, ${quote.body_hash}, ${quote.created_at}
+    where (${quoteCount(quote)}) < ${most}
     on conflict do nothing
     returning ${quoteColumns}`);
 

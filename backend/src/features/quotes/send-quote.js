@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { MAX_QUOTES_EACH } from "@fourways/domain/limits";
 import { calloutWithin, formatMoney, lineAmount } from "@fourways/domain/money";
 import { formatMinutes } from "@fourways/domain/time";
 
@@ -11,28 +12,28 @@ import { conflict, notFound } from "#src/platform/errors";
 import { assertReplay, hashBody } from "#src/platform/replay";
 
 import { upsertQuoteDefaults } from "./defaults-sql.js";
-import { findQuote, findQuoteOrigin, insertQuote } from "./quote-sql.js";
+import { countQuotes, findQuote, findQuoteOrigin, insertQuote } from "./quote-sql.js";
 import { announceQuote } from "./quote-state.js";
 
 export function sendQuote(context, provider, requestId, { id = randomUUID(), ...offer }) {
   const body_hash = hashBody({ requestId, ...offer });
+  const most = Math.ceil(MAX_QUOTES_EACH * context.config.rateLimitFactor);
 
   return transact(context, async (tx) => {
     const request = await lockRequest(tx, requestId);
     const profile = await lockMatchingProvider(tx.db, provider.id, request);
     const isLead = profile && request.status === "open";
-    const quote =
-      isLead &&
-      (await insertQuote(tx.db, {
-        ...offer,
-        id,
-        body_hash,
-        request_id: request.id,
-        provider_id: provider.id,
-        callout_fee_cents: calloutWithin(offer.price_cents, profile.callout_fee_cents),
-        line_items: offer.line_items.map((line) => ({ ...line, amount_cents: lineAmount(line) })),
-        created_at: tx.clock.now(),
-      }));
+    const draft = isLead && {
+      ...offer,
+      id,
+      body_hash,
+      request_id: request.id,
+      provider_id: provider.id,
+      callout_fee_cents: calloutWithin(offer.price_cents, profile.callout_fee_cents),
+      line_items: offer.line_items.map((line) => ({ ...line, amount_cents: lineAmount(line) })),
+      created_at: tx.clock.now(),
+    };
+    const quote = draft && (await insertQuote(tx.db, draft, most));
     if (quote) {
       await upsertQuoteDefaults(tx.db, request.service_type, quote, presetRatesOf(quote));
       await tellTrucker(tx, request, quote);
@@ -47,6 +48,9 @@ export function sendQuote(context, provider, requestId, { id = randomUUID(), ...
     }
     if (!profile) throw notFound("request");
     if (!isLead) throw conflict("wrong_status", "This job is no longer available.");
+    if ((await countQuotes(tx.db, draft)).count >= most) {
+      throw conflict("too_many_quotes", `You can send ${most} quotes on a request, and no more.`);
+    }
     throw conflict("already_quoted", "You already have a quote here. Withdraw it to send another.");
   });
 }

@@ -5,6 +5,7 @@ import { MAX_OPEN_REQUESTS } from "@fourways/domain/limits";
 import { scheduleProblem } from "@fourways/domain/schemas/requests";
 import { SECOND } from "@fourways/domain/time";
 
+import { lockUser } from "#src/features/accounts/account-sql";
 import { notify } from "#src/features/notifications/notify";
 import { attachPhotos } from "#src/features/photos/attach-photos";
 import { addressOf } from "#src/features/places/address-of";
@@ -14,14 +15,14 @@ import { invalid, notFound, tooMany, unauthenticated } from "#src/platform/error
 import { assertReplay, hashBody } from "#src/platform/replay";
 
 import { findMatchingProviderIds } from "./matching-sql.js";
-import { countOpenRequests, findRequestOrigin, insertRequest, lockTrucker } from "./request-sql.js";
+import { countOpenRequests, findRequestOrigin, insertRequest } from "./request-sql.js";
 
 /** Opens a request and tells the providers who match it. Resolves to its id. */
 export async function postRequest(context, trucker, { id = randomUUID(), photo_ids, ...form }) {
   const body_hash = hashBody({ ...form, photo_ids });
 
   await transact(context, async (tx) => {
-    if (!(await lockTrucker(tx.db, trucker.id))) throw unauthenticated();
+    if (!(await lockUser(tx.db, trucker.id))) throw unauthenticated();
     const earlier = await findRequestOrigin(tx.db, id);
     if (earlier) return assertReplay("request", earlier, trucker, body_hash);
 

@@ -1,4 +1,4 @@
-import { STATUSES, TRANSITIONS } from "@fourways/domain/lifecycle";
+import { isEnded, STATUSES, TRANSITIONS } from "@fourways/domain/lifecycle";
 import { urgency } from "@fourways/domain/schemas/requests";
 import * as z from "zod";
 
@@ -9,6 +9,7 @@ import { ratingReply } from "#src/features/ratings/replies";
 
 const time = z.iso.datetime();
 const status = z.enum(STATUSES);
+const ending = z.enum(Object.keys(TRANSITIONS).filter((name) => isEnded(TRANSITIONS[name].to)));
 
 const requestCore = z.strictObject({
   id: z.guid(),
@@ -27,7 +28,7 @@ const requestCore = z.strictObject({
   provider_id: z.guid().nullable(),
   accepted_quote_id: z.guid().nullable(),
   promised_at: time.nullable(),
-  ending: z.enum(Object.keys(TRANSITIONS)).nullable(),
+  ending: ending.nullable(),
   ended_at: time.nullable(),
   created_at: time,
   updated_at: time,
@@ -64,7 +65,7 @@ export const requestReply = requestCore
     provider: providerSummary.extend({ phone: z.string().nullable() }).nullable(),
     photos: z.array(photoReply),
     quotes: z.array(quoteReply),
-    rating: ratingReply.nullable(),
+    rating: ratingReply.or(z.null()),
     unread_messages: z.int(),
     ...moneyFields,
   })

@@ -22,12 +22,6 @@ export const insertRequest = (db, request) =>
 export const findRequestOrigin = (db, id) =>
   db.first(sql`select trucker_id as owner_id, body_hash from service_requests where id = ${id}`);
 
-/** Makes a trucker's posts, and the deletion of their account, take turns. */
-export const lockTrucker = (db, truckerId) =>
-  db.first(
-    sql`select id from users where id = ${truckerId} and deleted_at is null for no key update`,
-  );
-
 export const countOpenRequests = (db, truckerId, now) =>
   db.first(sql`
     select count(*), min(expires_at) as first_expiry from service_requests

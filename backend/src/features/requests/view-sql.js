@@ -17,7 +17,7 @@ import { requestColumns } from "./request-sql.js";
 export const selectRequestDetail = (db, id, viewerId) =>
   db.first(sql`
     select ${requestColumns}, r.answers, r.facts, r.timeline, r.providers_notified, r.ending_note,
-      ${milesFromBase} as distance_miles,
+      case when p.user_id is not null then ${milesFromBase} end as distance_miles,
       ${providerMatches} as matches_viewer,
       (select json_build_object('display_name', display_name, 'phone', phone, 'truck_unit', truck_unit)
         from users where id = r.trucker_id) as trucker,
@@ -36,7 +36,7 @@ export function selectOwnRequests(db, user, { group, cursor, limit, now }) {
   const isActive = sql`(r.ended_at is null and (r.status <> 'open' or r.expires_at > ${now}))`;
   const inGroup = { active: sql`and ${isActive}`, past: sql`and not ${isActive}` };
   return db.all(sql`
-    select ${requestColumns}, ${pendingQuoteCount} as quote_count, ${totalOfRequest} as total_cents
+    select ${requestColumns}, ${pendingQuoteCount(now)} as quote_count, ${totalOfRequest} as total_cents
     from service_requests r
     where ${user.role === "trucker" ? sql`r.trucker_id` : sql`r.provider_id`} = ${user.id}
       ${inGroup[group] ?? empty}

@@ -14,17 +14,17 @@ export async function showRequest({ db, clock }, viewer, id) {
 
   const { matches_viewer, money, ...request } = asOf(row, clock.now());
   if (partiesOf(request).includes(viewer.id)) {
-    return { ...request, ...presentMoney(money, request, viewer) };
+    return { ...request, ...presentMoney(money) };
   }
-  if (matches_viewer && request.status === "open") return asLead(request, viewer);
+  if (matches_viewer && request.status === "open") return asLead(request);
   throw notFound("request");
 }
 
 /** A provider who has not won the job learns nothing about the trucker, their carrier or money. */
-function asLead(request, viewer) {
+function asLead(request) {
   const facts = request.facts.filter((fact) => !fact.private);
   const answers = Object.fromEntries(facts.map(({ key }) => [key, request.answers[key]]));
-  return { ...request, facts, answers, trucker: null, ...presentMoney(null, request, viewer) };
+  return { ...request, facts, answers, trucker: null, ...presentMoney(null) };
 }
 
 export async function listOwnRequests({ db, clock }, user, { group, cursor, limit }) {
