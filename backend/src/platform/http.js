@@ -8,7 +8,7 @@ import helmet from "helmet";
 import { invalid, notFound, Refusal, tooLarge, unauthenticated, wrongRole } from "./errors.js";
 import { logCalls } from "./logging.js";
 import { createRateLimit } from "./rate-limits.js";
-import { validate } from "./validate.js";
+import { validate, validateQuery } from "./validate.js";
 
 // Thousands of phones can share one carrier address.
 const CALLS_BY_ADDRESS = { points: 12_000, seconds: 60 };
@@ -23,7 +23,8 @@ const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
  *   access   "anyone", "signed_in" (no role needed yet), "either_role", "trucker" or "provider"
  *   body, query   zod schemas, where it takes them
  *   reply    the zod schema of its JSON reply, for the OpenAPI document and the tests
- *   status   200 unless given
+ *   replyType   in its place, the media type of a reply that is not JSON
+ *   status   200 unless given; `otherStatus` is one that `handle` may set instead
  *   handle(context, { user, params, body, query, req, res })
  *
  * What `handle` returns is sent as JSON, and nothing as 204, unless it has answered through `res`.
@@ -51,7 +52,7 @@ export function createHttpApp(context, { routes, authenticate }) {
     const user = await admit(req, route.access);
     const params = readParams(req.params);
     const body = route.body && validate(route.body, await readJson(req, res));
-    const query = route.query && validate(route.query, req.query);
+    const query = route.query && validateQuery(route.query, req.query);
 
     res.status(route.status ?? 200).setHeader("Cache-Control", "no-store");
     const reply = await route.handle(context, { user, params, body, query, req, res });

@@ -2,6 +2,8 @@ import { PAGE_SIZE } from "@fourways/domain/limits";
 import { id, wholeNumber } from "@fourways/domain/schemas/fields";
 import * as z from "zod";
 
+import { numberInQuery } from "./validate.js";
+
 const BAD_CURSOR = "Use the `next` value of the previous page.";
 
 const encode = (position) => Buffer.from(JSON.stringify(position)).toString("base64url");
@@ -15,7 +17,7 @@ function decode(cursor, positionSchema) {
 }
 
 /** The position of a row in a list that is ordered by a time and then an id. */
-export const timeAndId = z.tuple([z.iso.datetime().regex(/^[12]/), id]);
+export const timeAndId = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[12]/), id]);
 
 /** The `?cursor=` and `?limit=` of a list. A cursor holds the sort keys of the last row sent. */
 export const pageQuery = (positionSchema) =>
@@ -25,12 +27,9 @@ export const pageQuery = (positionSchema) =>
       .transform((cursor) => decode(cursor, positionSchema))
       .refine(Boolean, BAD_CURSOR)
       .optional(),
-    limit: z
-      .preprocess(
-        Number,
-        wholeNumber(PAGE_SIZE, `Ask for ${PAGE_SIZE.min} to ${PAGE_SIZE.max} items.`),
-      )
-      .default(PAGE_SIZE.default),
+    limit: numberInQuery(
+      wholeNumber(PAGE_SIZE, `Ask for ${PAGE_SIZE.min} to ${PAGE_SIZE.max} items.`),
+    ).default(PAGE_SIZE.default),
   });
 
 /** `rows` is the result of asking for one more than `limit`. */

@@ -49,7 +49,10 @@ export const id = z.guid("Use a UUID.").toLowerCase();
 
 export const code = (message) => z.string(message).regex(/^[a-z][a-z0-9_-]{0,39}$/, message);
 
-const degrees = (limit, message) => z.number(message).min(-limit, message).max(limit, message);
+// PostgreSQL fails where arithmetic underflows, as it does on a number like 1e-200.
+const unlessTiny = (value) => (Math.abs(value) < 1e-9 ? 0 : value);
+const degrees = (limit, message) =>
+  z.number(message).min(-limit, message).max(limit, message).overwrite(unlessTiny);
 export const latitude = degrees(90, "Latitude runs from -90 to 90.");
 export const longitude = degrees(180, "Longitude runs from -180 to 180.");
 

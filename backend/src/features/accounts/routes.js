@@ -41,6 +41,7 @@ export const routes = [
     access: "anyone",
     body: signInSchema,
     reply: signInReply,
+    otherStatus: 202,
     async handle(context, { body, req, res }) {
       const channel = body.phone ? "phone" : "email";
       const identity = { channel, address: body[channel] };

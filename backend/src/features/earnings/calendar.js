@@ -20,13 +20,9 @@ function isTimeZone(name) {
   }
 }
 
-const unlessBlank = (schema) => z.preprocess((given) => given || undefined, schema);
-const matching = (pattern, message) =>
-  unlessBlank(z.string(message).regex(pattern, message).optional());
+const matching = (pattern, message) => z.string(message).regex(pattern, message).optional();
 
-export const zoneInQuery = unlessBlank(
-  z.string(ZONE_EXAMPLE).refine(isTimeZone, ZONE_EXAMPLE).default("UTC"),
-);
+export const zoneInQuery = z.string(ZONE_EXAMPLE).refine(isTimeZone, ZONE_EXAMPLE).default("UTC");
 export const monthInQuery = matching(
   /^2\d{3}-(0[1-9]|1[0-2])$/,
   "Use a year and month, like 2027-01.",

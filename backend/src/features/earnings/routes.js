@@ -31,6 +31,7 @@ export const routes = [
         path: ["year"],
         error: "Ask for a month or a year, not both.",
       }),
+    replyType: "text/csv",
     handle: (context, { user, query, res }) => exportEarnings(context, user, query, res),
   },
   {

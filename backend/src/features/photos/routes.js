@@ -33,6 +33,7 @@ export const routes = [
     summary: "A photo or its thumbnail, as a JPEG",
     access: "either_role",
     query: z.object({ size: z.enum(["full", "thumb"], "Choose full or thumb.").default("full") }),
+    replyType: "image/jpeg",
     async handle(context, { user, params, query, res }) {
       const jpeg = await readPhoto(context, user, params.key, query.size);
       res.set("Cache-Control", `private, max-age=${DAY / SECOND}, immutable`);

@@ -23,6 +23,9 @@ export const insertRating = (db, request, { stars, comment }, now) =>
     )
     select * from rating`);
 
+export const findProvider = (db, id) =>
+  db.first(sql`select user_id from provider_profiles where user_id = ${id}`);
+
 export const selectComments = (db, providerId, { cursor, limit }) =>
   db.all(sql`
     select id, stars, comment, created_at from ratings

@@ -1,9 +1,9 @@
 import { ratingSchema } from "@fourways/domain/schemas/ratings";
 
-import { pageOf, pageQuery, timeAndId, toPage } from "#src/platform/paging";
+import { pageOf, pageQuery, timeAndId } from "#src/platform/paging";
 
+import { listComments } from "./list-comments.js";
 import { rateProvider } from "./rate-provider.js";
-import { selectComments } from "./rating-sql.js";
 import { commentReply, ratingReply } from "./replies.js";
 
 export const routes = [
@@ -24,9 +24,6 @@ export const routes = [
     access: "either_role",
     query: pageQuery(timeAndId),
     reply: pageOf(commentReply),
-    async handle({ db }, { params, query: { cursor, limit } }) {
-      const rows = await selectComments(db, params.id, { cursor, limit: limit + 1 });
-      return toPage(rows, limit, (row) => [row.created_at, row.id]);
-    },
+    handle: (context, { params, query }) => listComments(context, params.id, query),
   },
 ];

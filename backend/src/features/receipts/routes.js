@@ -14,6 +14,7 @@ export const routes = [
     summary: "A charged job's receipt, as a PDF",
     access: "either_role",
     query,
+    replyType: "application/pdf",
     async handle(context, { user, params, query, res }) {
       const receipt = await showReceipt(context, user, params.id, query.tz);
       const pdf = await printReceipt(receipt);
