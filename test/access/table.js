@@ -1,0 +1,107 @@
+/**
+ * The status that each kind of caller gets, with the owner's request at a given stage.
+ *
+ *   nobody    has no token                  winner    quotes, and is assigned the job
+ *   newcomer  has not chosen a role         loser     quotes, and is not
+ *   owner     is the request's trucker      far       is a provider out of range
+ *   other     is another trucker            deleted   holds the token of a deleted account
+ */
+const TABLE = `
+call                                   stage    nobody newcomer owner other winner loser far deleted
+GET /health                            -        204    204      204   204   204    204   204 204
+GET /ready                             -        204    204      204   204   204    204   204 204
+GET /config                            -        200    200      200   200   200    200   200 200
+GET /service-types                     -        200    200      200   200   200    200   200 200
+POST /auth/sign-in                     -        202    202      202   202   202    202   202 202
+POST /auth/sign-in (email)             -        202    202      202   202   202    202   202 202
+
+POST /auth/sign-out                    -        401    204      204   204   204    204   204 401
+GET /me                                -        401    200      200   200   200    200   200 401
+PUT /me/profile (trucker)              -        401    200      200   200   409    409   409 401
+PUT /me/profile (provider)             -        401    200      409   409   200    200   200 401
+PUT /me/availability                   -        401    403      403   403   200    200   200 401
+PUT /me/alerts                         -        401    403      200   200   200    200   200 401
+PUT /me/push-token                     -        401    204      204   204   204    204   204 401
+GET /me/deletion                       -        401    200      200   200   200    200   200 401
+DELETE /me                             assigned 401    204      409   204   409    204   204 401
+
+POST /geocode                          -        401    200      200   200   200    200   200 401
+GET /reverse                           -        401    200      200   200   200    200   200 401
+GET /coverage                          -        401    403      200   200   403    403   403 401
+
+POST /requests (tow)                   -        401    403      201   201   403    403   403 401
+POST /requests (tire)                  -        401    403      201   201   403    403   403 401
+POST /requests (repair)                -        401    403      201   201   403    403   403 401
+GET /requests                          -        401    403      200   200   200    200   200 401
+GET /requests/:id                      quoted   401    403      200   404   200    200   404 401
+GET /requests/:id                      assigned 401    403      200   404   200    404   404 401
+GET /leads                             -        401    403      403   403   200    200   200 401
+
+POST /requests/:id/photos              quoted   401    403      201   404   404    404   404 401
+POST /requests/:id/photos (copy)       quoted   401    403      201   404   404    404   404 401
+POST /requests/:id/photos (chat)       assigned 401    403      201   404   201    404   404 401
+POST /requests/:id/photos (final)      assigned 401    403      403   404   201    404   404 401
+DELETE /requests/:id/photos/completion assigned 401    403      403   403   204    404   404 401
+GET /photos/:key                       quoted   401    403      200   404   200    200   404 401
+GET /photos/:key                       assigned 401    403      200   404   200    404   404 401
+GET /photos/:key (chat)                en_route 401    403      200   404   200    404   404 401
+
+POST /requests/:id/quotes              open     401    403      403   403   201    201   404 401
+POST /requests/:id/quotes              assigned 401    403      403   403   409    409   404 401
+POST /quotes/:id/withdraw              quoted   401    403      403   403   200    404   404 401
+GET /quote-defaults                    -        401    403      403   403   200    200   200 401
+GET /providers/:id/comments            open     401    403      200   200   200    200   200 401
+
+POST /requests/:id/accept              quoted   401    403      200   404   403    403   403 401
+POST /requests/:id/status              quoted   401    403      403   403   404    404   404 401
+POST /requests/:id/status              assigned 401    403      403   403   200    404   404 401
+POST /requests/:id/cancel              quoted   401    403      200   404   404    404   404 401
+POST /requests/:id/cancel              en_route 401    403      200   404   403    404   404 401
+POST /requests/:id/cancel (back out)   en_route 401    403      403   404   200    404   404 401
+POST /requests/:id/extras              on_site  401    403      403   403   201    404   404 401
+POST /extras/:id/approve               on_site  401    403      200   404   403    403   403 401
+POST /extras/:id/decline               on_site  401    403      200   404   403    403   403 401
+POST /requests/:id/rating              paid     401    403      201   404   403    403   403 401
+
+POST /payments/authorize               quoted   401    403      200   404   403    403   403 401
+POST /payments/void                    assigned 401    403      200   404   403    403   403 401
+POST /payments/capture                 paid     401    403      200   404   200    404   404 401
+GET /payment-methods                   -        401    403      200   200   403    403   403 401
+POST /payment-methods                  -        401    403      201   201   403    403   403 401
+POST /payment-methods/entry            -        401    403      200   200   403    403   403 401
+POST /payment-methods/:id/select       open     401    403      200   404   403    403   403 401
+DELETE /payment-methods/:id            open     401    403      204   404   403    403   403 401
+
+GET /requests/:id/receipt              paid     401    403      200   404   200    404   404 401
+GET /requests/:id/receipt.json         paid     401    403      200   404   200    404   404 401
+POST /requests/:id/refunds             paid     401    403      403   403   201    404   404 401
+GET /earnings                          -        401    403      403   403   200    200   200 401
+GET /earnings.csv                      -        401    403      403   403   200    200   200 401
+GET /payouts                           -        401    403      403   403   200    200   200 401
+POST /payouts/setup                    -        401    403      403   403   200    200   200 401
+
+GET /notifications                     -        401    403      200   200   200    200   200 401
+POST /notifications/read               -        401    403      204   204   204    204   204 401
+GET /requests/:id/messages             quoted   401    403      200   404   404    404   404 401
+GET /requests/:id/messages             assigned 401    403      200   404   200    404   404 401
+POST /requests/:id/messages/read       assigned 401    403      204   404   204    404   404 401
+SOCKET join                            quoted   401    404      200   404   404    404   404 401
+SOCKET join                            assigned 401    404      200   404   200    404   404 401
+SOCKET message                         quoted   401    404      409   404   404    404   404 401
+SOCKET message                         assigned 401    404      200   404   200    404   404 401
+SOCKET message (image)                 en_route 401    404      200   404   422    404   404 401
+`;
+
+const [heading, ...lines] = TABLE.split("\n").filter(Boolean);
+const CALLERS = heading.split(/ +/).slice(2);
+
+/** Each is `{ call, stage, statuses }`, with no `stage` where the call needs no request. */
+export const ROWS = lines.map((line) => {
+  const cells = line.split(/ +/);
+  const [stage, ...statuses] = cells.splice(-1 - CALLERS.length);
+  return {
+    call: cells.join(" "),
+    stage: stage === "-" ? null : stage,
+    statuses: Object.fromEntries(CALLERS.map((name, at) => [name, Number(statuses[at])])),
+  };
+});
