@@ -1,17 +1,12 @@
 import { TEST_CARDS } from "@fourways/dev/test-cards";
-import { formatPhone } from "@fourways/domain/phone";
 
 import { newPhone } from "#test/support/people";
 
 import { expect, test } from "./support/fixtures.js";
+import { signInByCode } from "./support/sign-in.js";
 
 async function signUp(world, phone, role) {
-  const number = newPhone();
-  await phone.tapOn("Sign in");
-  await phone.enter("Phone number", formatPhone(number));
-  await phone.tapOn("Send code");
-  await expect(phone.field("Code")).toBeAttached();
-  await phone.enter("Code", world.outbox.lastCodeFor(number));
+  await signInByCode(phone, world, newPhone());
   await phone.tapOn(role);
 }
 

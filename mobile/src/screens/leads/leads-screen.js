@@ -54,6 +54,11 @@ export function LeadsScreen() {
           <>
             <MapCard
               markers={[baseMarker(provider), ...leads.slice(0, MAX_MARKERS).map(leadMarker)]}
+              circle={{
+                lat: provider.base_lat,
+                lng: provider.base_lng,
+                miles: provider.radius_miles,
+              }}
               badge={{ title: formatMiles(provider.radius_miles), caption: "service radius" }}
               height={170}
             />

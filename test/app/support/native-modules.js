@@ -1,0 +1,34 @@
+// The native halves of libraries, which Node lacks. Each is the library's own where it ships one.
+import "@shopify/flash-list/jestSetup";
+import "expo-router/testing-library";
+
+import { configure } from "@testing-library/react-native";
+import { TurboModuleRegistry } from "react-native";
+
+// Its set-up also swaps FlashList for an export that this version no longer has.
+jest.dontMock("@shopify/flash-list");
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+
+// These libraries ship none. Their JavaScript runs as it is, over a module that holds nothing.
+const UNPROVIDED = /^(RNMapsAirModule|RNKeychainManager|ExpoNotificationChannel\w+)$/;
+const holdsNothing = new Proxy({}, { get: () => async () => false });
+
+function provideThrough(registry, lookUp) {
+  const original = registry[lookUp];
+  registry[lookUp] = (name) => (UNPROVIDED.test(name) ? holdsNothing : original(name));
+}
+provideThrough(TurboModuleRegistry, "getEnforcing");
+provideThrough(jest.requireMock("expo-modules-core"), "requireNativeModule");
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// Replies from the real API arrive when they will, as on a phone, and not inside an act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,60 @@
+import { createClient } from "@fourways/dev/client";
+import { createFixedAuth } from "@fourways/dev/stand-ins/auth";
+import { createLocalPush } from "@fourways/dev/stand-ins/push";
+import { createLocalRealtime } from "@fourways/dev/stand-ins/realtime";
+import { TEST_LOGINS } from "@fourways/dev/test-logins";
+import { App } from "@fourways/mobile";
+import { PlainMap } from "@fourways/mobile/components/plain-map";
+import { createPorts } from "@fourways/mobile/services/ports";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+
+const POSITION = { lat: 41.6165, lng: -90.783, accuracy: 5 };
+
+export const apiAs = (role) => createClient(process.env.API_URL, TEST_LOGINS[role].token);
+
+export const tapOn = async (label) =>
+  fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+export const enter = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const sees = async (words) =>
+  expect((await screen.findAllByText(words))[0]).toBeOnTheScreen();
+
+let ports;
+afterEach(async () => {
+  await act(async () => ports?.session.end());
+  await AsyncStorage.clear();
+});
+
+/** Renders the app on stand-in ports and the real API, and signs in as the fixed user of `role`. */
+export async function openApp(role, overrides) {
+  const auth = createFixedAuth(role);
+  const granted = async () => "granted";
+  ports = {
+    ...createPorts(process.env.API_URL, {
+      tokenStore: { read: async () => null, write: async () => {}, clear: async () => {} },
+      storage: AsyncStorage,
+      network: { onChange: () => () => {} },
+      notifier: { onOpen: () => () => {}, show: async () => {} },
+      location: {
+        permissionStatus: granted,
+        requestPermission: granted,
+        currentPosition: async () => POSITION,
+      },
+      camera: { recover: async () => [] },
+      MapView: PlainMap,
+    }),
+    auth,
+    realtime: createLocalRealtime({ senderId: (await auth.signIn()).user.id }),
+    push: createLocalPush(),
+    ...overrides,
+  };
+  await ports.session.restore();
+  render(<App ports={ports} />);
+
+  await tapOn("Sign in");
+  await enter("Phone number", TEST_LOGINS[role].phone);
+  await tapOn("Send code");
+  await enter("Code", "000000");
+  return ports;
+}

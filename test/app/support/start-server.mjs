@@ -1,0 +1,28 @@
+import { startSession } from "@fourways/backend/features/accounts/sessions";
+import { sql } from "@fourways/backend/platform/database";
+import { createFixedAuth } from "@fourways/dev/stand-ins/auth";
+
+import { addCard } from "#test/support/jobs";
+import { startWorld } from "#test/support/world";
+
+/** Gives the server the account behind the sign-in stand-in's fixed user and token. */
+async function enrol(world, role) {
+  const { token, user } = await createFixedAuth(role).signIn();
+  await world.db.run(
+    sql`insert into users (id, created_at) values (${user.id}, ${user.created_at})`,
+  );
+  await world.db.run(
+    sql`insert into identities (address, channel, user_id) values (${user.phone}, 'phone', ${user.id})`,
+  );
+  const person = world.client(await startSession(world.context, user.id, token));
+  await person.put("/me/profile", { ...user, ...user.provider });
+  return person;
+}
+
+export default async function startServer() {
+  const world = await startWorld();
+  await addCard(await enrol(world, "trucker"));
+  await enrol(world, "provider");
+  process.env.API_URL = world.apiUrl;
+  globalThis.stopServer = world.close;
+}
