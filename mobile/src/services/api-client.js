@@ -54,7 +54,8 @@ function readAnswer({ status, text }) {
 
 export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
   let answers = 0;
-  let probe = null;
+  let lastProbe = Promise.resolve();
+  let nextProbe = null;
 
   async function exchange(path, request) {
     const answer = readAnswer(await fetchText(baseUrl + path, request));
@@ -64,17 +65,24 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
   }
 
   async function askHealth() {
+    nextProbe = null;
     const answersBefore = answers;
     await exchange("/health", { timeout: PROBE_TIMEOUT }).catch(({ code }) => {
-      if (answers > answersBefore) return;
-      useConnection.setState({ isOnline: false, isServerDown: code === "unavailable" });
+      if (answers > answersBefore) checkConnection();
+      else useConnection.setState({ isOnline: false, isServerDown: code === "unavailable" });
     });
-    probe = null;
     return useConnection.getState().isOnline;
   }
 
-  /** Resolves to whether we are online. Nothing else can decide that we are not. */
-  const checkConnection = () => (probe ??= askHealth());
+  /**
+   * Resolves to whether we are online; nothing else can decide that we are not. A probe already
+   * under way may predate the caller's doubt, so callers share the one after it.
+   */
+  function checkConnection() {
+    nextProbe ??= lastProbe.then(askHealth);
+    lastProbe = nextProbe;
+    return nextProbe;
+  }
 
   async function call(method, path, { body, query, timeout = CALL_TIMEOUT, signal } = {}) {
     const token = getToken();
