@@ -95,3 +95,13 @@ test("a malformed upload gets a message under its field", async () => {
     await assert.rejects(trucker.get(`/photos/${key}`), { status: 404 });
   }
 });
+
+test("an account gets 120 tries at uploading a minute", async () => {
+  const eager = await world.trucker();
+  const tries = Array.from({ length: 121 }, () =>
+    eager.send("POST", `/requests/${randomUUID()}/photos`),
+  );
+
+  assert.equal((await Promise.all(tries)).filter(({ status }) => status === 429).length, 1);
+  assert.equal((await upload(SMALL_JPEG)).kind, "request");
+});

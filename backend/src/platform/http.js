@@ -25,6 +25,7 @@ const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
  *   reply    the zod schema of its JSON reply, for the OpenAPI document and the tests
  *   replyType   in its place, the media type of a reply that is not JSON
  *   status   200 unless given; `otherStatus` is one that `handle` may set instead
+ *   limit    `{ points, seconds }` for each account, where a call is costly
  *   handle(context, { user, params, body, query, req, res })
  *
  * What `handle` returns is sent as JSON, and nothing as 204, unless it has answered through `res`.
@@ -32,6 +33,9 @@ const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
 export function createHttpApp(context, { routes, authenticate }) {
   const limitAddress = createRateLimit(context.config, CALLS_BY_ADDRESS);
   const limitAccount = createRateLimit(context.config, CALLS_BY_ACCOUNT);
+  const limitsByRoute = new Map(
+    routes.map((route) => [route, route.limit && createRateLimit(context.config, route.limit)]),
+  );
 
   async function admit(req, access) {
     await limitAddress(req.ip);
@@ -50,6 +54,7 @@ export function createHttpApp(context, { routes, authenticate }) {
 
   const serve = (route) => async (req, res) => {
     const user = await admit(req, route.access);
+    await limitsByRoute.get(route)?.(user.id);
     const params = readParams(req.params);
     const body = route.body && validate(route.body, await readJson(req, res));
     const query = route.query && validateQuery(route.query, req.query);

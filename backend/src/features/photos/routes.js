@@ -13,6 +13,7 @@ export const routes = [
     path: "/requests/:id/photos",
     summary: "Add a JPEG to a request, or stage it for one that is about to be posted",
     access: "either_role",
+    limit: { points: 120, seconds: 60 },
     multipart: uploadForm,
     status: 201,
     reply: photoReply,
