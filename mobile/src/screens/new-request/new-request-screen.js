@@ -1,6 +1,6 @@
-import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { router, useFocusEffect, useLocalSearchParams, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect } from "react";
+import { useCallback, useState } from "react";
 
 import { goBack } from "#src/components/header";
 import { Screen } from "#src/components/screen";
@@ -26,14 +26,18 @@ const STEP_SCREENS = {
 export function NewRequestScreen() {
   const { type } = useLocalSearchParams();
   const { draft, errors, submission } = useRequestDraft();
+  const [isOpen, setOpen] = useState(false);
 
-  useEffect(() => {
-    if (useRequestDraft.getState().submission) return;
-    resumeDraft();
-    if (type) updateDraft((open) => ({ ...chooseService(open, type), step: STEP.location }));
-  }, [type]);
+  useFocusEffect(
+    useCallback(() => {
+      setOpen(true);
+      if (useRequestDraft.getState().submission) return;
+      resumeDraft();
+      if (type) updateDraft((open) => ({ ...chooseService(open, type), step: STEP.location }));
+    }, [type]),
+  );
 
-  if (!draft) return <Screen />;
+  if (!isOpen || !draft) return <Screen />;
   if (submission?.isDelayed) return <UnsentScreen draft={draft} />;
   return <Form draft={draft} errors={errors} isSending={Boolean(submission)} />;
 }
