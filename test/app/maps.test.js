@@ -1,0 +1,67 @@
+import { milesBetween } from "@fourways/domain/geo";
+import { PlainMap } from "@fourways/mobile/components/plain-map";
+import { frameOfPoints, toScreen } from "@fourways/mobile/design/map-frame";
+import { Ports } from "@fourways/mobile/hooks/use-ports";
+import { MapCard } from "@fourways/mobile/screens/places/map-card";
+import { openDirections } from "@fourways/mobile/services/directions";
+import { pinFromMatch, pinMovedTo } from "@fourways/mobile/services/pin";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+const WALCOTT = { lat: 41.6165, lng: -90.783 };
+const SIZE = { width: 350, height: 170 };
+
+test("with no Maps key and no drag, a tap still places the pin", () => {
+  const onPlace = jest.fn();
+  render(
+    <Ports value={{ MapView: PlainMap }}>
+      <MapCard markers={[{ id: "pin", ...WALCOTT }]} milesAcross={10} onPlace={onPlace} />
+    </Ports>,
+  );
+  fireEvent(screen.getByLabelText("Map"), "layout", { nativeEvent: { layout: SIZE } });
+
+  const rightEdge = { locationX: SIZE.width, locationY: SIZE.height / 2 };
+  fireEvent.press(screen.getByLabelText("Place the pin"), { nativeEvent: rightEdge });
+
+  const [placed] = onPlace.mock.lastCall;
+  expect(placed.lng).toBeGreaterThan(WALCOTT.lng);
+  expect(milesBetween(placed, WALCOTT)).toBeCloseTo(5);
+});
+
+test("a map shows every marker, and none under its badge", () => {
+  const corner = { width: 140, height: 64 };
+  for (const [north, east] of [
+    [0, 0],
+    [0.1, 0.4],
+    [1.5, 0.1],
+    [-0.01, 2],
+    [-2, -2],
+  ]) {
+    const points = [WALCOTT, { lat: WALCOTT.lat + north, lng: WALCOTT.lng + east }];
+    const frame = frameOfPoints(SIZE, points, { milesAcross: 20, corner });
+
+    for (const { x, y } of points.map((point) => toScreen(frame, point))) {
+      expect(Math.min(x, y, SIZE.width - x, SIZE.height - y)).toBeGreaterThan(30);
+      expect(x < SIZE.width - corner.width || y > corner.height).toBe(true);
+    }
+  }
+});
+
+test("a typed address stays with its pin around town, and no further", () => {
+  const as_typed = "12 Elm St, Walcott, IA";
+  const pin = pinFromMatch({ ...WALCOTT, address: "Walcott, IA", approximate: true, as_typed });
+
+  expect(pinMovedTo({ lat: 41.6, lng: -90.7 }, pin).address).toBe(as_typed);
+  expect(pinMovedTo({ lat: 41.6, lng: -91.5 }, pin).address).toBeNull();
+});
+
+test("directions go to the coordinates, in a browser if the maps app is gone", async () => {
+  const openURL = jest.spyOn(Linking, "openURL").mockRejectedValueOnce(new Error("No such app"));
+
+  await openDirections(WALCOTT);
+
+  expect(openURL.mock.calls.flat()).toEqual([
+    expect.stringMatching(/^(maps|geo):.*=41\.616500,-90\.783000/),
+    expect.stringMatching(/^https:.*=41\.616500,-90\.783000$/),
+  ]);
+});
