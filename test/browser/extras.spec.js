@@ -5,13 +5,8 @@ import { chargesOf, sweepAfter } from "#test/support/books";
 import { advanceTo, bookJob, proposeExtra } from "#test/support/jobs";
 import { reread } from "#test/support/requests";
 
-import { answerBank, detailPath, saveCard } from "./support/checkout.js";
+import { answerBank, detailPath, loseReply, saveCard } from "./support/checkout.js";
 import { expect, test } from "./support/fixtures.js";
-
-async function loseReply(route) {
-  await route.fetch();
-  await route.abort();
-}
 
 test("only the extra that the trucker approves is charged", async ({ world, openPhone }) => {
   const job = await bookJob(world, { quote: { price_cents: 61_200 } });

@@ -1,4 +1,5 @@
 import { useIsMutating, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useRef } from "react";
 
 import { postCard } from "#src/services/post-card";
 
@@ -41,9 +42,21 @@ export function useRemoveMethod() {
 
 export function useSaveCard() {
   const { api } = usePorts();
+  // A save that got no answer is tried again with its token, since a new one would be a second card.
+  const unanswered = useRef(null);
+
   return useMethodChange(async (card) => {
-    const { url } = await api.post("/payment-methods/entry");
-    return api.post("/payment-methods", { token: await postCard(url, card) });
+    const typed = JSON.stringify(card);
+    const token =
+      unanswered.current?.typed === typed
+        ? unanswered.current.token
+        : await postCard((await api.post("/payment-methods/entry")).url, card);
+    unanswered.current = null;
+
+    return api.post("/payment-methods", { token }).catch((error) => {
+      if (error.status === 0) unanswered.current = { typed, token };
+      throw error;
+    });
   });
 }
 

@@ -22,3 +22,9 @@ export async function answerBank(phone, answer) {
   await bank.getByText(/^Payment (approved|denied)$/).waitFor();
   await phone.tapOn("Done");
 }
+
+/** A route handler: the call reaches the server, and its reply never reaches the phone. */
+export async function loseReply(route) {
+  await route.fetch();
+  await route.abort();
+}
