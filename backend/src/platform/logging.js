@@ -17,18 +17,21 @@ const err = (error) => ({
 export const createLogger = (level, destination) =>
   pino({ level, serializers: { err } }, destination);
 
+// As nginx logs it. On a weak signal this is how many calls end.
+const CALLER_LEFT = 499;
+
 /** Logs each call under its route's pattern, so that no id or query string is written down. */
 export const logCalls = (log) => (req, res, next) => {
   const startedAt = performance.now();
   req.id = randomUUID();
   res.setHeader("X-Request-Id", req.id);
-  res.on("finish", () => {
+  res.on("close", () => {
     const ms = Math.round(performance.now() - startedAt);
     log.info({
       req_id: req.id,
       method: req.method,
       route: req.route?.path,
-      status: res.statusCode,
+      status: res.writableFinished ? res.statusCode : CALLER_LEFT,
       ms,
     });
   });

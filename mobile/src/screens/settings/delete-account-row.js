@@ -9,7 +9,7 @@ import { useAccountDeletion, useUser } from "#src/hooks/use-account";
 
 const WHAT_GOES = {
   trucker: "Your profile, cards, photos, messages and locations are erased for good.",
-  provider: "Your profile, rating, photos and messages are erased for good.",
+  provider: "Your profile, reviews, photos and messages are erased for good.",
 };
 
 function Consequences({ running_jobs, open_requests, pending_quotes, due_cents, unpayable_cents }) {
