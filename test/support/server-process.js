@@ -90,7 +90,9 @@ export async function startServerProcess({
     },
     /** Resolves to the exit code once the process is gone. */
     kill(signal = "SIGKILL") {
-      if (child.exitCode === null && child.signalCode === null) process.kill(pid, signal);
+      // A wrapper such as npm can pass on any signal but SIGKILL.
+      const target = signal === "SIGKILL" ? pid : child.pid;
+      if (child.exitCode === null && child.signalCode === null) process.kill(target, signal);
       return exited;
     },
   };
