@@ -56,7 +56,7 @@ create table provider_profiles (
   available boolean not null default true,
   rating_count integer not null default 0,
   rating_total integer not null default 0,
-  rating_avg numeric(3, 2) not null check (rating_avg between 0 and 5)
+  rating_avg numeric not null check (rating_avg between 0 and 5)
     generated always as (rating_total::numeric / greatest(rating_count, 1)) stored,
   payout_account_ref text,
   coverage box not null generated always as (box_around(base_lat, base_lng, radius_miles)) stored
