@@ -1,4 +1,6 @@
 import "@expo/metro-runtime";
+// Before the router, which reads the address as it loads.
+import "./handed-token.js";
 
 import { registerRootComponent } from "expo";
 

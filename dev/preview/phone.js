@@ -10,17 +10,12 @@ import { network } from "./device/network.js";
 import { notifier } from "./device/notifier.js";
 import { storage, tokenStore } from "./device/storage.js";
 import { wallet } from "./device/wallet.js";
+import { handedToken } from "./handed-token.js";
 
 const API_URL = `${window.location.origin}/api`;
 
-/** `?token=` in the address signs in without a code, for the one-tap logins and the tests. */
-async function openSession(session) {
-  const address = new URL(window.location);
-  const token = address.searchParams.get("token");
+async function openSession(session, token) {
   if (!token) return session.restore();
-
-  address.searchParams.delete("token");
-  window.history.replaceState(null, "", address);
   const reply = await fetch(`${API_URL}/me`, { headers: { Authorization: `Bearer ${token}` } });
   return reply.ok ? session.begin({ token, user: await reply.json() }) : session.end();
 }
@@ -39,7 +34,7 @@ export function startPhone() {
     browser,
     wallet,
   });
-  openSession(ports.session);
+  openSession(ports.session, handedToken);
   return function Phone() {
     return <App ports={ports} />;
   };

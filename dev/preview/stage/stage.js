@@ -4,27 +4,26 @@ import { TEST_LOGINS } from "@fourways/dev/test-logins";
 import { fonts } from "@fourways/mobile/design/fonts";
 import { useFonts } from "expo-font";
 
+import { handedToken } from "../handed-token.js";
 import { Controls } from "./controls.js";
 
-const { pathname, search } = window.location;
-const showsBoth = pathname === "/both";
+const address = new URL(window.location);
+if (handedToken) address.searchParams.set("token", handedToken);
+const showsBoth = address.pathname === "/both";
 
 /** A phone-sized window gets the bare app. A wide one gets it in a frame, beside the controls. */
 export const isStagePage = window.top === window && (showsBoth || window.innerWidth >= 760);
 
 const phones = showsBoth
   ? Object.keys(TEST_LOGINS).map((name) => ({ name, src: `/dev/login/${name}` }))
-  : [{ name: "phone", src: pathname + search }];
-
-// Once a one-tap login has been used, a reload keeps whoever is signed in by then.
-const forgetLogin = () => window.history.replaceState(null, "", pathname);
+  : [{ name: "phone", src: address.href }];
 
 export function Stage() {
   useFonts(fonts);
   return (
     <main className="stage">
       {phones.map(({ name, src }) => (
-        <iframe key={name} name={name} title={name} src={src} onLoad={forgetLogin} />
+        <iframe key={name} name={name} title={name} src={src} />
       ))}
       <Controls showsBoth={showsBoth} />
     </main>
