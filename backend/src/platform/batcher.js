@@ -1,5 +1,3 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-
 /**
  * Hands items to `flush` in order, one batch at a time. A lone item leaves at once, and under load
  * each batch holds whatever gathered during the one before. `flush` must not reject.
@@ -8,11 +6,10 @@ export function createBatcher(flush) {
   let gathered = [];
   let flushed = Promise.resolve();
 
-  async function flushGathered() {
-    await nextTurn();
+  function flushGathered() {
     const batch = gathered;
     gathered = [];
-    await flush(batch);
+    return flush(batch);
   }
 
   return {

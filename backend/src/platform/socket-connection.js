@@ -31,9 +31,13 @@ export class Connection {
     return this.#socket.readyState === this.#socket.OPEN;
   }
 
+  get #isFarBehind() {
+    return this.#socket.bufferedAmount > MAX_UNREAD_BYTES;
+  }
+
   send(event) {
     if (!this.#isOpen) return;
-    if (this.#socket.bufferedAmount > MAX_UNREAD_BYTES) return this.#socket.terminate();
+    if (this.#isFarBehind) return this.#socket.terminate();
     // Everything that one commit has to say leaves in one packet.
     this.#stream.cork();
     this.#socket.send(JSON.stringify(event));
@@ -49,7 +53,7 @@ export class Connection {
 
   /** Drops a peer that has said nothing since the last beat. */
   beat() {
-    if (this.#isSilent) return this.#socket.terminate();
+    if (this.#isSilent || this.#isFarBehind) return this.#socket.terminate();
     this.#isSilent = true;
     this.#socket.ping(String(this.#pings));
   }

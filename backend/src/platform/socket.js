@@ -70,7 +70,9 @@ export function attachSocket(server, context, { socketEvents, authenticate }) {
   function refuse(stream, err) {
     if (!(err instanceof Refusal)) context.log.error({ err }, "socket upgrade failed");
     const status = err.status ?? 503;
-    stream.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\n\r\n`);
+    const head = [`HTTP/1.1 ${status} ${STATUS_CODES[status]}`, "Connection: close"];
+    if (err.details?.retry_after) head.push(`Retry-After: ${err.details.retry_after}`);
+    stream.end(`${head.join("\r\n")}\r\n\r\n`);
     stream.destroySoon();
   }
 

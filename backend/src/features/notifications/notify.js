@@ -24,12 +24,7 @@ export async function notify({ db, clock, events }, { to, type, requestId, title
   const alert = urgent && { dueAt: after(shared.created_at, ALERT_AFTER), always: urgent === true };
   await insertNotifications(db, { ids, userIds: to, shared, alert });
 
-  to.forEach((user_id, index) =>
-    events.publish([user_id], {
-      type: "notification",
-      request_id: requestId,
-      urgent: Boolean(urgent),
-      notification: { id: ids[index], user_id, read: false, ...shared },
-    }),
-  );
+  // One event for them all keeps a lead small on its way between servers.
+  const idsByUser = Object.fromEntries(to.map((userId, index) => [userId, ids[index]]));
+  events.publish(to, { type: "notification", shared, idsByUser, urgent });
 }

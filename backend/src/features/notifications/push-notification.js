@@ -14,8 +14,10 @@ function takenAt(context) {
   return takenByServer.get(context);
 }
 
-/** A locked phone can leave its socket open, so only an answer shows that an app took the news. */
-export function pushNotification(context, { connection, event: { urgent, ...event } }) {
-  connection.send(event);
-  if (urgent) connection.whenReceived(() => takenAt(context).add(event.notification.id));
+export function pushNotification(context, { connection, event }) {
+  const user_id = connection.user.id;
+  const notification = { id: event.idsByUser[user_id], user_id, read: false, ...event.shared };
+  connection.send({ type: "notification", request_id: notification.request_id, notification });
+  // A locked phone can leave its socket open, so only an answer shows that an app took the news.
+  if (event.urgent) connection.whenReceived(() => takenAt(context).add(notification.id));
 }
