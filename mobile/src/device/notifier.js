@@ -45,7 +45,11 @@ export const notifier = {
     const launchedBy = Notifications.getLastNotificationResponse();
     if (launchedBy) open(launchedBy);
     const subscription = Notifications.addNotificationResponseReceivedListener(open);
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // The account has signed out, and the next one must not find its news in the tray.
+      Notifications.dismissAllNotificationsAsync();
+    };
   },
 };
 

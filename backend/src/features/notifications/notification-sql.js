@@ -25,15 +25,18 @@ export function insertNotifications(db, { ids, userIds, shared, alert }) {
 
 export const selectNotifications = (db, userId, { cursor, limit }) =>
   db.all(sql`
-    select id, user_id, type, request_id, title, body, read, created_at,
+    select n.*, r.service_label, r.service_icon,
       (select count(*) from (
         select from notifications where user_id = ${userId} and not read limit ${COUNT_UP_TO}
       ) counted) as unread
-    from notifications
-    where user_id = ${userId}
-      ${cursor ? sql`and (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    order by created_at desc, id desc
-    limit ${limit}`);
+    from (
+      select id, user_id, type, request_id, title, body, read, created_at from notifications
+      where user_id = ${userId}
+        ${cursor ? sql`and (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
+      order by created_at desc, id desc
+      limit ${limit}
+    ) n join service_requests r on r.id = n.request_id
+    order by n.created_at desc, n.id desc`);
 
 export const markRead = (db, userId, ids) =>
   db.run(sql`
@@ -54,15 +57,14 @@ export const markChatNotificationRead = (db, userId, requestId) =>
 export const deleteChatNotification = (db, userId, requestId) =>
   db.run(sql`delete from notifications where ${aboutChat(userId, requestId)}`);
 
-/**
- * Removes a deleted account's notifications, and its names, words and places from those that
- * others got about its requests and jobs.
- */
-export const forgetNotifications = ({ db }, userId) =>
-  db.run(sql`
-    with own as (delete from notifications where user_id = ${userId})
-    update notifications n set title = r.service_label, body = 'That account has been deleted.'
-    from service_requests r
-    where (r.trucker_id = ${userId} or r.provider_id = ${userId})
-      and n.request_id = r.id and n.user_id <> ${userId}
-      and r.trucker_id in (${userId}, n.user_id)`);
+/** Removes a deleted account's notifications, and others' that could hold its name, words or place. */
+export async function forgetNotifications({ db }, userId) {
+  await db.run(sql`delete from notifications where user_id = ${userId}`);
+  await db.run(sql`
+    delete from notifications n using service_requests r
+    where r.trucker_id = ${userId} and n.request_id = r.id`);
+  await db.run(sql`
+    delete from notifications n using quotes q join service_requests r on r.id = q.request_id
+    where q.provider_id = ${userId} and n.request_id = r.id and n.user_id = r.trucker_id
+      and (r.provider_id = ${userId} or n.type = 'quote_received')`);
+}

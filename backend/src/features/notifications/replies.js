@@ -9,6 +9,8 @@ const notificationReply = z
     user_id: z.guid(),
     type: z.enum(["new_lead", "quote_received", "quote_accepted", "status_changed", "message"]),
     request_id: z.guid(),
+    service_label: z.string(),
+    service_icon: z.string(),
     title: z.string(),
     body: z.string(),
     read: z.boolean(),

@@ -27,8 +27,8 @@ import { MessageList } from "./message-list.js";
 import { threadRows } from "./thread-rows.js";
 
 const WHAT_TO_SAY = {
-  trucker: "Say how to find your truck, or send a photo of the trouble.",
-  provider: "Tell the driver when to expect you, or ask for a photo.",
+  trucker: "Tell them how to find your truck.",
+  provider: "Tell the driver when to expect you.",
 };
 
 export function ChatScreen() {

@@ -1,4 +1,5 @@
 import { messageText } from "@fourways/domain/schemas/chat";
+import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { ScrollView, StyleSheet, TextInput } from "react-native";
 
@@ -8,7 +9,7 @@ import { Icon } from "#src/components/icon";
 import { Row } from "#src/components/layout";
 import { Tap } from "#src/components/tap";
 import { FieldError } from "#src/components/text-field";
-import { colors, gutter, radius, space, touch, type } from "#src/design/tokens";
+import { colors, gutter, radius, space, tint, touch, type } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 import { queueMessage } from "#src/hooks/use-chat-outbox";
 import { useFormDraft } from "#src/hooks/use-form-draft";
@@ -18,6 +19,7 @@ import { quickReplies } from "./quick-replies.js";
 
 export function Composer({ request, onSent }) {
   const { role } = useUser();
+  const [isFocused, setFocused] = useState(false);
   const form = useForm({ defaultValues: { text: "" } });
   const { value, onChange } = useController({ control: form.control, name: "text" }).field;
   useFormDraft(`chat/${request.id}`, form);
@@ -66,7 +68,9 @@ export function Composer({ request, onSent }) {
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
-          style={styles.input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, isFocused && styles.focused]}
         />
         <Tap label="Send" disabled={!text} onPress={sendTyped} style={styles.send}>
           {text ? <AccentFill /> : null}
@@ -93,9 +97,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.control,
     color: colors.text,
-    outlineColor: colors.accent,
+    outlineStyle: "solid",
+    outlineWidth: 0,
     fieldSizing: "content",
   },
+  focused: { borderColor: tint("accent", 0.65) },
   send: {
     width: touch.min,
     height: touch.min,

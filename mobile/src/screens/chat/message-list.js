@@ -70,7 +70,7 @@ const ThreadStart = ({ hasOlder, older }) => (
   <View style={styles.start}>
     {!hasOlder && (
       <Text variant="caption" align="center">
-        This chat is between the two of you.
+        This chat stays open until a day after the job.
       </Text>
     )}
     {hasOlder && older.isPending && (

@@ -26,10 +26,7 @@ const PENDING = {
   payment_failed: ({ service_label }, role) => ({
     icon: "credit-card",
     title: "Payment failed",
-    caption: dotted(
-      service_label,
-      role === "trucker" ? "Tap to pay again" : "Waiting on the trucker",
-    ),
+    caption: dotted(service_label, role === "trucker" ? "Tap to pay again" : "Trucker notified"),
     tone: "danger",
   }),
   lead: (lead) => ({
@@ -44,8 +41,8 @@ const PENDING = {
   quoted: ({ service_label }) => ({
     icon: "hourglass",
     iconTone: "violet",
-    title: service_label,
-    caption: "Quote sent · Waiting on the trucker",
+    title: "Quote sent",
+    caption: service_label,
   }),
 };
 
