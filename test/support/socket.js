@@ -4,8 +4,7 @@ import { WebSocket } from "ws";
 
 const PATIENCE = 20_000;
 
-export const socketUrl = ({ apiUrl }, token) =>
-  `${apiUrl.replace(/^http/, "ws")}/ws?token=${token}`;
+const socketUrl = ({ apiUrl }, token) => `${apiUrl.replace(/^http/, "ws")}/ws?token=${token}`;
 
 /**
  * A person's socket to a server or world, which keeps every event that it gets. A `wanted` is an

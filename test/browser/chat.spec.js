@@ -1,0 +1,191 @@
+import { DAY, SECOND } from "@fourways/domain/time";
+
+import { numbered, readThread, textsOf } from "#test/support/chat";
+import { advanceTo, bookJob } from "#test/support/jobs";
+import { addPhoto } from "#test/support/photos";
+import { openSocket } from "#test/support/socket";
+
+import { pickPhotos } from "./support/drafts.js";
+import { expect, test } from "./support/fixtures.js";
+import { openLivePhone } from "./support/live-phone.js";
+
+const chatOf = (request) => `/request/${request.id}/chat`;
+
+async function send(phone, text) {
+  await phone.enter("Message", text);
+  await phone.tapOn("Send");
+}
+
+test("check 11: the provider sees the trucker's message, and gets a message notification", async ({
+  world,
+  openPhone,
+}) => {
+  const { trucker, provider, request } = await bookJob(world);
+  const shop = await openLivePhone(openPhone, provider, `/request/${request.id}`);
+  const cab = await openPhone(trucker, `/request/${request.id}`);
+
+  await cab.tapOn("Chat");
+  await cab.sees("No messages yet");
+  await send(cab, "I'm just past the overpass.");
+
+  await expect(shop.control("Chat, 1 unread")).toBeVisible();
+  await shop.tapOn("Notification: Dana Reyes. I'm just past the overpass.");
+  await expect(shop.getByRole("log")).toContainText(
+    /Today.*I'm just past the overpass\.\d+:\d\d [AP]M/,
+  );
+  expect((await provider.get("/notifications")).items[0]).toMatchObject({
+    type: "message",
+    request_id: request.id,
+  });
+
+  await shop.tapOn("Send: On my way");
+  await expect(cab.getByRole("log")).toContainText("On my way");
+  await expect(cab.control(/^Notification:/)).toHaveCount(0);
+  await shop.tapOn("Back");
+  await expect(shop.control("Chat")).toBeVisible();
+});
+
+test("the outbox keeps text and a photo through lost signal and a restart, and a failure can be retried", async ({
+  world,
+  openPhone,
+}) => {
+  const { trucker, provider, request } = await bookJob(world);
+  const cab = await openLivePhone(openPhone, trucker, chatOf(request));
+  await cab.sees("No messages yet");
+
+  await cab.route("**/api/**", (route) => route.abort());
+  await cab.link.cut();
+  await send(cab, "Here's the tire");
+  await cab.tapOn("Add a photo");
+  await pickPhotos(cab, "Choose from library");
+  await cab.tapOn("Send photo");
+  await cab.enter("Message", "Half a thought");
+  await cab.goto(chatOf(request));
+  await cab.sees("Sends when you have signal");
+  await expect(cab.field("Message")).toHaveValue("Half a thought");
+
+  const error = { code: "internal", message: "Something went wrong on our end." };
+  await cab.route("**/photos", (route) => route.fulfill({ status: 500, json: { error } }), {
+    times: 1,
+  });
+  await cab.unroute("**/api/**");
+  cab.link.mend();
+  await cab.sees("Not sent. Something went wrong on our end.");
+  await cab.tapOn("Retry");
+
+  const shop = await openPhone(provider, chatOf(request));
+  await shop.tapOn("Photo from Dana Reyes");
+  await shop.sees("Pinch or double-tap to zoom");
+  expect(textsOf(await readThread(provider, request))).toEqual(["Here's the tire", null]);
+});
+
+test("the link goes silent without closing: the app notices, and three messages arrive once, in order", async ({
+  world,
+  openPhone,
+}) => {
+  const { trucker, provider, request } = await bookJob(world);
+  const shop = await openSocket(world, provider);
+  const cab = await openLivePhone(openPhone, trucker, chatOf(request), (page) =>
+    page.clock.install(),
+  );
+  await cab.sees("No messages yet");
+
+  cab.link.silence();
+  await shop.say(request, "Which exit?");
+  for (const text of ["One", "Two", "Three"]) await send(cab, text);
+  await cab.sees("Sending…");
+  await cab.clock.fastForward(10 * SECOND);
+
+  await expect(cab.getByRole("log")).toContainText("Which exit?");
+  await cab.doesNotSee(/^Send(ing|s)/);
+  await shop.next(({ text }) => text === "Three");
+  expect(textsOf(shop.all("message"))).toEqual(["Which exit?", "One", "Two", "Three"]);
+});
+
+test("200 mixed messages keep their order, and one that arrives while scrolled up moves nothing", async ({
+  world,
+  openPhone,
+}) => {
+  world.clock.advance(-DAY);
+  const { trucker, provider, request } = await bookJob(world);
+  const [theirCab, shop] = [await openSocket(world, trucker), await openSocket(world, provider)];
+  const { storage_key: image_key } = await addPhoto(provider, request, { kind: "chat" });
+  for (const [index, note] of numbered("Note", 200).entries()) {
+    if (index === 197) world.clock.reset();
+    if (index % 20 === 10) await shop.say(request, { image_key });
+    else
+      await (index % 3 ? shop : theirCab).say(
+        request,
+        `${note}.${" More words.".repeat(index % 7)}`,
+      );
+  }
+
+  const cab = await openLivePhone(openPhone, trucker, chatOf(request));
+  const log = cab.getByRole("log");
+  const notesInView = () =>
+    log.getByText(/^Note/).evaluateAll((notes) =>
+      notes
+        .map((note) => ({
+          number: parseInt(note.textContent.slice(5)),
+          top: note.getBoundingClientRect().top,
+        }))
+        .filter(({ top }) => top > 0 && top < 844)
+        .sort((a, b) => a.top - b.top),
+    );
+  await expect(cab.text("Note 200.")).toBeInViewport();
+  await cab.sees("Today");
+
+  const scrollUpTo = (target) =>
+    expect(async () => {
+      await cab.mouse.wheel(0, -1500);
+      await expect(target).toBeInViewport({ ratio: 1, timeout: 100 });
+    }).toPass({ intervals: [0] });
+
+  const heldPages = [];
+  await cab.route(/before=[\da-f]{8}/, (route) => heldPages.push(route), { times: 1 });
+  await log.hover();
+  await scrollUpTo(cab.getByLabel("Loading earlier messages"));
+  await expect(cab.text("Note 161.")).toBeInViewport();
+  await heldPages[0].continue();
+  await cab.sees("Note 160.");
+  await expect(cab.text("Note 163.")).toBeInViewport();
+
+  await scrollUpTo(cab.text("Yesterday"));
+  expect(await log.getByText(/^Note/).count()).toBeLessThan(60);
+  await expect
+    .poll(async () => (await notesInView()).slice(0, 5).map(({ number }) => number))
+    .toEqual([1, 2, 3, 4, 5]);
+  const before = await notesInView();
+
+  await shop.say(request, "Just pulled up");
+  await cab.sees("1 new message");
+  expect(await notesInView()).toEqual(before);
+
+  await cab.tapOn("1 new message");
+  await expect(cab.text("Just pulled up")).toBeInViewport();
+  await shop.say(request, "Behind the trailer");
+  await expect(cab.text("Behind the trailer")).toBeInViewport();
+
+  await log.hover();
+  await cab.mouse.wheel(0, -1500);
+  await cab.sees("Latest");
+  await send(cab, "Coming around");
+  await expect(cab.text("Coming around")).toBeInViewport();
+});
+
+test("a day after the job, the thread can be read but not added to", async ({
+  world,
+  openPhone,
+}) => {
+  world.clock.advance(-2 * DAY);
+  const job = await bookJob(world);
+  await (await openSocket(world, job.provider)).say(job.request, "Retorque after 50 miles");
+  await advanceTo(job, "completed");
+  world.clock.reset();
+
+  const cab = await openPhone(job.trucker, chatOf(job.request));
+
+  await cab.sees("Retorque after 50 miles");
+  await cab.sees("This chat closed a day after the job ended.");
+  await expect(cab.field("Message")).toHaveCount(0);
+});
