@@ -18,7 +18,10 @@ export async function openLivePhone(openPhone, person, path, prepare) {
 
     link.silence = () => [app, server].forEach((end) => end.onMessage(() => {}));
     link.mend = () => (link.isCut = false);
-    link.cut = () => (link.isCut = true) && app.close();
+    link.cut = () => {
+      link.isCut = true;
+      return app.close();
+    };
   }
 
   const phone = await openPhone(person, path, {

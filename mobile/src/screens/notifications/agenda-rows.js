@@ -26,7 +26,7 @@ const PENDING = {
   payment_failed: ({ service_label }, role) => ({
     icon: "credit-card",
     title: "Payment failed",
-    caption: dotted(service_label, role === "trucker" ? "Tap to pay again" : "Trucker notified"),
+    caption: dotted(service_label, role === "trucker" ? "Tap to pay again" : "Driver notified"),
     tone: "danger",
   }),
   lead: (lead) => ({
