@@ -2,12 +2,14 @@ import { StyleSheet } from "react-native";
 
 import { radius, space, tint } from "#src/design/tokens";
 
+import { useAnnouncement } from "./announce.js";
 import { Icon } from "./icon.js";
 import { Column, Row } from "./layout.js";
 import { Text } from "./text.js";
 
 /** A sentence that needs attention, on a tint of its meaning. `children` are its actions. */
 export function Notice({ tone = "amber", icon = "info", title, message, children }) {
+  useAnnouncement([title, message].filter(Boolean).join(". "));
   return (
     <Column
       role={tone === "danger" ? "alert" : "status"}

@@ -1,17 +1,18 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { createContext, use, useState } from "react";
-import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { RefreshControl, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, gradients, gutter, space } from "#src/design/tokens";
 
+import { FormScrollView } from "./form-scroll-view.js";
 import { Column } from "./layout.js";
 
 /** How much of the screen's foot the floating tab bar covers. */
 export const TabBarClearance = createContext(0);
 
-/** The gap that keeps things off the home bar. */
-export const useFootMargin = () => Math.max(useSafeAreaInsets().bottom, space.lg);
+/** The bottom margin: the safe-area inset, plus a gap above Android's navigation bar. */
+export const useFootMargin = () => Math.max(useSafeAreaInsets().bottom + space.xs, space.lg);
 
 /** The padding after which scrolled content clears both the home bar and the tab bar. */
 export const useFootClearance = () => useFootMargin() + use(TabBarClearance);
@@ -56,14 +57,13 @@ export function Screen({
     <LinearGradient colors={gradients.page} style={styles.fill}>
       {header && <Column style={styles.header}>{header}</Column>}
       {scroll ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

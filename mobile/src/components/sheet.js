@@ -1,30 +1,26 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, gutter, radius, space } from "#src/design/tokens";
 
 import { Button, IconButton } from "./button.js";
+import { FormScrollView } from "./form-scroll-view.js";
 import { Frost } from "./frost.js";
+import { KeyboardAvoider } from "./keyboard-avoider.js";
 import { Column, Row } from "./layout.js";
 import { ErrorNotice } from "./notice.js";
+import { Overlay } from "./overlay.js";
 import { useFootMargin } from "./screen.js";
 import { Text } from "./text.js";
 
-/** A panel over the foot of the screen. It is open for as long as it is rendered. */
+/** A bottom sheet. It is open while it is mounted. */
 export function Sheet({ title, onClose, footer, children }) {
   const paddingTop = useSafeAreaInsets().top + space.xl;
   const paddingBottom = useFootMargin();
 
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoider style={[styles.scrim, { paddingTop }]}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -39,17 +35,17 @@ export function Sheet({ title, onClose, footer, children }) {
             </Text>
             <IconButton icon="x" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.inset}>
+          <FormScrollView contentContainerStyle={styles.inset}>
             <Column>{children}</Column>
-          </ScrollView>
+          </FormScrollView>
           {footer && (
             <Column gap="xs" style={styles.inset}>
               {footer}
             </Column>
           )}
         </Column>
-      </KeyboardAvoidingView>
-    </Modal>
+      </KeyboardAvoider>
+    </Overlay>
   );
 }
 

@@ -1,16 +1,33 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 
 import { characterCount } from "@fourways/domain/schemas/fields";
 
 import { colors, radius, space, tint, touch, type } from "#src/design/tokens";
 
+import { useAnnouncement } from "./announce.js";
 import { Icon } from "./icon.js";
 import { Column, Row } from "./layout.js";
 import { Text } from "./text.js";
 
+// iOS derives the caret and a translucent highlight from `selectionColor`; Android paints it as is.
+const SELECTION_COLOR = Platform.OS === "android" ? tint("accent", 0.35) : colors.accent;
+
+export const ThemedTextInput = (props) => (
+  <TextInput
+    keyboardAppearance="dark"
+    maxFontSizeMultiplier={2}
+    placeholderTextColor={colors.muted}
+    cursorColor={colors.accent}
+    selectionColor={SELECTION_COLOR}
+    selectionHandleColor={colors.accent}
+    {...props}
+  />
+);
+
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="caption" tone="danger">
@@ -35,7 +52,7 @@ export function Field({ label, hint, error, children, ...column }) {
   );
 }
 
-/** `limit` shows a count without cutting what is typed or pasted. `trailing` sits inside the box. */
+/** `limit` shows a character count without truncating the value. `trailing` is inside the border. */
 export function TextField({
   label,
   hideLabel,
@@ -51,7 +68,7 @@ export function TextField({
   ...input
 }) {
   const [isFocused, setFocused] = useState(false);
-  const track = (focused, handler) => (event) => {
+  const createFocusHandler = (focused, handler) => (event) => {
     setFocused(focused);
     handler?.(event);
   };
@@ -63,14 +80,12 @@ export function TextField({
         <Row gap="xs">
           {icon && <Icon name={icon} tone="muted" />}
           {prefix && <Text tone="muted">{prefix}</Text>}
-          <TextInput
+          <ThemedTextInput
             aria-label={label}
-            keyboardAppearance="dark"
-            maxFontSizeMultiplier={2}
-            placeholderTextColor={colors.muted}
-            selectionColor={colors.accent}
-            onFocus={track(true, onFocus)}
-            onBlur={track(false, onBlur)}
+            // An iOS number pad has no return key; with a hint, it gets a toolbar button instead.
+            enterKeyHint={input.multiline ? undefined : "done"}
+            onFocus={createFocusHandler(true, onFocus)}
+            onBlur={createFocusHandler(false, onBlur)}
             style={[styles.input, input.multiline && styles.multiline]}
             {...input}
           />

@@ -1,17 +1,18 @@
 import { DAY, HOUR, MINUTE } from "@fourways/domain/time";
 
-const formatter = (options) => {
+const createFormatter = (options) => (time) => {
+  // Not cached: a DateTimeFormat keeps the time zone it was created in, and trucks cross zones.
   const intl = new Intl.DateTimeFormat("en-US", options);
   // Barlow has no glyph for the narrow space that some platforms put before AM and PM.
-  return (time) => intl.format(new Date(time)).replace(/\s/g, " ");
+  return intl.format(new Date(time)).replace(/\s/g, " ");
 };
 
 /** "2:41 AM" */
-export const formatClock = formatter({ hour: "numeric", minute: "2-digit" });
+export const formatClock = createFormatter({ hour: "numeric", minute: "2-digit" });
 /** "Jan 7" */
-export const formatDay = formatter({ month: "short", day: "numeric" });
+export const formatDay = createFormatter({ month: "short", day: "numeric" });
 /** "Fri" */
-export const formatWeekday = formatter({ weekday: "short" });
+export const formatWeekday = createFormatter({ weekday: "short" });
 
 export const isSameDay = (a, b) => new Date(a).toDateString() === new Date(b).toDateString();
 

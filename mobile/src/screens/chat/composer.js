@@ -1,14 +1,14 @@
 import { messageText } from "@fourways/domain/schemas/chat";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
-import { ScrollView, StyleSheet, TextInput } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { AccentFill } from "#src/components/accent-fill";
 import { Chip } from "#src/components/chip";
 import { Icon } from "#src/components/icon";
 import { Row } from "#src/components/layout";
 import { Tap } from "#src/components/tap";
-import { FieldError } from "#src/components/text-field";
+import { FieldError, ThemedTextInput } from "#src/components/text-field";
 import { colors, gutter, radius, space, tint, touch, type } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 import { queueMessage } from "#src/hooks/use-chat-outbox";
@@ -25,13 +25,13 @@ export function Composer({ request, onSent }) {
   useFormDraft(`chat/${request.id}`, form);
   const { data: text, error } = messageText.safeParse(value);
 
-  function send(content) {
+  function sendMessage(content) {
     queueMessage(request.id, content);
     onSent();
   }
 
-  function sendTyped() {
-    send({ text });
+  function sendText() {
+    sendMessage({ text });
     onChange("");
   }
 
@@ -51,28 +51,24 @@ export function Composer({ request, onSent }) {
               role="button"
               label={reply}
               spokenLabel={`Send: ${reply}`}
-              onPress={() => send({ text: reply })}
+              onPress={() => sendMessage({ text: reply })}
             />
           ))}
         </ScrollView>
       )}
       <Row gap="xs" align="flex-end">
-        <AttachPhotoButton onPick={(photo) => send({ photo })} />
-        <TextInput
+        <AttachPhotoButton onPick={(photo) => sendMessage({ photo })} />
+        <ThemedTextInput
           aria-label="Message"
           placeholder="Message"
           multiline
           value={value}
           onChangeText={onChange}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.muted}
-          selectionColor={colors.accent}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[styles.input, isFocused && styles.focused]}
         />
-        <Tap label="Send" disabled={!text} onPress={sendTyped} style={styles.send}>
+        <Tap label="Send" disabled={!text} onPress={sendText} style={styles.send}>
           {text ? <AccentFill /> : null}
           <Icon name="send" tone={text ? "ink" : "soft"} />
         </Tap>

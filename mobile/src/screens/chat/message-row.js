@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "#src/components/announce";
 import { Button } from "#src/components/button";
 import { Icon } from "#src/components/icon";
 import { Column, Row } from "#src/components/layout";
@@ -77,10 +78,12 @@ function Standing({ message: { seq, isOwn, created_at } }) {
 
 function Failure({ message }) {
   const drop = useDropMessage();
+  const errorText = `Not sent. ${message.failure}`;
+  useAnnouncement(errorText);
   return (
     <Column gap="none" align="flex-end" style={styles.standing}>
       <Text role="alert" variant="caption" tone="danger" align="right">
-        Not sent. {message.failure}
+        {errorText}
       </Text>
       <Row gap="lg">
         <Button label="Delete" icon="trash-2" variant="link" onPress={() => drop(message)} />

@@ -1,9 +1,10 @@
 import { SECOND } from "@fourways/domain/time";
 import { useEffect, useEffectEvent } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "#src/components/announce";
 import { Icon } from "#src/components/icon";
 import { Column } from "#src/components/layout";
 import { Tap } from "#src/components/tap";
@@ -12,22 +13,22 @@ import { colors, radius, space, touch } from "#src/design/tokens";
 
 import { NotificationBadge } from "./notification-badge.js";
 
-const SHOWN_FOR = 4 * SECOND;
+const DISPLAY_DURATION = 4 * SECOND;
 
 export function PushBanner({ notification, onOpen, onDismiss }) {
   const top = useSafeAreaInsets().top + space.xs;
-  const spoken = `${notification.title}. ${notification.body}`;
+  const announcement = `${notification.title}. ${notification.body}`;
+  useAnnouncement(announcement);
 
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spoken);
-    const timer = setTimeout(() => dismiss(), SHOWN_FOR);
+    const timer = setTimeout(() => dismiss(), DISPLAY_DURATION);
     return () => clearTimeout(timer);
-  }, [spoken]);
+  }, []);
 
   return (
     <Animated.View entering={FadeInUp.duration(180)} style={[styles.banner, { top }]}>
-      <Tap label={`Notification: ${spoken}`} onPress={onOpen} style={styles.news}>
+      <Tap label={`Notification: ${announcement}`} onPress={onOpen} style={styles.news}>
         <NotificationBadge notification={notification} />
         <Column gap="none" grow>
           <Text variant="heading" numberOfLines={2}>

@@ -1,11 +1,12 @@
 import { Zoomable } from "@likashefqet/react-native-image-zoom";
 import { useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "#src/components/button";
 import { Row } from "#src/components/layout";
+import { Overlay } from "#src/components/overlay";
 import { useFootMargin } from "#src/components/screen";
 import { Text } from "#src/components/text";
 import { colors, gutter, space, touch } from "#src/design/tokens";
@@ -25,35 +26,29 @@ export function photoName(photos, index) {
 
 /** Photos over the whole screen, with zoom. It is open for as long as it is rendered. */
 export function PhotoViewer({ photos, startAt = 0, onClose }) {
-  const [wanted, setWanted] = useState(startAt);
-  const [loads, setLoads] = useState({});
+  const [selectedIndex, setSelectedIndex] = useState(startAt);
+  const [loadStates, setLoadStates] = useState({});
   const padding = {
     paddingTop: useSafeAreaInsets().top + space.md,
     paddingBottom: useFootMargin(),
   };
 
-  const index = Math.min(wanted, photos.length - 1);
+  const index = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[index];
-  const report = (load) => () => setLoads((known) => ({ ...known, [index]: load }));
-  const turn = (step, icon, label) =>
+  const setLoadState = (state) => setLoadStates((states) => ({ ...states, [index]: state }));
+  const renderPageButton = (step, icon, label) =>
     photos.length > 1 && (
       <IconButton
         icon={icon}
         label={label}
         disabled={!photos[index + step]}
-        onPress={() => setWanted(index + step)}
+        onPress={() => setSelectedIndex(index + step)}
       />
     );
 
   return (
-    <Modal
-      aria-label="Photo viewer"
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      {/* On Android a Modal is a window of its own, outside the app's gesture root. */}
+    <Overlay label="Photo viewer" onClose={onClose}>
+      {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={[styles.page, padding]}>
         <Row style={styles.bar}>
           <Text role="heading" variant="section" grow>
@@ -69,20 +64,20 @@ export function PhotoViewer({ photos, startAt = 0, onClose }) {
               size="full"
               contentFit="contain"
               accessibilityLabel={photoName(photos, index)}
-              onLoad={report("shown")}
-              onError={report("failed")}
+              onLoad={() => setLoadState("shown")}
+              onError={() => setLoadState("failed")}
             />
           </Zoomable>
         </View>
         <Row style={styles.bar}>
-          {turn(-1, "chevron-left", "Previous photo")}
+          {renderPageButton(-1, "chevron-left", "Previous photo")}
           <Text variant="caption" align="center" grow>
-            {CAPTIONS[loads[index] ?? "loading"]}
+            {CAPTIONS[loadStates[index] ?? "loading"]}
           </Text>
-          {turn(1, "chevron-right", "Next photo")}
+          {renderPageButton(1, "chevron-right", "Next photo")}
         </Row>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

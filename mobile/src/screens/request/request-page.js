@@ -1,19 +1,19 @@
 import { STATUS_LABELS } from "@fourways/domain/lifecycle";
-import { AccessibilityInfo } from "react-native";
 
+import { announceMessage } from "#src/components/announce";
 import { Header } from "#src/components/header";
 import { LastUpdated } from "#src/components/last-updated";
 import { Screen } from "#src/components/screen";
 import { StatusPill } from "#src/components/status-pill";
 import { useStatusChange } from "#src/hooks/use-status-change";
 
-const announce = ({ service_label, status }) =>
-  AccessibilityInfo.announceForAccessibility(`${service_label}: ${STATUS_LABELS[status]}`);
+const announceStatus = ({ service_label, status }) =>
+  announceMessage(`${service_label}: ${STATUS_LABELS[status]}`);
 
 /** The frame that Request Detail, Lead Detail and Job Detail share. */
 export function RequestPage({ query, subtitle, badge, children, ...screen }) {
   const request = query.data;
-  useStatusChange(request, announce);
+  useStatusChange(request, announceStatus);
 
   return (
     <Screen

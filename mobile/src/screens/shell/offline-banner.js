@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { useAnnouncement } from "#src/components/announce";
 import { Icon } from "#src/components/icon";
 import { Row } from "#src/components/layout";
 import { Text } from "#src/components/text";
@@ -33,14 +34,17 @@ export function OfflineBanner() {
   );
 }
 
-const Banner = ({ icon, message }) => (
-  <Row role="status" aria-live="polite" gap="xs" justify="center" style={styles.banner}>
-    <Icon name={icon} tone="ink" size={18} />
-    <Text variant="label" tone="ink" maxFontSizeMultiplier={1.3} style={styles.message}>
-      {message}
-    </Text>
-  </Row>
-);
+function Banner({ icon, message }) {
+  useAnnouncement(message);
+  return (
+    <Row role="status" gap="xs" justify="center" style={styles.banner}>
+      <Icon name={icon} tone="ink" size={18} />
+      <Text variant="label" tone="ink" maxFontSizeMultiplier={1.3} style={styles.message}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: gutter, paddingVertical: space.xs, backgroundColor: colors.amber },

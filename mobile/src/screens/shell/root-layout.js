@@ -1,9 +1,11 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { KeyboardAvoider } from "#src/components/keyboard-avoider";
 import { ShowingCache } from "#src/components/last-updated";
+import { OverlayHost } from "#src/components/overlay";
 import { colors } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 import { useIsOffline } from "#src/hooks/use-connection";
@@ -14,6 +16,9 @@ import { LiveUpdates } from "./live-updates.js";
 import { OfflineBanner } from "./offline-banner.js";
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.page } };
+
+// iOS 26 enables the full-screen back gesture, which captures drags on the map and the slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 /** Which routes exist for whom. Anyone who lands on another is led back through the index. */
 const guardedRoutes = (user) => [
@@ -38,22 +43,24 @@ export function RootLayout() {
     <ThemeProvider value={THEME}>
       <ShowingCache value={isOffline}>
         <StatusBar style="light" />
-        <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop }]}>
-          <OfflineBanner />
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="index" />
-            {guardedRoutes(user).map(([isAllowed, names]) => (
-              <Stack.Protected key={names[0]} guard={Boolean(isAllowed)}>
-                {names.map((name) => (
-                  <Stack.Screen key={name} name={name} />
-                ))}
-              </Stack.Protected>
-            ))}
-          </Stack>
-          {user && <AccountSync />}
-          {user?.role && <LiveUpdates />}
-          {user?.role === "trucker" && <DraftSender />}
-        </KeyboardAvoidingView>
+        <OverlayHost>
+          <KeyboardAvoider style={[styles.page, { paddingTop }]}>
+            <OfflineBanner />
+            <Stack screenOptions={SCREEN_OPTIONS}>
+              <Stack.Screen name="index" />
+              {guardedRoutes(user).map(([isAllowed, names]) => (
+                <Stack.Protected key={names[0]} guard={Boolean(isAllowed)}>
+                  {names.map((name) => (
+                    <Stack.Screen key={name} name={name} />
+                  ))}
+                </Stack.Protected>
+              ))}
+            </Stack>
+            {user && <AccountSync />}
+            {user?.role && <LiveUpdates />}
+            {user?.role === "trucker" && <DraftSender />}
+          </KeyboardAvoider>
+        </OverlayHost>
       </ShowingCache>
     </ThemeProvider>
   );
