@@ -53,6 +53,16 @@ test("refunds that add up to the whole return the whole fee, and the request sta
   await assert.rejects(giveRefund(job, 1), { status: 409, code: "nothing_to_refund" });
 });
 
+test("a request's net_cents equals its earnings after a refund", async () => {
+  const job = await paidJob(world, { quote: { price_cents: 10_005 }, extras: [{}] });
+
+  await giveRefund(job, 5005);
+
+  const [earnings] = (await job.provider.get("/earnings")).items;
+  assert.equal(earnings.net_cents, 8550);
+  assert.equal((await reread(job.provider, job.request)).net_cents, 8550);
+});
+
 test("a refund takes from the newest capture first", async () => {
   const job = await paidJob(world, { extras: [{ amount_cents: 4800 }, { amount_cents: 1500 }] });
 

@@ -159,3 +159,19 @@ test("when only an extra fails to capture, only the extra is paid again", async 
     "captured 4500",
   ]);
 });
+
+test("a request's cards list each card that paid once, and no card that failed", async () => {
+  const job = await jobOnSite();
+  await addExtra(job);
+  await addCard(job.trucker, TEST_CARDS.captureFails);
+  await addExtra(job);
+  await advanceTo(job, "completed");
+
+  await addCard(job.trucker, TEST_CARDS.mastercard);
+  await collect(job.trucker, job.request);
+
+  assert.deepEqual((await reread(job.trucker, job.request)).cards, [
+    { brand: "Mastercard", last4: "4444" },
+    { brand: "Visa", last4: "4242" },
+  ]);
+});

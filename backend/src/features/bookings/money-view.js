@@ -7,9 +7,18 @@ import { extrasOfRequest } from "./extra-sql.js";
 
 const sumWhere = (condition) => sql`coalesce(sum(amount_cents) filter (where ${condition}), 0)`;
 
-const approvedCents = sumWhere(
-  sql`state in ('authorized', 'capturing', 'uncollected', 'captured', 'refunded')`,
-);
+const isApproved = sql`state in ('authorized', 'capturing', 'uncollected', 'captured', 'refunded')`;
+const approvedCents = sumWhere(isApproved);
+
+const netCents = sql`
+  coalesce(sum(amount_cents - platform_fee_cents) filter (where ${isApproved}), 0)
+  + (select coalesce(sum(net_cents), 0) from earning_entries
+     where request_id = r.id and kind = 'refund')`;
+
+const chargedCards = sql`coalesce(
+  jsonb_agg(distinct jsonb_build_object('brand', card_brand, 'last4', card_last4))
+    filter (where ${isApproved} and state <> 'uncollected' and card_last4 is not null),
+  '[]')`;
 
 /** What the job costs as it stands, before refunds. Null until a quote is accepted. */
 export const totalOfRequest = sql`case when r.provider_id is not null
@@ -36,7 +45,9 @@ export const moneyOfRequest = sql`(
     'captured_cents', ${sumWhere(sql`state in ('captured', 'refunded')`)},
     'due_cents', ${sumWhere(sql`state = 'uncollected'`)},
     'refunds', ${refundsOfRequest},
-    'refunded_cents', ${refundedOfRequest})
+    'refunded_cents', ${refundedOfRequest},
+    'net_cents', ${netCents},
+    'cards', ${chargedCards})
   from payments where request_id = r.id having count(*) > 0
 )`;
 
@@ -50,6 +61,8 @@ const NO_MONEY = {
   due_cents: 0,
   refunds: [],
   refunded_cents: 0,
+  net_cents: 0,
+  cards: [],
 };
 
 /** The money fields of a request's reply. `money` is null if there is none that the viewer may see. */

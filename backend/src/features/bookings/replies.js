@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { refundReply } from "#src/features/earnings/replies";
-import { paymentReply } from "#src/features/payments/replies";
+import { cardReply, paymentReply } from "#src/features/payments/replies";
 
 export const extraReply = z
   .strictObject({
@@ -25,4 +25,6 @@ export const moneyFields = {
   due_cents: z.int().describe("What failed to capture, for the trucker to pay again"),
   refunds: z.array(refundReply),
   refunded_cents: z.int(),
+  net_cents: z.int().describe("The provider's share of the total, after fees and refunds"),
+  cards: z.array(cardReply).describe("Each card that holds or paid part of the total"),
 };

@@ -1,9 +1,9 @@
 import { CURRENCY } from "@fourways/domain/money";
 import * as z from "zod";
 
-const card = z.strictObject({ brand: z.string(), last4: z.string() });
+export const cardReply = z.strictObject({ brand: z.string(), last4: z.string() });
 
-export const paymentMethodReply = card
+export const paymentMethodReply = cardReply
   .extend({ id: z.guid(), exp_month: z.int(), exp_year: z.int(), selected: z.boolean() })
   .meta({ id: "PaymentMethod" });
 
@@ -19,7 +19,7 @@ export const paymentReply = paymentOutcomeReply
     amount_cents: z.int().describe("The quote's price, or its callout fee once called off"),
     platform_fee_cents: z.int(),
     currency: z.literal(CURRENCY),
-    card: card.nullable(),
+    card: cardReply.nullable(),
     updated_at: z.iso.datetime(),
   })
   .meta({ id: "Payment" });

@@ -1,5 +1,9 @@
 /** "Visa •••• 4242" */
 export const cardName = ({ brand, last4 }) => `${brand} •••• ${last4}`;
 
-/** The same for a screen reader, which would read out each dot. */
+/** "Visa •••• 4242" or, for several `cards`, "2 cards". The receipt lists each. */
+export const formatCards = (cards) =>
+  cards.length === 1 ? cardName(cards[0]) : `${cards.length} cards`;
+
+/** `cardName` for a screen reader, which would read out each dot. */
 export const spokenCardName = ({ brand, last4 }) => `${brand} ending in ${last4}`;

@@ -1,5 +1,5 @@
 import { isRunning } from "@fourways/domain/lifecycle";
-import { FEE_PERCENT, formatMoney, netOf } from "@fourways/domain/money";
+import { FEE_PERCENT, formatMoney } from "@fourways/domain/money";
 import { router } from "expo-router";
 
 import { Button } from "#src/components/button";
@@ -7,16 +7,7 @@ import { ListRow, Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 import { useUser } from "#src/hooks/use-account";
 
-import { cardName } from "./card-text.js";
-
-const isApproved = (extra) => extra.status === "approved";
-
-/** The fee is rounded on each charge by itself: the quote or callout fee, and every extra. */
-function providerShare({ total_cents, extras }) {
-  const added = extras.filter(isApproved).map((extra) => extra.amount_cents);
-  const base = added.reduce((rest, cents) => rest - cents, total_cents);
-  return formatMoney([base, ...added].reduce((sum, cents) => sum + netOf(cents), 0));
-}
+import { formatCards } from "./card-text.js";
 
 function Failed({ request, isTrucker }) {
   const due = formatMoney(request.due_cents);
@@ -47,18 +38,18 @@ const Processing = ({ request, isTrucker }) => (
     caption={
       isTrucker
         ? `${formatMoney(request.total_cents)} is with your bank. There's nothing for you to do.`
-        : `You get ${providerShare(request)} when it clears`
+        : `You get ${formatMoney(request.net_cents)} when it clears`
     }
   />
 );
 
-function paidCaption(request, isTrucker) {
-  const { refunded_cents, payment, extras } = request;
-  if (refunded_cents > 0) return `${formatMoney(refunded_cents)} of it was refunded`;
-  if (!isTrucker) return `You earned ${providerShare(request)} after the ${FEE_PERCENT}% fee`;
-  // An extra can be on another card than the quote's. The receipt names each.
-  if (extras.some(isApproved)) return "The quote, plus the extra work you approved";
-  return payment.card && `Charged to ${cardName(payment.card)}`;
+function formatPaidCaption({ refunded_cents, net_cents, cards }, isTrucker) {
+  const refunded = refunded_cents > 0 && formatMoney(refunded_cents);
+  if (isTrucker) {
+    return refunded ? `${refunded} of it was refunded` : `Charged to ${formatCards(cards)}`;
+  }
+  const earned = `You earned ${formatMoney(net_cents)} after the ${FEE_PERCENT}% fee`;
+  return refunded ? `${earned} and ${refunded} refunded` : earned;
 }
 
 const Paid = ({ request, isTrucker }) => (
@@ -68,7 +59,7 @@ const Paid = ({ request, isTrucker }) => (
     icon="check"
     iconTone="success"
     title={`${formatMoney(request.captured_cents)} paid`}
-    caption={paidCaption(request, isTrucker)}
+    caption={formatPaidCaption(request, isTrucker)}
   />
 );
 
@@ -77,7 +68,7 @@ const Held = ({ request }) => (
     icon="lock"
     iconTone="success"
     title={`${formatMoney(request.held_cents)} is held`}
-    caption={`You get ${providerShare(request)} when it's done`}
+    caption={`You get ${formatMoney(request.net_cents)} when it's done`}
   />
 );
 

@@ -22,7 +22,7 @@ import { useIsOffline } from "#src/hooks/use-connection";
 import { useFormDraft } from "#src/hooks/use-form-draft";
 import { useRateProvider } from "#src/hooks/use-ratings";
 import { useRequest } from "#src/hooks/use-requests";
-import { cardName } from "#src/screens/payment/card-text";
+import { formatCards } from "#src/screens/payment/card-text";
 import { ReceiptRow } from "#src/screens/receipt/receipt-row";
 import { isGone, RequestFallback } from "#src/screens/request/request-fallback";
 
@@ -101,7 +101,7 @@ function PaidPage({ request, prompt, footer, children }) {
           Back on the road
         </Text>
         <Text tone="soft" align="center">
-          {formatMoney(request.captured_cents)} paid with {cardName(request.payment.card)}
+          {formatMoney(request.captured_cents)} paid with {formatCards(request.cards)}
         </Text>
       </Column>
       <Panel leading>

@@ -7,11 +7,12 @@ import { Panel } from "#src/components/panel";
 import { RatingPill } from "#src/components/pill";
 import { Text } from "#src/components/text";
 import { formatMoment } from "#src/design/format";
+import { formatCards } from "#src/screens/payment/card-text";
 
 import { ContactButtons } from "./contact-buttons.js";
 
 export function ProviderCard({ request }) {
-  const { provider, payment } = request;
+  const { provider, cards } = request;
   const arrival = request.timeline.find(({ status }) => status === "on_site");
 
   return (
@@ -34,7 +35,7 @@ export function ProviderCard({ request }) {
             icon="lock"
             iconTone="violet"
             value={formatMoney(request.total_cents)}
-            label={`Held on ${payment?.card?.brand ?? "your card"}`}
+            label={`Held on ${cards.length === 1 ? cards[0].brand : formatCards(cards)}`}
           />
         </Row>
       )}
