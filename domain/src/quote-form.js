@@ -4,7 +4,7 @@ import { PRICE_CENTS } from "./limits.js";
 import { linesTotal, parseMoney } from "./money.js";
 import { typedMoney } from "./schemas/fields.js";
 import { lineItemSchema, newQuoteSchema, RATE_CENTS } from "./schemas/quotes.js";
-import { presetQuantity } from "./service-types/presets.js";
+import { getPresetQuantity } from "./service-types/presets.js";
 
 // A quote as a provider types it: the API's fields, with every number still a string.
 
@@ -47,7 +47,7 @@ const lineAsTyped = ({ preset = null, label, unit = null, quantity, rate_cents }
   preset,
   label,
   unit,
-  quantity: String(quantity),
+  quantity: String(quantity ?? ""),
   rate_cents: asTyped(rate_cents),
 });
 
@@ -57,10 +57,16 @@ export function offerLines({ presets, answers, rates = {}, callout_fee_cents }) 
   const lines = presets.map((preset) => ({
     ...preset,
     preset: preset.key,
-    quantity: presetQuantity(preset, answers),
+    quantity: getPresetQuantity(preset, answers),
     rate_cents: rates[preset.key],
   }));
   return (callout_fee_cents ? [callout, ...lines] : lines).map(lineAsTyped);
+}
+
+/** Whether the typed `line` still has the straight-line miles of a place in `answers`. */
+export function hasStraightLineMiles(line, { presets, answers }) {
+  const preset = presets.find(({ key }) => key === line.preset);
+  return answers[preset?.quantity_from]?.miles === readQuantity(line.quantity);
 }
 
 /** Where the form starts: from the quote withdrawn on this request, or else the last of its type. */

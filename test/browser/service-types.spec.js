@@ -25,6 +25,7 @@ const JOBS = [
       ["Towed miles", "12", "8.50"],
     ],
     price: "$452.00",
+    warning: "Priced on straight-line miles",
   },
   {
     service: "Mechanical repair",
@@ -80,7 +81,7 @@ async function requestHelp(phone, { service, answers, fact }) {
   await phone.sees(fact);
 }
 
-async function quoteByLines(phone, { summary, fact, lines }) {
+async function quoteByLines(phone, { summary, fact, lines, warning }) {
   await phone.text(summary).click();
   await phone.sees(fact);
   for (const [preset, quantity, rate] of lines) {
@@ -90,6 +91,7 @@ async function quoteByLines(phone, { summary, fact, lines }) {
     await phone.enter(`${preset} rate`, rate);
   }
   await phone.tapOn("35 minutes");
+  if (warning) await phone.sees(warning);
   await phone.tapOn("Send quote");
   await phone.sees("Quote sent");
 }

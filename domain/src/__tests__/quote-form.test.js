@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { offerLines, quoteFormSchema, startingQuote } from "../quote-form.js";
+import { hasStraightLineMiles, offerLines, quoteFormSchema, startingQuote } from "../quote-form.js";
 
 const presets = [
   { key: "hookup", label: "Hookup" },
@@ -25,6 +25,23 @@ const problemsOf = (typed) =>
 test("a new quote repeats the last one's lines, with this job's miles and today's callout fee", () => {
   assert.equal(quoteFormSchema.parse(nextQuote(12_500)).price_cents, 12_500 + 30_000 + 10_625);
   assert.equal(quoteFormSchema.parse(nextQuote(null)).price_cents, 30_000 + 10_625);
+});
+
+test("a repeated tow quote cannot be sent without miles when the request has no destination", () => {
+  const offeredLines = offerLines({ presets, answers: {}, rates: { hookup: 30_000, miles: 850 } });
+
+  const typed = startingQuote({ lastQuote, offeredLines });
+
+  assert.deepEqual(problemsOf(typed), ["line_items.1.quantity"]);
+});
+
+test("only the unedited miles of a destination count as straight-line miles", () => {
+  const [hookup, miles] = nextQuote(null).line_items;
+  const source = { presets, answers: { destination: { miles: 12.5 } } };
+
+  assert.equal(hasStraightLineMiles(miles, source), true);
+  assert.equal(hasStraightLineMiles({ ...miles, quantity: "16" }, source), false);
+  assert.equal(hasStraightLineMiles(hookup, source), false);
 });
 
 test("one price and an arrival are read as typed", () => {

@@ -1,9 +1,13 @@
 import { MAX_LINE_QUANTITY } from "../limits.js";
 
-/** How many of a preset a quote starts with: a place's miles, the tires picked, a number, or one. */
-export function presetQuantity({ quantity_from }, answers) {
-  const answer = quantity_from && answers[quantity_from];
+/**
+ * A preset's initial quantity: the miles, item count or number that answers `quantity_from`. With
+ * no answer a count is 1, but a quantity in a `unit` is null, since "1 mi" would underprice a tow.
+ */
+export function getPresetQuantity({ quantity_from, unit }, answers) {
+  if (!quantity_from) return 1;
+  const answer = answers[quantity_from];
   const amount = Array.isArray(answer) ? answer.length : (answer?.miles ?? answer);
-  if (typeof amount !== "number" || amount < 0.01) return 1;
+  if (typeof amount !== "number" || amount < 0.01) return unit ? null : 1;
   return Math.min(Number(amount.toFixed(2)), MAX_LINE_QUANTITY);
 }

@@ -7,7 +7,7 @@ import { newRequestSchema } from "../../schemas/requests.js";
 import { readAnswers } from "../answers.js";
 import { directionsAt } from "../directions.js";
 import { WHEELS } from "../kinds/wheels.js";
-import { presetQuantity } from "../presets.js";
+import { getPresetQuantity } from "../presets.js";
 import { descriptionOf, factsOf, summaryOf } from "../read-back.js";
 import { STARTING_TYPES } from "../starting-types.js";
 
@@ -131,12 +131,13 @@ test("a question of an unknown kind is skipped, with those that depend on it", (
 
 test("a quote starts from the miles, tires and gallons that were asked for", () => {
   const quantities = (type, given) =>
-    type.presets.map((preset) => presetQuantity(preset, clean(type, given)));
+    type.presets.map((preset) => getPresetQuantity(preset, clean(type, given)));
 
   assert.deepEqual(quantities(towing, { destination: { ...DAVENPORT, miles: 1 } }), [1, 12, 1, 1]);
   assert.deepEqual(quantities(tire, { positions: ["steer_left", "steer_right"] }), [2, 2, 2, 2]);
   assert.deepEqual(quantities(other, { problem: "fuel", gallons: 2.5 }), [1, 2.5]);
-  assert.deepEqual(quantities(other, {}), [1, 1]);
+  assert.deepEqual(quantities(other, {}), [1, null]);
+  assert.deepEqual(quantities(tire, {}), [1, 1, 1, 1]);
 });
 
 test("only a main interstate narrows the directions", () => {

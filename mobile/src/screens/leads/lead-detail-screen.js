@@ -1,3 +1,4 @@
+import { hasStraightLineMiles } from "@fourways/domain/quote-form";
 import { useRef, useState } from "react";
 
 import { Button } from "#src/components/button";
@@ -33,10 +34,12 @@ export function LeadDetailScreen({ query, ...pricing }) {
 function UnquotedLead({ query, presets, lastQuote }) {
   const { form, offeredLines, submit } = useQuoteForm({ request: query.data, presets, lastQuote });
   const scrollRef = useRef(null);
+  const { answers } = query.data;
+  const isStraightLine = (line) => hasStraightLineMiles(line, { presets, answers });
   const footer = (
     <>
       <ErrorNotice error={form.formState.errors.root} />
-      <QuoteRecap control={form.control} />
+      <QuoteRecap control={form.control} isStraightLine={isStraightLine} />
       <Button
         label="Send quote"
         icon="send"
@@ -48,7 +51,12 @@ function UnquotedLead({ query, presets, lastQuote }) {
   );
   return (
     <LeadPage query={query} footer={footer} scrollRef={scrollRef}>
-      <QuoteBuilder scrollRef={scrollRef} control={form.control} offeredLines={offeredLines} />
+      <QuoteBuilder
+        scrollRef={scrollRef}
+        control={form.control}
+        offeredLines={offeredLines}
+        isStraightLine={isStraightLine}
+      />
     </LeadPage>
   );
 }

@@ -14,7 +14,7 @@ import { FormField, MoneyField } from "#src/components/text-field";
 import { space, touch } from "#src/design/tokens";
 
 /** A line reads as it will on the quote, and opens for editing. One that lacks something stays open. */
-export function LineEditor({ control, index, onRemove }) {
+export function LineEditor({ control, index, isStraightLine, onRemove }) {
   const name = `line_items.${index}`;
   const typed = useWatch({ control, name });
   const line = readLine(typed);
@@ -41,6 +41,11 @@ export function LineEditor({ control, index, onRemove }) {
         </Column>
         <Icon name={isOpen ? "chevron-up" : "pencil"} tone="muted" size={16} />
       </Tap>
+      {isStraightLine(typed) && (
+        <Text variant="caption" tone="amber" style={styles.fields}>
+          Measured in a straight line. The road is longer, so enter the miles you&apos;ll drive.
+        </Text>
+      )}
       {isOpen && (
         <Column gap="xs" style={styles.fields}>
           {!typed.preset && (

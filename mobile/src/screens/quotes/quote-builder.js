@@ -20,7 +20,7 @@ import { LineEditor } from "./line-editor.js";
 import { calloutTerms, netTerms, PriceRow } from "./quote-terms.js";
 
 /** One price, or lines that add up to it; then the arrival and a note. */
-export function QuoteBuilder({ control, offeredLines, scrollRef }) {
+export function QuoteBuilder({ control, offeredLines, isStraightLine, scrollRef }) {
   const { fields: lines, append, remove } = useFieldArray({ control, name: "line_items" });
   const [isAdding, setAdding] = useState(false);
   const { errors } = useFormState({ control });
@@ -73,6 +73,7 @@ export function QuoteBuilder({ control, offeredLines, scrollRef }) {
                   key={line.id}
                   control={control}
                   index={index}
+                  isStraightLine={isStraightLine}
                   onRemove={() => remove(index)}
                 />
               ))}
@@ -100,12 +101,18 @@ export function QuoteBuilder({ control, offeredLines, scrollRef }) {
 }
 
 /** Sits by the Send button, since a filled-in price or arrival can be scrolled out of sight. */
-export function QuoteRecap({ control }) {
-  const { data: quote } = quoteFormSchema.safeParse(useWatch({ control }));
+export function QuoteRecap({ control, isStraightLine }) {
+  const values = useWatch({ control });
+  const { data: quote } = quoteFormSchema.safeParse(values);
   if (!quote) return null;
   return (
     <Text variant="label" tone="soft" align="center">
       {formatMoney(quote.price_cents)} firm, arriving in {formatMinutes(quote.eta_minutes)}
+      {values.line_items.some(isStraightLine) && (
+        <Text variant="label" tone="amber">
+          {"\nPriced on straight-line miles"}
+        </Text>
+      )}
     </Text>
   );
 }
