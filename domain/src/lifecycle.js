@@ -51,6 +51,9 @@ export const stepTo = (status) => PROVIDER_STEPS.find((step) => TRANSITIONS[step
 export const stepFrom = (status) =>
   PROVIDER_STEPS.find((step) => TRANSITIONS[step].from.includes(status));
 
+export const getAcceptedQuote = ({ quotes, accepted_quote_id }) =>
+  quotes.find((quote) => quote.id === accepted_quote_id);
+
 /** What the trucker pays when `action` ends a job that was booked on `quote`. */
 export const endingFee = (action, quote) =>
   TRANSITIONS[action].chargesCallout ? quote.callout_fee_cents : 0;

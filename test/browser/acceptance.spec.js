@@ -103,6 +103,7 @@ test("check 6: the trucker's timeline follows each step to paid", async ({ world
   await phone.sees("How did they do?");
   await phone.tapOn("Back");
   for (const step of ["Done", "Paid"]) await reaches(phone, step);
+  await expect(shop.control("Directions")).toHaveCount(0);
   expect(await reread(trucker, request)).toMatchObject({
     status: "paid",
     payment: { status: "captured" },

@@ -1,4 +1,4 @@
-import { endingFee } from "@fourways/domain/lifecycle";
+import { endingFee, getAcceptedQuote } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 
 import { dotted, formatMoment } from "#src/design/format";
@@ -38,7 +38,6 @@ const WORDS = {
 
 /** What ending `request` by `action` costs, and the words that ask about it. */
 export function endingTerms(action, request) {
-  const booked = request.quotes.find((quote) => quote.id === request.accepted_quote_id);
-  const feeCents = endingFee(action, booked);
+  const feeCents = endingFee(action, getAcceptedQuote(request));
   return { feeCents, ...WORDS[action](request, feeCents > 0 && formatMoney(feeCents)) };
 }

@@ -15,6 +15,7 @@ import { EndedCard } from "#src/screens/endings/ended-card";
 import { ExtraWork } from "#src/screens/extras/extra-work";
 import { PaymentStanding } from "#src/screens/payment/payment-standing";
 import { MapCard } from "#src/screens/places/map-card";
+import { AcceptedQuote } from "#src/screens/quotes/accepted-quote";
 import { ContactButtons } from "#src/screens/request/contact-buttons";
 import { JobRecords } from "#src/screens/request/job-records";
 import { baseMarker, truckMarker } from "#src/screens/request/markers";
@@ -55,6 +56,7 @@ export function JobDetailScreen({ query }) {
         <UrgencyPill request={request} />
       </SectionTitle>
       <RequestFacts request={request} />
+      <AcceptedQuote request={request} />
       {!isOnTheWay && <MapCard markers={[truckMarker(request)]} height={150} />}
       <EndJobButtons request={request} />
       <SupportRow />
@@ -64,6 +66,18 @@ export function JobDetailScreen({ query }) {
 
 function TruckCard({ request }) {
   const { headline, detail } = describePlace(request);
+  const { display_name, phone } = request.trucker;
+  const contactButtons = <ContactButtons request={request} name={display_name} phone={phone} />;
+
+  if (!isRunning(request.status)) {
+    return (
+      <Panel>
+        <Summary title={headline} caption={detail}>
+          {contactButtons}
+        </Summary>
+      </Panel>
+    );
+  }
   return (
     <Panel leading>
       <Summary title={headline} caption={detail} />
@@ -76,11 +90,7 @@ function TruckCard({ request }) {
           grow
           onPress={() => openDirections(request)}
         />
-        <ContactButtons
-          request={request}
-          name={request.trucker.display_name}
-          phone={request.trucker.phone}
-        />
+        {contactButtons}
       </Row>
     </Panel>
   );

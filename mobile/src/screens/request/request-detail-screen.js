@@ -14,6 +14,7 @@ import { PostAgainButton } from "#src/screens/new-request/post-again-button";
 import { PushPrompt } from "#src/screens/notifications/push-prompt";
 import { PaymentStanding } from "#src/screens/payment/payment-standing";
 import { MapCard } from "#src/screens/places/map-card";
+import { AcceptedQuote } from "#src/screens/quotes/accepted-quote";
 import { QuoteList } from "#src/screens/quotes/quote-list";
 import { SupportRow } from "#src/screens/settings/support-row";
 
@@ -69,6 +70,7 @@ export function RequestDetailScreen({ query }) {
         <UrgencyPill request={request} />
       </SectionTitle>
       <RequestFacts request={request} withPlace />
+      <AcceptedQuote request={request} />
       <SupportRow />
     </RequestPage>
   );
