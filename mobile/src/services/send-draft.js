@@ -1,3 +1,4 @@
+import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import { milesBetween } from "@fourways/domain/geo";
 import { SECOND } from "@fourways/domain/time";
 
@@ -9,7 +10,6 @@ import { uploadPhoto } from "./upload-photo.js";
 
 const DROPS_ALLOWED = 2;
 const FIX_PATIENCE = 5 * SECOND;
-const METERS_IN_A_MILE = 1609.344;
 
 /**
  * Carries the draft to the server, one task at a time, and calls `onSaved(request, { isEarlier })`.

@@ -8,6 +8,7 @@ import { forgetNotifications } from "#src/features/notifications/notification-sq
 import { forgetPaymentMethods } from "#src/features/payments/payment-methods";
 import { forgetPhotos } from "#src/features/photos/clear-photos";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
+import { drainInBatches } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
 import { conflict } from "#src/platform/errors";
 import { closeSockets } from "#src/platform/socket";
@@ -70,12 +71,13 @@ export const deleteAccount = (context, user) =>
     closeSockets(tx, { userId: user.id });
   });
 
-/** Catches what was written by calls that were under way while an account was being deleted. */
-export async function eraseAgain(context) {
-  const erased = await transact(context, async (tx) => {
-    const user = await claimUserToErase(tx.db, tx.clock.now());
-    if (user) await erase(tx, user.id);
-    return user;
-  });
-  if (erased) await eraseAgain(context);
-}
+/** Erases what in-flight requests wrote after an account's deletion, one account per transaction. */
+export const repeatErasures = (context) =>
+  drainInBatches(1, () =>
+    transact(context, async (tx) => {
+      const user = await claimUserToErase(tx.db, tx.clock.now());
+      if (!user) return 0;
+      await erase(tx, user.id);
+      return 1;
+    }),
+  );

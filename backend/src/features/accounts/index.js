@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from "@fourways/domain/time";
 
-import { eraseAgain } from "./delete-account.js";
+import { repeatErasures } from "./delete-account.js";
 import { routes } from "./routes.js";
 import { deleteLapsedSessions } from "./session-sql.js";
 import { deleteLapsedCodes, deleteLapsedQuotas } from "./sign-in-sql.js";
@@ -15,6 +15,6 @@ export const accounts = {
   routes,
   sweeps: [
     { name: "clear lapsed sign-ins", every: HOUR, run: clearLapsedSignIns },
-    { name: "erase deleted accounts again", every: MINUTE, run: eraseAgain },
+    { name: "erase deleted accounts again", every: MINUTE, run: repeatErasures },
   ],
 };

@@ -2,23 +2,22 @@ import { movePaymentsOf } from "#src/features/payments/payment-state";
 import { closePendingQuotes } from "#src/features/quotes/quote-state";
 import { lockLapsedRequests } from "#src/features/requests/request-sql";
 import { moveRequest } from "#src/features/requests/request-state";
+import { drainInBatches } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
 
 import { authorsOf, nameOfJob, tell } from "./announce.js";
 
-const BATCH = 50;
+const BATCH_SIZE = 50;
 
 /** Records the expiries that every read already shows, and tells the people concerned. */
-export async function expireRequests(context) {
-  let expired;
-  do {
-    expired = await transact(context, async (tx) => {
-      const lapsed = await lockLapsedRequests(tx.db, tx.clock.now(), BATCH);
-      for (const request of lapsed) await expire(tx, request);
-      return lapsed.length;
-    });
-  } while (expired === BATCH);
-}
+export const expireRequests = (context) =>
+  drainInBatches(BATCH_SIZE, (limit) =>
+    transact(context, async (tx) => {
+      const requests = await lockLapsedRequests(tx.db, tx.clock.now(), limit);
+      for (const request of requests) await expire(tx, request);
+      return requests.length;
+    }),
+  );
 
 async function expire(tx, request) {
   await moveRequest(tx, request, "expire", { updated_at: request.expires_at });

@@ -1,11 +1,12 @@
 import { findPaymentsToCheck } from "#src/features/payments/payment-sql";
 import { checkLater, movePayment } from "#src/features/payments/payment-state";
 import { UNKNOWN } from "#src/features/payments/processor";
+import { drainInBatches } from "#src/platform/batches";
 
 import { capturePayment, releaseUncollected } from "./capture-payment.js";
 import { voidPayment } from "./void-payment.js";
 
-const BATCH = 50;
+const BATCH_SIZE = 50;
 
 /** What finishes a payment in each unfinished state. Any of them can safely run twice at once. */
 const NEXT_STEP = {
@@ -41,9 +42,9 @@ export const settlePayments = (context, payments) =>
 /** Finishes whatever a crash or a timeout left between the steps. */
 export async function sweepPayments(context) {
   const startedAt = context.clock.now();
-  let due;
-  do {
-    due = await findPaymentsToCheck(context.db, startedAt, BATCH);
+  await drainInBatches(BATCH_SIZE, async (limit) => {
+    const due = await findPaymentsToCheck(context.db, startedAt, limit);
     await settlePayments(context, due);
-  } while (due.length === BATCH);
+    return due.length;
+  });
 }

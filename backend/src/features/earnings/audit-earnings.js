@@ -2,13 +2,13 @@ import { formatMoney } from "@fourways/domain/money";
 import { after, DAY, hasPassed } from "@fourways/domain/time";
 
 import { askProcessor } from "#src/features/payments/processor";
+import { forEachRow } from "#src/platform/batches";
 
 import {
   selectMiscreditedPayments,
   selectPayoutsToCompare,
   selectStrandedBalances,
 } from "./audit-sql.js";
-import { forEachRow } from "./batches.js";
 import { selectPendingRefunds } from "./refund-sql.js";
 
 // A bank can send a payout back weeks after taking it.

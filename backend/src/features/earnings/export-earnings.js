@@ -3,7 +3,8 @@ import { pipeline } from "node:stream/promises";
 import { monthOf, PAYOUT_STATUS_LABELS } from "@fourways/domain/earnings";
 import { stringify } from "csv-stringify";
 
-import { batchesOf } from "./batches.js";
+import { batchesOf } from "#src/platform/batches";
+
 import { datesIn, daysOfMonth, spanOfDays, spanOfYear } from "./calendar.js";
 import { selectJobsForExport } from "./job-earnings-sql.js";
 

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { MAX_REFUNDS, splitRefund, sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 
+import { announceChange } from "#src/features/bookings/announce";
 import { lockOwnRequest, lockRequest } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 import { conflict, invalid, notFound, paymentRefused } from "#src/platform/errors";
@@ -10,7 +11,7 @@ import { assertReplay, hashBody } from "#src/platform/replay";
 
 import { lockBalance } from "./balance-sql.js";
 import { debitRefundPart } from "./entry-sql.js";
-import { announceRefunds, failureOf } from "./refund-news.js";
+import { failureOf } from "./refund-news.js";
 import {
   countRefunds,
   findRefundOrigin,
@@ -71,7 +72,7 @@ async function openRefund(tx, { provider, requestId, id }, body) {
   const parts = await insertRefund(db, refund, planned);
   if (parts.length === 0) throw notFound("refund");
   for (const part of parts) await debitRefundPart(db, request, part, created_at);
-  announceRefunds(tx, request);
+  announceChange(tx, request);
 }
 
 function planParts(captures, amountCents) {

@@ -19,13 +19,6 @@ export function failureOf(refund) {
   return `The card's bank refused a refund of ${formatMoney(failed)}. ${outcome}`;
 }
 
-export const announceRefunds = ({ events }, request) =>
-  events.publish(partiesOf(request), {
-    type: "status",
-    request_id: request.id,
-    status: request.status,
-  });
-
 /** Tells the parties how a refund ended, once every part of it has an outcome. */
 export async function notifyOfRefund(tx, request, refund) {
   const tell = (to, title, body) =>

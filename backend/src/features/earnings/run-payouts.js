@@ -1,10 +1,10 @@
 import { nextPayoutAfter } from "@fourways/domain/earnings";
 
 import { askProcessor } from "#src/features/payments/processor";
+import { forEachRow } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
 
 import { lockBalance } from "./balance-sql.js";
-import { forEachRow } from "./batches.js";
 import { checkReadiness } from "./payout-account.js";
 import {
   insertPayoutOfBalance,

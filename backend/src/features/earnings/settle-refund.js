@@ -1,11 +1,12 @@
+import { announceChange } from "#src/features/bookings/announce";
 import { movePayment } from "#src/features/payments/payment-state";
 import { askProcessor } from "#src/features/payments/processor";
 import { lockRequest } from "#src/features/requests/request-state";
+import { forEachRow } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
 
-import { forEachRow } from "./batches.js";
 import { creditRefundPart } from "./entry-sql.js";
-import { announceRefunds, notifyOfRefund } from "./refund-news.js";
+import { notifyOfRefund } from "./refund-news.js";
 import {
   findEmptiedPayment,
   selectPendingRefunds,
@@ -53,7 +54,7 @@ async function recordOutcome(tx, { id, request_id }, part, outcome) {
     if (emptied) await movePayment(tx, emptied, "refunded");
   }
 
-  announceRefunds(tx, request);
+  announceChange(tx, request);
   const refund = await selectRefund(db, id);
   if (!refund.parts.some(isPending)) await notifyOfRefund(tx, request, refund);
 }

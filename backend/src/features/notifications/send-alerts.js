@@ -1,12 +1,13 @@
 import { asOf } from "@fourways/domain/lifecycle";
 import { after, HOUR, MINUTE } from "@fourways/domain/time";
 
+import { drainInBatches } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
 import { openChannels, sendTo } from "#src/platform/messengers";
 
 import { countTry, deleteAlerts, lockAlertQueue, lockDueAlerts, markSent } from "./alert-sql.js";
 
-const BATCH = 50;
+const BATCH_SIZE = 50;
 const MAX_TRIES = 10;
 const RETRY_AFTER = MINUTE;
 // Leads are counted apart, so that a busy night cannot crowd out word of a provider's own job.
@@ -14,19 +15,18 @@ const HOURLY_CAP = 10;
 const ONLY_WHILE_OPEN = ["new_lead", "quote_received"];
 
 /** Texts or emails each urgent notification that no open app took in time. */
-export async function sendAlerts(context) {
-  for (let isMore = true; isMore;) {
+export const sendAlerts = (context) =>
+  drainInBatches(BATCH_SIZE, async () => {
     const { due, chosen } = await transact(context, (tx) => claimAlerts(tx, openChannels(context)));
     await Promise.all(chosen.map((alert) => send(context, alert)));
-    isMore = due.length === BATCH;
-  }
-}
+    return due.length;
+  });
 
 // The next try is booked before this one is made, so a failure or a crash needs no further write.
 async function claimAlerts({ db, clock, config }, channels) {
   const now = clock.now();
   await lockAlertQueue(db);
-  const due = await lockDueAlerts(db, now, BATCH);
+  const due = await lockDueAlerts(db, now, BATCH_SIZE);
   if (due.length === 0) return { due, chosen: [] };
 
   const wanted = due.filter((alert) => channels.includes(alert.channel) && isStillNews(alert, now));

@@ -1,6 +1,7 @@
+import { chatState } from "@fourways/domain/chat";
 import { asOf, RUNNING_STATUSES } from "@fourways/domain/lifecycle";
-import { CHAT_STAYS_OPEN, MAX_REQUEST_PHOTOS } from "@fourways/domain/limits";
-import { after, DAY, hasPassed, SECOND } from "@fourways/domain/time";
+import { MAX_REQUEST_PHOTOS } from "@fourways/domain/limits";
+import { after, DAY, SECOND } from "@fourways/domain/time";
 
 import { selectRequest } from "#src/features/requests/request-sql";
 import { notInThisState, partiesOf } from "#src/features/requests/request-state";
@@ -27,8 +28,7 @@ const KINDS = {
     whenFull: "This job already has its final photo.",
   },
   chat: {
-    isOpen: ({ provider_id, ended_at }, now) =>
-      provider_id && !(ended_at && hasPassed(after(ended_at, CHAT_STAYS_OPEN), now)),
+    isOpen: (request, now) => chatState(request, now) === "open",
     limit: (config) => CHAT_IMAGES_FOR_EACH_PARTY * config.rateLimitFactor,
     whenFull: "This chat has no room for more photos.",
   },

@@ -21,3 +21,12 @@ export async function forEachRow(select, work) {
   }
   if (failures.length > 0) throw failures[0];
 }
+
+/**
+ * Repeats `processBatch(batchSize)`, which resolves to its row count, until a batch is not full.
+ * For work that removes its rows from the query that selects them, and so needs no cursor.
+ */
+export async function drainInBatches(batchSize, processBatch) {
+  let rowCount = batchSize;
+  while (rowCount === batchSize) rowCount = await processBatch(batchSize);
+}
