@@ -4,7 +4,7 @@ import { STEP_STATUSES } from "../lifecycle.js";
 import { NOTE_LENGTH, PRICE_CENTS } from "../limits.js";
 import { cents, id, optionalText, text } from "./fields.js";
 
-export const EXTRA_DESCRIPTION_LENGTH = { min: 1, max: NOTE_LENGTH.max };
+const EXTRA_DESCRIPTION_LENGTH = { min: 1, max: NOTE_LENGTH.max };
 export const MAX_EXTRAS = 20;
 
 export const acceptSchema = z.object({ quote_id: id });

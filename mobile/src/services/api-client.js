@@ -12,7 +12,7 @@ const NO_ANSWER = {
 };
 
 /** A failed call. A `status` of 0 means that our API gave no answer, so a write may have happened. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(status, { message, ...details }) {
     super(message);
     Object.assign(this, details, { status });
