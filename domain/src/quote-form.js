@@ -4,12 +4,11 @@ import { PRICE_CENTS } from "./limits.js";
 import { linesTotal, parseMoney } from "./money.js";
 import { typedMoney } from "./schemas/fields.js";
 import { lineItemSchema, newQuoteSchema, RATE_CENTS } from "./schemas/quotes.js";
-import { getPresetQuantity } from "./service-types/presets.js";
+import { CALLOUT_PRESET, getPresetQuantity } from "./service-types/presets.js";
 
 // A quote as a provider types it: the API's fields, with every number still a string.
 
-const CALLOUT = "callout";
-export const isCallout = (line) => line.preset === CALLOUT;
+export const isCallout = (line) => line.preset === CALLOUT_PRESET.key;
 export const BLANK_LINE = { preset: null, label: "", quantity: "1", unit: null, rate_cents: "" };
 
 // A quantity is written as dollars are, with a period and two decimals at most.
@@ -53,7 +52,8 @@ const lineAsTyped = ({ preset = null, label, unit = null, quantity, rate_cents }
 
 /** The lines that one tap adds: quantities from the trucker's answers, at the last-used rates. */
 export function offerLines({ presets, answers, rates = {}, callout_fee_cents }) {
-  const callout = { preset: CALLOUT, label: "Callout", quantity: 1, rate_cents: callout_fee_cents };
+  const { key, label } = CALLOUT_PRESET;
+  const callout = { preset: key, label, quantity: 1, rate_cents: callout_fee_cents };
   const lines = presets.map((preset) => ({
     ...preset,
     preset: preset.key,

@@ -7,7 +7,7 @@ import { DAY, MINUTE } from "@fourways/domain/time";
 
 import { worldForFile } from "#test/support/api-world";
 import { chargesOf, operator, sweepAfter } from "#test/support/books";
-import { setUpPayouts } from "#test/support/earnings";
+import { paidJob, setUpPayouts } from "#test/support/earnings";
 import { accept, advanceTo, bookJob, cancel, quotedJob } from "#test/support/jobs";
 import { addPhoto, storedPhotos } from "#test/support/photos";
 import { reread } from "#test/support/requests";
@@ -123,6 +123,28 @@ test("nothing personal is left of a provider, whose earnings are still paid out"
       sql`select sum(amount_cents) from payouts where provider_id = ${provider.id}`,
     ),
     { sum: 18_000 },
+  );
+});
+
+test("a provider's line item and extra texts are erased, and the receipt keeps their amounts", async () => {
+  const line_items = [
+    { preset: "callout", label: "vvCallout", rate_cents: 5000 },
+    { preset: "tire", label: "vvTire", quantity: 2, rate_cents: 9000 },
+    { preset: "vv_preset", label: "vvLabel", quantity: 2, unit: "vvUnit", rate_cents: 1000 },
+  ];
+  const job = await paidJob(world, {
+    request: { service_type: "tire" },
+    quote: { price_cents: 25_000, line_items },
+    extras: [{ description: "vvExtra", amount_cents: 4500 }],
+  });
+
+  const texts = ["vvCallout", "vvTire", "vv_preset", "vvLabel", "vvUnit", "vvExtra"];
+  await assertErased(job.provider, texts);
+
+  const { lines } = await job.trucker.get(`/requests/${job.request.id}/receipt.json`);
+  assert.deepEqual(
+    lines.map(({ label, value }) => `${label}: ${value}`),
+    ["Callout: $50.00", "Tire: $180.00", "Line item: $20.00", "Extra work: $45.00"],
   );
 });
 

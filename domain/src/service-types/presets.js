@@ -1,5 +1,8 @@
 import { MAX_LINE_QUANTITY } from "../limits.js";
 
+/** Offered for every service type, to a provider who has a callout fee. */
+export const CALLOUT_PRESET = { key: "callout", label: "Callout" };
+
 /**
  * A preset's initial quantity: the miles, item count or number that answers `quantity_from`. With
  * no answer a count is 1, but a quantity in a `unit` is null, since "1 mi" would underprice a tow.

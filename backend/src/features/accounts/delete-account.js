@@ -21,14 +21,21 @@ import {
   selectOpenRequests,
   selectUnfinished,
 } from "./deletion-sql.js";
-import { forgetComments, forgetProfile, forgetQuotes, forgetRequests } from "./erase-sql.js";
+import {
+  anonymizeExtras,
+  anonymizeQuotes,
+  forgetComments,
+  forgetProfile,
+  forgetRequests,
+} from "./erase-sql.js";
 
 const LONGEST_CALL = MINUTE;
 
 // Each is safe to repeat.
 const ERASERS = [
   forgetRequests,
-  forgetQuotes,
+  anonymizeQuotes,
+  anonymizeExtras,
   forgetComments,
   forgetPhotos,
   forgetMessages,

@@ -1,3 +1,6 @@
+import { ENTRY_LABELS } from "@fourways/domain/earnings";
+import { CALLOUT_PRESET } from "@fourways/domain/service-types/presets";
+
 import { sql } from "#src/platform/database";
 
 import { isPartyTo } from "./deletion-sql.js";
@@ -18,18 +21,31 @@ export const forgetRequests = ({ db }, userId) =>
       ending_note = null, body_hash = null
     where trucker_id = ${userId}`);
 
-/** Needs the business name, so it comes before `forgetProfile`. Line items are money records. */
-export const forgetQuotes = ({ db }, userId) =>
+// For a quote `q` and its service type `t`. Amounts are kept, and labels revert to the preset's.
+const anonymousLineItems = sql`(
+  select coalesce(jsonb_agg(
+    item || jsonb_build_object(
+      'preset', preset.key, 'label', coalesce(preset.label, 'Line item'), 'unit', preset.unit)
+    order by index), '[]')
+  from jsonb_array_elements(q.line_items) with ordinality as line (item, index)
+    left join lateral (
+      select * from jsonb_to_recordset(t.presets::jsonb || ${JSON.stringify(CALLOUT_PRESET)}::jsonb)
+        as (key text, label text, unit text)
+      where key = item ->> 'preset' limit 1
+    ) preset on true
+)`;
+
+export const anonymizeQuotes = ({ db }, userId) =>
   db.run(sql`
-    with quoted as (
-      update quotes set note = null, body_hash = null where provider_id = ${userId}
-      returning request_id
-    ), announced as (
-      delete from notifications n using quoted, provider_profiles p
-      where n.request_id = quoted.request_id and n.type = 'quote_received'
-        and p.user_id = ${userId} and starts_with(n.title, p.business_name || ' ')
-    )
-    delete from quote_defaults where provider_id = ${userId}`);
+    with deleted_defaults as (delete from quote_defaults where provider_id = ${userId})
+    update quotes q set note = null, body_hash = null, line_items = ${anonymousLineItems}
+    from service_requests r join service_types t on t.code = r.service_type
+    where q.provider_id = ${userId} and r.id = q.request_id`);
+
+export const anonymizeExtras = ({ db }, userId) =>
+  db.run(sql`
+    update extras e set description = ${ENTRY_LABELS.extra}, body_hash = null
+    from service_requests r where r.provider_id = ${userId} and e.request_id = r.id`);
 
 /** A comment can name either party. The stars stay, so that no average moves. */
 export const forgetComments = ({ db }, userId) =>
