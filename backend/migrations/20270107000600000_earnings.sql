@@ -13,11 +13,14 @@ create table payouts (
   account_ref text not null,
   amount_cents bigint not null check (amount_cents > 0),
   status payout_status not null default 'pending',
-  created_at timestamptz(3) not null
+  created_at timestamptz(3) not null,
+  -- When a paid payout is next looked up, in case the bank has returned it.
+  recheck_at timestamptz(3) check (recheck_at is null or status = 'paid')
 );
 create index payouts_by_provider on payouts (provider_id, created_at, id);
 create index payouts_by_age on payouts (created_at, id);
 create index unsettled_payouts on payouts (created_at, id) where status in ('pending', 'in_transit');
+create index payouts_to_recheck on payouts (recheck_at, id) where recheck_at is not null;
 
 create table refunds (
   id uuid primary key,

@@ -139,6 +139,59 @@ test("a failed payout's entries join the next day's", async () => {
   await assertPayouts(provider, ["22500 failed", "45000 in_transit"]);
 });
 
+async function createPaidPayout() {
+  const { provider } = await payableJob();
+  await pass(DAY);
+  await pass(HOUR);
+  const [{ ref }] = await sentTo(provider);
+  await assertPayouts(provider, ["22500 paid"]);
+  return { provider, ref };
+}
+
+for (const dayCount of [0, 25]) {
+  test(`a payout returned ${dayCount} days after it was paid is paid out again`, async () => {
+    const { provider, ref } = await createPaidPayout();
+    await pass(dayCount * DAY);
+    await books.returnPayout(ref);
+
+    await pass(5 * DAY);
+
+    await assertPayouts(provider, ["22500 failed", "22500 in_transit"]);
+  });
+}
+
+test("the operator's payout run finds a returned payout before its scheduled check", async () => {
+  const { provider, ref } = await createPaidPayout();
+  await books.returnPayout(ref);
+
+  await runPayouts(world.context);
+
+  await assertPayouts(provider, ["22500 failed", "22500 in_transit"]);
+});
+
+test("the last check of a paid payout is retried if the processor does not respond", async () => {
+  const { provider, ref } = await createPaidPayout();
+  await books.returnPayout(ref);
+  faults.add("lookupPayout", "fail", Infinity);
+  await pass(31 * DAY);
+  faults.clear();
+
+  await world.sweep();
+
+  assert.equal((await provider.get("/payouts")).balance_cents, 22_500);
+});
+
+test("a paid payout that the processor no longer finds is not sent again", async (t) => {
+  const { provider, ref } = await createPaidPayout();
+  const payOut = t.mock.method(world.processor, "payOut");
+  faults.add("lookupPayout", async () => ({ state: "not_found" }), Infinity);
+
+  await pass(5 * DAY);
+
+  assert.ok(payOut.mock.calls.every((call) => call.arguments[0].ref !== ref));
+  await assertPayouts(provider, ["22500 paid"]);
+});
+
 test("an outage at payout time costs a minute, not a day", async () => {
   const { provider } = await payableJob();
   faults.add("lookupPayoutAccount", "fail");

@@ -59,6 +59,7 @@ export async function createProcessor({ databaseUrl, pagesUrl, clock = systemClo
       refunds: refunds.list,
       payouts: payouts.list,
       lapseHold: charges.lapse,
+      returnPayout: payouts.returnPayout,
       finishPayoutSetup: payouts.finishSetup,
     },
     close: () => parts.db.close(),

@@ -39,6 +39,10 @@ export function createPayouts({ db, clock, pagesUrl }) {
       return lookup({ ref });
     },
 
+    /** The bank returns a payout, whatever its state was. */
+    returnPayout: (ref) =>
+      db.run(sql`update processor.payouts set arrives_at = null where ref = ${ref}`),
+
     lookupAccount,
     lookup,
     list: () =>

@@ -1,6 +1,7 @@
 import { MINUTE } from "@fourways/domain/time";
 
 import { commands } from "./commands.js";
+import { recheckPaidPayouts } from "./recheck-payouts.js";
 import { routes } from "./routes.js";
 import { followPayouts, payDueProviders } from "./run-payouts.js";
 import { settlePendingRefunds } from "./settle-refund.js";
@@ -11,6 +12,7 @@ export const earnings = {
   sweeps: [
     { name: "settle refunds", every: MINUTE, run: settlePendingRefunds },
     { name: "follow payouts", every: MINUTE, run: followPayouts },
+    { name: "recheck paid payouts", every: MINUTE, run: recheckPaidPayouts },
     { name: "pay providers", every: MINUTE, run: payDueProviders },
   ],
 };

@@ -54,12 +54,21 @@ export const selectUnsettledPayouts = (db, { after, limit }) =>
       ${after ? sql`and (created_at, id) > (${after.created_at}, ${after.id})` : empty}
     order by created_at, id limit ${limit}`);
 
-/** Paid and failed are final. A failure frees the payout's entries for the next one. */
-export const updatePayoutStatus = (db, id, status) =>
+export const selectPayoutsToRecheck = (db, dueBy, { after, limit }) =>
+  db.all(sql`
+    select id, created_at, recheck_at from payouts where recheck_at <= ${dueBy}
+      ${after ? sql`and (recheck_at, id) > (${after.recheck_at}, ${after.id})` : empty}
+    order by recheck_at, id limit ${limit}`);
+
+export const updateRecheckTime = (db, id, recheckAt) =>
+  db.run(sql`update payouts set recheck_at = ${recheckAt} where id = ${id} and status = 'paid'`);
+
+/** `failed` is final, can follow `paid`, and releases the payout's entries to the next payout. */
+export const updatePayoutStatus = (db, id, status, recheckAt = null) =>
   db.run(sql`
     with payout as (
-      update payouts set status = ${status}
-      where id = ${id} and status in ('pending', 'in_transit')
+      update payouts set status = ${status}, recheck_at = ${recheckAt}
+      where id = ${id} and (status in ('pending', 'in_transit') or ${status === "failed"})
       returning id, status
     )
     update earning_entries e

@@ -13,6 +13,7 @@ import {
   takePayoutTurn,
   updatePayoutStatus,
 } from "./payout-sql.js";
+import { getNextRecheckTime, recheckPaidPayouts } from "./recheck-payouts.js";
 
 const OUTCOMES = ["in_transit", "paid", "failed"];
 
@@ -25,6 +26,7 @@ export function payDueProviders(context) {
 
 /** Pays every provider now, out of turn. Resolves to each `{ provider_id, amount_cents, status }`. */
 export async function runPayouts(context) {
+  await recheckPaidPayouts(context, "infinity");
   await followPayouts(context);
   return payAccounts(context, "infinity", () => true);
 }
@@ -61,14 +63,17 @@ async function payAccount(context, account, takeTurn) {
   return payout && { ...payout, status: await advancePayout(context, payout) };
 }
 
-async function advancePayout(context, { id: ref, account_ref, amount_cents, status }) {
-  let answer = status === "in_transit" && (await askProcessor(context, "lookupPayout", { ref }));
-  if (!answer || answer.state === "not_found") {
-    const order = { ref, accountRef: account_ref, amountCents: amount_cents };
-    answer = await askProcessor(context, "payOut", order);
+async function advancePayout(context, payout) {
+  const { id: ref, account_ref, amount_cents, status } = payout;
+  let response = status === "in_transit" && (await askProcessor(context, "lookupPayout", { ref }));
+  if (!response || response.state === "not_found") {
+    const args = { ref, accountRef: account_ref, amountCents: amount_cents };
+    response = await askProcessor(context, "payOut", args);
   }
-  if (answer.state === status || !OUTCOMES.includes(answer.state)) return status;
+  const { state } = response;
+  if (state === status || !OUTCOMES.includes(state)) return status;
 
-  await updatePayoutStatus(context.db, ref, answer.state);
-  return answer.state;
+  const recheckAt = state === "paid" ? getNextRecheckTime(payout, context.clock.now()) : null;
+  await updatePayoutStatus(context.db, ref, state, recheckAt);
+  return state;
 }
