@@ -9,6 +9,7 @@ import { DAY } from "@fourways/domain/time";
 import { runAdmin } from "#test/support/admin";
 import { worldForFile } from "#test/support/api-world";
 import { chargesOf, newsFor, operator } from "#test/support/books";
+import { giveRefund, paidJob } from "#test/support/earnings";
 import { addExtra, advanceTo, bookJob, quotedJob } from "#test/support/jobs";
 import { reread } from "#test/support/requests";
 
@@ -107,6 +108,36 @@ test("the audit names each thing that is stuck or differs, and fails", async () 
   ]) {
     assert.ok(output.includes(finding), `"${finding}" is missing from:\n${output}`);
   }
+});
+
+for (const [cause, refundedCents, amount] of [
+  ["reversed", 0, "$0.00"],
+  ["duplicated", 10_000, "$100.00"],
+]) {
+  test(`the audit reports a settled refund that the processor ${cause}`, async () => {
+    const job = await paidJob(world);
+    await giveRefund(job, 5000);
+    await db.run(sql`
+      update processor.charges set refunded_cents = ${refundedCents}
+      where ref = ${job.request.payment.id}`);
+
+    const { output } = await operator(world, "payments audit");
+
+    const expected = `${job.request.id} has $50.00 refunded here, but ${amount} at the processor.`;
+    assert.ok(output.includes(expected), output);
+  });
+}
+
+test("--days includes an older payment that has a recent refund", async () => {
+  const job = await paidJob(world);
+  world.clock.advance(3 * DAY);
+  await giveRefund(job, 5000);
+  await db.run(sql`
+    update processor.charges set refunded_cents = 0 where ref = ${job.request.payment.id}`);
+
+  const { output } = await operator(world, "payments audit", { days: "2" });
+
+  assert.ok(output.includes(`${job.request.id} has $50.00 refunded here`), output);
 });
 
 test("the audit does not pass what the processor would not confirm", async () => {

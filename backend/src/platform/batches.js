@@ -1,7 +1,6 @@
 import pLimit from "p-limit";
 
 const BATCH_SIZE = 250;
-const CALLS_AT_ONCE = 4;
 
 /** Reads any number of rows in batches. `select({ after, limit })` gets the last row it returned. */
 export async function* batchesOf(select) {
@@ -12,9 +11,9 @@ export async function* batchesOf(select) {
   } while (rows.length === BATCH_SIZE);
 }
 
-/** Does `work` for every row, a few at a time. One row's failure is thrown after the rest are done. */
-export async function forEachRow(select, work) {
-  const limit = pLimit(CALLS_AT_ONCE);
+/** Runs `work` on every row, `concurrency` at a time. The first error is thrown after the last row. */
+export async function forEachRow(select, work, concurrency = 4) {
+  const limit = pLimit(concurrency);
   const failures = [];
   for await (const rows of batchesOf(select)) {
     await limit.map(rows, (row) => work(row).catch((error) => failures.push(error)));

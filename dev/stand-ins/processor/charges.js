@@ -27,7 +27,10 @@ export function createCharges({ db, clock, pagesUrl }, cards) {
       ? {
           state: row.state,
           txnId: `txn_${row.ref}`,
-          ...(row.state === "captured" && { capturedCents: row.captured_cents }),
+          ...(row.state === "captured" && {
+            capturedCents: row.captured_cents,
+            refundedCents: row.refunded_cents,
+          }),
           ...(row.state === "declined" && { declineCode: row.decline_code }),
           ...(row.state === "requires_action" && { actionUrl: `${pagesUrl}/bank/${row.ref}` }),
         }

@@ -1,19 +1,21 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
 
 import { formatMoney } from "@fourways/domain/money";
 import { SECOND } from "@fourways/domain/time";
 
+import { forEachRow } from "#src/platform/batches";
+
 import {
+  findPaymentToAudit,
   selectPaymentsToAudit,
   selectPaymentsWithWrongFee,
   selectUnbalancedRequests,
 } from "./audit-sql.js";
-import { findPayment } from "./payment-sql.js";
 import { askAboutCharge, UNKNOWN } from "./processor.js";
 
-const AT_ONCE = 20;
-const BEFORE_ANY_ID = "00000000-0000-0000-0000-000000000000";
-const SECOND_LOOK_AFTER = SECOND;
+const LOOKUP_CONCURRENCY = 20;
+const CONFIRMATION_DELAY = SECOND;
 
 const NO_HOLD = ["voided", "expired", "declined", "not_found"];
 
@@ -37,13 +39,13 @@ const nameOf = (payment) => `Payment ${payment.id} of request ${payment.request_
  * Resolves to how many were `checked`, and a sentence for each of the `problems`. Changes nothing.
  */
 export async function auditPayments(context, since = new Date(0)) {
-  const { checked, suspects } = await findSuspects(context, since);
+  const { checked, mismatches } = await findMismatches(context, since);
   const unbalanced = await selectUnbalancedRequests(context.db, since);
   const wrongFees = await selectPaymentsWithWrongFee(context.db, since);
   return {
     checked,
     problems: [
-      ...(await confirmSuspects(context, suspects)),
+      ...(await confirmMismatches(context, mismatches)),
       ...unbalanced.map(describeImbalance),
       ...wrongFees.map(
         (payment) => `${nameOf(payment)} differs in its fee from its earnings entry.`,
@@ -52,48 +54,59 @@ export async function auditPayments(context, since = new Date(0)) {
   };
 }
 
-async function findSuspects(context, since) {
-  const suspects = [];
+async function findMismatches(context, since) {
+  const mismatches = [];
   let checked = 0;
-  let page = [];
-  do {
-    page = await selectPaymentsToAudit(
-      context.db,
-      since,
-      page.at(-1)?.id ?? BEFORE_ANY_ID,
-      AT_ONCE,
-    );
-    checked += page.length;
-    await Promise.all(
-      page.map(async (payment) => {
-        const problem = disagreement(payment, await askAboutCharge(context, "lookup", payment));
-        if (problem) suspects.push({ payment, problem });
-      }),
-    );
-  } while (page.length === AT_ONCE);
-  return { checked, suspects };
+  await forEachRow(
+    (page) => selectPaymentsToAudit(context.db, since, page),
+    async (payment) => {
+      const problem = describeMismatch(payment, await askAboutCharge(context, "lookup", payment));
+      if (problem) mismatches.push({ payment, problem });
+      checked++;
+    },
+    LOOKUP_CONCURRENCY,
+  );
+  return { checked, mismatches };
 }
 
-// On a live system, a payment that has moved on a moment later was only caught between two steps.
-async function confirmSuspects({ db }, suspects) {
-  if (suspects.length > 0) await sleep(SECOND_LOOK_AFTER);
+const getProgress = (payment) => [
+  payment.state,
+  payment.min_refunded_cents,
+  payment.max_refunded_cents,
+];
+
+// On a live system, a payment that changes within CONFIRMATION_DELAY was only read mid-operation.
+async function confirmMismatches({ db }, mismatches) {
+  if (mismatches.length > 0) await sleep(CONFIRMATION_DELAY);
   const problems = [];
-  for (const { payment, problem } of suspects) {
-    const { state } = await findPayment(db, payment.id);
-    if (state === payment.state) problems.push(`${nameOf(payment)} ${problem}.`);
+  for (const { payment, problem } of mismatches) {
+    const current = await findPaymentToAudit(db, payment.id);
+    const isUnchanged = isDeepStrictEqual(getProgress(current), getProgress(payment));
+    if (isUnchanged) problems.push(`${nameOf(payment)} ${problem}.`);
   }
   return problems;
 }
 
-function disagreement({ state, amount_cents, updated_at }, charge) {
+function describeMismatch(payment, charge) {
+  const { state, updated_at } = payment;
   if (!AGREEING_ANSWERS[state]) return `has been stuck ${state} since ${updated_at.toISOString()}`;
   if (charge === UNKNOWN) return "could not be checked, because the processor did not answer";
   if (!AGREEING_ANSWERS[state].includes(charge.state)) {
     return `is ${state} here, but ${charge.state} at the processor`;
   }
-  const captured = charge.state === "captured" ? charge.capturedCents : null;
-  if ((captured ?? amount_cents) === amount_cents) return null;
-  return `is for ${formatMoney(amount_cents)}, but the processor captured ${formatMoney(captured)}`;
+  return charge.state === "captured" ? describeAmountMismatch(payment, charge) : null;
+}
+
+/** An amount that the processor omits is not compared. */
+function describeAmountMismatch(payment, { capturedCents, refundedCents }) {
+  const { amount_cents, min_refunded_cents, max_refunded_cents } = payment;
+  if ((capturedCents ?? amount_cents) !== amount_cents) {
+    return `is for ${formatMoney(amount_cents)}, but the processor captured ${formatMoney(capturedCents)}`;
+  }
+
+  const refunded = refundedCents ?? min_refunded_cents;
+  if (refunded >= min_refunded_cents && refunded <= max_refunded_cents) return null;
+  return `has ${formatMoney(min_refunded_cents)} refunded here, but ${formatMoney(refunded)} at the processor`;
 }
 
 const describeImbalance = ({ id, status, approved, held, charged, collected }) =>

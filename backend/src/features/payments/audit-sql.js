@@ -1,14 +1,26 @@
 import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
 
-import { sql } from "#src/platform/database";
+import { empty, sql } from "#src/platform/database";
 
 import { paymentColumns } from "./payment-sql.js";
 
-/** A page of the payments that changed after `since`, and of those that are not yet at rest. */
-export const selectPaymentsToAudit = (db, since, afterId, limit) =>
+// A pending refund may or may not have reached the processor, hence the range.
+const auditedPayments = sql`
+  select ${paymentColumns}, refunded.* from payments, lateral (
+    select coalesce(sum(amount_cents) filter (where status = 'refunded'), 0) as min_refunded_cents,
+      coalesce(sum(amount_cents) filter (where status <> 'failed'), 0) as max_refunded_cents
+    from refund_parts where payment_id = payments.id
+  ) refunded`;
+
+export const findPaymentToAudit = (db, id) => db.first(sql`${auditedPayments} where id = ${id}`);
+
+/** A page of the payments that are unsettled, or were updated or refunded after `since`. */
+export const selectPaymentsToAudit = (db, since, { after, limit }) =>
   db.all(sql`
-    select ${paymentColumns} from payments
-    where id > ${afterId} and (updated_at >= ${since} or check_at is not null or state = 'authorized')
+    ${auditedPayments}
+    where (updated_at >= ${since} or check_at is not null or state = 'authorized'
+        or request_id in (select request_id from refunds where created_at >= ${since}))
+      ${after ? sql`and id > ${after.id}` : empty}
     order by id limit ${limit}`);
 
 /** Requests whose payments do not come to what the trucker approved, or do not fit their status. */

@@ -19,8 +19,8 @@ import { processorTimeout } from "#src/platform/errors";
  *   payOut({ ref, accountRef, amountCents }), lookupPayout({ ref })
  *                                                     { state: in_transit | paid | failed | not_found }
  *
- * A Charge is { state, txnId?, capturedCents?, declineCode?, actionUrl? }, and its state is one of
- * authorized, captured, voided, expired, declined, requires_action, pending and not_found.
+ * A Charge is { state, txnId?, capturedCents?, refundedCents?, declineCode?, actionUrl? }. Its state
+ * is one of authorized, captured, voided, expired, declined, requires_action, pending and not_found.
  */
 
 const PATIENCE = 10 * SECOND;
