@@ -111,6 +111,20 @@ test("emoji are left out, and the longest text runs on to further pages", async 
   );
 });
 
+test("characters that the font lacks are transliterated, and the others are kept", async () => {
+  const job = await paidJob(world, {
+    trucker: await world.trucker({ display_name: "ਗੁਰਪ੍ਰੀਤ Peña" }),
+    provider: await world.provider({ business_name: "王伟 Шины" }),
+  });
+
+  const pdf = await printed(job.trucker, job);
+
+  assert.deepEqual(
+    ["gurprit Peña", "WangWei Шины"].filter((expected) => !pdf.has(expected)),
+    [],
+  );
+});
+
 test("there is no receipt before a charge, and never one for a stranger", async () => {
   const provider = await world.provider({ callout_fee_cents: 12_500 });
   const job = await bookJob(world, { provider });

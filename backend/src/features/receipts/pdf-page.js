@@ -1,16 +1,6 @@
-import { readFileSync } from "node:fs";
-
 import PDFDocument from "pdfkit";
 
-// Noto Sans has the accented and Cyrillic letters that the app's own typeface lacks.
-const notoSans = (weight) =>
-  readFileSync(
-    new URL(import.meta.resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`)),
-  );
-const FONTS = { regular: notoSans("400Regular"), bold: notoSans("600SemiBold") };
-
-// It has no emoji, which would print as empty boxes.
-const EMOJI = /(?![©®™])\p{Extended_Pictographic}|(?![#*\d])\p{Emoji_Component}/gu;
+import { FONTS, toPrintableText } from "./pdf-fonts.js";
 
 const MARGIN = 48;
 export const PAGE = { x: MARGIN, width: 612 - 2 * MARGIN };
@@ -29,13 +19,6 @@ export function createDocument(title) {
   return doc;
 }
 
-const printable = (words) =>
-  words
-    .normalize()
-    .replace(EMOJI, "")
-    .replace(/[\s\p{Cc}]+/gu, " ")
-    .trim();
-
 /**
  * A block is `{ height, draw(y) }`: measured first, so that it can be kept whole on one page.
  * This one is wrapped text in a column.
@@ -45,7 +28,7 @@ export function text(
   words,
   { x, width, align, font = "regular", size = 9.5, color = INK.text },
 ) {
-  const shown = printable(words ?? "");
+  const shown = toPrintableText(words ?? "");
   const styled = () => doc.font(font).fontSize(size).fillColor(color);
   return {
     height: shown ? styled().heightOfString(shown, { width }) : 0,
