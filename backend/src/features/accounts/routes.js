@@ -45,7 +45,7 @@ export const routes = [
     async handle(context, { body, req, res }) {
       const channel = body.phone ? "phone" : "email";
       const identity = { channel, address: body[channel] };
-      if (body.code) return redeemCode(context, identity, body.code);
+      if (body.code) return redeemCode(context, identity, body.code, req.ip);
 
       await sendCode(context, identity, req.ip);
       res.status(202);

@@ -1,45 +1,71 @@
 import { after, DAY, formatMinutes, HOUR, MINUTE, SECOND } from "@fourways/domain/time";
+import ipaddr from "ipaddr.js";
 
 import { tooMany } from "#src/platform/errors";
 
 import { seal } from "./seal.js";
 import { countUse, deleteQuotas } from "./sign-in-sql.js";
 
-const SENDS = [
-  { name: "sends in a day", most: 20, period: DAY },
-  { name: "sends in a row", most: 5, period: 15 * MINUTE },
+// For one phone number or email address, from one network.
+const SEND_LIMITS = [
+  { name: "daily sends", max: 10, period: DAY },
+  { name: "burst sends", max: 5, period: 15 * MINUTE },
 ];
-const GUESSES = [
-  { name: "guesses in a day", most: 30, period: DAY },
-  { name: "guesses in a row", most: 15, period: HOUR },
+const GUESS_LIMITS = [
+  { name: "daily guesses", max: 20, period: DAY },
+  { name: "burst guesses", max: 15, period: HOUR },
 ];
-// Thousands of phones can share one carrier address.
-const SENDS_BY_NETWORK = [{ name: "sends by network", most: 600, period: HOUR }];
+// All networks together get this multiple, so that no single one can lock the owner out.
+const ALL_NETWORKS_FACTOR = 3;
+// To any address. Thousands of phones can share a carrier's IP address.
+const NETWORK_SEND_LIMIT = { name: "network sends", max: 600, period: HOUR };
 
-/** These are counted in the database, so they hold across servers. A refusal rolls its count back. */
-async function spend({ db, clock, config }, quotas, subject, { factor = 1, excess }) {
+// One subscriber can control a whole /56.
+const IPV6_PREFIX_BYTES = 7;
+
+function getNetwork(ip) {
+  // `ip` can come from a proxy's header, and is undefined once the client has disconnected.
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, IPV6_PREFIX_BYTES).join(".");
+}
+
+const getAddressQuotas = (config, limits, { address, ip }) =>
+  limits.flatMap(({ name, max, period }) => [
+    { key: seal(config, name, address), max: max * ALL_NETWORKS_FACTOR, period },
+    { key: seal(config, name, address, getNetwork(ip)), max, period },
+  ]);
+
+/** Counts in the database, so that limits hold across servers. A 429 rolls the counts back. */
+async function consumeQuotas({ db, clock }, quotas, { factor = 1, message }) {
   const now = clock.now();
-  for (const { name, most, period } of quotas) {
-    const key = seal(config, name, subject);
+  for (const { key, max, period } of quotas) {
     const { used, resets_at } = await countUse(db, key, now, after(now, period));
-    if (used <= Math.ceil(most * factor)) continue;
+    if (used <= Math.ceil(max * factor)) continue;
 
-    const wait = resets_at - now;
-    const minutes = formatMinutes(Math.ceil(wait / MINUTE));
-    throw tooMany(wait / SECOND, `Too many ${excess}. Try again in ${minutes}.`);
+    const delay = resets_at - now;
+    const minutes = formatMinutes(Math.ceil(delay / MINUTE));
+    throw tooMany(delay / SECOND, `${message} Try again in ${minutes}.`);
   }
 }
 
-export async function spendSend(tx, address, network) {
-  const terms = { factor: tx.config.rateLimitFactor, excess: "codes were asked for" };
-  await spend(tx, SENDS, address, terms);
-  await spend(tx, SENDS_BY_NETWORK, network, terms);
+// In each of these, `attempt` is the sign-in `address` and the client's `ip`.
+
+export function consumeSendQuota(tx, attempt) {
+  const { config } = tx;
+  const networkKey = seal(config, NETWORK_SEND_LIMIT.name, getNetwork(attempt.ip));
+  return consumeQuotas(
+    tx,
+    [...getAddressQuotas(config, SEND_LIMITS, attempt), { ...NETWORK_SEND_LIMIT, key: networkKey }],
+    { factor: config.rateLimitFactor, message: "Too many codes were asked for." },
+  );
 }
 
-export const spendGuess = (tx, address) => spend(tx, GUESSES, address, { excess: "wrong codes" });
+export const consumeGuessQuota = (tx, attempt) =>
+  consumeQuotas(tx, getAddressQuotas(tx.config, GUESS_LIMITS, attempt), {
+    message: "Too many wrong codes.",
+  });
 
-export const forgiveGuesses = ({ db, config }, address) =>
-  deleteQuotas(
-    db,
-    GUESSES.map(({ name }) => seal(config, name, address)),
-  );
+export function resetGuessQuota({ db, config }, attempt) {
+  const keys = getAddressQuotas(config, GUESS_LIMITS, attempt).map(({ key }) => key);
+  return deleteQuotas(db, keys);
+}

@@ -10,7 +10,7 @@ import { openChannels, sendTo } from "#src/platform/messengers";
 import { findAccount, findOrCreateUser } from "./account-sql.js";
 import { seal } from "./seal.js";
 import { startSession } from "./sessions.js";
-import { forgiveGuesses, spendGuess, spendSend } from "./sign-in-quotas.js";
+import { consumeGuessQuota, consumeSendQuota, resetGuessQuota } from "./sign-in-quotas.js";
 import { countTry, deleteCode, replaceCode } from "./sign-in-sql.js";
 
 const TRIES_FOR_EACH_CODE = 5;
@@ -23,7 +23,7 @@ const WRONG_CODE = "That code isn't right. Use the newest one.";
 const DEAD_CODE = "That code no longer works. Send a new one.";
 
 /** Never looks at accounts, so neither its reply nor its timing can tell who has one. */
-export async function sendCode(context, identity, network) {
+export async function sendCode(context, identity, ip) {
   const { channel, address } = identity;
   if (!openChannels(context).includes(channel)) {
     throw invalid({ [channel]: CHANNEL_CLOSED[channel] });
@@ -31,7 +31,7 @@ export async function sendCode(context, identity, network) {
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
   await transact(context, async (tx) => {
-    await spendSend(tx, address, network);
+    await consumeSendQuota(tx, { address, ip });
     const expiresAt = after(tx.clock.now(), CODE_MINUTES * MINUTE);
     await replaceCode(tx.db, seal(tx.config, address), seal(tx.config, address, code), expiresAt);
   });
@@ -50,10 +50,10 @@ export async function sendCode(context, identity, network) {
 }
 
 /** Trades a code for a token. The first sign-in with an address creates its account. */
-export async function redeemCode(context, identity, code) {
+export async function redeemCode(context, identity, code, ip) {
   // A wrong code is returned and not thrown, so that the count of its try is committed.
   const { problem, ...signedIn } = await transact(context, async (tx) => {
-    const problem = await consumeCode(tx, identity.address, code);
+    const problem = await consumeCode(tx, identity.address, code, ip);
     if (problem) return { problem };
 
     const { id } = await findOrCreateUser(tx.db, identity, tx.clock.now());
@@ -63,17 +63,17 @@ export async function redeemCode(context, identity, code) {
   return signedIn;
 }
 
-/** Resolves to a sentence if the code is no good. */
-async function consumeCode(tx, address, code) {
+/** Resolves to an error message, or to null if `code` is valid. */
+async function consumeCode(tx, address, code, ip) {
   const addressHmac = seal(tx.config, address);
   const sent = await countTry(tx.db, addressHmac, TRIES_FOR_EACH_CODE, tx.clock.now());
   if (!sent) return DEAD_CODE;
 
-  await spendGuess(tx, address);
+  await consumeGuessQuota(tx, { address, ip });
   if (!timingSafeEqual(sent.code_hmac, seal(tx.config, address, code))) {
     return sent.tries < TRIES_FOR_EACH_CODE ? WRONG_CODE : DEAD_CODE;
   }
   await deleteCode(tx.db, addressHmac);
-  await forgiveGuesses(tx, address);
+  await resetGuessQuota(tx, { address, ip });
   return null;
 }
