@@ -32,7 +32,10 @@ function Bar({ leading, title, variant = "section", subtitle, children }) {
 
 /** For a screen that was opened from another. `children` trail the title, here and below. */
 export const Header = ({ onBack = goBack, ...bar }) => (
-  <Bar leading={<IconButton icon="chevron-left" label="Back" onPress={onBack} />} {...bar} />
+  <Bar
+    leading={<IconButton icon="chevron-left" label="Back" isRepeatable onPress={onBack} />}
+    {...bar}
+  />
 );
 
 /** For each role's first tab. */

@@ -3,6 +3,8 @@ import { createContext, use, useEffect, useId, useLayoutEffect, useRef, useState
 import { AccessibilityInfo, Keyboard, Modal, Platform, StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
+import { DoubleTapGuard } from "./double-tap-guard.js";
+
 const SetLayersContext = createContext(null);
 
 /**
@@ -18,6 +20,7 @@ export function OverlayHost({ children }) {
       {Object.entries(layers).map(([id, props]) => (
         <Layer key={id} {...props} />
       ))}
+      <DoubleTapGuard />
     </SetLayersContext>
   );
 }
@@ -64,6 +67,7 @@ const ModalOverlay = ({ label, onClose, children }) => (
     onRequestClose={onClose}
   >
     {children}
+    <DoubleTapGuard />
   </Modal>
 );
 

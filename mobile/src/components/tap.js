@@ -1,12 +1,20 @@
 import { Pressable, StyleSheet } from "react-native";
 
-/** The base of everything that can be pressed. It takes a label, and shows that it was pressed. */
-export function Tap({ label, role = "button", disabled, style, ...rest }) {
+import { recordTap } from "./double-tap-guard.js";
+
+/** The base of every pressable control. A double tap counts once, unless it `isRepeatable`. */
+export function Tap({ label, role = "button", disabled, isRepeatable, onPress, style, ...rest }) {
+  function handlePress(event) {
+    if (!isRepeatable) recordTap(event);
+    onPress(event);
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={handlePress}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...rest}
     />

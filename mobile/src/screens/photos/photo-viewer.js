@@ -41,6 +41,7 @@ export function PhotoViewer({ photos, startAt = 0, onClose }) {
       <IconButton
         icon={icon}
         label={label}
+        isRepeatable
         disabled={!photos[index + step]}
         onPress={() => setSelectedIndex(index + step)}
       />

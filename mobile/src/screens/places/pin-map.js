@@ -15,7 +15,7 @@ const TOWN_ZOOM = MILES_ACROSS.indexOf(15);
 const REGION_ZOOM = MILES_ACROSS.indexOf(250);
 
 const ZoomButton = ({ icon, ...tap }) => (
-  <Tap style={styles.target} {...tap}>
+  <Tap isRepeatable style={styles.target} {...tap}>
     <View style={styles.disc}>
       <Icon name={icon} size={18} />
     </View>

@@ -23,6 +23,7 @@ export const RadiusSlider = ({ miles, onChange }) => (
       <IconButton
         icon="minus"
         label="Smaller radius"
+        isRepeatable
         disabled={miles <= min}
         onPress={() => onChange(Math.max(min, miles - STEP))}
       />
@@ -44,6 +45,7 @@ export const RadiusSlider = ({ miles, onChange }) => (
       <IconButton
         icon="plus"
         label="Larger radius"
+        isRepeatable
         disabled={miles >= max}
         onPress={() => onChange(Math.min(max, miles + STEP))}
       />
