@@ -1,7 +1,6 @@
 import { describeRate, formatMoney } from "@fourways/domain/money";
-import { formatMinutes } from "@fourways/domain/time";
 
-import { formatMoment } from "#src/design/format";
+import { formatArrival } from "#src/screens/quotes/format-arrival";
 
 const line = (label, cents, caption) => ({ label, caption, value: formatMoney(cents) });
 
@@ -15,9 +14,7 @@ const cancellationTerms = ({ callout_fee_cents }) =>
 /** What booking `quote` costs. */
 export const quoteBill = (request, quote) => ({
   payee: quote.provider.business_name,
-  occasion: request.scheduled_for
-    ? formatMoment(request.scheduled_for)
-    : `arrives in ${formatMinutes(quote.eta_minutes)}`,
+  occasion: formatArrival(request, quote),
   title: "Quote total",
   amountCents: quote.price_cents,
   // On a small phone the full terms are below the fold, and this must be seen before confirming.

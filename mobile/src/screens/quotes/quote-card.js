@@ -1,5 +1,4 @@
 import { formatMoney } from "@fourways/domain/money";
-import { formatMinutes, hasPassed } from "@fourways/domain/time";
 import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -11,16 +10,15 @@ import { Pill, RatingPill } from "#src/components/pill";
 import { Sheet } from "#src/components/sheet";
 import { Tap } from "#src/components/tap";
 import { Text } from "#src/components/text";
-import { formatMoment } from "#src/design/format";
 import { touch } from "#src/design/tokens";
 
+import { formatArrival } from "./format-arrival.js";
 import { ProviderComments } from "./provider-comments.js";
 import { calloutTerms, QuoteTerms } from "./quote-terms.js";
 
 export function QuoteCard({ request, quote, marks }) {
   const [showsDetails, setShowsDetails] = useState(false);
   const name = quote.provider.business_name;
-  const keepsSchedule = request.scheduled_for && hasPassed(quote.arrival, request.scheduled_for);
 
   function accept() {
     setShowsDetails(false);
@@ -41,10 +39,7 @@ export function QuoteCard({ request, quote, marks }) {
         </Column>
         <Column gap="none" align="flex-end">
           <Text variant="price">{formatMoney(quote.price_cents)}</Text>
-          <Text variant="caption">
-            arrives{" "}
-            {keepsSchedule ? formatMoment(quote.arrival) : `in ${formatMinutes(quote.eta_minutes)}`}
-          </Text>
+          <Text variant="caption">{formatArrival(request, quote)} </Text>
         </Column>
       </Row>
       <Row wrap>
