@@ -35,6 +35,12 @@ const ROAD_POSITION = {
 
 export const ROAD_QUESTIONS = [DIRECTION, MILE_MARKER, ROAD_POSITION];
 
+export const isRoadKey = (key) => ROAD_QUESTIONS.some((question) => question.key === key);
+
+/** `answers` without those that describe the truck's previous position. */
+export const omitRoadAnswers = (answers) =>
+  Object.fromEntries(Object.entries(answers).filter(([key]) => !isRoadKey(key)));
+
 /** For the receipt. Only the two parties of a job see the answers. */
 const CARRIER_QUESTIONS = [
   { key: "trailer_number", kind: "text", label: "Trailer number", folded: true, private: true },

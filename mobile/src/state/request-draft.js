@@ -1,3 +1,4 @@
+import { omitRoadAnswers } from "@fourways/domain/service-types/common-questions";
 import { HOUR } from "@fourways/domain/time";
 import { randomUUID } from "expo-crypto";
 import * as z from "zod";
@@ -56,14 +57,17 @@ export function startDraft(fields) {
   useRequestDraft.setState({ ...NO_DRAFT, draft });
 }
 
-/** Goes on with the draft, or starts one. A truck may have left the place in an old draft. */
+/** Resumes the draft or starts one. A stale draft loses its location, since the truck may have moved. */
 export function resumeDraft() {
   const { draft } = useRequestDraft.getState();
   if (!draft) return startDraft();
   if (Date.now() - draft.editedAt < PLACE_TRUSTED_FOR) return;
+  if (!hasEntries(draft)) return startDraft();
+
+  const isPlannedStop = draft.urgency === "scheduled" && draft.place?.source !== "gps";
   updateDraft({
     step: Math.min(draft.step, STEP.location),
-    place: draft.place?.source === "gps" ? null : draft.place,
+    ...(!isPlannedStop && { place: null, answers: omitRoadAnswers(draft.answers) }),
   });
 }
 

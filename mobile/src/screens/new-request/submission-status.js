@@ -1,4 +1,5 @@
 import { milesBetween } from "@fourways/domain/geo";
+import { omitRoadAnswers } from "@fourways/domain/service-types/common-questions";
 
 import { Button } from "#src/components/button";
 import { Summary } from "#src/components/list-row";
@@ -66,8 +67,8 @@ function MovedQuestion({ from, movedTo }) {
   const send = () => amendSubmission({ from: movedTo, movedTo: null });
 
   function sendFromHere() {
-    updateDraft(({ answers: { direction, mile_marker, road_position, ...answers } }) => ({
-      answers,
+    updateDraft(({ answers }) => ({
+      answers: omitRoadAnswers(answers),
       place: pinFromFix(movedTo),
     }));
     send();

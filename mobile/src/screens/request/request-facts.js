@@ -1,4 +1,5 @@
 import { describePlace } from "@fourways/domain/address";
+import { isRoadKey } from "@fourways/domain/service-types/common-questions";
 
 import { Fact } from "#src/components/facts";
 import { Divider } from "#src/components/layout";
@@ -7,15 +8,13 @@ import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
 import { PhotoStrip } from "#src/screens/photos/photo-strip";
 
-// These answers are already in the words of the place.
-const ROAD_ANSWERS = ["direction", "mile_marker", "road_position"];
-
 /** What the trucker said: their answers, description and photos. */
 export function RequestFacts({ request, withPlace }) {
   const { headline, detail } = describePlace(request);
   const { photos } = request;
   const hasLeadingPhoto = withPlace && photos.length === 1;
-  const facts = request.facts.filter(({ key }) => !ROAD_ANSWERS.includes(key));
+  // `describePlace` already includes the road answers.
+  const facts = request.facts.filter(({ key }) => !isRoadKey(key));
 
   return (
     <Panel>
