@@ -54,7 +54,7 @@ test("accepting holds the price, assigns the job and tells every bidder", async 
   );
   assert.deepEqual(await chargesOf(world, request), ["authorized 61200"]);
   assert.deepEqual(await newsFor(job.provider, request), ["You got the job: $612.00"]);
-  assert.deepEqual(await newsFor(rival.provider, request), ["The trucker chose another quote"]);
+  assert.deepEqual(await newsFor(rival.provider, request), ["The driver chose another quote"]);
 });
 
 test("only the request's trucker can accept, and only a pending quote of that request", async () => {

@@ -140,7 +140,7 @@ test("Complete after the hold lapsed tells both, and is not paid until paid agai
     ["completed", "failed", false, 25_000],
   );
   assert.ok((await newsFor(trucker, request)).includes("Your payment didn't go through"));
-  assert.ok((await newsFor(provider, request)).includes("The trucker's payment didn't go through"));
+  assert.ok((await newsFor(provider, request)).includes("The driver's payment didn't go through"));
 
   await sweepAfter(world, 2 * MINUTE);
   await takeStep(job, "completed");

@@ -46,7 +46,7 @@ test("cancelling before the provider leaves is free, however often it is sent", 
   assert.equal((await voidHold(job)).status, "voided");
   await assert.rejects(collect(job.provider, request), { status: 409 });
   assert.deepEqual(await chargesOf(world, request), ["voided 25000"]);
-  assert.deepEqual((await newsFor(job.provider, request)).slice(1), ["The trucker cancelled"]);
+  assert.deepEqual((await newsFor(job.provider, request)).slice(1), ["The driver cancelled"]);
 });
 
 test("the gateway's void is the same free cancel", async () => {
@@ -78,7 +78,7 @@ for (const status of ["en_route", "on_site"]) {
     assert.deepEqual([ended.payment.amount_cents, ended.payment.platform_fee_cents], [7500, 750]);
     assert.deepEqual(await chargesOf(world, request), ["captured 7500"]);
     assert.deepEqual(await entriesOf(world, request), ["callout_fee 7500 = 750 + 6750"]);
-    assert.equal(await lastNewsFor(provider, request), "The trucker called off the job");
+    assert.equal(await lastNewsFor(provider, request), "The driver called off the job");
     await assert.rejects(voidHold({ trucker, request }), { status: 409 });
   });
 }

@@ -16,7 +16,7 @@ export const forgetRequests = ({ db }, userId) =>
       where provider_id = ${userId} and ending = 'back_out'
     )
     update service_requests
-    set description = 'The trucker has deleted their account.', address = ${NO_PLACE},
+    set description = 'The driver has deleted their account.', address = ${NO_PLACE},
       lat = round(lat), lng = round(lng), answers = '{}', facts = '[]', summary = '',
       ending_note = null, body_hash = null
     where trucker_id = ${userId}`);

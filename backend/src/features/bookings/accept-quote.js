@@ -50,7 +50,7 @@ async function assignJob(tx, request, quoteId) {
     urgent: true,
   });
   await tell(tx, request, authorsOf(rivals), {
-    title: "The trucker chose another quote",
+    title: "The driver chose another quote",
     body: nameOfJob(request),
   });
 }

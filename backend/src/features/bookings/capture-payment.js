@@ -80,7 +80,7 @@ const recordFailure = (context, payment, charge) =>
       body: `${amount} is still due. Pick a card and pay again.`,
     });
     await tell(tx, request, [request.provider_id], {
-      title: "The trucker's payment didn't go through",
+      title: "The driver's payment didn't go through",
       body: `We've asked them to pay ${amount} again.`,
     });
     return uncollected;

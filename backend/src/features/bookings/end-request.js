@@ -12,9 +12,9 @@ const theProvider = (request) => [request.provider_id];
 const theTrucker = (request) => [request.trucker_id];
 
 const NEWS_OF_ENDING = {
-  cancel: { audience: theProvider, title: "The trucker cancelled" },
-  call_off: { audience: theProvider, title: "The trucker called off the job" },
-  no_show: { audience: theProvider, title: "The trucker reported a no-show" },
+  cancel: { audience: theProvider, title: "The driver cancelled" },
+  call_off: { audience: theProvider, title: "The driver called off the job" },
+  no_show: { audience: theProvider, title: "The driver reported a no-show" },
   back_out: { audience: theTrucker, title: "Your provider backed out" },
   operator_cancel: { audience: partiesOf, title: "Support cancelled the job" },
 };

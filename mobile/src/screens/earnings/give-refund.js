@@ -80,7 +80,7 @@ function RefundForm({ request, onGiven }) {
             control={control}
             name="reason"
             label="Reason"
-            hint="The trucker sees this, and it goes on the receipt."
+            hint="The driver sees this, and it goes on the receipt."
             limit={NOTE_LENGTH.max}
             multiline
           />

@@ -65,7 +65,9 @@ export function ProposeExtraSheet({ request, onClose }) {
         placeholder="Replace torn mud flap"
       />
       <MoneyField control={form.control} name="amount_cents" label="Amount, tax included" />
-      <Footnote>Wait for the driver’s OK before you start. Only approved work is paid.</Footnote>
+      <Footnote>
+        Wait for the driver&apos;s OK before you start. Only approved work is paid.
+      </Footnote>
     </Sheet>
   );
 }

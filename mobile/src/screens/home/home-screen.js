@@ -33,7 +33,7 @@ export function HomeScreen() {
           <EmptyState
             icon="truck"
             title="No requests yet"
-            message="When you need a hand, tap Get Help. Nearby shops answer with firm prices."
+            message="When you need a hand, tap Get Help. Nearby providers answer with firm prices."
           />
         }
       />

@@ -11,7 +11,11 @@ import { Text } from "#src/components/text";
 import { radius, space, tint } from "#src/design/tokens";
 
 const PITCH = [
-  { icon: "map-pin", title: "Post where you are", caption: "Nearby shops hear about it at once" },
+  {
+    icon: "map-pin",
+    title: "Post where you are",
+    caption: "Nearby providers hear about it at once",
+  },
   {
     icon: "badge-check",
     iconTone: "success",
@@ -46,7 +50,7 @@ export const WelcomeScreen = () => (
         Fourways
       </Text>
       <Text variant="heading" weight="medium" tone="soft" align="center">
-        {"Broken down? Get firm prices\nfrom shops near your truck."}
+        {"Broken down? Get firm prices\nfrom providers near your truck."}
       </Text>
     </Column>
     <Panel leading style={styles.pitch}>

@@ -50,14 +50,14 @@ export const ProviderFields = ({ control }) => (
       icon="store"
       autoCapitalize="words"
     />
-    <PhoneField control={control} hint="Truckers see it once they accept your quote." />
+    <PhoneField control={control} hint="The driver sees it once they accept your quote." />
     <Services control={control} />
     <ServiceArea control={control} />
     <MoneyField
       control={control}
       name="callout_fee_cents"
       label="Callout fee (optional)"
-      hint="It counts inside each quote, and is charged if a trucker calls off after you leave."
+      hint="It counts inside each quote, and is charged if the driver calls off after you leave."
     />
   </>
 );

@@ -36,7 +36,7 @@ export function UrgencyPicker({ draft: { urgency, scheduled_for }, update, error
             icon="clock"
             iconTone="violet"
             title={scheduled_for ? spell(scheduled_for) : "Pick a day and time"}
-            caption={scheduled_for ? "Tap to change" : "Or leave it to the shop"}
+            caption={scheduled_for ? "Tap to change" : "Or leave it to the provider"}
             onPress={() => setPicking(true)}
           />
         </Field>

@@ -35,7 +35,7 @@ export const QuoteTerms = ({ quote, priceCaption }) => (
     {quote.callout_fee_cents > 0 && (
       <Fact
         label="Callout fee"
-        caption="Part of the price. Charged if the job is called off after the shop leaves."
+        caption="Part of the price. Charged if the job is called off after the provider leaves."
         value={formatMoney(quote.callout_fee_cents)}
       />
     )}

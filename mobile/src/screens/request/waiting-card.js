@@ -46,7 +46,7 @@ export function WaitingCard({ request }) {
             <Text variant="heading">{title}</Text>
             {!reached && (
               <Text variant="caption" tone="soft">
-                Any shop that comes on duty will see it. Try your dispatcher too.
+                Any provider who comes on duty will see it. Try your dispatcher too.
               </Text>
             )}
             <Text variant="caption">{timeLeft}</Text>
