@@ -1,4 +1,4 @@
-import { photoPicker, toSmallJpeg } from "@fourways/mobile/device/photo-picker";
+import { compressToJpeg, photoPicker } from "@fourways/mobile/device/photo-picker";
 
 const keyOf = (file) => `${window.name}/photos/${file}`;
 const uriOf = (file) => sessionStorage.getItem(keyOf(file));
@@ -11,7 +11,7 @@ export const camera = {
       ? null
       : photoPicker.pick(source, limit),
   async keep(uri, file) {
-    const { base64, width, height } = await toSmallJpeg(uri);
+    const { base64, width, height } = await compressToJpeg(uri, URL.revokeObjectURL);
     sessionStorage.setItem(keyOf(file), `data:image/jpeg;base64,${base64}`);
     return { width, height };
   },

@@ -8,4 +8,6 @@ export const files = {
     Object.assign(document.createElement("a"), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+  // The browser manages its own downloads and HTTP cache.
+  clearCache: async () => {},
 };

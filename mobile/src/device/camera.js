@@ -1,35 +1,40 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-import { photoPicker, toSmallJpeg } from "./photo-picker.js";
+import { deleteIfExists } from "./delete-if-exists.js";
+import { compressToJpeg, photoPicker } from "./photo-picker.js";
 
-// Not the cache, which the system may empty. Names are relative, since iOS moves the folder.
-const FOLDER = "unsent-photos";
-const fileAt = (file) => new File(Paths.document, FOLDER, file);
-
-function remove(entry) {
-  if (entry.exists) entry.delete();
-}
+// Not in the cache, which the system may purge. Paths are relative, since iOS moves the container.
+const PHOTO_DIRECTORY = "unsent-photos";
+const resolveFile = (file) => new File(Paths.document, PHOTO_DIRECTORY, file);
+const deleteTemporaryFile = (uri) => deleteIfExists(new File(uri));
 
 /**
- * The camera port. A `file` is a name like "account/photo.jpg".
+ * The camera port. A `file` is a relative path such as "<account id>/<photo id>.jpg".
  *
- *   pick(source, limit)   from "camera" or "library": the pictures' addresses, or null if not allowed
- *   recover()             the same, for a pick during which the system killed the app
- *   keep(uri, file)       saves a picture as a JPEG of about 300 KB; resolves to `{ width, height }`
- *   uriOf(file)           an address to show it by
- *   read(file)            resolves to a part for a FormData, or to null if it is gone
+ *   pick(source, limit)   resolves to image URIs from "camera" or "library", or null if denied
+ *   recover()             the same, for a pick during which Android killed the process
+ *   keep(uri, file)       moves a picked image to `file` as a JPEG of about 300 KB; resolves to
+ *                         `{ width, height }`
+ *   uriOf(file)           the URI for displaying it
+ *   read(file)            resolves to a FormData part, or to null if the file is missing
  *   discard(file), discardAll(accountId)
  */
 export const camera = {
   ...photoPicker,
   async keep(uri, file) {
-    const { base64, width, height } = await toSmallJpeg(uri);
-    fileAt(file).create({ intermediates: true });
-    fileAt(file).write(base64, { encoding: "base64" });
-    return { width, height };
+    try {
+      const { base64, width, height } = await compressToJpeg(uri, deleteTemporaryFile);
+      resolveFile(file).create({ intermediates: true });
+      resolveFile(file).write(base64, { encoding: "base64" });
+      return { width, height };
+    } finally {
+      // `uri` is the picker's full-size copy in the cache, with its GPS tags.
+      deleteTemporaryFile(uri);
+    }
   },
-  uriOf: (file) => fileAt(file).uri,
-  read: async (file) => (fileAt(file).exists ? fileAt(file) : null),
-  discard: (file) => remove(fileAt(file)),
-  discardAll: (accountId) => remove(new Directory(Paths.document, FOLDER, accountId)),
+  uriOf: (file) => resolveFile(file).uri,
+  read: async (file) => (resolveFile(file).exists ? resolveFile(file) : null),
+  discard: (file) => deleteIfExists(resolveFile(file)),
+  discardAll: (accountId) =>
+    deleteIfExists(new Directory(Paths.document, PHOTO_DIRECTORY, accountId)),
 };

@@ -6,13 +6,13 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 
-const SMALL_ENOUGH_BYTES = 330 * 1024;
-// At the last of these, even pure noise is far below the server's 2 MB.
-const EFFORTS = [
-  { side: 1600, compress: 0.7 },
-  { side: 1600, compress: 0.5 },
-  { side: 1280, compress: 0.5 },
-  { side: 1024, compress: 0.4 },
+const TARGET_BYTES = 330 * 1024;
+// At the last level, even random noise is far below the server's 2 MB limit.
+const COMPRESSION_LEVELS = [
+  { maxSide: 1600, compress: 0.7 },
+  { maxSide: 1600, compress: 0.5 },
+  { maxSide: 1280, compress: 0.5 },
+  { maxSide: 1024, compress: 0.4 },
 ];
 
 const urisOf = (result) => result?.assets?.map((asset) => asset.uri) ?? [];
@@ -30,29 +30,34 @@ export const photoPicker = {
   recover: async () => urisOf(await getPendingResultAsync()),
 };
 
-/** Any picture that the phone can draw, as the `base64` of a small upright JPEG, with its size. */
-export async function toSmallJpeg(uri) {
-  const drawing = ImageManipulator.manipulate(uri);
-  // A full-size bitmap is tens of megabytes, too many to leave to the garbage collector.
-  const bitmaps = [drawing];
-  async function render() {
-    bitmaps.push(await drawing.renderAsync());
-    return bitmaps.at(-1);
+/**
+ * Converts the image at `uri` to a small upright JPEG, and resolves to `{ base64, width, height }`.
+ * Each encoding also writes a temporary file, whose URI is passed to `deleteTemporaryFile`.
+ */
+export async function compressToJpeg(uri, deleteTemporaryFile) {
+  const context = ImageManipulator.manipulate(uri);
+  // A full-size bitmap holds tens of megabytes of native memory, so each is released explicitly.
+  const nativeObjects = [context];
+  async function renderImage() {
+    const image = await context.renderAsync();
+    nativeObjects.push(image);
+    return image;
   }
 
   try {
-    let image = await render();
+    let image = await renderImage();
     let jpeg;
-    for (const { side, compress } of EFFORTS) {
-      if (Math.max(image.width, image.height) > side) {
-        drawing.resize(image.width > image.height ? { width: side } : { height: side });
-        image = await render();
+    for (const { maxSide, compress } of COMPRESSION_LEVELS) {
+      if (Math.max(image.width, image.height) > maxSide) {
+        context.resize(image.width > image.height ? { width: maxSide } : { height: maxSide });
+        image = await renderImage();
       }
       jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
-      if (jpeg.base64.length * 0.75 <= SMALL_ENOUGH_BYTES) break;
+      deleteTemporaryFile(jpeg.uri);
+      if (jpeg.base64.length * 0.75 <= TARGET_BYTES) break;
     }
-    return jpeg;
+    return { base64: jpeg.base64, width: jpeg.width, height: jpeg.height };
   } finally {
-    for (const bitmap of bitmaps) bitmap.release();
+    for (const nativeObject of nativeObjects) nativeObject.release();
   }
 }

@@ -5,7 +5,6 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
-import { Image } from "expo-image";
 
 import { useConnection } from "#src/state/connection";
 
@@ -68,11 +67,7 @@ export async function openQueryCache(storage, userId) {
       isOpen = false;
       stopSaving();
       queryClient.clear();
-      await Promise.all([
-        persister.removeClient(),
-        Image.clearMemoryCache(),
-        Image.clearDiskCache(),
-      ]);
+      await persister.removeClient();
     },
   };
 }

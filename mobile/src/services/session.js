@@ -5,7 +5,7 @@ import { createQueryClient, openQueryCache } from "./query-cache.js";
 import { createSavedSignIn } from "./saved-sign-in.js";
 
 /** Opens and closes everything on the phone that belongs to the signed-in account. */
-export function createSession({ tokenStore, storage, camera }) {
+export function createSession({ tokenStore, storage, camera, files }) {
   const saved = createSavedSignIn({ tokenStore, storage });
   let cache;
   let isBeingDeleted = false;
@@ -29,18 +29,20 @@ export function createSession({ tokenStore, storage, camera }) {
     ]);
 
   async function end() {
-    const deleted = isBeingDeleted && useSession.getState().user;
+    const deletedUser = isBeingDeleted && useSession.getState().user;
     isBeingDeleted = false;
     showSignedOut();
-    await Promise.allSettled([saved.clear(), cache?.close()]);
-    if (deleted) await eraseDrafts(deleted.id);
+    await Promise.allSettled([saved.clear(), cache?.close(), files.clearCache()]);
+    if (deletedUser) await eraseDrafts(deletedUser.id);
   }
 
   return {
     async restore() {
       const signIn = await saved.read();
-      if (signIn) await open(signIn).catch(showSignedOut);
-      else showSignedOut();
+      if (signIn) return open(signIn).catch(showSignedOut);
+      showSignedOut();
+      // The process may have been killed before the last sign-out cleared the cache.
+      await files.clearCache();
     },
     async begin(signIn) {
       await saved.save(signIn);

@@ -5,6 +5,8 @@ import { createLocalRealtime } from "@fourways/dev/stand-ins/realtime";
 import { TEST_LOGINS } from "@fourways/dev/test-logins";
 import { App } from "@fourways/mobile";
 import { PlainMap } from "@fourways/mobile/components/plain-map";
+import { camera } from "@fourways/mobile/device/camera";
+import { files } from "@fourways/mobile/device/files";
 import { createPorts } from "@fourways/mobile/services/ports";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
@@ -41,7 +43,8 @@ export async function openApp(role, overrides) {
         requestPermission: granted,
         currentPosition: async () => POSITION,
       },
-      camera: { recover: async () => [] },
+      camera,
+      files,
       MapView: PlainMap,
     }),
     auth,
