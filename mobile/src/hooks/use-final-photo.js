@@ -24,7 +24,7 @@ export function useFinalPhoto(request) {
     ports.api.delete(`/requests/${request.id}/photos/completion`),
   );
   const send = (photo) => upload.mutate({ photo, stopping: new AbortController() });
-  const picker = usePhotoPicker((photo) => {
+  const picker = usePhotoPicker(key, (photo) => {
     writeFormDraft(key, photo);
     send(photo);
   });

@@ -1,7 +1,8 @@
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { countOf } from "#src/design/format";
+import { readFormDraft, writeFormDraft } from "#src/state/form-drafts";
 import { useSession } from "#src/state/session";
 
 import { usePorts } from "./use-ports.js";
@@ -16,43 +17,61 @@ const UNREADABLE = {
   message: "A picture couldn't be read or saved. Try another, and check that the phone has space.",
 };
 
-const accountId = () => useSession.getState().user?.id;
+// The form draft that records which picker is open, as `{ pickerId, limit }`.
+const OPEN_PICKER_KEY = "open-photo-picker";
+
+const getUserId = () => useSession.getState().user?.id;
 
 /**
- * `pick("camera" | "library", limit)` calls `onPhoto({ id, file, width, height })` for each picture,
- * once it is kept on the phone. The caller discards the `file` when done with it.
+ * `pick("camera" | "library", limit)` saves each selected image and passes it to
+ * `onPhoto({ id, file, width, height })`. The caller is responsible for discarding `file`.
+ *
+ * Android may kill the process while the camera is open. The result is then delivered when a picker
+ * with the same `pickerId` next mounts.
  */
-export function usePhotoPicker(onPhoto) {
+export function usePhotoPicker(pickerId, onPhoto) {
   const { camera } = usePorts();
   const [preparing, setPreparing] = useState(0);
   const [problem, setProblem] = useState(null);
 
-  async function take(picking, limit) {
-    const owner = accountId();
-    setProblem(null);
-    const uris = await picking.catch(() => setProblem(UNAVAILABLE));
-    if (uris === null) setProblem(DENIED);
-    if (!uris) return;
+  async function savePhotos(uris, limit, userId) {
     if (uris.length > limit) {
       setProblem({ message: `There was room for only ${countOf(limit, "more photo")}.` });
     }
 
-    const kept = uris.slice(0, limit);
-    setPreparing((count) => count + kept.length);
-    for (const uri of kept) {
+    const acceptedUris = uris.slice(0, limit);
+    setPreparing((count) => count + acceptedUris.length);
+    for (const uri of acceptedUris) {
       const id = randomUUID();
-      const file = `${owner}/${id}.jpg`;
+      const file = `${userId}/${id}.jpg`;
       const size = await camera.keep(uri, file).catch(() => setProblem(UNREADABLE));
-      if (size && owner === accountId()) onPhoto({ id, file, ...size });
+      if (size && userId === getUserId()) onPhoto({ id, file, ...size });
       else camera.discard(file);
       setPreparing((count) => count - 1);
     }
   }
 
-  return {
-    pick: (source, limit = 1) => take(camera.pick(source, limit), limit),
-    recover: (limit) => take(camera.recover(), limit),
-    preparing,
-    problem,
-  };
+  function handlePickerResult(urisPromise, limit) {
+    const userId = getUserId();
+    return urisPromise
+      .finally(() => writeFormDraft(OPEN_PICKER_KEY))
+      .then(
+        (uris) => (uris ? savePhotos(uris, limit, userId) : setProblem(DENIED)),
+        () => setProblem(UNAVAILABLE),
+      );
+  }
+
+  function pickPhotos(source, limit = 1) {
+    setProblem(null);
+    writeFormDraft(OPEN_PICKER_KEY, { pickerId, limit });
+    return handlePickerResult(camera.pick(source, limit), limit);
+  }
+
+  const recoverPhotos = useEffectEvent(() => {
+    const openPicker = readFormDraft(OPEN_PICKER_KEY);
+    if (openPicker?.pickerId === pickerId) handlePickerResult(camera.recover(), openPicker.limit);
+  });
+  useEffect(() => recoverPhotos(), []);
+
+  return { pick: pickPhotos, preparing, problem };
 }

@@ -13,28 +13,30 @@ import { PickerProblem } from "#src/screens/photos/picker-problem";
 
 const PREVIEW_HEIGHT = 260;
 
-export function AttachPhotoButton({ onPick }) {
+export function AttachPhotoButton({ requestId, onPick }) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <IconButton icon="camera" label="Add a photo" onPress={() => setOpen(true)} />
-      {isOpen && <PhotoSheet onPick={onPick} onClose={() => setOpen(false)} />}
+      {isOpen && (
+        <PhotoSheet requestId={requestId} onPick={onPick} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }
 
-/** Shows the picture before it goes, since a message cannot be taken back. */
-function PhotoSheet({ onPick, onClose }) {
+/** Previews the photo before sending it, because a sent message cannot be deleted. */
+function PhotoSheet({ requestId, onPick, onClose }) {
   const { camera } = usePorts();
   const [photo, setPhoto] = useState(null);
-  const { pick, preparing, problem } = usePhotoPicker(setPhoto);
+  const { pick, preparing, problem } = usePhotoPicker(`chat/${requestId}`, setPhoto);
 
-  function send() {
+  function sendPhoto() {
     onPick(photo);
     onClose();
   }
 
-  function abandon() {
+  function discardPhoto() {
     if (photo) camera.discard(photo.file);
     onClose();
   }
@@ -42,8 +44,8 @@ function PhotoSheet({ onPick, onClose }) {
   return (
     <Sheet
       title="Send a photo"
-      onClose={abandon}
-      footer={photo && <Button label="Send photo" icon="send" onPress={send} />}
+      onClose={discardPhoto}
+      footer={photo && <Button label="Send photo" icon="send" onPress={sendPhoto} />}
     >
       {photo && (
         <View style={styles.preview}>

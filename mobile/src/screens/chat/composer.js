@@ -57,7 +57,7 @@ export function Composer({ request, onSent }) {
         </ScrollView>
       )}
       <Row gap="xs" align="flex-end">
-        <AttachPhotoButton onPick={(photo) => sendMessage({ photo })} />
+        <AttachPhotoButton requestId={request.id} onPick={(photo) => sendMessage({ photo })} />
         <ThemedTextInput
           aria-label="Message"
           placeholder="Message"

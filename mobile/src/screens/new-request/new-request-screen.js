@@ -1,13 +1,19 @@
-import { router, useFocusEffect, useLocalSearchParams, useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
 import { useCallback, useState } from "react";
 
 import { goBack } from "#src/components/header";
 import { Screen } from "#src/components/screen";
-import { useDraftPicker } from "#src/hooks/use-draft-picker";
+import { useBackOverride } from "#src/hooks/use-back-override";
+import { usePhotoPicker } from "#src/hooks/use-photo-picker";
 import { useServiceType } from "#src/hooks/use-service-types";
 import { chooseService } from "#src/screens/questions/draft-changes";
-import { resumeDraft, STEP, updateDraft, useRequestDraft } from "#src/state/request-draft";
+import {
+  addDraftPhoto,
+  resumeDraft,
+  STEP,
+  updateDraft,
+  useRequestDraft,
+} from "#src/state/request-draft";
 
 import { DetailsStep } from "./details-step.js";
 import { LocationStep } from "./location-step.js";
@@ -44,28 +50,24 @@ export function NewRequestScreen() {
 
 function Form({ draft, errors, isSending }) {
   const { step } = draft;
-  const picker = useDraftPicker();
-  const navigation = useNavigation();
+  const picker = usePhotoPicker(`request/${draft.id}`, addDraftPhoto);
   const { label } = useServiceType(draft.service_type);
 
-  function goTo(next) {
+  function showStep(next) {
     updateDraft({ step: next });
-    // A shortcut is spent by now: reloading this address must not lead back to its step.
+    // Clear the shortcut's `type` parameter, so that refocusing the screen does not reapply it.
     router.setParams({ type: undefined });
   }
 
   const canStepBack = step > STEP.service && !isSending;
-  const stepBack = () => goTo(step - 1);
-  // Android's back button and the iOS swipe do what the header's Back does.
-  usePreventRemove(canStepBack, ({ data: { action } }) =>
-    ["GO_BACK", "POP"].includes(action.type) ? stepBack() : navigation.dispatch(action),
-  );
+  const showPreviousStep = () => showStep(step - 1);
+  useBackOverride(canStepBack, showPreviousStep);
 
   const Step = STEP_SCREENS[step];
   const formTitle = step === STEP.service ? "New request" : label;
   return (
-    <StepFrame value={{ step, formTitle, picker, onBack: canStepBack ? stepBack : goBack }}>
-      <Step draft={draft} update={updateDraft} errors={errors} onNext={() => goTo(step + 1)} />
+    <StepFrame value={{ step, formTitle, picker, onBack: canStepBack ? showPreviousStep : goBack }}>
+      <Step draft={draft} update={updateDraft} errors={errors} onNext={() => showStep(step + 1)} />
     </StepFrame>
   );
 }
