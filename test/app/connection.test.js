@@ -10,6 +10,11 @@ const unreachable = () => Promise.reject(new TypeError("Network request failed")
 const silent = (_url, { signal }) =>
   new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
 const stallsInBody = async (...call) => ({ status: 200, text: () => silent(...call) });
+// expo/fetch on Android resolves `text()` with the bytes received before an abort.
+const fetchPartialBody = async (...args) => ({
+  status: 200,
+  text: () => silent(...args).catch(() => '{"id":'),
+});
 
 const isOnline = () => useConnection.getState().isOnline;
 
@@ -33,6 +38,7 @@ test.each([null, false])("NetInfo saying %s means nothing while our API answers"
 test.each([
   ["never answers", silent],
   ["stalls within its reply", stallsInBody],
+  ["returns a partial body on abort", fetchPartialBody],
 ])("a link that %s times out after 15 seconds, then counts as offline", async (_name, behave) => {
   link.mockImplementation(behave);
   const onFailure = jest.fn();

@@ -21,21 +21,25 @@ class ApiError extends Error {
 
 const noAnswer = (code) => new ApiError(0, { code, message: NO_ANSWER[code] });
 
-/** The timeout covers the body too: a weak link can stall halfway through one. */
+/** `timeout` includes reading the body, which can stall on a weak connection. */
 async function fetchText(url, { timeout, signal, ...request }) {
-  const deadline = new AbortController();
-  const abort = () => deadline.abort();
-  const timer = setTimeout(abort, timeout);
-  signal?.addEventListener("abort", abort);
-  if (signal?.aborted) abort();
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, timeout);
+  signal?.addEventListener("abort", abortRequest);
+  if (signal?.aborted) abortRequest();
   try {
-    const response = await fetch(url, { ...request, signal: deadline.signal });
-    return { status: response.status, text: await response.text() };
+    const response = await fetch(url, { ...request, signal: controller.signal });
+    const text = await response.text();
+    // On Android, expo/fetch resolves `text()` with a partial body when the request is aborted.
+    if (controller.signal.aborted)
+      throw new Error("The request was aborted while reading the body.");
+    return { status: response.status, text };
   } catch {
-    throw noAnswer(deadline.signal.aborted ? "timeout" : "offline");
+    throw noAnswer(controller.signal.aborted ? "timeout" : "offline");
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener("abort", abort);
+    signal?.removeEventListener("abort", abortRequest);
   }
 }
 
