@@ -62,7 +62,7 @@ export default {
   plugins: [
     // Mods run from last to first, so this one has the final word.
     withoutRemotePush,
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
       { image: "./assets/splash.png", imageWidth: 96, backgroundColor: PAGE_COLOR },
@@ -75,7 +75,8 @@ export default {
           "Fourways uses your location to show providers where your truck is, or to set your shop's base.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links CoreMotion, and App Store Connect rejects the build without this.
+        motionUsagePermission: "Fourways does not read your motion or fitness activity.",
       },
     ],
     [

@@ -1,21 +1,33 @@
-import { render } from "@testing-library/react-native";
+import { act, render } from "@testing-library/react-native";
 import Constants from "expo-constants";
+import { router } from "expo-router";
 import { AppRegistry } from "react-native";
 
-import appConfig from "../../mobile/app.config.js";
 import { enter, sees, tapOn } from "./support/phone.js";
 
-test("the production entry point starts on its real ports, and reaches the configured API", async () => {
-  Object.assign(Constants.expoConfig, appConfig);
-  const register = jest.spyOn(AppRegistry, "registerComponent");
+let RootComponent;
+beforeAll(() => {
+  Object.assign(Constants.expoConfig, JSON.parse(process.env.APP_CONFIG));
+  const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
   jest.requireActual("../../mobile/index.js");
-  const Root = register.mock.lastCall[1]();
+  RootComponent = registerComponent.mock.lastCall[1]();
+});
 
-  render(<Root />);
+test("the production entry point starts on its real ports, and reaches the configured API", async () => {
+  render(<RootComponent />);
 
   await tapOn("Sign in");
   await enter("Phone number", "(563) 555-0199");
   await tapOn("Send code");
   await enter("Code", "000000");
   await sees("Sign-in failed");
+});
+
+test("the production app has no sitemap route", async () => {
+  render(<RootComponent />);
+  await sees("Sign in");
+
+  act(() => router.push("/_sitemap"));
+
+  await sees("This road doesn't go through");
 });

@@ -22,7 +22,7 @@ const project = (platform) => ({
   rootDir: here("../.."),
   roots: [here(".")],
   resolver: "react-native-worklets/jest/resolver",
-  setupFilesAfterEnv: [here("support/native-modules.js")],
+  setupFilesAfterEnv: [here("support/remove-expo-go.js"), here("support/native-modules.js")],
   transform: {
     "\\.[jt]sx?$": babelFor(platform),
     "\\.mjs$": babelFor(platform),

@@ -1,8 +1,15 @@
 import { openAuthSessionAsync, openBrowserAsync } from "expo-web-browser";
 import { Platform } from "react-native";
 
-// On Android the plain call returns as soon as the tab opens; only an auth session waits for it.
-const openAndWait = Platform.select({ ios: openBrowserAsync, android: openAuthSessionAsync });
+import { colors } from "#src/design/tokens";
 
-/** The browser port: `open(url)` shows a page over the app, and resolves when the person is back. */
-export const browser = { open: (url) => openAndWait(url) };
+const OPTIONS = { toolbarColor: colors.page, controlsColor: colors.accent };
+
+/** The browser port: `open(url)` opens the in-app browser, and resolves when it is closed. */
+export const browser = {
+  // On Android, `openBrowserAsync` resolves when the tab opens; only an auth session waits.
+  open: (url) =>
+    Platform.OS === "android"
+      ? openAuthSessionAsync(url, null, OPTIONS)
+      : openBrowserAsync(url, OPTIONS),
+};

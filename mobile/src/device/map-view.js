@@ -10,7 +10,7 @@ import { PlainMap } from "#src/components/plain-map";
 import { mapColors } from "#src/design/map";
 import { fromScreen } from "#src/design/map-frame";
 
-const GLIDE_MS = 250;
+const ANIMATION_MS = 250;
 const CENTER = { x: 0.5, y: 0.5 };
 
 const hasGoogleKey = Constants.expoConfig.extra.hasMapsKey[Platform.OS];
@@ -46,18 +46,18 @@ function regionOf(frame) {
 }
 
 function StreetMap({ frame, markers, circle, onPlace }) {
-  const map = useRef(null);
+  const mapRef = useRef(null);
   const [isReady, setReady] = useState(false);
-  const isStill = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
 
-  const glide = useEffectEvent(() =>
-    map.current.animateToRegion(regionOf(frame), isStill ? 1 : GLIDE_MS),
+  const animateToFrame = useEffectEvent(() =>
+    mapRef.current.animateToRegion(regionOf(frame), isMotionReduced ? 0 : ANIMATION_MS),
   );
   useEffect(() => {
-    if (isReady) glide();
+    if (isReady) animateToFrame();
   }, [isReady, frame.lat, frame.lng, frame.scale, frame.key]);
 
-  const place = ({ nativeEvent: { coordinate, action } }) => {
+  const placePin = ({ nativeEvent: { coordinate, action } }) => {
     if (action !== "marker-press")
       onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude });
   };
@@ -65,16 +65,14 @@ function StreetMap({ frame, markers, circle, onPlace }) {
 
   return (
     <NativeMap
-      ref={map}
+      ref={mapRef}
       provider={hasGoogleKey ? PROVIDER_GOOGLE : undefined}
       customMapStyle={NIGHT_STYLE}
       userInterfaceStyle="dark"
-      loadingEnabled
-      loadingBackgroundColor={mapColors.land}
       initialRegion={regionOf(frame)}
       onMapReady={() => setReady(true)}
-      onPress={place}
-      onPoiClick={place}
+      onPress={placePin}
+      onPoiClick={placePin}
       scrollEnabled={isMovable}
       zoomEnabled={isMovable}
       rotateEnabled={false}
@@ -98,7 +96,7 @@ function StreetMap({ frame, markers, circle, onPlace }) {
           coordinate={coordinateOf(marker)}
           anchor={CENTER}
           draggable={isMovable}
-          onDragEnd={place}
+          onDragEnd={placePin}
           onPress={() => marker.onPress?.()}
         >
           <MapMarker icon={marker.icon} tone={marker.tone} />

@@ -12,7 +12,7 @@ function statusOf({ granted, canAskAgain }) {
 /**
  * The system's notifications, local ones only. `permission()` and `requestPermission()` resolve to
  * "granted", "denied" or "undetermined". `show(notification)` puts one in the tray, and
- * `onOpen(handler)` gets it back when it is tapped, until the function that it returns is called.
+ * `onOpen(handler)` reports `{ type, request_id }` on a tap, and returns an unsubscribe function.
  */
 export const notifier = {
   permission: () => Notifications.getPermissionsAsync().then(statusOf),
@@ -24,15 +24,10 @@ export const notifier = {
 
   openSettings: () => Linking.openSettings(),
 
-  async show(notification) {
+  async show({ title, body, type, request_id }) {
     await openChannel();
     await Notifications.scheduleNotificationAsync({
-      content: {
-        title: notification.title,
-        body: notification.body,
-        data: notification,
-        sound: true,
-      },
+      content: { title, body, data: { type, request_id }, sound: true },
       trigger: { channelId: CHANNEL },
     });
   },

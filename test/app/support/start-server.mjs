@@ -1,6 +1,8 @@
 import { startSession } from "@fourways/backend/features/accounts/sessions";
 import { sql } from "@fourways/backend/platform/database";
+import { inRepo } from "@fourways/dev/expo";
 import { createFixedAuth } from "@fourways/dev/stand-ins/auth";
+import { getConfig } from "expo/config/index.js";
 
 import { addCard } from "#test/support/jobs";
 import { startWorld } from "#test/support/world";
@@ -24,5 +26,9 @@ export default async function startServer() {
   await addCard(await enrol(world, "trucker"));
   await enrol(world, "provider");
   process.env.API_URL = world.apiUrl;
+  // The config after its plugins have run, as a native build embeds it.
+  process.env.APP_CONFIG = JSON.stringify(
+    getConfig(inRepo("mobile"), { isPublicConfig: true }).exp,
+  );
   globalThis.stopServer = world.close;
 }
