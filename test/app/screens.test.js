@@ -4,21 +4,8 @@ import { DECLINE_REASONS } from "@fourways/domain/schemas/payments";
 import { act } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { apiAs, enter, openApp, sees, tapOn } from "./support/phone.js";
-
-const [trucker, provider] = ["trucker", "provider"].map(apiAs);
-
-const postTow = () =>
-  trucker.post("/requests", {
-    service_type: "towing",
-    description: "Engine quit on the shoulder.",
-    urgency: "emergency",
-    lat: 41.6165,
-    lng: -90.783,
-  });
-
-const quote = (request, price_cents) =>
-  provider.post(`/requests/${request.id}/quotes`, { price_cents, eta_minutes: 45 });
+import { enter, openApp, sees, tapOn } from "./support/phone.js";
+import { createQuote, createTowRequest, providerApi, truckerApi } from "./support/requests.js";
 
 test("a trucker asks for help, hears of a quote, and is told that a card was declined", async () => {
   const paymentGateway = createLocalPaymentGateway(() => DECLINED_CENTS);
@@ -30,8 +17,8 @@ test("a trucker asks for help, hears of a quote, and is told that a card was dec
   for (const label of ["Confirm location", "Blowout", "Review", "Submit"]) await tapOn(label);
   await sees("1 provider notified");
 
-  const [request] = (await trucker.get("/requests")).items;
-  await quote(request, DECLINED_CENTS);
+  const [request] = (await truckerApi.get("/requests")).items;
+  await createQuote(request, DECLINED_CENTS);
   act(() => realtime.emit({ type: "quote", request_id: request.id }));
   await tapOn("Accept quote");
   await sees("Visa •••• 4242");
@@ -40,7 +27,7 @@ test("a trucker asks for help, hears of a quote, and is told that a card was dec
 });
 
 test("a provider opens a pushed lead, quotes, chats and works the job to paid", async () => {
-  const request = await postTow();
+  const request = await createTowRequest();
   const { push, realtime } = await openApp("provider");
   await sees("service radius");
 
@@ -59,8 +46,8 @@ test("a provider opens a pushed lead, quotes, chats and works the job to paid", 
   await tapOn("Send quote");
   await sees("Quote sent");
 
-  const { quotes } = await trucker.get(`/requests/${request.id}`);
-  await trucker.post(`/requests/${request.id}/accept`, { quote_id: quotes[0].id });
+  const { quotes } = await truckerApi.get(`/requests/${request.id}`);
+  await truckerApi.post(`/requests/${request.id}/accept`, { quote_id: quotes[0].id });
   act(() => realtime.emit({ type: "status", request_id: request.id }));
   for (const label of ["En route", "On site", "Complete", "Complete job"]) await tapOn(label);
   await sees("Receipt");
@@ -78,12 +65,12 @@ test("a provider opens a pushed lead, quotes, chats and works the job to paid", 
 });
 
 test("a trucker rates a paid job, and finds its receipt, their notifications and Settings", async () => {
-  const request = await postTow();
-  await trucker.post(`/requests/${request.id}/accept`, {
-    quote_id: (await quote(request, 25_000)).id,
+  const request = await createTowRequest();
+  await truckerApi.post(`/requests/${request.id}/accept`, {
+    quote_id: (await createQuote(request, 25_000)).id,
   });
   for (const status of ["en_route", "on_site", "completed"])
-    await provider.post(`/requests/${request.id}/status`, { status });
+    await providerApi.post(`/requests/${request.id}/status`, { status });
   await openApp("trucker");
   await sees("Get Help");
 

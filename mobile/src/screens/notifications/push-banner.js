@@ -15,9 +15,11 @@ import { NotificationBadge } from "./notification-badge.js";
 
 const DISPLAY_DURATION = 4 * SECOND;
 
+export const formatAnnouncement = ({ title, body }) => `${title}. ${body}`;
+
 export function PushBanner({ notification, onOpen, onDismiss }) {
   const top = useSafeAreaInsets().top + space.xs;
-  const announcement = `${notification.title}. ${notification.body}`;
+  const announcement = formatAnnouncement(notification);
   useAnnouncement(announcement);
 
   const dismiss = useEffectEvent(onDismiss);

@@ -1,6 +1,7 @@
 import { formatMoney } from "@fourways/domain/money";
 import { StyleSheet } from "react-native";
 
+import { announceMessage } from "#src/components/announce";
 import { Button } from "#src/components/button";
 import { Fact } from "#src/components/facts";
 import { Header, SectionTitle } from "#src/components/header";
@@ -10,6 +11,7 @@ import { ErrorNotice, Footnote } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
 import { Screen } from "#src/components/screen";
 import { Text } from "#src/components/text";
+import { useBackOverride } from "#src/hooks/use-back-override";
 import { useCharge } from "#src/hooks/use-charge";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { usePaymentMethods, useSaveWalletCard } from "#src/hooks/use-payment-methods";
@@ -53,6 +55,10 @@ export function Checkout({ request, bill }) {
   const walletCard = useSaveWalletCard();
   const isOffline = useIsOffline();
   const needsCard = methods?.length === 0;
+
+  // Leaving mid-request would hide a decline. `isChecking` has no timeout, so it allows Back.
+  const isSubmitting = charge.isBusy && !charge.isChecking;
+  useBackOverride(isSubmitting, () => announceMessage("Wait for your payment to finish."));
 
   if (charge.isSuccess) return <BackToRequest id={request.id} />;
 

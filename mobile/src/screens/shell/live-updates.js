@@ -1,6 +1,7 @@
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { announceMessage } from "#src/components/announce";
 import { useOutboxSender } from "#src/hooks/use-chat-outbox";
 import { useIsForeground } from "#src/hooks/use-is-foreground";
 import { useLiveQueries } from "#src/hooks/use-live-queries";
@@ -8,7 +9,7 @@ import { screenOf, useMarkRead, useNotifications } from "#src/hooks/use-notifica
 import { usePorts } from "#src/hooks/use-ports";
 import { usePushPermission } from "#src/hooks/use-push-permission";
 import { useStayConnected } from "#src/hooks/use-realtime";
-import { PushBanner } from "#src/screens/notifications/push-banner";
+import { formatAnnouncement, PushBanner } from "#src/screens/notifications/push-banner";
 import { buzz } from "#src/services/haptics";
 
 const open = (notification) => router.push(screenOf(notification));
@@ -30,15 +31,17 @@ function Pushes() {
   const [banner, setBanner] = useState(null);
   if (banner && banner.shownOn !== pathname) setBanner(null);
 
-  const show = useEffectEvent((notification) => {
+  const showNotification = useEffectEvent((notification) => {
     if (!isForeground) return notifier.show(notification);
     if (notification.type === "quote_received") buzz();
-    if (screenOf(notification) !== pathname) setBanner({ notification, shownOn: pathname });
+    // The current screen updates in place without a banner, which a screen reader would miss.
+    if (screenOf(notification) === pathname) announceMessage(formatAnnouncement(notification));
+    else setBanner({ notification, shownOn: pathname });
   });
   const openFromTray = useEffectEvent((notification) => {
     if (screenOf(notification) !== pathname) open(notification);
   });
-  useEffect(() => push.onMessage((notification) => show(notification)), [push]);
+  useEffect(() => push.onMessage((notification) => showNotification(notification)), [push]);
   useEffect(() => notifier.onOpen((notification) => openFromTray(notification)), [notifier]);
   useEffect(() => {
     if (isAllowed) push.register();
