@@ -1,5 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { refreshQueries } from "#src/services/refresh-queries";
+
 import { usePagedQuery } from "./use-paged-query.js";
 import { usePorts } from "./use-ports.js";
 
@@ -40,14 +42,17 @@ export function useOwnRequests() {
 
 export const useLeads = () => usePagedQuery({ queryKey: requestKeys.leads, path: "/leads" });
 
-/** Brings a request, and the lists that it is in, up to date. `fresh` saves fetching it again. */
-export async function refreshRequest(queryClient, id, fresh) {
+/** Refetches a request and its lists. A `response` that holds the request is shown meanwhile. */
+export async function refreshRequest(queryClient, id, response) {
   const queryKey = requestKeys.detail(id);
   queryClient.invalidateQueries({ queryKey: requestKeys.lists });
   queryClient.invalidateQueries({ queryKey: requestKeys.leads });
   await queryClient.cancelQueries({ queryKey });
-  if (fresh) queryClient.setQueryData(queryKey, fresh);
-  else await queryClient.invalidateQueries({ queryKey });
+  if (!response) return queryClient.invalidateQueries({ queryKey });
+
+  queryClient.setQueryData(queryKey, response);
+  // A delayed response can be older than the data that it replaces.
+  refreshQueries(queryClient, (key) => key[0] === queryKey[0] && key[1] === id);
 }
 
 /**
