@@ -165,3 +165,13 @@ test("it keeps the truck of the day, and forgets a deleted account", async () =>
   assert.doesNotMatch(JSON.stringify(after), /Dana|4471|4242/);
   assert.ok((await printed(job.provider, job)).has("$250.00"));
 });
+
+test("one account cannot fill the PDF queue", async () => {
+  const { trucker, request } = await bookJob(world);
+  const statuses = [];
+  for (let index = 0; index < 61; index++) {
+    statuses.push((await trucker.send("GET", `/requests/${request.id}/receipt`)).status);
+  }
+
+  assert.deepEqual(statuses, [...Array(60).fill(409), 429]);
+});

@@ -13,6 +13,7 @@ export const routes = [
     path: "/requests/:id/receipt",
     summary: "A charged job's receipt, as a PDF",
     access: "either_role",
+    limit: { points: 60, seconds: 60 },
     query,
     replyType: "application/pdf",
     async handle(context, { user, params, query, res }) {
