@@ -25,7 +25,7 @@ afterEach(() => {
   Image.clearDiskCache.mockRestore();
 });
 
-const signOut = () => session.end();
+const signOut = () => session.signOut();
 const deleteAccount = () => session.endForGood(async () => {});
 const startSignedOut = () => createSession(device).restore();
 

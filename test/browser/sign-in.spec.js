@@ -103,7 +103,8 @@ test("a sign-in survives a restart, but not a reinstall that leaves the keychain
   await phone.reload();
 
   await expect(phone).toHaveURL("/welcome");
-  expect(await storedOn(phone)).not.toContain(trucker.token);
+  await expect.poll(() => storedOn(phone)).not.toContain(trucker.token);
+  expect((await trucker.send("GET", "/me")).status).toBe(401);
 });
 
 test("a broken keychain leads to Welcome, and signing in still works", async ({

@@ -1,6 +1,8 @@
 import { HOUR } from "@fourways/domain/time";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 
+import { keepTrying } from "#src/services/keep-trying";
 import { useSession } from "#src/state/session";
 
 import { usePorts } from "./use-ports.js";
@@ -55,9 +57,25 @@ export function useServerConfig() {
 }
 
 /** Signs out at once, whatever the signal: a phone that is handed on must not stay signed in. */
-export function useSignOut() {
+export const useSignOut = () => usePorts().session.signOut;
+
+/** Revokes a signed-out token at the server, retrying whenever the app is online. */
+export function useTokenRevocation() {
   const { auth, session } = usePorts();
-  return () => Promise.allSettled([auth.signOut(), session.end()]);
+  const token = useSession((state) => state.tokenToRevoke);
+
+  useEffect(() => {
+    if (!token) return;
+    const controller = new AbortController();
+    keepTrying(controller.signal, async () => {
+      const isRevoked = await auth.signOut(token).then(
+        () => true,
+        (error) => error.status === 401,
+      );
+      if (isRevoked) await session.deleteRevokedToken(token);
+    });
+    return () => controller.abort();
+  }, [auth, session, token]);
 }
 
 /** The query of what deleting the account would do as things stand, and the mutation that does it. */

@@ -88,8 +88,8 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
     return nextProbe;
   }
 
-  async function call(method, path, { body, query, timeout = CALL_TIMEOUT, signal } = {}) {
-    const token = getToken();
+  async function call(method, path, options = {}) {
+    const { body, query, signal, timeout = CALL_TIMEOUT, token = getToken() } = options;
     const given = Object.entries(query ?? {}).filter(([, value]) => value != null);
     const search = given.length > 0 ? `?${new URLSearchParams(given)}` : "";
     const isForm = body instanceof FormData;
@@ -109,7 +109,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
     });
 
     if (status < 300) return reply;
-    if (status === 401 && token === getToken()) onUnauthorized();
+    if (status === 401 && token && token === getToken()) onUnauthorized();
     throw new ApiError(status, reply.error);
   }
 

@@ -1,9 +1,9 @@
 /**
  * The auth port. A `contact` is `{ phone }` or `{ email }`; `requestCode` has a code sent to it, and
- * `signIn` trades that code for `{ token, user }`.
+ * `signIn` trades that code for `{ token, user }`. `signOut` revokes a token.
  */
 export const createAuth = (api) => ({
   requestCode: (contact) => api.post("/auth/sign-in", contact),
   signIn: (contact, code) => api.post("/auth/sign-in", { ...contact, code }),
-  signOut: () => api.post("/auth/sign-out"),
+  signOut: (token) => api.post("/auth/sign-out", undefined, { token }),
 });

@@ -2,12 +2,13 @@ const ACCOUNT_KEY = "account";
 const ACCOUNT_FORMAT = 1;
 
 /**
- * A sign-in that outlasts the app: its token in the keychain, and its user in plain storage. It
- * counts only with both, since a keychain outlives a reinstall. Nothing here rejects: on a phone
- * that cannot keep a sign-in, a person signs in at each start and can still get help.
+ * Persists a sign-in: its token in the keychain, and its user in plain storage. A token with no user
+ * is an orphan, left by an offline sign-out or a reinstall, and is kept only to be revoked. No method
+ * rejects, so that a phone with failing storage can still sign in at each launch.
  */
 export function createSavedSignIn({ tokenStore, storage }) {
   let isTokenSaved = false;
+  let orphanToken = null;
 
   async function saveUser(user) {
     if (!isTokenSaved) return;
@@ -17,14 +18,25 @@ export function createSavedSignIn({ tokenStore, storage }) {
 
   async function clear() {
     isTokenSaved = false;
+    orphanToken = null;
     await Promise.allSettled([storage.removeItem(ACCOUNT_KEY), tokenStore.clear()]);
+  }
+
+  async function removeUser(token) {
+    isTokenSaved = false;
+    orphanToken = token;
+    // If both stayed, the next launch would be signed in.
+    await storage.removeItem(ACCOUNT_KEY).catch(clear);
   }
 
   async function read() {
     const [token, account] = await Promise.all([tokenStore.read(), storage.getItem(ACCOUNT_KEY)]);
     const user = JSON.parse(account)?.user;
     isTokenSaved = Boolean(token && user?.id);
-    return isTokenSaved ? { token, user } : clear();
+    if (isTokenSaved) return { token, user };
+
+    await removeUser(token);
+    return { token };
   }
 
   async function save({ token, user }) {
@@ -36,9 +48,14 @@ export function createSavedSignIn({ tokenStore, storage }) {
   }
 
   return {
-    read: () => read().catch(() => {}),
+    /** Resolves to `{ token, user }`, with no `user` when signed out. */
+    read: () => read().catch(() => ({ token: null })),
     save: (signIn) => save(signIn).catch(() => {}),
     saveUser,
+    removeUser,
+    async removeOrphanToken(token) {
+      if (token === orphanToken) await clear();
+    },
     clear,
   };
 }

@@ -28,18 +28,21 @@ export function createSession({ tokenStore, storage, camera, files }) {
       camera.discardAll(userId),
     ]);
 
-  async function end() {
+  async function close(clearSavedSignIn) {
     const deletedUser = isBeingDeleted && useSession.getState().user;
     isBeingDeleted = false;
     showSignedOut();
-    await Promise.allSettled([saved.clear(), cache?.close(), files.clearCache()]);
+    await Promise.allSettled([clearSavedSignIn(), cache?.close(), files.clearCache()]);
     if (deletedUser) await eraseDrafts(deletedUser.id);
   }
+
+  const end = () => close(saved.clear);
 
   return {
     async restore() {
       const signIn = await saved.read();
-      if (signIn) return open(signIn).catch(showSignedOut);
+      if (signIn.user) return open(signIn).catch(showSignedOut);
+      useSession.setState({ tokenToRevoke: signIn.token });
       showSignedOut();
       // The process may have been killed before the last sign-out cleared the cache.
       await files.clearCache();
@@ -54,7 +57,19 @@ export function createSession({ tokenStore, storage, camera, files }) {
       useSession.setState({ user });
       await saved.saveUser(user);
     },
+    /** For a token that the server no longer accepts. */
     end,
+    signOut() {
+      const { token } = useSession.getState();
+      if (!token) return;
+      useSession.setState({ tokenToRevoke: token });
+      return close(() => saved.removeUser(token));
+    },
+    async deleteRevokedToken(token) {
+      const { tokenToRevoke } = useSession.getState();
+      if (token === tokenToRevoke) useSession.setState({ tokenToRevoke: null });
+      await saved.removeOrphanToken(token);
+    },
     /** If `deleteAccount` goes unanswered it may have worked, and the next 401 finishes this. */
     async endForGood(deleteAccount) {
       isBeingDeleted = true;

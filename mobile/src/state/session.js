@@ -5,4 +5,6 @@ export const useSession = create(() => ({
   token: null,
   user: null,
   queryClient: null,
+  // A signed-out token that the server still accepts.
+  tokenToRevoke: null,
 }));

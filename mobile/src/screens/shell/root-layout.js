@@ -7,7 +7,7 @@ import { KeyboardAvoider } from "#src/components/keyboard-avoider";
 import { ShowingCache } from "#src/components/last-updated";
 import { OverlayHost } from "#src/components/overlay";
 import { colors } from "#src/design/tokens";
-import { useUser } from "#src/hooks/use-account";
+import { useTokenRevocation, useUser } from "#src/hooks/use-account";
 import { useIsOffline } from "#src/hooks/use-connection";
 
 import { AccountSync } from "./account-sync.js";
@@ -38,6 +38,7 @@ export function RootLayout() {
   const user = useUser();
   const isOffline = useIsOffline();
   const paddingTop = useSafeAreaInsets().top;
+  useTokenRevocation();
 
   return (
     <ThemeProvider value={THEME}>
