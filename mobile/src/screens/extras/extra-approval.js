@@ -6,17 +6,14 @@ import { Summary } from "#src/components/list-row";
 import { ErrorNotice } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
-import { useCharge } from "#src/hooks/use-charge";
 import { useIsOffline } from "#src/hooks/use-connection";
-import { usePorts } from "#src/hooks/use-ports";
-import { useRequestMutation } from "#src/hooks/use-requests";
+import { useApproveExtra, useDeclineExtra } from "#src/hooks/use-extras";
 import { ChargeNotice } from "#src/screens/payment/charge-notice";
 
 /** Asks the trucker about one extra. Approving it places a hold of its own on the selected card. */
 export function ExtraApproval({ request, extra }) {
-  const { api } = usePorts();
-  const approval = useCharge(request, () => api.post(`/extras/${extra.id}/approve`));
-  const decline = useRequestMutation(request.id, () => api.post(`/extras/${extra.id}/decline`));
+  const approval = useApproveExtra(request, extra);
+  const decline = useDeclineExtra(request, extra);
   const isOffline = useIsOffline();
   const answer = {
     size: "compact",

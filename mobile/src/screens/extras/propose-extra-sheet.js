@@ -11,23 +11,19 @@ import { Sheet } from "#src/components/sheet";
 import { FormField, MoneyField } from "#src/components/text-field";
 import { showFailure } from "#src/hooks/show-failure";
 import { useIsOffline } from "#src/hooks/use-connection";
+import { useProposeExtra } from "#src/hooks/use-extras";
 import { useFormDraft } from "#src/hooks/use-form-draft";
-import { usePorts } from "#src/hooks/use-ports";
-import { useRequestMutation } from "#src/hooks/use-requests";
 
 const formSchema = newExtraSchema.extend({ amount_cents: typedMoney(PRICE_CENTS) });
 
 export function ProposeExtraSheet({ request, onClose }) {
-  const { api } = usePorts();
   const form = useForm({
     resolver: zodResolver(formSchema),
     // The id is kept with the draft, so sending it again after a lost reply adds no second extra.
     defaultValues: { id: randomUUID(), description: "", amount_cents: "" },
   });
   const forgetDraft = useFormDraft(`extra/${request.id}`, form);
-  const propose = useRequestMutation(request.id, (extra) =>
-    api.post(`/requests/${request.id}/extras`, extra),
-  );
+  const propose = useProposeExtra(request);
   const isOffline = useIsOffline();
 
   const submit = form.handleSubmit(async (extra) => {
