@@ -14,6 +14,13 @@ test("a provider's circle follows the radius, and a lead opens from the map", as
   const circleWidth = async () =>
     (await map.locator(".leaflet-overlay-pane path").boundingBox())?.width;
 
+  await test.step("a base that is typed but not picked blocks Save", async () => {
+    await phone.enter("Base address", "des moines ia");
+    await expect(phone.control("Des Moines, IA")).toBeInViewport();
+    await phone.tapOn("Save");
+    await phone.sees("Pick a suggestion");
+  });
+
   await phone.tapOn("Use my location");
   await phone.sees("2.3 mi N of Walcott, IA");
   const atFiftyMiles = await circleWidth();

@@ -6,11 +6,10 @@ import { useAddressOf } from "./use-places.js";
 import { usePorts } from "./use-ports.js";
 import { useGps } from "./use-position.js";
 
-/** The three ways to set a pin (GPS, a search, by hand), and the lookup of its address. */
-export function usePin(pin, onChange) {
+/** Sets a pin by GPS, search or hand, and looks up its address. `search` is the search field's state. */
+export function usePin(pin, onChange, search) {
   const { location } = usePorts();
   const gps = useGps();
-  const [typed, type] = useState("");
   // The map follows the GPS and a search, but stays where it is under a finger.
   const [focus, setFocus] = useState({ point: pin, key: 0 });
   const focusOn = (point) => setFocus(({ key }) => ({ point, key: key + 1 }));
@@ -44,19 +43,18 @@ export function usePin(pin, onChange) {
     pin,
     focus,
     focusOn,
-    typed,
-    type,
+    search,
     gpsStatus: gps.status,
     isLookingUp: lookup.isFetching,
     pick: jumpTo,
     place(point) {
-      type("");
+      search.onChange("");
       // A first tap lands on a map of the whole country, so it is only a start.
       if (pin) choose(pinMovedTo(point, pin));
       else jumpTo({ ...pinMovedTo(point), isApproximate: true });
     },
     locate() {
-      type("");
+      search.onChange("");
       locate({ mayPrompt: true });
     },
     openSettings: () => location.openSettings().then(() => locate({ mayPrompt: false })),

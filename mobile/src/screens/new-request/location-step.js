@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Button } from "#src/components/button";
 import { ConfirmSheet } from "#src/components/sheet";
 import { usePin } from "#src/hooks/use-pin";
-import { PinPicker } from "#src/screens/places/pin-picker";
+import { PinPicker, UNPICKED_SEARCH_MESSAGE } from "#src/screens/places/pin-picker";
 import { RoadQuestions } from "#src/screens/questions/road-questions";
 import { isOldFix } from "#src/services/pin";
 
@@ -26,14 +26,15 @@ function badgeFor(pin) {
   return { title: `GPS ±${margin}`, caption };
 }
 
-/** Text that was typed but never picked would send help to the pin, and not to what it says. */
-function problemOf({ pin, typed }) {
+function getLocationError({ pin, search }) {
   if (!pin) return "Search and pick a place, or tap the map.";
-  return typed.trim() && "Pick a suggestion, or clear the search to use the pin.";
+  return search.value.trim() && UNPICKED_SEARCH_MESSAGE;
 }
 
 export function LocationStep({ draft: { place, answers }, update, onNext, errors }) {
-  const picker = usePin(place, (pin) => update({ place: pin }));
+  const [searchText, setSearchText] = useState("");
+  const search = { value: searchText, onChange: setSearchText };
+  const picker = usePin(place, (pin) => update({ place: pin }), search);
   const scroller = useRef(null);
   const [wasTried, setTried] = useState(false);
   const [isChecking, setChecking] = useState(false);
@@ -47,7 +48,7 @@ export function LocationStep({ draft: { place, answers }, update, onNext, errors
 
   function confirm() {
     setTried(true);
-    if (problemOf(picker)) return;
+    if (getLocationError(picker)) return;
     const { problems } = readAnswers({ questions: [] }, answers);
     if (problems["answers.mile_marker"]) scroller.current.scrollToEnd();
     else if (place.isApproximate) setChecking(true);
@@ -67,7 +68,9 @@ export function LocationStep({ draft: { place, answers }, update, onNext, errors
         badge={badgeFor(place)}
         searchLabel="Address, town or exit"
         scrollTo={(y) => scroller.current.scrollTo({ y })}
-        error={(wasTried && problemOf(picker)) || errors?.address || errors?.lat || errors?.lng}
+        error={
+          (wasTried && getLocationError(picker)) || errors?.address || errors?.lat || errors?.lng
+        }
       />
       <RoadQuestions
         answers={answers}

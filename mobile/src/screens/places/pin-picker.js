@@ -9,6 +9,9 @@ import { Notice } from "#src/components/notice";
 import { PinMap } from "./pin-map.js";
 import { SearchField } from "./place-search.js";
 
+/** Text that was typed but never picked would be saved as the pin, and not as what it says. */
+export const UNPICKED_SEARCH_MESSAGE = "Pick a suggestion, or clear the search to use the pin.";
+
 const WITHOUT_GPS = "Type an address, or tap the map.";
 
 const WHY_APPROXIMATE = {
@@ -61,7 +64,7 @@ export function PinPicker({ picker, searchLabel, scrollTo, error, ...map }) {
   function pick(found) {
     isTyping.current = false;
     picker.pick(found);
-    scrollTo?.(0);
+    scrollTo?.(top.current);
   }
 
   function locate() {
@@ -83,8 +86,8 @@ export function PinPicker({ picker, searchLabel, scrollTo, error, ...map }) {
         />
       )}
       <SearchField
-        typed={picker.typed}
-        onType={picker.type}
+        typed={picker.search.value}
+        onType={picker.search.onChange}
         label={searchLabel}
         hideLabel
         near={pin}

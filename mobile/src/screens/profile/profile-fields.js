@@ -41,7 +41,7 @@ export const TruckerFields = ({ control }) => (
   </>
 );
 
-export const ProviderFields = ({ control }) => (
+export const ProviderFields = ({ control, scrollRef }) => (
   <>
     <FormField
       control={control}
@@ -52,7 +52,7 @@ export const ProviderFields = ({ control }) => (
     />
     <PhoneField control={control} hint="The driver sees it once they accept your quote." />
     <Services control={control} />
-    <ServiceArea control={control} />
+    <ServiceArea control={control} scrollRef={scrollRef} />
     <MoneyField
       control={control}
       name="callout_fee_cents"
@@ -91,8 +91,9 @@ function Services({ control }) {
   );
 }
 
-function ServiceArea({ control }) {
+function ServiceArea({ control, scrollRef }) {
   const { field: base, fieldState } = useController({ control, name: "base" });
+  const search = useController({ control, name: "base_search" });
   const { field: radius } = useController({ control, name: "radius_miles" });
   return (
     <>
@@ -101,7 +102,9 @@ function ServiceArea({ control }) {
         value={base.value}
         radiusMiles={radius.value}
         onChange={base.onChange}
-        error={fieldState.error?.message}
+        search={search.field}
+        scrollTo={(y) => scrollRef.current.scrollTo({ y })}
+        error={(search.fieldState.error ?? fieldState.error)?.message}
       />
       <RadiusSlider miles={radius.value} onChange={radius.onChange} />
     </>

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useFormState } from "react-hook-form";
 
 import { Button } from "#src/components/button";
@@ -13,22 +14,26 @@ import { WithdrawQuotesSheet } from "./withdraw-quotes-sheet.js";
 export function ProfileForm({ profile: { role, form, change, save }, header, intro, children }) {
   const isOffline = useIsOffline();
   const { errors } = useFormState({ control: form.control });
+  const scrollRef = useRef(null);
   const Fields = role === "trucker" ? TruckerFields : ProviderFields;
 
   return (
     <Screen
       header={header}
+      scrollRef={scrollRef}
       contentStyle={{ gap: space.md }}
       footer={
         <>
           {/* A text field scrolls to its own error; these can be out of sight. */}
-          <ErrorNotice error={errors.root ?? errors.service_types ?? errors.base} />
+          <ErrorNotice
+            error={errors.root ?? errors.service_types ?? errors.base_search ?? errors.base}
+          />
           <Button label="Save" busy={change.isPending} offline={isOffline} onPress={save} />
         </>
       }
     >
       {intro}
-      <Fields control={form.control} />
+      <Fields control={form.control} scrollRef={scrollRef} />
       {children}
       <WithdrawQuotesSheet change={change} title="Save this profile?" action="Save and withdraw" />
     </Screen>

@@ -9,6 +9,8 @@ import {
 import { typedMoney } from "@fourways/domain/schemas/fields";
 import * as z from "zod";
 
+import { UNPICKED_SEARCH_MESSAGE } from "#src/screens/places/pin-picker";
+
 const { base_lat, base_lng, base_address, ...providerFields } = providerProfileSchema.shape;
 
 /** Each reads a role's form, and yields the body of `PUT /me/profile`. */
@@ -18,12 +20,13 @@ export const PROFILE_FORMS = {
     .object({
       ...providerFields,
       base: z.object({ lat: base_lat, lng: base_lng, address: base_address }, SET_YOUR_BASE),
+      base_search: z.string().trim().max(0, UNPICKED_SEARCH_MESSAGE),
       callout_fee_cents: z.preprocess(
         (typed) => typed.trim() || null,
         typedMoney(CALLOUT_FEE_CENTS).nullable(),
       ),
     })
-    .transform(({ base, ...rest }) => ({
+    .transform(({ base, base_search, ...rest }) => ({
       ...rest,
       base_lat: base.lat,
       base_lng: base.lng,
@@ -46,6 +49,7 @@ function providerValues({ provider }) {
       lng: provider.base_lng,
       address: provider.base_address,
     },
+    base_search: "",
     radius_miles,
     callout_fee_cents: fee === null ? "" : (fee / 100).toFixed(2),
   };
