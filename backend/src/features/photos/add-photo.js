@@ -14,8 +14,10 @@ import { findPhoto, insertPhoto } from "./photo-sql.js";
 import { readPhoto } from "./read-photo.js";
 import { newStorageKey } from "./storage-keys.js";
 
+const DEFAULT_KINDS = { trucker: "request", provider: "completion" };
+
 export async function addPhoto(context, user, requestId, upload) {
-  const { id = randomUUID(), kind, copy_of, draft_photo_ids } = upload;
+  const { id = randomUUID(), kind = DEFAULT_KINDS[user.role], copy_of, draft_photo_ids } = upload;
   const sent = upload.photo ?? (await readPhoto(context, user, copy_of, "full"));
   const { bytes, width, height } = await cleanJpeg(sent);
   const photo = {

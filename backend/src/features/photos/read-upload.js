@@ -30,7 +30,9 @@ export const uploadForm = z
       .optional()
       .describe("In place of `photo`: the storage key of a photo to use again"),
     id: id.optional(),
-    kind: photoKind.default("request"),
+    kind: photoKind
+      .optional()
+      .describe("Defaults to `request` for a trucker and `completion` for a provider"),
     draft_photo_ids: z
       .string("Separate the ids with commas.")
       .transform((list) => list.split(/\s*,\s*/))
