@@ -36,6 +36,8 @@ const PROVIDER_STEPS = ["depart", "arrive", "complete"];
 export const STEP_STATUSES = PROVIDER_STEPS.map((action) => TRANSITIONS[action].to);
 
 export const isRunning = (status) => RUNNING_STATUSES.includes(status);
+export const isAwaitingArrival = (status) => ["assigned", "en_route"].includes(status);
+
 export const isEnded = (status) =>
   Object.values(TRANSITIONS).every(({ from }) => !from.includes(status));
 

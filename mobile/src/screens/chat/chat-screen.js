@@ -1,5 +1,5 @@
 import { chatClosesAt, chatState, WHY_NO_CHAT } from "@fourways/domain/chat";
-import { STATUS_LABELS } from "@fourways/domain/lifecycle";
+import { isAwaitingArrival, STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { useLocalSearchParams } from "expo-router";
 import { useMemo, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
@@ -92,7 +92,7 @@ function Chat({ request, query, older }) {
             <EmptyState
               icon="message-circle"
               title="No messages yet"
-              message={state === "open" && WHAT_TO_SAY[role]}
+              message={isAwaitingArrival(request.status) && WHAT_TO_SAY[role]}
             />
           ) : (
             <QueryFallback query={query} rows={4} height={48} />

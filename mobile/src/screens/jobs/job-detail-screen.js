@@ -1,5 +1,5 @@
 import { describePlace } from "@fourways/domain/address";
-import { isRunning } from "@fourways/domain/lifecycle";
+import { isAwaitingArrival, isRunning } from "@fourways/domain/lifecycle";
 
 import { Button } from "#src/components/button";
 import { SectionTitle } from "#src/components/header";
@@ -29,7 +29,7 @@ import { NextStepButton } from "./next-step-button.js";
 export function JobDetailScreen({ query }) {
   const request = query.data;
   const { provider } = useUser();
-  const isOnTheWay = ["assigned", "en_route"].includes(request.status);
+  const isOnTheWay = isAwaitingArrival(request.status);
 
   return (
     <RequestPage

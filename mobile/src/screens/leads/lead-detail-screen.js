@@ -39,7 +39,7 @@ function UnquotedLead({ query, presets, lastQuote }) {
   const footer = (
     <>
       <ErrorNotice error={form.formState.errors.root} />
-      <QuoteRecap control={form.control} isStraightLine={isStraightLine} />
+      <QuoteRecap request={query.data} control={form.control} isStraightLine={isStraightLine} />
       <Button
         label="Send quote"
         icon="send"
@@ -52,6 +52,7 @@ function UnquotedLead({ query, presets, lastQuote }) {
   return (
     <LeadPage query={query} footer={footer} scrollRef={scrollRef}>
       <QuoteBuilder
+        request={query.data}
         scrollRef={scrollRef}
         control={form.control}
         offeredLines={offeredLines}
@@ -82,7 +83,7 @@ function QuotedLead({ query, quote }) {
         <SectionTitle title="Quote sent">
           <Pill label="Pending" icon="hourglass" tone="amber" />
         </SectionTitle>
-        <QuoteTerms quote={quote} priceCaption={netTerms(quote.price_cents)} />
+        <QuoteTerms request={query.data} quote={quote} priceCaption={netTerms(quote.price_cents)} />
         <Footnote icon="bell">{"Don't roll yet. We'll tell you when the driver accepts."}</Footnote>
       </Panel>
       {isConfirming && (

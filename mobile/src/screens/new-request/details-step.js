@@ -44,8 +44,10 @@ export function DetailsStep({ draft, update, onNext, errors }) {
     description && "Description",
   ].filter(Boolean);
   // The field at fault may be scrolled out of sight, so the footer names it too.
-  const holdup =
-    toFix.length === 1 && !draft.description ? ASK_FOR_WORDS : `Still to fix: ${toFix.join(", ")}`;
+  const descriptionError =
+    description && (draft.description ? `Description: ${description}` : ASK_FOR_WORDS);
+  const footerError =
+    toFix.length === 1 && descriptionError ? descriptionError : `Still to fix: ${toFix.join(", ")}`;
 
   function review() {
     Keyboard.dismiss();
@@ -57,7 +59,7 @@ export function DetailsStep({ draft, update, onNext, errors }) {
     <StepScreen
       footer={
         <>
-          {hasTried && toFix.length > 0 && <FieldError message={holdup} />}
+          {hasTried && toFix.length > 0 && <FieldError message={footerError} />}
           <Button label="Review" onPress={review} />
         </>
       }

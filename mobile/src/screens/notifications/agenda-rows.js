@@ -1,5 +1,5 @@
 import { describePlace } from "@fourways/domain/address";
-import { STATUS_LABELS } from "@fourways/domain/lifecycle";
+import { isAwaitingArrival, STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 import { router } from "expo-router";
 
@@ -75,7 +75,7 @@ export function PendingRow({ item, role, now }) {
 }
 
 export function ActiveJobRow({ item: job, now }) {
-  const isComing = ["assigned", "en_route"].includes(job.status);
+  const isComing = isAwaitingArrival(job.status);
   const caption = dotted(job.other_party, isComing && `Due ${formatMoment(job.promised_at, now)}`);
   const unread = job.unread_messages > 0 && `${job.unread_messages} new`;
 

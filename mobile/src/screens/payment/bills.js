@@ -14,7 +14,7 @@ const cancellationTerms = ({ callout_fee_cents }) =>
 /** What booking `quote` costs. */
 export const quoteBill = (request, quote) => ({
   payee: quote.provider.business_name,
-  occasion: formatArrival(request, quote),
+  occasion: `arrives ${formatArrival(request, quote)}`,
   title: "Quote total",
   amountCents: quote.price_cents,
   // On a small phone the full terms are below the fold, and this must be seen before confirming.

@@ -14,7 +14,7 @@ export function AcceptedQuote({ request }) {
     <>
       <SectionTitle title="Accepted quote" />
       <Panel>
-        <QuoteTerms quote={quote} priceCaption="Firm, tax included" />
+        <QuoteTerms request={request} quote={quote} priceCaption="Firm, tax included" />
       </Panel>
     </>
   );

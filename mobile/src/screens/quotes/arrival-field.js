@@ -3,11 +3,12 @@ import { useController } from "react-hook-form";
 
 import { Chip, ChipGroup } from "#src/components/chip";
 import { Field, TextField } from "#src/components/text-field";
+import { formatMoment } from "#src/design/format";
 
 const USUAL_MINUTES = ["20", "35", "60", "90"];
 const LABEL = "Arrival in minutes";
 
-export function ArrivalField({ control, scrollRef }) {
+export function ArrivalField({ control, scheduledFor, scrollRef }) {
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -32,6 +33,10 @@ export function ArrivalField({ control, scrollRef }) {
     <Field
       onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}
       label={LABEL}
+      hint={
+        scheduledFor &&
+        `The driver asked for ${formatMoment(scheduledFor)}. Pick how much notice you need.`
+      }
       error={fieldState.error?.message}
     >
       <ChipGroup label={LABEL}>

@@ -1,7 +1,6 @@
 import { MAX_LINE_ITEMS, NOTE_LENGTH } from "@fourways/domain/limits";
 import { calloutWithin, formatMoney } from "@fourways/domain/money";
 import { BLANK_LINE, isCallout, quoteFormSchema, typedTotal } from "@fourways/domain/quote-form";
-import { formatMinutes } from "@fourways/domain/time";
 import { useState } from "react";
 import { useFieldArray, useFormState, useWatch } from "react-hook-form";
 
@@ -16,11 +15,12 @@ import { space } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 
 import { ArrivalField } from "./arrival-field.js";
+import { formatArrival } from "./format-arrival.js";
 import { LineEditor } from "./line-editor.js";
 import { calloutTerms, netTerms, PriceRow } from "./quote-terms.js";
 
 /** One price, or lines that add up to it; then the arrival and a note. */
-export function QuoteBuilder({ control, offeredLines, isStraightLine, scrollRef }) {
+export function QuoteBuilder({ request, control, offeredLines, isStraightLine, scrollRef }) {
   const { fields: lines, append, remove } = useFieldArray({ control, name: "line_items" });
   const [isAdding, setAdding] = useState(false);
   const { errors } = useFormState({ control });
@@ -87,7 +87,7 @@ export function QuoteBuilder({ control, offeredLines, isStraightLine, scrollRef 
           <Text variant="caption">{calloutTerms({ callout_fee_cents })}</Text>
         )}
       </Panel>
-      <ArrivalField control={control} scrollRef={scrollRef} />
+      <ArrivalField control={control} scheduledFor={request.scheduled_for} scrollRef={scrollRef} />
       <FormField
         control={control}
         name="note"
@@ -101,13 +101,13 @@ export function QuoteBuilder({ control, offeredLines, isStraightLine, scrollRef 
 }
 
 /** Sits by the Send button, since a filled-in price or arrival can be scrolled out of sight. */
-export function QuoteRecap({ control, isStraightLine }) {
+export function QuoteRecap({ request, control, isStraightLine }) {
   const values = useWatch({ control });
   const { data: quote } = quoteFormSchema.safeParse(values);
   if (!quote) return null;
   return (
     <Text variant="label" tone="soft" align="center">
-      {formatMoney(quote.price_cents)} firm, arriving in {formatMinutes(quote.eta_minutes)}
+      {formatMoney(quote.price_cents)} firm, arriving {formatArrival(request, quote)}
       {values.line_items.some(isStraightLine) && (
         <Text variant="label" tone="amber">
           {"\nPriced on straight-line miles"}

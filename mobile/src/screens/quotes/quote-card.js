@@ -39,7 +39,7 @@ export function QuoteCard({ request, quote, marks }) {
         </Column>
         <Column gap="none" align="flex-end">
           <Text variant="price">{formatMoney(quote.price_cents)}</Text>
-          <Text variant="caption">{formatArrival(request, quote)} </Text>
+          <Text variant="caption">arrives {formatArrival(request, quote)} </Text>
         </Column>
       </Row>
       <Row wrap>
@@ -67,7 +67,7 @@ export function QuoteCard({ request, quote, marks }) {
           footer={<Button label="Accept quote" onPress={accept} />}
         >
           <Panel>
-            <QuoteTerms quote={quote} priceCaption="Firm, tax included" />
+            <QuoteTerms request={request} quote={quote} priceCaption="Firm, tax included" />
           </Panel>
           <ProviderComments providerId={quote.provider_id} provider={quote.provider} />
         </Sheet>

@@ -1,10 +1,11 @@
 import { describeRate, FEE_PERCENT, formatMoney, netOf } from "@fourways/domain/money";
-import { formatMinutes } from "@fourways/domain/time";
 
 import { Fact } from "#src/components/facts";
 import { Divider } from "#src/components/layout";
 import { Summary } from "#src/components/list-row";
 import { Text } from "#src/components/text";
+
+import { formatArrival } from "./format-arrival.js";
 
 export const calloutTerms = ({ callout_fee_cents }) =>
   callout_fee_cents ? `${formatMoney(callout_fee_cents)} callout included.` : "No callout fee.";
@@ -19,7 +20,7 @@ export const PriceRow = ({ cents, caption }) => (
 );
 
 /** All that a sent quote says, for either side to read. */
-export const QuoteTerms = ({ quote, priceCaption }) => (
+export const QuoteTerms = ({ request, quote, priceCaption }) => (
   <>
     {quote.line_items.map((line, index) => (
       <Fact
@@ -31,7 +32,7 @@ export const QuoteTerms = ({ quote, priceCaption }) => (
     ))}
     {quote.line_items.length > 0 && <Divider />}
     <PriceRow cents={quote.price_cents} caption={priceCaption} />
-    <Fact label="Arrival" value={formatMinutes(quote.eta_minutes)} />
+    <Fact label="Arrival" value={formatArrival(request, quote)} />
     {quote.callout_fee_cents > 0 && (
       <Fact
         label="Callout fee"

@@ -1,5 +1,5 @@
 import { describePlace } from "@fourways/domain/address";
-import { isEnded, STATUS_LABELS } from "@fourways/domain/lifecycle";
+import { isAwaitingArrival, isEnded, STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 import { router } from "expo-router";
 
@@ -9,7 +9,7 @@ import { Pill } from "#src/components/pill";
 import { QueryList, section } from "#src/components/query-list";
 import { StatusPill } from "#src/components/status-pill";
 import { Text } from "#src/components/text";
-import { countOf, dotted, formatAge } from "#src/design/format";
+import { countOf, dotted, formatAge, formatMoment } from "#src/design/format";
 import { useNow } from "#src/hooks/use-now";
 import { useOwnRequests } from "#src/hooks/use-requests";
 
@@ -36,7 +36,10 @@ function toneOf({ status, urgency }) {
 }
 
 function RequestRow({ request, now }) {
-  const caption = dotted(formatAge(request.created_at, now), describePlace(request).short);
+  const time = isAwaitingArrival(request.status)
+    ? `Due ${formatMoment(request.promised_at, now)}`
+    : formatAge(request.created_at, now);
+  const caption = dotted(time, describePlace(request).short);
   const quotes =
     request.status === "open" && request.quote_count > 0 && countOf(request.quote_count, "quote");
   const total = request.total_cents > 0 && formatMoney(request.total_cents);
