@@ -1,4 +1,5 @@
 import { HOUR, MINUTE } from "@fourways/domain/time";
+import { LRUCache } from "lru-cache";
 import * as z from "zod";
 
 // Days are worked out here, not in SQL: phones report older zone names, like America/Indianapolis,
@@ -9,12 +10,27 @@ const ZONE_EXAMPLE = "Use a time zone's name, like America/Chicago.";
 const ZONE_STEP = 15 * MINUTE;
 const ZONE_REACH = 16 * HOUR;
 
-/** A function from a time to its date in `timeZone`. Sweden writes dates as YYYY-MM-DD. */
-export const datesIn = (timeZone) => new Intl.DateTimeFormat("sv-SE", { timeZone }).format;
+// Creating a formatter, and bisecting a month, each take longer than the queries that they serve.
+const formattersByZone = new LRUCache({
+  max: 100,
+  // The Swedish locale formats dates as YYYY-MM-DD.
+  memoMethod: (timeZone) => new Intl.DateTimeFormat("sv-SE", { timeZone }).format,
+});
+const daysByZoneAndMonth = new LRUCache({
+  max: 500,
+  memoMethod: (key) => computeDaysOfMonth(...key.split(" ")),
+});
+
+/** Returns a function from a time to its `YYYY-MM-DD` date in `timeZone`. */
+export const getDateFormatter = (timeZone) => formattersByZone.memo(timeZone);
+
+/** Each day of a `YYYY-MM` month in `timeZone`, as `{ date, from, until }`. */
+export const getDaysOfMonth = (timeZone, yearAndMonth) =>
+  daysByZoneAndMonth.memo(`${timeZone} ${yearAndMonth}`);
 
 function isTimeZone(name) {
   try {
-    return Boolean(datesIn(name));
+    return Boolean(getDateFormatter(name));
   } catch {
     return false;
   }
@@ -40,14 +56,16 @@ function startOfDay(dateOf, year, month, day) {
   return new Date(start);
 }
 
-/** Each day of a `YYYY-MM` month, as `{ date, from, until }`. */
-export function daysOfMonth(dateOf, yearAndMonth) {
+function computeDaysOfMonth(timeZone, yearAndMonth) {
+  const formatDate = getDateFormatter(timeZone);
   const [year, month] = yearAndMonth.split("-").map(Number);
   const length = new Date(Date.UTC(year, month, 0)).getUTCDate() + 1;
-  const starts = Array.from({ length }, (_, index) => startOfDay(dateOf, year, month, index + 1));
+  const starts = Array.from({ length }, (_, index) =>
+    startOfDay(formatDate, year, month, index + 1),
+  );
   return starts
     .slice(0, -1)
-    .map((from, index) => ({ date: dateOf(from), from, until: starts[index + 1] }));
+    .map((from, index) => ({ date: formatDate(from), from, until: starts[index + 1] }));
 }
 
 export const spanOfDays = (days) => ({ from: days[0].from, until: days.at(-1).until });

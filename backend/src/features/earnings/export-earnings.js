@@ -5,13 +5,13 @@ import { stringify } from "csv-stringify";
 
 import { batchesOf } from "#src/platform/batches";
 
-import { datesIn, daysOfMonth, spanOfDays, spanOfYear } from "./calendar.js";
+import { getDateFormatter, getDaysOfMonth, spanOfDays, spanOfYear } from "./calendar.js";
 import { selectJobsForExport } from "./job-earnings-sql.js";
 
 const dollars = (cents) => (cents / 100).toFixed(2);
 
 const COLUMNS = {
-  Date: (job, dateOf) => dateOf(job.earned_at),
+  Date: (job, formatDate) => formatDate(job.earned_at),
   Receipt: (job) => job.number,
   Service: (job) => job.service_label + (job.is_callout_fee ? " (callout fee)" : ""),
   Customer: (job) => job.trucker?.name,
@@ -34,15 +34,15 @@ const FOR_SPREADSHEETS = {
 
 /** Streams a year's or a month's jobs to `res`, oldest first, as fast as the reader takes them. */
 export async function exportEarnings({ db, clock }, provider, { year, month, tz }, res) {
-  const dateOf = datesIn(tz);
-  const period = year ?? month ?? monthOf(dateOf(clock.now()));
-  const span = year ? spanOfYear(dateOf, Number(year)) : spanOfDays(daysOfMonth(dateOf, period));
+  const formatDate = getDateFormatter(tz);
+  const period = year ?? month ?? monthOf(formatDate(clock.now()));
+  const span = year ? spanOfYear(formatDate, Number(year)) : spanOfDays(getDaysOfMonth(tz, period));
 
   async function* records() {
     for await (const jobs of batchesOf((page) =>
       selectJobsForExport(db, provider.id, span, page),
     )) {
-      yield* jobs.map((job) => Object.values(COLUMNS).map((cell) => cell(job, dateOf)));
+      yield* jobs.map((job) => Object.values(COLUMNS).map((cell) => cell(job, formatDate)));
     }
   }
 

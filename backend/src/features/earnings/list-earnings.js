@@ -2,15 +2,15 @@ import { monthOf, sumOf } from "@fourways/domain/earnings";
 
 import { toPage } from "#src/platform/paging";
 
-import { datesIn, daysOfMonth, spanOfDays } from "./calendar.js";
+import { getDateFormatter, getDaysOfMonth, spanOfDays } from "./calendar.js";
 import { selectFirstJob, selectNewestJobs, sumJobsByDay } from "./job-earnings-sql.js";
 
 /** A job belongs to the day of its first capture, and so does whatever is later added or refunded. */
 export async function listEarnings({ db, clock }, provider, { cursor, limit, tz, ...query }) {
-  const dateOf = datesIn(tz);
-  const today = dateOf(clock.now());
+  const formatDate = getDateFormatter(tz);
+  const today = formatDate(clock.now());
   const month = query.month ?? monthOf(today);
-  const days = daysOfMonth(dateOf, month);
+  const days = getDaysOfMonth(tz, month);
 
   const [jobs, sums, firstJob] = await Promise.all([
     selectNewestJobs(db, provider.id, spanOfDays(days), { cursor, limit: limit + 1 }),
@@ -28,6 +28,6 @@ export async function listEarnings({ db, clock }, provider, { cursor, limit, tz,
     job_count: total("job_count"),
     days: sums.map((day) => ({ date: day.date, net_cents: day.gross_cents - day.fee_cents })),
     today,
-    first_month: monthOf(firstJob ? dateOf(firstJob.earned_at) : today),
+    first_month: monthOf(firstJob ? formatDate(firstJob.earned_at) : today),
   };
 }

@@ -4,19 +4,19 @@ import anyAscii from "any-ascii";
 import { create as parseFont } from "fontkit";
 
 // Noto Sans has the accented, Greek and Cyrillic letters that the app's own typeface lacks.
-const readNotoSans = (weight) =>
-  readFileSync(
-    new URL(import.meta.resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`)),
-  );
-export const FONTS = { regular: readNotoSans("400Regular"), bold: readNotoSans("600SemiBold") };
+function loadNotoSans(weight) {
+  const url = import.meta.resolve(`@expo-google-fonts/noto-sans/${weight}/NotoSans_${weight}.ttf`);
+  return parseFont(readFileSync(new URL(url)));
+}
 
-// Both weights cover the same code points.
-const regularFont = parseFont(FONTS.regular);
+// Parsed once for all documents, because decoding a font's tables takes longer than the layout.
+export const FONTS = { regular: loadNotoSans("400Regular"), bold: loadNotoSans("600SemiBold") };
 
 const EMOJI = /(?![©®™])\p{Extended_Pictographic}|(?![#*\d])\p{Emoji_Component}/gu;
 
+// Both weights cover the same code points.
 const transliterateIfMissing = (character) =>
-  regularFont.hasGlyphForCodePoint(character.codePointAt(0)) ? character : anyAscii(character);
+  FONTS.regular.hasGlyphForCodePoint(character.codePointAt(0)) ? character : anyAscii(character);
 
 /** A character with no glyph would print as a box: emoji are dropped, and others transliterated. */
 export const toPrintableText = (text) =>

@@ -15,7 +15,7 @@ export function createDocument(title) {
     bufferPages: true,
     info: { Title: title, Author: "Fourways" },
   });
-  for (const [name, bytes] of Object.entries(FONTS)) doc.registerFont(name, bytes);
+  for (const [name, font] of Object.entries(FONTS)) doc.registerFont(name, font);
   return doc;
 }
 
