@@ -21,6 +21,8 @@ export const MAX_JSON_BYTES = 64 * 1024;
 export const MAX_OPEN_REQUESTS = 25;
 // From one provider on one request, withdrawn ones included.
 export const MAX_QUOTES_EACH = 20;
+// GET /coverage stops counting here, so that its cost does not grow with a city's providers.
+export const MAX_COVERAGE_COUNT = 100;
 
 export const QUOTING_WINDOW = { emergency: 2 * HOUR, scheduled: 48 * HOUR };
 // Card holds lapse after about seven days.

@@ -1,3 +1,5 @@
+import { MAX_COVERAGE_COUNT } from "@fourways/domain/limits";
+
 import { sql } from "#src/platform/database";
 
 /** For a query that has a provider profile `p` and a request `r`. */
@@ -19,8 +21,10 @@ export async function findMatchingProviderIds(db, request) {
 
 export const countCoveringProviders = (db, point) =>
   db.first(sql`
-    select count(*) as providers
-    from provider_profiles p, ${requestAt(point)} r where ${providerCovers}`);
+    select count(*) as providers from (
+      select from provider_profiles p, ${requestAt(point)} r where ${providerCovers}
+      limit ${MAX_COVERAGE_COUNT}
+    ) counted`);
 
 /** The provider's profile if it matches the request, locked so that it goes on matching. */
 export const lockMatchingProvider = (db, providerId, request) =>

@@ -1,3 +1,4 @@
+import { MAX_COVERAGE_COUNT } from "@fourways/domain/limits";
 import { id, latitude, longitude } from "@fourways/domain/schemas/fields";
 import { newRequestSchema, urgency } from "@fourways/domain/schemas/requests";
 import * as z from "zod";
@@ -53,7 +54,7 @@ export const routes = [
   {
     method: "get",
     path: "/coverage",
-    summary: "How many available providers cover a spot",
+    summary: `How many available providers cover a spot, up to ${MAX_COVERAGE_COUNT}`,
     access: "trucker",
     query: z.object({ lat: numberInQuery(latitude), lng: numberInQuery(longitude) }),
     reply: z.strictObject({ providers: z.int() }),

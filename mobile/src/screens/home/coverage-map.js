@@ -1,3 +1,5 @@
+import { MAX_COVERAGE_COUNT } from "@fourways/domain/limits";
+
 import { ListRow } from "#src/components/list-row";
 import { Skeleton } from "#src/components/states";
 import { countOf } from "#src/design/format";
@@ -35,7 +37,10 @@ function MapAround({ position }) {
     providers === undefined
       ? undefined
       : {
-          title: countOf(providers, "provider"),
+          title:
+            providers < MAX_COVERAGE_COUNT
+              ? countOf(providers, "provider")
+              : `${providers}+ providers`,
           caption: `${providers === 1 ? "covers" : "cover"} this spot`,
         };
   return <MapCard markers={[truckMarker(position)]} badge={badge} height={HEIGHT} />;
