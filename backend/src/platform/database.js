@@ -1,5 +1,7 @@
 import pg from "pg";
 
+import { runTransaction } from "./transaction.js";
+
 export { default as sql, empty } from "sql-template-tag";
 
 const { builtins } = pg.types;
@@ -13,18 +15,22 @@ types.setTypeParser(builtins.NUMERIC, Number);
 const statementNames = new Map();
 
 /** Every statement is prepared once on each connection, so its text must come from a fixed set. */
-function prepared({ text, values }) {
+function nameStatement({ text, values }) {
   if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
   return { name: statementNames.get(text), text, values };
 }
 
-function queriesOn(connection) {
-  const all = async (statement) => (await connection.query(prepared(statement))).rows;
+function createQueryMethods({ query, enqueue = query }) {
   return {
-    all,
-    first: async (statement) => (await all(statement))[0],
+    all: async (statement) => (await query(nameStatement(statement))).rows,
+    first: async (statement) => (await query(nameStatement(statement))).rows[0],
     /** Resolves to the number of rows changed. */
-    run: async (statement) => (await connection.query(prepared(statement))).rowCount,
+    run: async (statement) => (await query(nameStatement(statement))).rowCount,
+    /**
+     * For a write whose result is not needed. In a transaction it resolves at once and shares the
+     * round trip of the next statement, or of the commit, which rejects if this one failed.
+     */
+    enqueue: async (statement) => void (await enqueue(nameStatement(statement))),
   };
 }
 
@@ -33,35 +39,29 @@ export function openDatabase({ url, log, poolSize = 10, statementTimeout = 10_00
     connectionString: url,
     types,
     max: poolSize,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     statement_timeout: statementTimeout,
   });
   // Without listeners a dropped connection ends the process, whether it is idle or checked out.
-  const noteDrop = (err) => log.warn({ err }, "database connection lost");
-  pool.on("connect", (client) => client.on("error", noteDrop));
+  const logDisconnect = (err) => log.warn({ err }, "database connection lost");
+  pool.on("connect", (client) => client.on("error", logDisconnect));
   pool.on("error", () => {});
 
-  async function attempt(work) {
-    const client = await pool.connect();
-    try {
-      await client.query("begin");
-      const result = await work(queriesOn(client));
-      await client.query("commit");
-      client.release();
-      return result;
-    } catch (error) {
-      await client.query("rollback").then(() => client.release(), client.release);
-      throw error;
-    }
-  }
+  const attemptTransaction = (operation) =>
+    runTransaction(pool, (connection) => operation(createQueryMethods(connection)));
 
   return {
-    ...queriesOn(pool),
-    /** A deadlock's loser runs again, so `work` must change nothing outside the database. */
-    transaction: (work) =>
-      attempt(work).catch((error) =>
-        error.code === DEADLOCK ? attempt(work) : Promise.reject(error),
+    ...createQueryMethods({ query: (statement) => pool.query(statement) }),
+    /**
+     * Statements execute in call order, so those in one `Promise.all` share a round trip and each
+     * still sees the effects and locks of those before it. A deadlock is retried once, so
+     * `operation` must have no effect outside the database.
+     */
+    transaction: (operation) =>
+      attemptTransaction(operation).catch((error) =>
+        error.code === DEADLOCK ? attemptTransaction(operation) : Promise.reject(error),
       ),
     close: () => pool.end(),
   };

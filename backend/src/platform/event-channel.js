@@ -5,6 +5,7 @@ import pLimit from "p-limit";
 import pg from "pg";
 
 const CHANNEL = "fourways_events";
+const NOTIFY_STATEMENT = { name: "notify", text: "select pg_notify($1, unnest($2::text[]))" };
 const PATIENCE = 10 * SECOND;
 const RETRY_EVERY = SECOND / 2;
 
@@ -54,11 +55,7 @@ export async function openEventChannel({ url, log, onPayload, onGap }) {
       const current = client;
       try {
         if (!current) await restored;
-        else
-          return await current.query(`select pg_notify($1, unnest($2::text[]))`, [
-            CHANNEL,
-            payloads,
-          ]);
+        else return await current.query({ ...NOTIFY_STATEMENT, values: [CHANNEL, payloads] });
       } catch (err) {
         replace(current, err);
         await sleep(RETRY_EVERY);

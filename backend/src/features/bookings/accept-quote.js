@@ -31,11 +31,13 @@ async function priceOfQuote(tx, request, quoteId) {
 
 async function assignJob(tx, request, quoteId) {
   assertOpen(tx, request);
-  const quote = await closeQuote(tx, request, quoteId, "accepted");
+  const [quote, declinedQuotes] = await Promise.all([
+    closeQuote(tx, request, quoteId, "accepted"),
+    closePendingQuotes(tx, request, "declined"),
+  ]);
   if (!quote) throw quoteWithdrawn();
 
   const now = tx.clock.now();
-  const rivals = await closePendingQuotes(tx, request, "declined");
   await moveRequest(tx, request, "accept", {
     provider_id: quote.provider_id,
     accepted_quote_id: quote.id,
@@ -49,7 +51,7 @@ async function assignJob(tx, request, quoteId) {
     body: nameOfJob(request),
     urgent: true,
   });
-  await tell(tx, request, authorsOf(rivals), {
+  await tell(tx, request, authorsOf(declinedQuotes), {
     title: "The driver chose another quote",
     body: nameOfJob(request),
   });

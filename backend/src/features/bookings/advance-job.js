@@ -38,9 +38,11 @@ export async function completeJob(tx, request, action) {
   }
 
   await moveRequest(tx, request, action);
-  const lapsed = await updateExtrasOf(tx.db, request.id, "pending", "lapsed");
-  const abandoned = lapsed > 0 ? await movePaymentsOf(tx, request, "abandoned") : [];
-  const capturing = await movePaymentsOf(tx, request, "capturing");
+  const [lapsedExtraCount, capturing] = await Promise.all([
+    updateExtrasOf(tx.db, request.id, "pending", "lapsed"),
+    movePaymentsOf(tx, request, "capturing"),
+  ]);
+  const abandoned = lapsedExtraCount > 0 ? await movePaymentsOf(tx, request, "abandoned") : [];
 
   await tell(tx, request, [request.trucker_id], {
     title: "Job complete",

@@ -41,8 +41,11 @@ export async function releaseUncollected(context, payment) {
 
 const recordCapture = (context, payment, charge) =>
   transact(context, async (tx) => {
-    const request = await lockRequest(tx, payment.request_id);
-    if (!(await movePayment(tx, payment, "captured", charge))) return;
+    const [request, captured] = await Promise.all([
+      lockRequest(tx, payment.request_id),
+      movePayment(tx, payment, "captured", charge),
+    ]);
+    if (!captured) return;
 
     await recordEarning(tx, {
       payment_id: payment.id,

@@ -50,8 +50,10 @@ export async function placeHold(context, trucker, purchase) {
 }
 
 async function openAttempt(tx, trucker, { item, price }) {
-  const request = await lockOwnRequest(tx, trucker, item.request_id);
-  const { card, earlier, unpaid_request_id } = await selectPayerStanding(tx.db, trucker.id, item);
+  const [request, { card, earlier, unpaid_request_id }] = await Promise.all([
+    lockOwnRequest(tx, trucker, item.request_id),
+    selectPayerStanding(tx.db, trucker.id, item),
+  ]);
   const isLive = earlier && !hasPassed(earlier.check_at, tx.clock.now());
   const isInFlight = isLive && earlier.state === "authorizing";
 
@@ -86,9 +88,11 @@ function askForHold(context, attempt) {
 
 // A refusal that is returned keeps what was written. One that is thrown gives the attempt up.
 async function recordAnswer(tx, { price, grant }, attempt, charge) {
-  const request = await lockRequest(tx, attempt.request_id);
   const state = STATE_FOR_ANSWER[charge.state] ?? "abandoned";
-  const payment = await movePayment(tx, attempt, state, charge);
+  const [request, payment] = await Promise.all([
+    lockRequest(tx, attempt.request_id),
+    movePayment(tx, attempt, state, charge),
+  ]);
   if (payment?.state === "authorized") return { granted: await grant(tx, request, payment) };
 
   const wasGrantedToRepeat = (await price(tx, request)) === null;

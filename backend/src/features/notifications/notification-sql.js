@@ -7,10 +7,10 @@ export function insertNotifications(db, { ids, userIds, shared, alert }) {
     insert into notifications (id, user_id, type, request_id, title, body, created_at)
     select unnest(${ids}::uuid[]), unnest(${userIds}::uuid[]), ${shared.type}, ${shared.request_id},
       ${shared.title}, ${shared.body}, ${shared.created_at}`;
-  if (!alert) return db.run(insert);
+  if (!alert) return db.enqueue(insert);
 
   // The statement cannot see its own rows, so any notification that it finds is an earlier one.
-  return db.run(sql`
+  return db.enqueue(sql`
     with added as (${insert} returning id, user_id, request_id, type)
     insert into alerts (notification_id, user_id, request_id, is_lead, due_at)
     select id, user_id, request_id, type = 'new_lead', ${alert.dueAt} from added
@@ -55,7 +55,7 @@ export const markChatNotificationRead = (db, userId, requestId) =>
   db.run(sql`update notifications set read = true where ${aboutChat(userId, requestId)}`);
 
 export const deleteChatNotification = (db, userId, requestId) =>
-  db.run(sql`delete from notifications where ${aboutChat(userId, requestId)}`);
+  db.enqueue(sql`delete from notifications where ${aboutChat(userId, requestId)}`);
 
 /** Removes a deleted account's notifications, and others' that could hold its name, words or place. */
 export async function forgetNotifications({ db }, userId) {

@@ -22,12 +22,16 @@ export async function postRequest(context, trucker, { id = randomUUID(), photo_i
   const body_hash = hashBody({ ...form, photo_ids });
 
   await transact(context, async (tx) => {
-    if (!(await lockUser(tx.db, trucker.id))) throw unauthenticated();
-    const earlier = await findRequestOrigin(tx.db, id);
-    if (earlier) return assertReplay("request", earlier, trucker, body_hash);
+    const [user, existing, openRequests, providerIds] = await Promise.all([
+      lockUser(tx.db, trucker.id),
+      findRequestOrigin(tx.db, id),
+      countOpenRequests(tx.db, trucker.id, tx.clock.now()),
+      findMatchingProviderIds(tx.db, form),
+    ]);
+    if (!user) throw unauthenticated();
+    if (existing) return assertReplay("request", existing, trucker, body_hash);
 
-    await assertRoomForRequest(tx, trucker);
-    const providerIds = await findMatchingProviderIds(tx.db, form);
+    assertBelowOpenRequestLimit(tx, openRequests);
     const request = {
       ...(await completeForm(tx, form)),
       id,
@@ -42,12 +46,10 @@ export async function postRequest(context, trucker, { id = randomUUID(), photo_i
   return id;
 }
 
-async function assertRoomForRequest({ db, clock, config }, trucker) {
-  const now = clock.now();
-  const { count, first_expiry } = await countOpenRequests(db, trucker.id, now);
+function assertBelowOpenRequestLimit({ clock, config }, { count, first_expiry }) {
   if (count < MAX_OPEN_REQUESTS * config.rateLimitFactor) return;
   throw tooMany(
-    (first_expiry - now) / SECOND,
+    (first_expiry - clock.now()) / SECOND,
     `You have ${count} open requests. Cancel one to post another.`,
   );
 }

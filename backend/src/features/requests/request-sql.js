@@ -1,10 +1,18 @@
 import { sql } from "#src/platform/database";
 
-/** For a query that has a request `r`: what every reply says about it. */
-export const requestColumns = sql`
+const nonTimeColumns = sql`
   r.id, r.trucker_id, r.service_type, r.service_label, r.service_icon, r.summary, r.description,
-  r.urgency, r.lat, r.lng, r.address, r.status, r.provider_id, r.accepted_quote_id, r.ending,
+  r.urgency, r.lat, r.lng, r.address, r.status, r.provider_id, r.accepted_quote_id, r.ending`;
+
+/** For a query that has a request `r`: the fields that every reply has, with times as Dates. */
+export const requestColumns = sql`${nonTimeColumns},
   r.scheduled_for, r.promised_at, r.ended_at, r.created_at, r.updated_at, r.expires_at`;
+
+/** The same with times as ISO strings. A list then has no Dates to parse and serialize. */
+export const requestListColumns = sql`${nonTimeColumns},
+  iso_time(r.scheduled_for) as scheduled_for, iso_time(r.promised_at) as promised_at,
+  iso_time(r.ended_at) as ended_at, iso_time(r.created_at) as created_at,
+  iso_time(r.updated_at) as updated_at, iso_time(r.expires_at) as expires_at`;
 
 export const insertRequest = (db, request) =>
   db.run(sql`
@@ -43,7 +51,7 @@ export const lockLapsedRequests = (db, now, limit) =>
     limit ${limit} for no key update skip locked`);
 
 export const updateRequestState = (db, request) =>
-  db.run(sql`
+  db.enqueue(sql`
     update service_requests
     set status = ${request.status}, updated_at = ${request.updated_at},
       timeline = timeline || ${JSON.stringify({ status: request.status, at: request.updated_at })}::jsonb,

@@ -10,7 +10,7 @@ import { ratingOfRequest } from "#src/features/ratings/rating-sql";
 import { empty, sql } from "#src/platform/database";
 
 import { milesFromBase, providerMatches } from "./matching-sql.js";
-import { requestColumns } from "./request-sql.js";
+import { requestColumns, requestListColumns } from "./request-sql.js";
 
 // Each view is one statement, to which the other features contribute their own part.
 
@@ -36,7 +36,7 @@ export function selectOwnRequests(db, user, { group, cursor, limit, now }) {
   const isActive = sql`(r.ended_at is null and (r.status <> 'open' or r.expires_at > ${now}))`;
   const inGroup = { active: sql`and ${isActive}`, past: sql`and not ${isActive}` };
   return db.all(sql`
-    select ${requestColumns}, ${pendingQuoteCount(now)} as quote_count, ${totalOfRequest} as total_cents
+    select ${requestListColumns}, ${pendingQuoteCount(now)} as quote_count, ${totalOfRequest} as total_cents
     from service_requests r
     where ${user.role === "trucker" ? sql`r.trucker_id` : sql`r.provider_id`} = ${user.id}
       ${inGroup[group] ?? empty}
@@ -45,14 +45,19 @@ export function selectOwnRequests(db, user, { group, cursor, limit, now }) {
     limit ${limit}`);
 }
 
+// Every match is counted and sorted, so only the sort keys are read until the page is known.
 export const selectLeads = (db, providerId, { cursor, limit, now }) =>
   db.all(sql`
-    select r.*, ${photosOfRequest} as photos, ${pendingQuoteOfProvider(providerId)} as own_quote
-    from (
-      select ${requestColumns}, ${milesFromBase} as distance_miles, count(*) over () as total
+    with matches as (
+      select r.id, r.urgency, ${milesFromBase} as distance_miles, count(*) over () as total
       from provider_profiles p join service_requests r on ${providerMatches}
       where p.user_id = ${providerId} and r.status = 'open' and r.expires_at > ${now}
-    ) r
-    ${cursor ? sql`where (urgency, distance_miles, id) > (${cursor[0]}, ${cursor[1]}, ${cursor[2]})` : empty}
-    order by urgency, distance_miles, id
-    limit ${limit}`);
+    ), page as (
+      select * from matches
+      ${cursor ? sql`where (urgency, distance_miles, id) > (${cursor[0]}, ${cursor[1]}, ${cursor[2]})` : empty}
+      order by urgency, distance_miles, id limit ${limit}
+    )
+    select ${requestListColumns}, distance_miles, total, ${photosOfRequest} as photos,
+      ${pendingQuoteOfProvider(providerId)} as own_quote
+    from page join service_requests r using (id)
+    order by page.urgency, distance_miles, page.id`);
