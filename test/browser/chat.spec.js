@@ -173,6 +173,22 @@ test("200 mixed messages keep their order, and one that arrives while scrolled u
   await expect(cab.text("Coming around")).toBeInViewport();
 });
 
+test("the latest message stays visible when the keyboard shrinks the list", async ({
+  world,
+  openPhone,
+}) => {
+  const { trucker, provider, request } = await bookJob(world);
+  const providerSocket = await openSocket(world, provider);
+  for (const text of numbered("Note", 20)) await providerSocket.say(request, text);
+  const phone = await openPhone(trucker, chatOf(request));
+  await expect(phone.text("Note 20")).toBeInViewport({ ratio: 1 });
+
+  for (const height of [600, 400]) {
+    await phone.setViewportSize({ width: 390, height });
+    await expect(phone.text("Note 20")).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test("a day after the job, the thread can be read but not added to", async ({
   world,
   openPhone,

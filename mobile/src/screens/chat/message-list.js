@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, Platform, StyleSheet, View } from "react-native";
 
 import { Button } from "#src/components/button";
 import { Chip } from "#src/components/chip";
@@ -47,7 +47,10 @@ export function MessageList({ listRef, requestId, rows, older, otherName, now })
         onStartReached={() => hasOlder && !older.isPending && older.mutate()}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => setAtEnd(isNearTheEnd(nativeEvent))}
+        // FlashList keeps its top offset when the keyboard shrinks it, which hides the last rows.
+        onLayout={() => isAtEnd && listRef.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.select({ ios: "on-drag" })}
         contentContainerStyle={styles.content}
       />
       {!isAtEnd && (
