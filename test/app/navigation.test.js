@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform } from "react-native";
 
-import { openApp, sees, tapOn } from "./support/phone.js";
+import { openApp, openAppAndSignIn, sees, tapOn } from "./support/phone.js";
 import { createQuote, createTowRequest, truckerApi } from "./support/requests.js";
 
 /** Android's Back button, or the POP action that the iOS swipe dispatches. */
@@ -30,7 +30,8 @@ beforeAll(async () => {
 afterAll(() => truckerApi.post(`/requests/${request.id}/cancel`, {}));
 
 test("Back cannot return to sign-in after signing in", async () => {
-  await openHome();
+  await openAppAndSignIn("trucker");
+  await sees("Get Help");
   expect(router.canGoBack()).toBe(false);
 });
 

@@ -28,19 +28,19 @@ afterEach(async () => {
   await AsyncStorage.clear();
 });
 
-/** Renders the app on stand-in ports and the real API, and signs in as the fixed user of `role`. */
-export async function openApp(role, overrides) {
+/** Creates stand-in ports over the real API, for the fixed user of `role`. */
+async function createTestPorts(role, overrides) {
   const auth = createFixedAuth(role);
-  const granted = async () => "granted";
-  ports = {
+  const resolveGranted = async () => "granted";
+  return {
     ...createPorts(process.env.API_URL, {
       tokenStore: { read: async () => null, write: async () => {}, clear: async () => {} },
       storage: AsyncStorage,
       network: { onChange: () => () => {} },
       notifier: { onOpen: () => () => {}, show: async () => {} },
       location: {
-        permissionStatus: granted,
-        requestPermission: granted,
+        permissionStatus: resolveGranted,
+        requestPermission: resolveGranted,
         currentPosition: async () => POSITION,
       },
       camera,
@@ -52,6 +52,19 @@ export async function openApp(role, overrides) {
     push: createLocalPush(),
     ...overrides,
   };
+}
+
+/** Renders the app with the fixed user of `role` already signed in, as after a cold start. */
+export async function openApp(role, overrides) {
+  ports = await createTestPorts(role, overrides);
+  await ports.session.begin(await ports.auth.signIn());
+  render(<App ports={ports} />);
+  return ports;
+}
+
+/** Renders the app signed out, and signs in through its screens. */
+export async function openAppAndSignIn(role) {
+  ports = await createTestPorts(role);
   await ports.session.restore();
   render(<App ports={ports} />);
 
@@ -59,5 +72,4 @@ export async function openApp(role, overrides) {
   await enter("Phone number", TEST_LOGINS[role].phone);
   await tapOn("Send code");
   await enter("Code", "000000");
-  return ports;
 }
