@@ -5,11 +5,18 @@ import { space } from "#src/design/tokens";
 
 const LABEL_OFFSET = space.xxl;
 
+// `contains` is not enough: on Android, a sheet is a descendant of its screen's scroll view.
+function isNearestScrollView(scrollView, input) {
+  let ancestor = input.parentElement;
+  while (ancestor && ancestor.tagName !== scrollView.tagName) ancestor = ancestor.parentElement;
+  return ancestor === scrollView;
+}
+
 /** Moves a focused input from the lower half to the top, so its error or suggestions are visible. */
 function scrollToFocusedInput(scrollView) {
   if (!Keyboard.isVisible()) return;
   const input = TextInput.State.currentlyFocusedInput();
-  if (!input || !scrollView?.contains(input)) return;
+  if (!input || !scrollView || !isNearestScrollView(scrollView, input)) return;
 
   const viewport = scrollView.getBoundingClientRect();
   const inputRect = input.getBoundingClientRect();
