@@ -23,6 +23,14 @@
       * {
         scrollbar-width: none;
       }
+      /* As on a phone, text inputs have no focus ring, and multiline ones grow with their text. */
+      input,
+      textarea {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -147,8 +147,6 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: type.body.fontFamily,
     fontSize: type.body.fontSize,
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multiline: { minHeight: 84, paddingTop: space.sm, textAlignVertical: "top" },
   count: { paddingBottom: space.xs },

@@ -93,9 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.control,
     color: colors.text,
-    outlineStyle: "solid",
-    outlineWidth: 0,
-    fieldSizing: "content",
   },
   focused: { borderColor: tint("accent", 0.65) },
   send: {
