@@ -26,6 +26,24 @@ test("a trucker asks for help, hears of a quote, and is told that a card was dec
   await sees(DECLINE_REASONS.declined);
 });
 
+test("a quote sent before the response to Submit arrives is shown", async () => {
+  const { api, realtime } = await openApp("trucker");
+  await tapOn("Get Help");
+  await tapOn("Tire service");
+  await sees(/Walcott, IA/);
+  for (const label of ["Confirm location", "Blowout", "Review"]) await tapOn(label);
+
+  jest.spyOn(api, "post").mockImplementationOnce(async (path, body) => {
+    const request = await truckerApi.post(path, body);
+    await createQuote(request, 31_700);
+    realtime.emit({ type: "quote", request_id: request.id });
+    return request;
+  });
+  await tapOn("Submit");
+
+  await sees("$317.00");
+});
+
 test("a provider opens a pushed lead, quotes, chats and works the job to paid", async () => {
   const request = await createTowRequest();
   const { push, realtime } = await openApp("provider");

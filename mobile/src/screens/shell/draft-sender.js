@@ -20,6 +20,8 @@ export function DraftSender() {
 
   const onSaved = useEffectEvent((request, { isEarlier }) => {
     queryClient.setQueryData(requestKeys.detail(request.id), request);
+    // A quote's event can arrive before a delayed response, while there is no query to refetch.
+    queryClient.invalidateQueries({ queryKey: requestKeys.detail(request.id) });
     queryClient.invalidateQueries({ queryKey: requestKeys.lists });
     clearDraft(ports.camera);
     buzz();
