@@ -1,12 +1,12 @@
-import { router, useFocusEffect } from "expo-router";
+import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 
-import { Button } from "#src/components/button";
 import { TabHeader } from "#src/components/header";
 import { QueryList } from "#src/components/query-list";
 import { Screen } from "#src/components/screen";
 import { EmptyState } from "#src/components/states";
 import { useEarnings, usePayouts, useRefreshEarnings } from "#src/hooks/use-earnings";
+import { SeeLeadsButton } from "#src/screens/leads/see-leads-button";
 
 import { ExportButton } from "./export-button.js";
 import { JobEarningsRow, JobEarningsSheet } from "./job-earnings.js";
@@ -74,11 +74,6 @@ const NothingEarned = ({ month }) => (
     title={`No earnings in ${monthName(month)}`}
     message="A job shows here as soon as it's paid."
   >
-    <Button
-      label="See leads"
-      variant="secondary"
-      size="compact"
-      onPress={() => router.navigate("/leads")}
-    />
+    <SeeLeadsButton />
   </EmptyState>
 );

@@ -1,5 +1,5 @@
-import { Button } from "#src/components/button";
 import { Summary } from "#src/components/list-row";
+import { NextPageButton } from "#src/components/next-page-button";
 import { Sheet } from "#src/components/sheet";
 import { Text } from "#src/components/text";
 import { formatClock, formatDay, formatWeekday } from "#src/design/format";
@@ -30,14 +30,7 @@ export function PayoutsSheet({ query, footer, onClose }) {
           <PayoutAmount cents={amount_cents} status={status} />
         </Summary>
       ))}
-      {query.hasNextPage && (
-        <Button
-          label="Show earlier payouts"
-          variant="link"
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton query={query} label="Show earlier payouts" />
     </Sheet>
   );
 }

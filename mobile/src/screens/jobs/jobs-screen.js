@@ -1,9 +1,7 @@
-import { router } from "expo-router";
-
-import { Button } from "#src/components/button";
 import { TabHeader } from "#src/components/header";
 import { Screen } from "#src/components/screen";
 import { EmptyState } from "#src/components/states";
+import { SeeLeadsButton } from "#src/screens/leads/see-leads-button";
 import { RequestList } from "#src/screens/request/request-list";
 
 export const JobsScreen = () => (
@@ -15,12 +13,7 @@ export const JobsScreen = () => (
           title="No jobs yet"
           message="A job lands here as soon as a driver accepts your quote."
         >
-          <Button
-            label="See leads"
-            variant="secondary"
-            size="compact"
-            onPress={() => router.navigate("/leads")}
-          />
+          <SeeLeadsButton />
         </EmptyState>
       }
     />

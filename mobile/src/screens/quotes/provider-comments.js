@@ -1,5 +1,5 @@
-import { Button } from "#src/components/button";
 import { SectionTitle } from "#src/components/header";
+import { NextPageButton } from "#src/components/next-page-button";
 import { Panel } from "#src/components/panel";
 import { RatingPill } from "#src/components/pill";
 import { QueryFallback } from "#src/components/states";
@@ -23,14 +23,7 @@ export function ProviderComments({ providerId, provider }) {
           <Review rating={rating} />
         </Panel>
       ))}
-      {query.hasNextPage && (
-        <Button
-          label="More comments"
-          variant="link"
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton query={query} label="More comments" />
     </>
   );
 }
