@@ -7,7 +7,12 @@ const LIBRARY = { includeEntryExports: true };
 export default {
   workspaces: {
     ".": {
-      entry: "test/**/*.{test,spec}.js",
+      entry: [
+        "test/**/*.{test,spec}.js",
+        // Started by path, in child processes.
+        "bench/baseline-server.js",
+        "bench/support/memory-probe.js",
+      ],
       jest: { config: "test/app/jest.config.js" },
       playwright: { config: "test/*/playwright.config.js" },
       ignoreDependencies: [
