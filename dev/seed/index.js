@@ -1,5 +1,6 @@
 import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { openDatabase, sql } from "@fourways/backend/platform/database";
+import { HOUR } from "@fourways/domain/time";
 
 import { createClient } from "../client.js";
 import { signInWithoutCode } from "../sign-in-without-code.js";
@@ -50,12 +51,25 @@ async function playHistory({ context, clock }, people) {
     await runPayouts(context);
     await playPastJob(people, clock, story);
   }
+  for (const person of Object.values(people)) await person.post("/notifications/read", {});
 }
 
-async function clearOpenRequests(driver) {
+async function hasOpenRequest(driver, serviceType) {
   const { items } = await driver.get("/requests?group=active");
-  for (const { id, status } of items) {
-    if (status === "open") await driver.post(`/requests/${id}/cancel`);
+  return items.some(
+    ({ status, service_type, expires_at }) =>
+      status === "open" && service_type === serviceType && new Date(expires_at) > Date.now() + HOUR,
+  );
+}
+
+/** Posts each sample request, unless an earlier start left one with at least an hour to run. */
+async function seedOpenRequests({ clock }, people) {
+  for (const story of OPEN_REQUESTS) {
+    if (await hasOpenRequest(people[story.driver], story.ask.service_type)) continue;
+    // A developer may have retired its service type or changed its accounts.
+    await playOpenRequest(people, clock, story).catch((error) =>
+      console.warn(`Skipped the sample ${story.ask.service_type} request: ${error.message}`),
+    );
   }
 }
 
@@ -66,8 +80,6 @@ export async function seed(stack) {
   for (const [name, profile] of Object.entries(CAST)) people[name] = await join(stack, profile);
 
   if (Object.values(people).every(({ isNew }) => isNew)) await playHistory(stack, people);
-  for (const name of Object.keys(DRIVERS)) await clearOpenRequests(people[name]);
-  for (const person of Object.values(people)) await person.post("/notifications/read", {});
-  for (const story of OPEN_REQUESTS) await playOpenRequest(people, stack.clock, story);
+  await seedOpenRequests(stack, people);
   stack.clock.reset();
 }
