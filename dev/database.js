@@ -9,6 +9,12 @@ const serverUrl =
   process.env.DATABASE_URL ||
   `postgres://${encodeURIComponent(os.userInfo().username)}@127.0.0.1:5432`;
 
+const SETTING_EXAMPLE = "DATABASE_URL=postgres://user:password@host:port";
+if (!URL.canParse(serverUrl)) {
+  console.error(`DATABASE_URL is not a URL. Set ${SETTING_EXAMPLE}.`);
+  process.exit(1);
+}
+
 const nameIn = (url) => decodeURIComponent(new URL(url).pathname.slice(1));
 
 /** The address of a database on the server that development and the tests use. */
@@ -25,7 +31,7 @@ export async function onDatabaseServer(work) {
   await client.connect().catch((error) => {
     throw new Error(
       `Cannot use PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). ` +
-        "Start it, or set DATABASE_URL=postgres://user:password@host:port.",
+        `Start it, or set ${SETTING_EXAMPLE}.`,
     );
   });
   try {

@@ -16,6 +16,8 @@ export const spawnExpo = (project, args, { env, ...options } = {}) =>
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_UNSTABLE_HEADLESS: "1",
+      // Headless mode turns this on, and then warns about it at every start.
+      EXPO_NO_WEB_SETUP: "0",
       BROWSER: "none",
       ...env,
     },

@@ -22,6 +22,7 @@ export function Controls({ showsBoth }) {
 
       <h2>Position</h2>
       <PositionControl />
+      <p>To lose the signal, choose Offline in your browser&apos;s developer tools.</p>
 
       <h2>Test cards</h2>
       {[visa, bankCheck, declined, captureFails].map(({ label, number }) => (

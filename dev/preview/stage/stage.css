@@ -16,10 +16,26 @@
   flex: none;
   height: min(844px, 100vh - 32px);
 }
+.stage .phone {
+  position: relative;
+}
+
 .stage iframe {
+  display: block;
   width: 390px;
+  height: 100%;
+  border: 0;
+}
+
+/* Paints over the corners, because clipping the iframe unclips the tab bar's blur in Chromium. */
+.stage .phone::after {
+  content: "";
+  position: absolute;
+  inset: 0;
   border: 1px solid #2b3a60;
   border-radius: 32px;
+  box-shadow: 0 0 0 14px #02040a;
+  pointer-events: none;
 }
 .stage aside {
   width: 310px;

@@ -23,7 +23,9 @@ export function Stage() {
   return (
     <main className="stage">
       {phones.map(({ name, src }) => (
-        <iframe key={name} name={name} title={name} src={src} />
+        <div key={name} className="phone">
+          <iframe name={name} title={name} src={src} />
+        </div>
       ))}
       <Controls showsBoth={showsBoth} />
     </main>
