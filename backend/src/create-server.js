@@ -1,25 +1,20 @@
 import { once } from "node:events";
-import http from "node:http";
-
-import { SECOND } from "@fourways/domain/time";
 
 import { authenticate } from "./features/accounts/sessions.js";
 import { routes, socketEvents, sweeps } from "./features/index.js";
 import { openContext } from "./platform/context.js";
 import { drain } from "./platform/drain.js";
 import { createHttpApp } from "./platform/http.js";
+import { createHttpServer } from "./platform/http-server.js";
 import { blaming } from "./platform/settings.js";
 import { attachSocket } from "./platform/socket.js";
 import { startSweeps } from "./platform/sweeps.js";
-
-// Longer than the usual 60 seconds of a proxy, which then never reuses a closing connection.
-const KEEP_ALIVE = 75 * SECOND;
 
 /** Takes `{ config, log, clock, processor, sms, mail, photoStore }` and starts serving. */
 export async function createServer(parts) {
   const context = await openContext(parts);
   const app = createHttpApp(context, { routes, authenticate });
-  const server = http.createServer({ keepAliveTimeout: KEEP_ALIVE }, app);
+  const server = createHttpServer(app);
   const socket = attachSocket(server, context, { socketEvents, authenticate });
 
   try {

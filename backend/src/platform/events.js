@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { SECOND } from "@fourways/domain/time";
 import pTimeout from "p-timeout";
@@ -9,6 +10,8 @@ import { openEventChannel } from "./event-channel.js";
 
 // A NOTIFY payload must stay under 8,000 bytes.
 const PIECES = /.{1,7900}/g;
+// Under load, this lets the events of several calls share one NOTIFY.
+const MIN_BATCH_INTERVAL_MS = 5;
 const LAST_FLUSH_WITHIN = 5 * SECOND;
 
 /** Each payload is `origin index count piece`, and the pieces join into the batch. */
@@ -41,7 +44,9 @@ export async function openEventBus({ config, log }) {
     onPayload: unpack,
     onGap: () => emitter.emit("gap"),
   });
-  const outgoing = createBatcher((batch) => channel.send(pack(self, batch)));
+  const outgoing = createBatcher((batch) =>
+    Promise.all([channel.send(pack(self, batch)), sleep(MIN_BATCH_INTERVAL_MS)]),
+  );
 
   return {
     publish(userIds, event) {

@@ -8,8 +8,8 @@ const nonTimeColumns = sql`
 export const requestColumns = sql`${nonTimeColumns},
   r.scheduled_for, r.promised_at, r.ended_at, r.created_at, r.updated_at, r.expires_at`;
 
-/** The same with times as ISO strings. A list then has no Dates to parse and serialize. */
-export const requestListColumns = sql`${nonTimeColumns},
+/** The same with times as ISO strings. A view then has no Dates to parse and serialize. */
+export const requestViewColumns = sql`${nonTimeColumns},
   iso_time(r.scheduled_for) as scheduled_for, iso_time(r.promised_at) as promised_at,
   iso_time(r.ended_at) as ended_at, iso_time(r.created_at) as created_at,
   iso_time(r.updated_at) as updated_at, iso_time(r.expires_at) as expires_at`;

@@ -12,11 +12,11 @@ export async function showRequest({ db, clock }, viewer, id) {
   const row = await selectRequestDetail(db, id, viewer.id);
   if (!row) throw notFound("request");
 
-  const { matches_viewer, money, ...request } = asOf(row, clock.now());
+  const request = asOf(row.request, clock.now());
   if (partiesOf(request).includes(viewer.id)) {
-    return { ...request, ...presentMoney(money) };
+    return Object.assign(request, presentMoney(row.money));
   }
-  if (matches_viewer && request.status === "open") return asLead(request);
+  if (row.matches_viewer && request.status === "open") return asLead(request);
   throw notFound("request");
 }
 
