@@ -45,6 +45,7 @@ export function QueryList({ query, items, renderItem, header, empty }) {
         query.isFetchingNextPage ? <Skeleton rows={1} /> : <LastUpdated query={query} at="foot" />
       }
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y <= 0 && query.dropLaterPages()}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
       keyboardShouldPersistTaps="handled"

@@ -37,6 +37,10 @@ export function useOwnRequests() {
     hasNextPage,
     isFetchingNextPage,
     fetchNextPage,
+    dropLaterPages() {
+      active.dropLaterPages();
+      past.dropLaterPages();
+    },
   };
 }
 

@@ -1,10 +1,10 @@
 // Android cannot read back a stored value of 2 MB, and a character can take three bytes.
 const MAX_CHARACTERS = 500_000;
-const PAGES_KEPT = 2;
 
-const firstPages = (data) =>
+/** A paged query's `data` with only its first page. Any other data is returned unchanged. */
+export const keepFirstPage = (data) =>
   data?.pageParams
-    ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
 
 /** A query as the next start should find it: with its data, no failure, and due for a refresh. */
@@ -12,7 +12,7 @@ const atRest = (query) => ({
   ...query,
   state: {
     ...query.state,
-    data: firstPages(query.state.data),
+    data: keepFirstPage(query.state.data),
     status: "success",
     error: null,
     fetchFailureReason: null,

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useUser } from "#src/hooks/use-account";
 import { useQuoteDefaults } from "#src/hooks/use-quotes";
 import { useRequest } from "#src/hooks/use-requests";
-import { useServiceType } from "#src/hooks/use-service-types";
+import { useServiceType, useServiceTypes } from "#src/hooks/use-service-types";
 import { JobDetailScreen } from "#src/screens/jobs/job-detail-screen";
 import { LeadDetailScreen } from "#src/screens/leads/lead-detail-screen";
 
@@ -21,6 +21,8 @@ export function RequestScreen() {
 }
 
 function ForTrucker({ query }) {
+  // Fetched in parallel with the request, for PostAgainButton.
+  useServiceTypes();
   if (!query.data || isGone(query)) return <RequestFallback title="Request" query={query} />;
   return <RequestDetailScreen query={query} />;
 }
