@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { icons } from "#src/design/icons";
 import { colors, radius, tint } from "#src/design/tokens";
 
-export function Icon({ name, tone = "soft", size = 20, filled }) {
+export const Icon = memo(function Icon({ name, tone = "soft", size = 20, filled }) {
   // Service types name their own icons, and a new type can name one that this release lacks.
   const Glyph = Object.hasOwn(icons, name) ? icons[name] : icons.wrench;
   return (
@@ -11,7 +12,7 @@ export function Icon({ name, tone = "soft", size = 20, filled }) {
       <Glyph size={size} color={colors[tone]} fill={filled ? colors[tone] : "none"} />
     </View>
   );
-}
+});
 
 export function IconBadge({ name, tone = "accent", size = 44 }) {
   return (

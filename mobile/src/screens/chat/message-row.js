@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "#src/components/announce";
@@ -15,7 +16,7 @@ import { PhotoThumb } from "#src/screens/photos/photo-thumb";
 
 import { dayLabel } from "./thread-rows.js";
 
-export function MessageRow({ message, otherName, now, onViewPhoto }) {
+export const MessageRow = memo(function MessageRow({ message, otherName, now, onViewPhoto }) {
   const { isOwn, text, image_key, failure, endsRun } = message;
   const photo = message.photo ?? (image_key && { storage_key: image_key });
   const sender = isOwn ? "you" : otherName;
@@ -45,7 +46,7 @@ export function MessageRow({ message, otherName, now, onViewPhoto }) {
       {failure ? <Failure message={message} /> : endsRun && <Standing message={message} />}
     </Column>
   );
-}
+});
 
 const DaySeparator = ({ label }) => (
   <Row style={styles.day}>

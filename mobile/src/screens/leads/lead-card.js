@@ -1,5 +1,6 @@
 import { describePlace } from "@fourways/domain/address";
 import { formatMoney } from "@fourways/domain/money";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { IconBadge } from "#src/components/icon";
@@ -14,7 +15,7 @@ import { PhotoThumb } from "#src/screens/photos/photo-thumb";
 
 const PICTURE_SIZE = 54;
 
-export function LeadCard({ lead, now, onPress }) {
+export const LeadCard = memo(function LeadCard({ lead, now, onOpen }) {
   const [photo] = lead.photos;
   const place = describePlace(lead).short;
   const miles = formatMiles(lead.distance_miles);
@@ -25,7 +26,7 @@ export function LeadCard({ lead, now, onPress }) {
     <Panel
       leading={lead.urgency === "emergency"}
       label={dotted(lead.service_label, lead.urgency, miles, place, lead.summary, age, quoted)}
-      onPress={onPress}
+      onPress={() => onOpen(lead)}
     >
       <Summary
         picture={
@@ -53,6 +54,6 @@ export function LeadCard({ lead, now, onPress }) {
       </Row>
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({ summary: { flexGrow: 1, flexBasis: 150 } });

@@ -49,7 +49,7 @@ export function LeadsScreen() {
       <QueryList
         query={query}
         items={leads}
-        renderItem={(lead) => <LeadCard lead={lead} now={now} onPress={() => openLead(lead)} />}
+        renderItem={(lead) => <LeadCard lead={lead} now={now} onOpen={openLead} />}
         header={
           <>
             <MapCard

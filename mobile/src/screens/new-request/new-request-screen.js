@@ -50,13 +50,14 @@ export function NewRequestScreen() {
 
 function Form({ draft, errors, isSending }) {
   const { step } = draft;
+  const { type: shortcutType } = useLocalSearchParams();
   const picker = usePhotoPicker(`request/${draft.id}`, addDraftPhoto);
   const { label } = useServiceType(draft.service_type);
 
   function showStep(next) {
     updateDraft({ step: next });
     // Clear the shortcut's `type` parameter, so that refocusing the screen does not reapply it.
-    router.setParams({ type: undefined });
+    if (shortcutType) router.setParams({ type: undefined });
   }
 
   const canStepBack = step > STEP.service && !isSending;

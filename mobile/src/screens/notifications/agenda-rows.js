@@ -2,6 +2,7 @@ import { describePlace } from "@fourways/domain/address";
 import { isAwaitingArrival, STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 import { router } from "expo-router";
+import { memo } from "react";
 
 import { Column } from "#src/components/layout";
 import { ListRow } from "#src/components/list-row";
@@ -48,7 +49,7 @@ const PENDING = {
 
 const openRequest = ({ request_id }) => router.push(`/request/${request_id}`);
 
-export function PendingRow({ item, role, now }) {
+export const PendingRow = memo(function PendingRow({ item, role, now }) {
   const row = PENDING[item.reason](item, role);
   const isLowest = item.reason === "quotes" && item.count > 1;
   const figure = item.amount_cents
@@ -72,9 +73,9 @@ export function PendingRow({ item, role, now }) {
       </Column>
     </ListRow>
   );
-}
+});
 
-export function ActiveJobRow({ item: job, now }) {
+export const ActiveJobRow = memo(function ActiveJobRow({ item: job, now }) {
   const isComing = isAwaitingArrival(job.status);
   const caption = dotted(job.other_party, isComing && `Due ${formatMoment(job.promised_at, now)}`);
   const unread = job.unread_messages > 0 && `${job.unread_messages} new`;
@@ -95,4 +96,4 @@ export function ActiveJobRow({ item: job, now }) {
       </Column>
     </ListRow>
   );
-}
+});

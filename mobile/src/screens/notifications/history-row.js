@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Column, Row } from "#src/components/layout";
@@ -10,8 +11,8 @@ import { screenOf } from "#src/hooks/use-notifications";
 
 import { NotificationBadge } from "./notification-badge.js";
 
-export function HistoryRow({ item: notification, now }) {
-  const { title, body, isNew } = notification;
+export const HistoryRow = memo(function HistoryRow({ item: notification, isNew, now }) {
+  const { title, body } = notification;
   // A lead's title already names its service.
   const service = notification.type !== "new_lead" && notification.service_label;
   const about = dotted(service, formatAge(notification.created_at, now));
@@ -37,7 +38,7 @@ export function HistoryRow({ item: notification, now }) {
       </Row>
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: touch.min, flexDirection: "row", gap: space.sm },

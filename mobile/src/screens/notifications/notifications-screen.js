@@ -38,8 +38,10 @@ export function NotificationsScreen() {
     <Screen scroll={false} header={<TabHeader title="Notifications" />}>
       <QueryList
         query={query}
-        items={query.data ? rowsOf(query.data, newIds) : []}
-        renderItem={({ Row, ...item }) => <Row item={item} role={role} now={now} />}
+        items={query.data ? buildRows(query.data, newIds) : []}
+        renderItem={({ Row, item, isNew }) => (
+          <Row item={item} isNew={isNew} role={role} now={now} />
+        )}
         empty={
           <EmptyState icon="bell" title="You're all caught up" message={WHEN_EMPTY[role].message}>
             <Button variant="secondary" size="compact" {...WHEN_EMPTY[role].next} />
@@ -54,18 +56,20 @@ const AllLeadsRow = () => (
   <Button label="See all leads" variant="link" onPress={() => router.navigate("/leads")} />
 );
 
-function rowsOf({ pending, active, items }, newIds) {
-  const leftOut = pending
+/** Each row holds its `item` by reference, so that an unchanged one is not rendered again. */
+function buildRows({ pending, active, items }, newIds) {
+  const hiddenLeads = pending
     .filter((item) => item.status === "open" && item.reason !== "quotes")
     .slice(LEADS_SHOWN);
   const pendingRows = pending
-    .filter((item) => !leftOut.includes(item))
-    .map((item) => ({ ...item, id: `${item.reason}/${item.id}`, Row: PendingRow }));
-  if (leftOut.length > 0) pendingRows.push({ id: "all-leads", Row: AllLeadsRow });
+    .filter((item) => !hiddenLeads.includes(item))
+    .map((item) => ({ id: `${item.reason}/${item.id}`, item, Row: PendingRow }));
+  if (hiddenLeads.length > 0) pendingRows.push({ id: "all-leads", Row: AllLeadsRow });
 
-  const activeRows = active.map((job) => ({ ...job, Row: ActiveJobRow }));
+  const activeRows = active.map((item) => ({ id: item.id, item, Row: ActiveJobRow }));
   const historyRows = items.map((item) => ({
-    ...item,
+    id: item.id,
+    item,
     isNew: newIds.includes(item.id),
     Row: HistoryRow,
   }));

@@ -6,7 +6,6 @@ import { Button } from "#src/components/button";
 import { SectionTitle } from "#src/components/header";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Timeline } from "#src/components/timeline";
-import { useStatusChange } from "#src/hooks/use-status-change";
 import { EndJobButtons } from "#src/screens/endings/end-job-buttons";
 import { EndedCard } from "#src/screens/endings/ended-card";
 import { ExtraWork } from "#src/screens/extras/extra-work";
@@ -43,11 +42,11 @@ function nextStepOf(request) {
 
 export function RequestDetailScreen({ query }) {
   const request = query.data;
-  useStatusChange(request, offerRating);
 
   return (
     <RequestPage
       query={query}
+      onStatusChange={offerRating}
       subtitle={describePlace(request).headline}
       footer={nextStepOf(request)}
     >

@@ -2,6 +2,7 @@ import { describePlace } from "@fourways/domain/address";
 import { isAwaitingArrival, isEnded, STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 import { router } from "expo-router";
+import { memo } from "react";
 
 import { Column } from "#src/components/layout";
 import { ListRow } from "#src/components/list-row";
@@ -35,7 +36,7 @@ function toneOf({ status, urgency }) {
   return urgency === "emergency" ? "amber" : "accent";
 }
 
-function RequestRow({ request, now }) {
+const RequestRow = memo(function RequestRow({ request, now }) {
   const time = isAwaitingArrival(request.status)
     ? `Due ${formatMoment(request.promised_at, now)}`
     : formatAge(request.created_at, now);
@@ -64,4 +65,4 @@ function RequestRow({ request, now }) {
       </Column>
     </ListRow>
   );
-}
+});

@@ -11,9 +11,12 @@ const announceStatus = ({ service_label, status }) =>
   announceMessage(`${service_label}: ${STATUS_LABELS[status]}`);
 
 /** The frame that Request Detail, Lead Detail and Job Detail share. */
-export function RequestPage({ query, subtitle, badge, children, ...screen }) {
+export function RequestPage({ query, subtitle, badge, onStatusChange, children, ...screen }) {
   const request = query.data;
-  useStatusChange(request, announceStatus);
+  useStatusChange(request, () => {
+    announceStatus(request);
+    onStatusChange?.(request);
+  });
 
   return (
     <Screen
