@@ -61,6 +61,7 @@ test("the outbox keeps text and a photo through lost signal and a restart, and a
   await cab.tapOn("Send photo");
   await cab.enter("Message", "Half a thought");
   await cab.goto(chatOf(request));
+  await cab.sees("You're offline");
   await cab.sees("Sends when you have signal");
   await expect(cab.field("Message")).toHaveValue("Half a thought");
 
