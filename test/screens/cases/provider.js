@@ -1,0 +1,106 @@
+import { tapControls } from "../support/actions.js";
+import {
+  addApprovedExtra,
+  addPartialRefund,
+  addPendingExtra,
+  callOffJob,
+  createJob,
+  createPastJobs,
+  createQuotedRequest,
+  createTireRequest,
+  createTowRequest,
+  rateJob,
+  saveCards,
+  sendMessages,
+  setUnavailable,
+} from "../support/setup.js";
+
+const DETAIL_PATH = "/request/:request";
+
+export const PROVIDER_CASES = [
+  {
+    name: "leads",
+    path: "/leads",
+    hasNetworkStates: true,
+    setup: [createTowRequest, createQuotedRequest],
+    substates: { "go-unavailable": [tapControls("Available")] },
+  },
+  { name: "leads-empty", path: "/leads", substates: { unavailable: [tapControls("Available")] } },
+  {
+    name: "lead",
+    path: DETAIL_PATH,
+    hasNetworkStates: true,
+    setup: [createPastJobs, createTireRequest],
+  },
+  {
+    name: "lead-empty",
+    path: DETAIL_PATH,
+    setup: [createTowRequest],
+    substates: { "add-line": [tapControls("Add line")], "edit-line": [tapControls("Towed miles")] },
+  },
+  {
+    name: "lead-quoted",
+    path: DETAIL_PATH,
+    setup: [createQuotedRequest],
+    substates: { withdraw: [tapControls("Withdraw or change")] },
+  },
+  { name: "lead-unavailable", path: DETAIL_PATH, setup: [createTireRequest, setUnavailable] },
+  {
+    name: "jobs",
+    path: "/jobs",
+    hasNetworkStates: true,
+    setup: [createPastJobs, createJob("en_route")],
+  },
+  { name: "jobs-empty", path: "/jobs" },
+  {
+    name: "job",
+    path: DETAIL_PATH,
+    hasNetworkStates: true,
+    setup: [saveCards, createJob("en_route")],
+    substates: { "back-out": [tapControls("Back out")] },
+  },
+  {
+    name: "job-on-site",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("on_site"), addApprovedExtra, addPendingExtra],
+    substates: {
+      "add-extra": [tapControls("Add extra work")],
+      complete: [tapControls("Close", "Complete")],
+    },
+  },
+  {
+    name: "job-paid",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("paid"), rateJob, addPartialRefund],
+    substates: { refund: [tapControls(/^Give a refund/)] },
+  },
+  {
+    name: "job-cancelled",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("en_route"), callOffJob],
+  },
+  {
+    name: "earnings",
+    path: "/earnings",
+    hasNetworkStates: true,
+    setup: [createPastJobs, createJob("paid"), addPartialRefund],
+    substates: {
+      month: [tapControls(/^Month/)],
+      export: [tapControls("Close", "Export")],
+      payouts: [tapControls("Close", /^Next payout/)],
+      job: [tapControls("Close", /^Tire service, Sep 8/)],
+    },
+  },
+  { name: "earnings-empty", path: "/earnings" },
+  {
+    name: "notifications-provider",
+    path: "/notifications",
+    setup: [saveCards, createJob("en_route"), sendMessages, createTowRequest, createQuotedRequest],
+  },
+  {
+    name: "settings-provider",
+    path: "/settings",
+    hasNetworkStates: true,
+    substates: { "edit-profile": [tapControls("Edit profile")] },
+  },
+];
