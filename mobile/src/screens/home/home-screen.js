@@ -7,19 +7,21 @@ import { EmptyState } from "#src/components/states";
 import { useUser } from "#src/hooks/use-account";
 import { DraftCard } from "#src/screens/new-request/draft-card";
 import { RequestList } from "#src/screens/request/request-list";
+import { hasEntries, useRequestDraft } from "#src/state/request-draft";
 
 import { CoverageMap } from "./coverage-map.js";
 import { Shortcuts } from "./shortcuts.js";
 
 export function HomeScreen() {
   const { truck_unit, display_name } = useUser();
+  const hasDraft = useRequestDraft(({ draft }) => hasEntries(draft));
   return (
     <Screen scroll={false} header={<BrandHeader subtitle={truck_unit ?? display_name} />}>
       <RequestList
         header={
           <>
-            <DraftCard />
-            <CoverageMap />
+            {/* Both together would push Get Help behind the tab bar on a small phone. */}
+            {hasDraft ? <DraftCard /> : <CoverageMap />}
             <Button
               label="Get Help"
               icon="siren"

@@ -10,7 +10,7 @@ import { Panel } from "#src/components/panel";
 import { Pill } from "#src/components/pill";
 import { dotted } from "#src/design/format";
 import { useServiceType } from "#src/hooks/use-service-types";
-import { hasEntries, useRequestDraft } from "#src/state/request-draft";
+import { useRequestDraft } from "#src/state/request-draft";
 
 import { DiscardDraftSheet } from "./discard-draft-sheet.js";
 import { SubmissionStatus } from "./submission-status.js";
@@ -18,8 +18,7 @@ import { SubmissionStatus } from "./submission-status.js";
 /** For Home: a request that is still on the phone, whether unfinished or waiting to go out. */
 export function DraftCard() {
   const { draft, submission, errors } = useRequestDraft();
-  const { label, icon } = useServiceType(draft?.service_type);
-  if (!hasEntries(draft)) return null;
+  const { label, icon } = useServiceType(draft.service_type);
 
   const where = draft.place && describePlace(draft.place).short;
   if (submission) {
