@@ -1,4 +1,3 @@
-import { inRepo } from "@fourways/dev/expo";
 import { seedSamplePlaces } from "@fourways/dev/seed/sample-places";
 
 import { loseSignal } from "#test/browser/support/drafts";
@@ -11,7 +10,6 @@ import { openScreen } from "./support/open-screen.js";
 import { MAXIMUM_DATA } from "./support/sample-data.js";
 import { findAxeViolations } from "./support/violations.js";
 
-const OUTPUT_DIRECTORY = inRepo(".cache/screens");
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 // The app needs /me to start, and /health to tell a server error from an outage.
 const SCREEN_DATA_URL = /\/api\/(?!me$|health)/;
@@ -31,7 +29,8 @@ const test = browserTest.extend({
 });
 
 async function expectValidLayout(phone, fileStem) {
-  expect.soft(await auditScreen(phone, `${OUTPUT_DIRECTORY}/${fileStem}`), fileStem).toEqual([]);
+  const pathPrefix = `${test.info().project.outputDir}/${fileStem}`;
+  expect.soft(await auditScreen(phone, pathPrefix), fileStem).toEqual([]);
 }
 
 async function expectAccessibleScreen(phone, fileStem) {
@@ -42,7 +41,7 @@ async function expectAccessibleScreen(phone, fileStem) {
 for (const screenCase of SCREEN_CASES) {
   const { name, substates, hasNetworkStates } = screenCase;
   const states = [
-    { stateName: name, actions: [] },
+    { stateName: name, actions: screenCase.actions },
     ...Object.entries(substates).map(([suffix, actions]) => ({
       stateName: `${name}-${suffix}`,
       actions,
@@ -71,24 +70,33 @@ for (const screenCase of SCREEN_CASES) {
 
   if (!hasNetworkStates) continue;
 
-  test(`${name} is accessible while loading`, async ({ world, openPhone }) => {
-    const { phone } = await openScreen({ world, openPhone }, screenCase, {
-      beforeLoad: (page) => page.route(SCREEN_DATA_URL, () => {}),
-      staysLoading: true,
+  test(`${name} is accessible while loading and after it fails`, async ({ world, openPhone }) => {
+    let failRequests;
+    const errorResponse = new Promise((resolve) => (failRequests = () => resolve(SERVER_ERROR)));
+    const { phone, runActions } = await openScreen({ world, openPhone }, screenCase, {
+      beforeLoad: (page) =>
+        page.route(SCREEN_DATA_URL, async (route) => route.fulfill(await errorResponse)),
     });
     await expectAccessibleScreen(phone, `loading/${name}`);
-  });
-
-  test(`${name} is accessible after a server error`, async ({ world, openPhone }) => {
-    const { phone } = await openScreen({ world, openPhone }, screenCase, {
-      beforeLoad: (page) => page.route(SCREEN_DATA_URL, (route) => route.fulfill(SERVER_ERROR)),
-    });
+    await runActions([failRequests]);
     await expectAccessibleScreen(phone, `error/${name}`);
   });
 
   test(`${name} is accessible offline`, async ({ world, openPhone }) => {
-    const { phone, runActions } = await openScreen({ world, openPhone }, screenCase);
+    const { phone, runActions, waitUntilIdle } = await openScreen({ world, openPhone }, screenCase);
+    await waitUntilIdle();
     await runActions([loseSignal]);
     await expectAccessibleScreen(phone, `offline/${name}`);
   });
 }
+
+test("Get Help stays above the tab bar at 320x568 with a draft", async ({ world, openPhone }) => {
+  const screenCase = SCREEN_CASES.find(({ name }) => name === "home-draft");
+  const { phone, runActions } = await openScreen({ world, openPhone }, screenCase, {
+    viewport: SMALL_VIEWPORT,
+  });
+  await runActions(screenCase.actions);
+  const button = await phone.control("Get Help").boundingBox();
+  const tabBar = await phone.getByRole("tablist").boundingBox();
+  expect(button.y + button.height).toBeLessThan(tabBar.y);
+});

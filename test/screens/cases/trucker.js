@@ -7,6 +7,7 @@ import {
 
 import {
   abortRequests,
+  declineAuthorization,
   departBeforeCancellation,
   dropSubmitResponse,
   fillField,
@@ -32,6 +33,12 @@ import {
 
 const DETAIL_PATH = "/request/:request";
 const PAYMENT_PATH = "/request/:request/pay?quote=:quote";
+const OTHER_SERVICE_LABELS = {
+  mechanical: "Mechanical repair",
+  wash: "Truck wash",
+  hose: "Hose repair",
+  other: "Other",
+};
 
 export const TRUCKER_CASES = [
   {
@@ -75,6 +82,11 @@ export const TRUCKER_CASES = [
       details: [tapControls("Close", "Stuck", "More details")],
     },
   },
+  ...Object.entries(OTHER_SERVICE_LABELS).map(([code, label]) => ({
+    name: `new-request-${code}`,
+    path: "/new-request",
+    actions: [tapControls(label, "Confirm location", "More details")],
+  })),
   {
     name: "new-request-already-sent",
     path: "/home",
@@ -152,6 +164,9 @@ export const TRUCKER_CASES = [
     path: PAYMENT_PATH,
     hasNetworkStates: true,
     setup: [saveCards, createQuotedRequest],
+    substates: {
+      declined: [declineAuthorization, tapControls(/^Confirm and hold/), waitForText(/declined/)],
+    },
   },
   {
     name: "payment-empty",

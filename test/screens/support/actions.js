@@ -39,3 +39,6 @@ export const departBeforeCancellation = (phone, fixture) =>
     await advanceTo(fixture, "en_route");
     await route.continue();
   });
+
+export const declineAuthorization = (_phone, { world }) =>
+  world.processor.faults.add("authorize", "decline");

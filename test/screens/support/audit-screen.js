@@ -29,6 +29,7 @@ export async function auditScreen(page, pathPrefix) {
       ...(hasNextPage ? [] : findTabBarViolations(texts)),
     );
   }
+  await root.evaluate(scrollToPage, 0);
   return [...new Set(violations)];
 }
 

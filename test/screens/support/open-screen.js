@@ -19,12 +19,11 @@ function storeDeviceSettings(settings) {
 }
 
 /**
- * Runs the setup of `screenCase` (see cases/index.js), opens its path and runs its actions.
- * Returns the `phone`, and `runActions(actions)`, which resolves when the app is idle again.
- * With `staysLoading`, pending requests and progress indicators are not waited for.
+ * Runs the setup of `screenCase` (see cases/index.js) and opens its path. Returns the `phone`,
+ * `waitUntilIdle()`, and `runActions(actions)`, which resolves when the app is idle again.
  */
 export async function openScreen({ world, openPhone }, screenCase, options = {}) {
-  const { data = TYPICAL_DATA, viewport = PHONE.viewport, beforeLoad, staysLoading } = options;
+  const { data = TYPICAL_DATA, viewport = PHONE.viewport, beforeLoad } = options;
   const fixture = await createFixture(world, data);
   for (const setUp of screenCase.setup) await setUp(fixture);
 
@@ -42,16 +41,16 @@ export async function openScreen({ world, openPhone }, screenCase, options = {})
 
   async function isIdle() {
     await phone.evaluate(waitForStableDom);
-    if (staysLoading) return true;
     return (await phone.getByRole("progressbar").count()) === 0 && pendingRequests.size === 0;
   }
 
+  const waitUntilIdle = () => expect.poll(isIdle, { intervals: [50] }).toBe(true);
+
   async function runActions(actions) {
     for (const action of actions) await action(phone, fixture);
-    await expect.poll(isIdle, { intervals: [50] }).toBe(true);
+    await waitUntilIdle();
   }
 
   await phone.control(/./).first().waitFor();
-  await runActions(screenCase.actions);
-  return { phone, runActions };
+  return { phone, runActions, waitUntilIdle };
 }

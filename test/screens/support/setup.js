@@ -29,6 +29,8 @@ const TIRE_REQUEST = {
     po_number: "88214",
   },
 };
+// The service type with the longest label.
+const REPAIR_REQUEST = { service_type: "mechanical", answers: { problem: "derate" } };
 
 export const TIRE_PHOTO = await drawBlowout();
 
@@ -58,13 +60,13 @@ export const saveUncapturableCard = ({ trucker }) => addCard(trucker, TEST_CARDS
 /** Creates two rated jobs on earlier days, and a payout for the first. Also saves a card. */
 export async function createPastJobs({ world, data, trucker, provider }) {
   await setUpPayouts(provider);
-  for (const { daysAgo, extras } of [
-    { daysAgo: 4, extras: [] },
-    { daysAgo: 2, extras: [data.extra] },
+  for (const { daysAgo, service, extras } of [
+    { daysAgo: 4, service: TIRE_REQUEST, extras: [] },
+    { daysAgo: 2, service: REPAIR_REQUEST, extras: [data.extra] },
   ]) {
     world.clock.set(START_TIME - daysAgo * DAY);
     await runPayouts(world.context);
-    const request = { ...TIRE_REQUEST, ...data.request };
+    const request = { ...service, ...data.request };
     const job = await paidJob(world, { trucker, provider, request, quote: data.quote, extras });
     await rateJob({ data, ...job });
   }
@@ -75,6 +77,10 @@ export async function createTireRequest(fixture) {
   const { trucker, data } = fixture;
   fixture.request = await postRequest(trucker, { ...TIRE_REQUEST, ...data.request });
   await addPhoto(trucker, fixture.request, { photo: TIRE_PHOTO });
+}
+
+export async function createRepairRequest(fixture) {
+  fixture.request = await postRequest(fixture.trucker, REPAIR_REQUEST);
 }
 
 export async function createTowRequest(fixture) {
