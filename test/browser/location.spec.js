@@ -121,7 +121,7 @@ test("when geocoding fails, a pin placed by hand is enough", async ({ world, ope
 
 test("a rough fix, or an old one, has to be confirmed", async ({ world, openPhone }) => {
   const phone = await atLocationStep({ world, openPhone }, { mode: "denied", accuracy: 3000 });
-  await phone.tapOn("Open settings");
+  await phone.tapOn("Open phone settings");
   await phone.sees("GPS ±1.9 mi");
   await phone.tapOn("Confirm location");
   await phone.tapOn("Move the pin");

@@ -34,7 +34,7 @@ test("a provider is warned before an edit or going unavailable withdraws a quote
   expect(await quoteStatuses()).toEqual(["withdrawn", "pending"]);
 
   await phone.tapOn("Available");
-  await phone.tapOn("Go unavailable");
+  await phone.tapOn("Go off duty");
   await expect.poll(quoteStatuses).toEqual(["withdrawn", "withdrawn"]);
   await expect(phone.control("Available")).not.toBeChecked();
 });

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { colors, radius, space, touch } from "#src/design/tokens";
 
@@ -9,6 +9,7 @@ import { Tap } from "./tap.js";
 import { Text } from "./text.js";
 
 const TONES = { primary: "ink", secondary: "text", danger: "danger", link: "accent" };
+const OFFLINE_REASON = "No connection";
 const SIZES = {
   compact: { minHeight: touch.min, text: "heading", icon: 20 },
   main: { minHeight: touch.main, text: "heading", icon: 20 },
@@ -29,38 +30,37 @@ export function Button({
   style,
   ...rest
 }) {
-  const look = offline && variant === "primary" ? "secondary" : variant;
-  const tone = offline ? "muted" : TONES[look];
+  const isUnavailable = offline || (disabled && !busy);
+  const appearance = isUnavailable && variant === "primary" ? "secondary" : variant;
+  const tone = isUnavailable ? "muted" : TONES[appearance];
   const { minHeight, text, icon: iconSize } = SIZES[size];
-  const reason = offline ? " · No connection" : "";
 
   return (
     <Tap
-      label={spokenLabel + reason}
+      label={offline ? `${spokenLabel} · ${OFFLINE_REASON}` : spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy || offline}
-      style={[
-        styles.base,
-        styles[look],
-        { minHeight },
-        (busy || offline) && styles.readable,
-        grow && styles.grow,
-        style,
-      ]}
+      style={[styles.base, styles[appearance], { minHeight }, grow && styles.grow, style]}
       {...rest}
     >
-      {look === "primary" && <AccentFill />}
+      {appearance === "primary" && <AccentFill />}
       {busy && <ActivityIndicator aria-label="Working" color={colors[tone]} />}
-      {icon && !busy && <Icon name={offline ? "wifi-off" : icon} tone={tone} size={iconSize} />}
-      <Text
-        variant={look === "link" ? "label" : text}
-        weight={look === "primary" ? "bold" : "semibold"}
-        tone={tone}
-        align="center"
-        style={styles.label}
-      >
-        {label + reason}
-      </Text>
+      {icon && !busy && !offline && <Icon name={icon} tone={tone} size={iconSize} />}
+      <View style={styles.label}>
+        <Text
+          variant={appearance === "link" ? "label" : text}
+          weight={appearance === "primary" ? "bold" : "semibold"}
+          tone={tone}
+          align="center"
+        >
+          {label}
+        </Text>
+        {offline && (
+          <Text variant="caption" tone="amber" align="center">
+            {OFFLINE_REASON}
+          </Text>
+        )}
+      </View>
     </Tap>
   );
 }
@@ -89,11 +89,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xxs,
     overflow: "hidden",
+    // Overrides Tap's disabled opacity, so that the label keeps its contrast.
+    opacity: 1,
   },
   secondary: outlined,
   danger: outlined,
   link: { paddingHorizontal: 0, gap: space.xxs, minWidth: touch.min },
-  readable: { opacity: 1 },
   grow: { flex: 1 },
   label: { flexShrink: 1 },
   square: { ...centered, width: touch.min, height: touch.min },

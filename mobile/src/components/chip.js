@@ -7,13 +7,17 @@ import { Row } from "./layout.js";
 import { Tap } from "./tap.js";
 import { Text } from "./text.js";
 
-/** `role` is "radio" for one of several, "checkbox" for any of several, or "button" for an action. */
+/**
+ * `role` is "radio" for single selection, "checkbox" for multiple selection, or "button" for an
+ * action. Chips fill their row, which maximizes each touch target, unless `grow` is false.
+ */
 export function Chip({
   label,
   spokenLabel = label,
   icon,
   selected = false,
   role = "radio",
+  grow = true,
   style,
   ...rest
 }) {
@@ -22,11 +26,11 @@ export function Chip({
       label={spokenLabel}
       role={role}
       aria-checked={role === "button" ? undefined : selected}
-      style={[styles.chip, selected && styles.selected, style]}
+      style={[styles.chip, grow && styles.grow, selected && styles.selected, style]}
       {...rest}
     >
       {icon && <Icon name={icon} tone={selected ? "accent" : "soft"} size={18} />}
-      <Text variant="label" tone={selected ? "text" : "soft"} style={styles.label}>
+      <Text variant="label" tone={selected ? "text" : "soft"} align="center" style={styles.label}>
         {label}
       </Text>
     </Tap>
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.control,
   },
+  grow: { flexGrow: 1, paddingHorizontal: space.xs },
   selected: { borderColor: tint("accent", 0.65), backgroundColor: tint("accent", 0.14) },
   label: { flexShrink: 1 },
 });

@@ -6,18 +6,28 @@ import { Icon } from "./icon.js";
 import { Column, Row } from "./layout.js";
 import { Text } from "./text.js";
 
-/** A label on the left and its value on the right. */
+/** A left-aligned `label` and a right-aligned `value`. The longer of the two wraps. */
 export function Fact({ label, caption, value, tone }) {
+  const isLabelLonger = label.length > value.length;
   return (
-    <Row align="flex-start" gap="md">
-      <Column gap="none" grow>
-        <Text tone="soft">{label}</Text>
-        {caption ? <Text variant="caption">{caption}</Text> : null}
-      </Column>
-      <Text weight="semibold" tone={tone} align="right" figures style={styles.value}>
-        {value}
-      </Text>
-    </Row>
+    <Column gap="none">
+      <Row align="flex-start">
+        <Text tone="soft" grow={isLabelLonger} style={!isLabelLonger && styles.shorterText}>
+          {label}
+        </Text>
+        <Text
+          weight="semibold"
+          tone={tone}
+          align="right"
+          figures
+          grow={!isLabelLonger}
+          style={isLabelLonger && styles.shorterText}
+        >
+          {value}
+        </Text>
+      </Row>
+      {caption ? <Text variant="caption">{caption}</Text> : null}
+    </Column>
   );
 }
 
@@ -33,7 +43,7 @@ export function Stat({ icon, iconTone = "accent", value, label }) {
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: "62%" },
+  shorterText: { maxWidth: "55%" },
   tile: {
     flexGrow: 1,
     padding: space.sm,

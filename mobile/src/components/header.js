@@ -11,14 +11,17 @@ import { Text } from "./text.js";
 /** A screen that was opened by a link has nothing behind it, so Back leads home. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
 
-function Bar({ leading, title, variant = "section", subtitle, children }) {
+function Bar({ leading, title, variant = "section", subtitle, badge, children }) {
   return (
     <Row style={styles.bar}>
       {leading}
       <Column gap="none" grow>
-        <Text role="heading" variant={variant} numberOfLines={2}>
-          {title}
-        </Text>
+        <Row gap="xxs" justify="space-between" wrap>
+          <Text role="heading" variant={variant} numberOfLines={2}>
+            {title}
+          </Text>
+          {badge}
+        </Row>
         {subtitle ? (
           <Text variant="caption" numberOfLines={1}>
             {subtitle}
@@ -30,7 +33,7 @@ function Bar({ leading, title, variant = "section", subtitle, children }) {
   );
 }
 
-/** For a screen that was opened from another. `children` trail the title, here and below. */
+/** The header of a stack screen. `badge` is a pill beside the title; `children` are actions. */
 export const Header = ({ onBack = goBack, ...bar }) => (
   <Bar
     leading={<IconButton icon="chevron-left" label="Back" isRepeatable onPress={onBack} />}

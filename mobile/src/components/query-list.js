@@ -7,7 +7,8 @@ import { SectionTitle } from "./header.js";
 import { LastUpdated } from "./last-updated.js";
 import { Column } from "./layout.js";
 import { useFootClearance, usePullToRefresh } from "./screen.js";
-import { QueryFallback, Skeleton } from "./states.js";
+import { Skeleton } from "./skeleton.js";
+import { QueryFallback } from "./states.js";
 
 // New rows arrive at the top, where they must come into view.
 const FOLLOW_NEW_ROWS = { disabled: true };
@@ -49,7 +50,7 @@ export function QueryList({ query, items, renderItem, header, empty }) {
       refreshControl={refreshControl}
       maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter, paddingBottom }}
     />
   );
 }

@@ -39,7 +39,7 @@ export function Sheet({ title, onClose, footer, children }) {
             <Column>{children}</Column>
           </FormScrollView>
           {footer && (
-            <Column gap="xs" style={styles.inset}>
+            <Column gap="xs" style={[styles.inset, styles.footer]}>
               {footer}
             </Column>
           )}
@@ -90,4 +90,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   inset: { paddingHorizontal: gutter },
+  footer: { paddingTop: space.xs },
 });

@@ -1,41 +1,22 @@
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from "react-native-reanimated";
 
-import { colors, radius, space } from "#src/design/tokens";
+import { radius, space, tint } from "#src/design/tokens";
 
 import { Button } from "./button.js";
 import { IconBadge } from "./icon.js";
 import { Column } from "./layout.js";
+import { Skeleton } from "./skeleton.js";
 import { Text } from "./text.js";
 
-export function Skeleton({ rows = 3, height = 72 }) {
-  const opacity = useSharedValue(1);
-  useEffect(
-    () => opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true)),
-    [opacity],
-  );
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
+/** Centers itself in the available height. `children` are the next action, usually a button. */
+export function EmptyState({ icon, tone = "accent", title, message, children }) {
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.bones, pulse]}>
-      {Array.from({ length: rows }, (_, row) => (
-        <View key={row} style={[styles.bone, { height }]} />
-      ))}
-    </Animated.View>
-  );
-}
-
-/** `children` are the next step, usually a button. */
-export function EmptyState({ icon, tone, title, message, children }) {
-  return (
-    <Column align="center" style={styles.empty}>
-      <IconBadge name={icon} tone={tone} size={64} />
+    <Column gap="md" align="center" justify="center" style={styles.empty}>
+      <View
+        style={[styles.halo, { borderColor: tint(tone, 0.14), backgroundColor: tint(tone, 0.04) }]}
+      >
+        <IconBadge name={icon} tone={tone} size={60} />
+      </View>
       <Column gap="xxs">
         <Text variant="section" align="center">
           {title}
@@ -72,7 +53,6 @@ export function QueryFallback({ query, ...skeleton }) {
 }
 
 const styles = StyleSheet.create({
-  bones: { gap: space.sm },
-  bone: { borderRadius: radius.panel, backgroundColor: colors.control },
-  empty: { paddingVertical: space.xl, paddingHorizontal: space.md },
+  empty: { flexGrow: 1, paddingVertical: space.md, paddingHorizontal: space.xs },
+  halo: { padding: space.xs, borderWidth: 1, borderRadius: radius.round },
 });

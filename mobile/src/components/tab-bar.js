@@ -1,6 +1,7 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 
-import { colors, radius, space, tabBarHeight, tint, touch } from "#src/design/tokens";
+import { colors, gradients, radius, space, tabBarHeight, tint, touch } from "#src/design/tokens";
 
 import { Frost } from "./frost.js";
 import { Icon } from "./icon.js";
@@ -11,40 +12,43 @@ import { Text } from "./text.js";
 
 /** The floating bar. Each tab is `{ name, label, icon, count? }`. */
 export function TabBar({ tabs, current, onSelect }) {
+  const paddingBottom = useFootMargin();
   return (
-    <View role="tablist" style={[styles.bar, { bottom: useFootMargin() }]}>
-      <Frost />
-      {tabs.map(({ name, label, icon, count }) => {
-        const isCurrent = name === current;
-        const tone = isCurrent ? "text" : "muted";
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            label={count ? `${label}, ${count} unread` : label}
-            aria-selected={isCurrent}
-            onPress={() => onSelect(name)}
-            style={[styles.tab, tabs.length <= 3 && styles.evenTab, isCurrent && styles.current]}
-          >
-            <View>
-              <Icon name={icon} tone={tone} />
-              <CountBadge count={count} style={styles.count} />
-            </View>
-            <Text variant="tiny" tone={tone} allowFontScaling={false}>
-              {label}
-            </Text>
-          </Tap>
-        );
-      })}
-    </View>
+    <LinearGradient colors={gradients.bottomFade} style={[styles.backdrop, { paddingBottom }]}>
+      <View role="tablist" style={styles.bar}>
+        <Frost />
+        {tabs.map(({ name, label, icon, count }) => {
+          const isCurrent = name === current;
+          const tone = isCurrent ? "text" : "muted";
+          return (
+            <Tap
+              key={name}
+              role="tab"
+              label={count ? `${label}, ${count} unread` : label}
+              aria-selected={isCurrent}
+              onPress={() => onSelect(name)}
+              style={[styles.tab, tabs.length <= 3 && styles.evenTab, isCurrent && styles.current]}
+            >
+              <View>
+                <Icon name={icon} tone={tone} />
+                <CountBadge count={count} style={styles.count} />
+              </View>
+              <Text variant="tiny" tone={tone} allowFontScaling={false}>
+                {label}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
+  // Hides the content that would scroll into view between the bar and the bottom edge.
+  backdrop: { position: "absolute", left: 0, right: 0, bottom: 0, alignItems: "center" },
   bar: {
-    position: "absolute",
-    left: "3.5%",
-    right: "3.5%",
+    width: "93%",
     height: tabBarHeight,
     flexDirection: "row",
     padding: 6,

@@ -72,12 +72,13 @@ export function TextField({
     setFocused(focused);
     handler?.(event);
   };
+  const hasLeading = Boolean(icon || prefix);
   const count = characterCount(input.value ?? "");
 
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error} style={style}>
       <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
-        <Row gap="xs">
+        <Row gap="none" style={[hasLeading && styles.insetLeft, trailing && styles.insetRight]}>
           {icon && <Icon name={icon} tone="muted" />}
           {prefix && <Text tone="muted">{prefix}</Text>}
           <ThemedTextInput
@@ -86,7 +87,12 @@ export function TextField({
             enterKeyHint={input.multiline ? undefined : "done"}
             onFocus={createFocusHandler(true, onFocus)}
             onBlur={createFocusHandler(false, onBlur)}
-            style={[styles.input, input.multiline && styles.multiline]}
+            style={[
+              styles.input,
+              !hasLeading && styles.insetLeft,
+              !trailing && styles.insetRight,
+              input.multiline && styles.multiline,
+            ]}
             {...input}
           />
           {trailing}
@@ -96,7 +102,7 @@ export function TextField({
             variant="caption"
             tone={count > limit ? "danger" : "muted"}
             align="right"
-            style={styles.count}
+            style={[styles.count, styles.insetRight]}
           >
             {count} / {limit}
           </Text>
@@ -131,7 +137,6 @@ export const MoneyField = (props) => (
 
 const styles = StyleSheet.create({
   box: {
-    paddingHorizontal: 14,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.control,
@@ -143,11 +148,14 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: touch.min + space.xxs,
-    paddingHorizontal: 0,
+    paddingHorizontal: space.xs,
     color: colors.text,
     fontFamily: type.body.fontFamily,
     fontSize: type.body.fontSize,
   },
+  // On a side with no adornment the input takes the inset, so that a tap there focuses it.
+  insetLeft: { paddingLeft: 14 },
+  insetRight: { paddingRight: 14 },
   multiline: { minHeight: 84, paddingTop: space.sm, textAlignVertical: "top" },
   count: { paddingBottom: space.xs },
 });

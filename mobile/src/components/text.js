@@ -14,7 +14,7 @@ export function Text({ variant = "body", tone, weight, align, figures, grow, sty
         { color: colors[tone ?? (variant === "caption" ? "muted" : "text")], textAlign: align },
         weight && { fontFamily: weights[weight] },
         figures && TABULAR,
-        grow && { flex: 1 },
+        grow && { flex: 1, minWidth: 0 },
         style,
       ]}
       {...rest}

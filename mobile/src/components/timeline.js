@@ -1,6 +1,7 @@
 import { MAIN_PATH, STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrow } from "#src/design/breakpoints";
 import { formatClock } from "#src/design/format";
 import { colors, radius, space, tint } from "#src/design/tokens";
 
@@ -39,12 +40,13 @@ export function Timeline({ timeline }) {
 function Step({ status, at, state, isFirst, next }) {
   const time = at && formatClock(at);
   const isLatest = at && !next?.at;
+  const isNarrow = useIsNarrow();
   return (
     <View
       accessible
       role="listitem"
       aria-label={`${LABELS[status]}, ${time ?? "not yet"}`}
-      style={styles.step}
+      style={[styles.step, !isNarrow && styles.equalWidth]}
     >
       <Row gap="none" style={styles.rail}>
         <View style={[styles.line, at && styles.travelled, isFirst && styles.absent]} />
@@ -60,7 +62,6 @@ function Step({ status, at, state, isFirst, next }) {
         weight={isLatest ? "bold" : "medium"}
         tone={isLatest ? "text" : "muted"}
         align="center"
-        style={styles.label}
         allowFontScaling={false}
       >
         {LABELS[status]}
@@ -79,7 +80,7 @@ const filled = (tone) => ({ borderColor: colors[tone], backgroundColor: colors[t
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.xxs, paddingTop: 14, paddingBottom: space.xs },
   step: { flexGrow: 1, alignItems: "center" },
-  label: { minWidth: 42 },
+  equalWidth: { flexBasis: 0 },
   rail: { alignSelf: "stretch", marginBottom: 6 },
   line: { flex: 1, height: 2, backgroundColor: colors.track },
   travelled: { backgroundColor: colors.accent },

@@ -27,6 +27,7 @@ export const tint = (tone, opacity) =>
 
 export const gradients = {
   page: [colors.page, "#0A1222", "#11152A"],
+  bottomFade: ["#11152A00", "#11152A", "#11152A"],
   panel: ["#17223CDB", "#0C1322C7"],
   accent: ["#9D7BFF", colors.blue, colors.accent],
 };

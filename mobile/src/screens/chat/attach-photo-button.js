@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "#src/components/button";
 import { ListRow } from "#src/components/list-row";
 import { Sheet } from "#src/components/sheet";
-import { Skeleton } from "#src/components/states";
+import { ImageSkeleton } from "#src/components/skeleton";
 import { colors, radius } from "#src/design/tokens";
 import { usePhotoPicker } from "#src/hooks/use-photo-picker";
 import { usePorts } from "#src/hooks/use-ports";
@@ -52,7 +52,7 @@ function PhotoSheet({ requestId, onPick, onClose }) {
           <PhotoImage photo={photo} contentFit="contain" alt="The photo to send" />
         </View>
       )}
-      {!photo && preparing > 0 && <Skeleton rows={1} height={PREVIEW_HEIGHT} />}
+      {!photo && preparing > 0 && <ImageSkeleton height={PREVIEW_HEIGHT} />}
       {!photo && preparing === 0 && (
         <>
           <ListRow icon="camera" title="Take a photo" onPress={() => pick("camera")} />

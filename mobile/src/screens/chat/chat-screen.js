@@ -95,7 +95,7 @@ function Chat({ request, query, older }) {
               message={isAwaitingArrival(request.status) && WHAT_TO_SAY[role]}
             />
           ) : (
-            <QueryFallback query={query} rows={4} height={48} />
+            <QueryFallback query={query} />
           )}
         </ScrollView>
       )}

@@ -50,6 +50,7 @@ export function Composer({ request, onSent }) {
               key={reply}
               role="button"
               label={reply}
+              grow={false}
               spokenLabel={`Send: ${reply}`}
               onPress={() => sendMessage({ text: reply })}
             />

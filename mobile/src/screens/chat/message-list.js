@@ -57,6 +57,7 @@ export function MessageList({ listRef, requestId, rows, older, otherName, now })
         <Chip
           role="button"
           icon="arrow-down"
+          grow={false}
           label={unseen > 0 ? countOf(unseen, "new message") : "Latest"}
           selected={unseen > 0}
           onPress={() => listRef.current.scrollToEnd({ animated: false })}

@@ -60,7 +60,7 @@ const Bar = ({ share, fill, label }) => (
       colors={fill}
       style={[styles.bar, { height: Math.max(share * BAR.tallest, BAR.shortest) }]}
     />
-    <Text variant="caption" align="center" maxFontSizeMultiplier={1.2} style={styles.label}>
+    <Text variant="caption" align="center" maxFontSizeMultiplier={1.5} style={styles.label}>
       {label}
     </Text>
   </View>
@@ -68,7 +68,7 @@ const Bar = ({ share, fill, label }) => (
 
 const styles = StyleSheet.create({
   bars: { gap: 3 },
-  day: { flex: 1, maxWidth: BAR.widest, alignItems: "center", paddingBottom: space.lg },
+  day: { flex: 1, maxWidth: BAR.widest, alignItems: "center", paddingBottom: space.xl },
   bar: { alignSelf: "stretch", borderRadius: 7 },
   label: { position: "absolute", bottom: 0, width: BAR.widest },
 });

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Button } from "#src/components/button";
 import { Chip, ChipGroup } from "#src/components/chip";
@@ -9,13 +9,8 @@ import { space } from "#src/design/tokens";
 
 import { monthAndYear, monthName, monthsBack, shortMonthName, yearOf } from "./months.js";
 
-// The width at which "September" fits beside the screen's title.
-const ROOM_FOR_FULL_NAME = 375;
-
 export function MonthPicker({ month, first, last, onPick }) {
   const [isOpen, setOpen] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const nameOf = width / fontScale >= ROOM_FOR_FULL_NAME ? monthName : shortMonthName;
   const months = monthsBack(last, first);
 
   function pick(picked) {
@@ -26,7 +21,7 @@ export function MonthPicker({ month, first, last, onPick }) {
   return (
     <>
       <Button
-        label={nameOf(month)}
+        label={shortMonthName(month)}
         spokenLabel={`Month, ${monthAndYear(month)}`}
         icon="chevron-down"
         variant="secondary"
@@ -45,6 +40,7 @@ export function MonthPicker({ month, first, last, onPick }) {
                     <Chip
                       key={each}
                       label={monthName(each)}
+                      grow={false}
                       spokenLabel={monthAndYear(each)}
                       selected={each === month}
                       onPress={() => pick(each)}

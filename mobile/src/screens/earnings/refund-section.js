@@ -1,8 +1,11 @@
 import { formatMoney } from "@fourways/domain/money";
 
-import { ListRow } from "#src/components/list-row";
+import { Summary } from "#src/components/list-row";
+import { Panel } from "#src/components/panel";
 import { Pill } from "#src/components/pill";
-import { dotted, formatDay } from "#src/design/format";
+import { Text } from "#src/components/text";
+import { formatDay } from "#src/design/format";
+import { space } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 
 import { GiveRefund } from "./give-refund.js";
@@ -19,15 +22,21 @@ export function RefundSection({ request }) {
   return (
     <>
       {request.refunds.map(({ id, amount_cents, reason, status, created_at }) => (
-        <ListRow
-          key={id}
-          icon="banknote"
-          iconTone={PILLS[status].tone}
-          title={`${formatMoney(amount_cents)} refund`}
-          caption={dotted(formatDay(created_at), reason)}
-        >
-          <Pill {...PILLS[status]} />
-        </ListRow>
+        <Panel key={id} style={{ padding: space.sm }}>
+          <Summary
+            icon="banknote"
+            iconTone={PILLS[status].tone}
+            title={`${formatMoney(amount_cents)} refund`}
+            caption={formatDay(created_at)}
+          >
+            <Pill {...PILLS[status]} />
+          </Summary>
+          {reason ? (
+            <Text variant="label" weight="medium" tone="soft">
+              “{reason}”
+            </Text>
+          ) : null}
+        </Panel>
       ))}
       {user.id === request.provider_id && <GiveRefund request={request} />}
     </>

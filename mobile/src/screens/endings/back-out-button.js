@@ -36,7 +36,7 @@ export function BackOutButton({ request }) {
             control={form.control}
             name="note"
             label="Reason"
-            placeholder="Pick one below, or write your own"
+            placeholder="Pick one below, or type it"
           />
           <ChipGroup label="Common reasons">
             {COMMON_REASONS.map((reason) => (

@@ -1,7 +1,7 @@
 import { MAX_COVERAGE_COUNT } from "@fourways/domain/limits";
 
 import { ListRow } from "#src/components/list-row";
-import { Skeleton } from "#src/components/states";
+import { ImageSkeleton } from "#src/components/skeleton";
 import { countOf } from "#src/design/format";
 import { useCoverage } from "#src/hooks/use-coverage";
 import { usePosition } from "#src/hooks/use-position";
@@ -20,7 +20,7 @@ const NO_POSITION = {
 export function CoverageMap() {
   const { position, status, request } = usePosition();
   if (position) return <MapAround position={position} />;
-  if (status === "locating") return <Skeleton rows={1} height={HEIGHT} />;
+  if (status === "locating") return <ImageSkeleton height={HEIGHT} />;
   return (
     <ListRow
       icon="locate-fixed"

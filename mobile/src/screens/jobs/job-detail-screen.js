@@ -8,6 +8,7 @@ import { Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Timeline } from "#src/components/timeline";
+import { useIsNarrow } from "#src/design/breakpoints";
 import { dotted, formatMoment } from "#src/design/format";
 import { useUser } from "#src/hooks/use-account";
 import { EndJobButtons } from "#src/screens/endings/end-job-buttons";
@@ -55,7 +56,7 @@ export function JobDetailScreen({ query }) {
       <SectionTitle title="The job">
         <UrgencyPill request={request} />
       </SectionTitle>
-      <RequestFacts request={request} />
+      <RequestFacts request={request} withPlace={!isRunning(request.status)} />
       <AcceptedQuote request={request} />
       {!isOnTheWay && <MapCard markers={[truckMarker(request)]} height={150} />}
       <EndJobButtons request={request} />
@@ -65,14 +66,15 @@ export function JobDetailScreen({ query }) {
 }
 
 function TruckCard({ request }) {
+  const isNarrow = useIsNarrow();
   const { headline, detail } = describePlace(request);
-  const { display_name, phone } = request.trucker;
+  const { display_name, phone, truck_unit } = request.trucker;
   const contactButtons = <ContactButtons request={request} name={display_name} phone={phone} />;
 
   if (!isRunning(request.status)) {
     return (
       <Panel>
-        <Summary title={headline} caption={detail}>
+        <Summary title={display_name} caption={truck_unit} lines={2}>
           {contactButtons}
         </Summary>
       </Panel>
@@ -84,7 +86,7 @@ function TruckCard({ request }) {
       <Row gap="xs">
         <Button
           label="Directions"
-          icon="navigation"
+          icon={!isNarrow && "navigation"}
           variant="secondary"
           size="compact"
           grow

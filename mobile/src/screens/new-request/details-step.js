@@ -75,7 +75,6 @@ export function DetailsStep({ draft, update, onNext, errors }) {
       <MoreDetails states={states.filter(({ question }) => question.folded)} />
       <TextField
         label="Description"
-        hideLabel
         multiline
         placeholder={ASK_FOR_WORDS}
         limit={DESCRIPTION_LENGTH.max}

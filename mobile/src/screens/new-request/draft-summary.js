@@ -27,6 +27,7 @@ export function DraftSummary({ draft, onEdit }) {
         label="Edit"
         spokenLabel={`Edit ${part}`}
         variant="link"
+        style={{ justifyContent: "flex-end" }}
         onPress={() => onEdit(step)}
       />
     );

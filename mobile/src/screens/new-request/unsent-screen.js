@@ -8,8 +8,7 @@ import { Screen } from "#src/components/screen";
 import { touch } from "#src/design/tokens";
 import { useServiceType } from "#src/hooks/use-service-types";
 import { PhotoStrip } from "#src/screens/photos/photo-strip";
-import { dial } from "#src/services/dialer";
-import { shareLocation } from "#src/services/directions";
+import { SafetyActions } from "#src/screens/request/safety-actions";
 import { withdrawSubmission } from "#src/state/draft-submission";
 
 import { DiscardDraftSheet } from "./discard-draft-sheet.js";
@@ -20,15 +19,10 @@ import { SubmissionStatus } from "./submission-status.js";
 export function UnsentScreen({ draft }) {
   const { label } = useServiceType(draft.service_type);
   const [isDiscarding, setDiscarding] = useState(false);
-  const button = { size: "compact", style: { flexGrow: 1 } };
 
   return (
     <Screen
-      header={
-        <Header title={label}>
-          <Pill label="Not sent" tone="amber" />
-        </Header>
-      }
+      header={<Header title={label} badge={<Pill label="Not sent" tone="amber" />} />}
       footer={
         <Row gap="xs">
           <Button
@@ -49,22 +43,7 @@ export function UnsentScreen({ draft }) {
       }
     >
       <SubmissionStatus caption="Your request is saved on this phone" />
-      <Row gap="xs" wrap>
-        <Button
-          {...button}
-          label="Call 911"
-          icon="phone-call"
-          variant="danger"
-          onPress={() => dial("911")}
-        />
-        <Button
-          {...button}
-          label="Share my location"
-          icon="share-2"
-          variant="secondary"
-          onPress={() => shareLocation({ ...draft.place, answers: draft.answers })}
-        />
-      </Row>
+      <SafetyActions request={{ ...draft.place, answers: draft.answers }} />
       <DraftSummary draft={draft} />
       <PhotoStrip photos={draft.photos} />
       {isDiscarding && (

@@ -88,6 +88,7 @@ export const ActiveJobRow = memo(function ActiveJobRow({ item: job, now }) {
       label={[job.service_label, caption, STATUS_LABELS[job.status], unread && `${unread} in chat`]
         .filter(Boolean)
         .join(", ")}
+      lines={3}
       onPress={() => openRequest(job)}
     >
       <Column gap="xxs" align="flex-end">

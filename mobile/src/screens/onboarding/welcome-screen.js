@@ -8,6 +8,7 @@ import { Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 import { Screen } from "#src/components/screen";
 import { Text } from "#src/components/text";
+import { useIsNarrow } from "#src/design/breakpoints";
 import { radius, space, tint } from "#src/design/tokens";
 
 const PITCH = [
@@ -30,37 +31,40 @@ const PITCH = [
   },
 ];
 
-export const WelcomeScreen = () => (
-  <Screen
-    footer={
-      <>
-        <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />
-        <Text variant="caption" align="center">
-          New here? The same button sets you up.
+export function WelcomeScreen() {
+  const isNarrow = useIsNarrow();
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label="Sign in" onPress={() => router.navigate("/sign-in")} />
+          <Text variant="caption" align="center">
+            New here? The same button sets you up.
+          </Text>
+        </>
+      }
+    >
+      <View style={styles.above} />
+      <Column align="center" gap="xxs">
+        <View style={styles.glow}>
+          <BrandMark size={76} />
+        </View>
+        <Text role="heading" variant="amount">
+          Fourways
         </Text>
-      </>
-    }
-  >
-    <View style={styles.above} />
-    <Column align="center" gap="xxs">
-      <View style={styles.glow}>
-        <BrandMark size={76} />
-      </View>
-      <Text role="heading" variant="amount">
-        Fourways
-      </Text>
-      <Text variant="heading" weight="medium" tone="soft" align="center">
-        {"Broken down? Get firm prices\nfrom providers near your truck."}
-      </Text>
-    </Column>
-    <Panel leading style={styles.pitch}>
-      {PITCH.map((point) => (
-        <Summary key={point.title} {...point} />
-      ))}
-    </Panel>
-    <View style={styles.below} />
-  </Screen>
-);
+        <Text variant="heading" weight="medium" tone="soft" align="center">
+          {"Broken down? Get firm prices\nfrom providers near your truck."}
+        </Text>
+      </Column>
+      <Panel leading style={styles.pitch}>
+        {PITCH.map(({ caption, ...point }) => (
+          <Summary key={point.title} caption={!isNarrow && caption} {...point} />
+        ))}
+      </Panel>
+      <View style={styles.below} />
+    </Screen>
+  );
+}
 
 const styles = StyleSheet.create({
   above: { flexGrow: 1 },

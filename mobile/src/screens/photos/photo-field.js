@@ -41,7 +41,7 @@ export function PhotoField({ label, photos, limit, picker, onRemove, children })
           {photos.length > 0 && limit > 1 ? `${photos.length} of ${limit}` : "Optional"}
         </Text>
       </Row>
-      <Row gap="xs" wrap>
+      <Row gap="xs" align="stretch" wrap>
         {photos.map((photo, index) => (
           <UploadTile
             key={photo.id}

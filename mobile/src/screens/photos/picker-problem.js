@@ -9,7 +9,7 @@ export const PickerProblem = ({ problem }) =>
     <Notice icon="camera" message={problem.message}>
       {problem.isDenied && (
         <Button
-          label="Open Settings"
+          label="Open phone settings"
           variant="secondary"
           size="compact"
           onPress={() => openSettings().catch(() => {})}

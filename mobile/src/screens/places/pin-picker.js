@@ -38,7 +38,7 @@ function GpsTrouble({ picker: { gpsStatus: status, openSettings } }) {
   return (
     <Notice icon="locate-off" title="Location is off for Fourways" message={WITHOUT_GPS}>
       <Button
-        label="Open settings"
+        label="Open phone settings"
         variant="secondary"
         size="compact"
         onPress={() => openSettings()}

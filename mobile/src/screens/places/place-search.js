@@ -64,7 +64,7 @@ export function SearchField({ typed, onType, near, onPick, onLayout, otherwise =
     <Column gap="xs" onLayout={onLayout}>
       <TextField
         icon="search"
-        placeholder="Type an address, town or exit"
+        placeholder="Address, town or exit"
         value={typed}
         onChangeText={onType}
         onSubmitEditing={() => hasAnswer && matches.length === 1 && pick(pinFromMatch(matches[0]))}

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Chip, ChipGroup } from "#src/components/chip";
 import { Text } from "#src/components/text";
 import { Field } from "#src/components/text-field";
-import { space, touch } from "#src/design/tokens";
+import { touch } from "#src/design/tokens";
 
 const YES_AND_NO = [
   { value: true, label: "Yes" },
@@ -13,15 +13,10 @@ const YES_AND_NO = [
 export const toggled = (list, item) =>
   list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 
-/** Answers stretch to fill their row, which makes the most of each target. */
-export const AnswerChip = ({ style, ...chip }) => (
-  <Chip style={[styles.stretched, style]} {...chip} />
-);
-
 /** Every question is optional, so a second tap takes the answer back. */
 export const OptionChips = ({ options, state: { answer, onChange }, ...chip }) =>
   options.map(({ value, label }) => (
-    <AnswerChip
+    <Chip
       key={label}
       label={label}
       selected={value === answer}
@@ -44,7 +39,7 @@ export const YesNoControl = ({ state }) => (
       <Text variant="label" tone="soft" grow>
         {state.title}
       </Text>
-      <OptionChips state={state} options={YES_AND_NO} style={styles.yesOrNo} />
+      <OptionChips state={state} options={YES_AND_NO} grow={false} style={styles.yesOrNo} />
     </ChipGroup>
   </Field>
 );
@@ -53,7 +48,7 @@ export const ChoicesControl = ({ state: { question, title, answer = [], error, o
   <Field label={title} error={error}>
     <ChipGroup label={title}>
       {question.options.map(({ value, label }) => (
-        <AnswerChip
+        <Chip
           key={value}
           role="checkbox"
           label={label}
@@ -66,6 +61,5 @@ export const ChoicesControl = ({ state: { question, title, answer = [], error, o
 );
 
 const styles = StyleSheet.create({
-  stretched: { flexGrow: 1, paddingHorizontal: space.xs },
-  yesOrNo: { flexGrow: 0, minWidth: touch.hero },
+  yesOrNo: { minWidth: touch.hero },
 });

@@ -1,10 +1,10 @@
 import { directionsAt } from "@fourways/domain/service-types/directions";
 import { useState } from "react";
 
-import { ChipGroup } from "#src/components/chip";
+import { Chip, ChipGroup } from "#src/components/chip";
 import { Column } from "#src/components/layout";
 
-import { AnswerChip, ChoiceControl, OptionChips } from "./choice-controls.js";
+import { ChoiceControl, OptionChips } from "./choice-controls.js";
 import { questionStates } from "./question-states.js";
 import { NumberField } from "./typed-controls.js";
 
@@ -33,7 +33,7 @@ export function RoadQuestions({ answers: given, onChange, errors, address }) {
           style={directions.length > 2 && IN_PAIRS}
         />
         {!hasMarker && (
-          <AnswerChip
+          <Chip
             role="button"
             label="+ Mile marker"
             spokenLabel="Add a mile marker"

@@ -7,12 +7,14 @@ import { Button } from "#src/components/button";
 import { Chip, ChipGroup } from "#src/components/chip";
 import { Segmented } from "#src/components/segmented";
 import { Sheet } from "#src/components/sheet";
+import { EmptyState } from "#src/components/states";
 import { formatClock, formatDay, formatWeekday, isSameDay } from "#src/design/format";
-import { space } from "#src/design/tokens";
+import { space, touch } from "#src/design/tokens";
 import { useNow } from "#src/hooks/use-now";
 
 const SLOT_MINUTES = 30;
 const SLOTS_IN_HALF_A_DAY = 24;
+const TIME_COLUMNS = 4;
 // Time to finish the form, so that the slot is still ahead when it is sent.
 const SOONEST = 15 * MINUTE;
 
@@ -56,16 +58,16 @@ export function ScheduleSheet({ value, onPick, onClose }) {
     selected: isSameDay(each, day),
     onPress: () => setDay(each),
   }));
-  const times = Array.from({ length: SLOTS_IN_HALF_A_DAY }, (_, slot) => {
-    const time = onDay(day, 0, half, slot * SLOT_MINUTES);
-    return {
+  const times = Array.from({ length: SLOTS_IN_HALF_A_DAY }, (_, index) =>
+    onDay(day, 0, half, index * SLOT_MINUTES),
+  )
+    .filter((time) => time >= first && time <= last)
+    .map((time) => ({
       label: formatClock(time).split(" ")[0],
       spokenLabel: formatClock(time),
       selected: time.toISOString() === value,
-      disabled: time < first || time > last,
       onPress: () => onPick(time.toISOString()),
-    };
-  });
+    }));
 
   return (
     <Sheet
@@ -75,13 +77,26 @@ export function ScheduleSheet({ value, onPick, onClose }) {
     >
       <Grid label="Day" columns={3} chips={days} />
       <Segmented label="Half of the day" options={HALVES} value={half} onChange={setHalf} />
-      <Grid label="Time" columns={4} chips={times} />
+      <View style={styles.times}>
+        {times.length > 0 ? (
+          <Grid label="Time" columns={TIME_COLUMNS} chips={times} />
+        ) : (
+          <EmptyState
+            icon="clock"
+            tone="violet"
+            title="No times to offer"
+            message="Try the other half of the day, or another day."
+          />
+        )}
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -space.xxs },
+  // The height of a full grid, so that the sheet does not resize when the day changes.
+  times: { minHeight: (SLOTS_IN_HALF_A_DAY / TIME_COLUMNS) * (touch.min + space.xs) },
   cell: { padding: space.xxs },
   chip: { paddingHorizontal: space.xxs },
 });

@@ -2,11 +2,11 @@ import { formatFigure } from "@fourways/domain/service-types/kinds/number";
 import { readBack } from "@fourways/domain/service-types/read-back";
 import { useState } from "react";
 
-import { ChipGroup } from "#src/components/chip";
+import { Chip, ChipGroup } from "#src/components/chip";
 import { Text } from "#src/components/text";
 import { Field, TextField } from "#src/components/text-field";
 
-import { AnswerChip, OptionChips } from "./choice-controls.js";
+import { OptionChips } from "./choice-controls.js";
 import { useTyping } from "./use-typing.js";
 
 const SIZES_UP_FRONT = 2;
@@ -96,7 +96,7 @@ function Suggested({ state, TypedAnswer, otherLabel, upFront = Infinity }) {
       <ChipGroup label={title}>
         <OptionChips state={{ answer, onChange: change(false) }} options={options} />
         {!isOpen && (
-          <AnswerChip
+          <Chip
             role="button"
             label={otherLabel}
             spokenLabel={`Other ${question.label.toLowerCase()}`}

@@ -82,6 +82,7 @@ export function WheelsControl({ state }) {
               key={dual}
               role="checkbox"
               label={capitalize(dual)}
+              grow={false}
               selected={picked.includes(id)}
               onPress={() => {
                 setTapped(current);

@@ -69,7 +69,7 @@ export function LineEditor({ control, index, isStraightLine, onRemove }) {
                   name={`${name}.quantity`}
                   label={`${title} quantity`}
                   hideLabel
-                  hint={typed.unit ?? "Quantity"}
+                  hint="Quantity"
                   inputMode="decimal"
                   style={styles.quantity}
                 />
@@ -78,12 +78,18 @@ export function LineEditor({ control, index, isStraightLine, onRemove }) {
                   name={`${name}.rate_cents`}
                   label={`${title} rate`}
                   hideLabel
-                  hint="Rate"
+                  hint={typed.unit ? `Rate per ${typed.unit}` : "Rate"}
                   style={styles.rate}
                 />
               </>
             )}
-            <IconButton icon="trash-2" label={`Remove ${title}`} tone="danger" onPress={onRemove} />
+            <IconButton
+              icon="trash-2"
+              label={`Remove ${title}`}
+              tone="danger"
+              onPress={onRemove}
+              style={styles.remove}
+            />
           </Row>
         </Column>
       )}
@@ -96,4 +102,6 @@ const styles = StyleSheet.create({
   fields: { paddingBottom: space.xs },
   quantity: { flex: 2 },
   rate: { flex: 3 },
+  // Centers the button on the taller inputs.
+  remove: { marginTop: 3 },
 });

@@ -29,7 +29,9 @@ export function QuoteCard({ request, quote, marks }) {
     <Panel leading role="group" aria-label={`Quote from ${name}`}>
       <Row align="flex-start">
         <Column gap="xxs" grow>
-          <Text variant="heading">{name}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
           <Row gap="xxs" wrap>
             <RatingPill provider={quote.provider} />
             {marks.map((mark) => (
@@ -39,7 +41,7 @@ export function QuoteCard({ request, quote, marks }) {
         </Column>
         <Column gap="none" align="flex-end">
           <Text variant="price">{formatMoney(quote.price_cents)}</Text>
-          <Text variant="caption">arrives {formatArrival(request, quote)} </Text>
+          <Text variant="caption">arrives {formatArrival(request, quote)}</Text>
         </Column>
       </Row>
       <Row wrap>

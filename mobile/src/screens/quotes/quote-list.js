@@ -12,9 +12,9 @@ import { QuoteCard } from "./quote-card.js";
 
 /** The ways to compare quotes. The lowest `rank` sorts first, and earns the `mark`. */
 const ORDERS = [
-  { label: "Soonest first", rank: (quote) => quote.arrival.getTime(), mark: "Soonest" },
-  { label: "Cheapest first", rank: (quote) => quote.price_cents, mark: "Lowest price" },
-  { label: "Top rated first", rank: (quote) => -quote.provider.rating_avg },
+  { label: "Soonest", rank: (quote) => quote.arrival.getTime(), mark: "Soonest" },
+  { label: "Cheapest", rank: (quote) => quote.price_cents, mark: "Lowest price" },
+  { label: "Top rated", rank: (quote) => -quote.provider.rating_avg },
 ];
 
 function marksOf(quote, quotes) {
@@ -54,8 +54,8 @@ export function QuoteList({ request }) {
       <SectionTitle title={countOf(quotes.length, "quote")}>
         {quotes.length > 1 && (
           <Button
-            label={order.label}
-            spokenLabel={`Sort: ${order.label}`}
+            label={`${order.label} first`}
+            spokenLabel={`Sort: ${order.label} first`}
             icon="arrow-down-up"
             variant="link"
             aria-expanded={isSorting}
@@ -69,6 +69,7 @@ export function QuoteList({ request }) {
             <Chip
               key={option.label}
               label={option.label}
+              spokenLabel={`${option.label} first`}
               selected={option === order}
               onPress={() => choose(option)}
             />

@@ -25,7 +25,7 @@ export function ReceiptScreen() {
   if (!receipt) {
     return (
       <Screen header={<Header title="Receipt" />}>
-        <QueryFallback query={query} height={180} />
+        <QueryFallback query={query} lineCount={4} />
       </Screen>
     );
   }
@@ -33,9 +33,11 @@ export function ReceiptScreen() {
   return (
     <Screen
       header={
-        <Header title="Receipt" subtitle={dotted(`No. ${receipt.number}`, receipt.date)}>
-          <Pill {...receipt.mark} />
-        </Header>
+        <Header
+          title="Receipt"
+          subtitle={dotted(`No. ${receipt.number}`, receipt.date)}
+          badge={<Pill {...receipt.mark} />}
+        />
       }
       footer={<SharePdf requestId={id} number={receipt.number} />}
       onRefresh={query.refetch}
@@ -44,7 +46,9 @@ export function ReceiptScreen() {
       <Panel leading>
         <Column gap="none">
           <Text variant="caption">{receipt.total.label}</Text>
-          <Text variant="amount">{receipt.total.value}</Text>
+          <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+            {receipt.total.value}
+          </Text>
           <Text variant="caption">{receipt.total.caption}</Text>
         </Column>
         <Divider />

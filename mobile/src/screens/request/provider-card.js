@@ -19,7 +19,9 @@ export function ProviderCard({ request }) {
     <Panel leading={isRunning(request.status)}>
       <Row>
         <Column gap="xxs" align="flex-start" grow>
-          <Text variant="heading">{provider.business_name}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {provider.business_name}
+          </Text>
           <RatingPill provider={provider} />
         </Column>
         <ContactButtons request={request} name={provider.business_name} phone={provider.phone} />

@@ -27,7 +27,7 @@ export function RequestFallback({ title, query }) {
           />
         </EmptyState>
       ) : (
-        <QueryFallback query={query} height={120} />
+        <QueryFallback query={query} lineCount={2} />
       )}
     </Screen>
   );

@@ -21,9 +21,11 @@ export function RequestPage({ query, subtitle, badge, onStatusChange, children, 
   return (
     <Screen
       header={
-        <Header title={request.service_label} subtitle={subtitle}>
-          {badge ?? <StatusPill status={request.status} />}
-        </Header>
+        <Header
+          title={request.service_label}
+          subtitle={subtitle}
+          badge={badge ?? <StatusPill status={request.status} />}
+        />
       }
       onRefresh={query.refetch}
       {...screen}

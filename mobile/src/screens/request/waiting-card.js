@@ -6,6 +6,7 @@ import { Column, Row } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
 import { Radar } from "#src/components/radar";
 import { Text } from "#src/components/text";
+import { useIsNarrow } from "#src/design/breakpoints";
 import { countOf } from "#src/design/format";
 import { space } from "#src/design/tokens";
 import { useNow } from "#src/hooks/use-now";
@@ -29,6 +30,7 @@ export function WaitingCard({ request }) {
     ? `${countOf(reached, "provider")} notified`
     : "No providers cover this spot yet";
   const timeLeft = `Open for ${formatMinutes(minutesLeft)} more`;
+  const showsPhoto = !useIsNarrow() && reached > 0 && request.photos.length > 0;
 
   return (
     <>
@@ -56,7 +58,7 @@ export function WaitingCard({ request }) {
               </Text>
             )}
           </Column>
-          {request.photos[0] && <PhotoThumb photo={request.photos[0]} size={54} />}
+          {showsPhoto && <PhotoThumb photo={request.photos[0]} size={54} />}
         </Row>
       </Panel>
       {showsTriangles && (

@@ -16,7 +16,7 @@ const useAvailability = () =>
 
 const Sheets = ({ change }) => (
   <>
-    <WithdrawQuotesSheet change={change} title="Stop taking leads?" action="Go unavailable" />
+    <WithdrawQuotesSheet change={change} title="Stop taking leads?" action="Go off duty" />
     <NotSavedSheet change={change} />
   </>
 );
@@ -42,7 +42,7 @@ export function AvailabilityButton() {
           <Icon name="power" tone={tone} size={16} />
         )}
         <Text variant="label" tone={tone} maxFontSizeMultiplier={1.3}>
-          {available ? "Available" : "Unavailable"}
+          {available ? "Available" : "Off duty"}
         </Text>
       </Tap>
       <Sheets change={change} />

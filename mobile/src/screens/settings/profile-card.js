@@ -30,12 +30,18 @@ export const ProfileCard = ({ user: { display_name, phone, truck_unit, provider 
     <Row>
       <IconBadge name={provider ? "wrench" : "truck"} tone="violet" size={56} />
       <Column gap="xxs" grow>
-        <Text variant="section">{display_name}</Text>
+        <Text variant="section" numberOfLines={2}>
+          {display_name}
+        </Text>
         <Row gap="xs" wrap>
           <Text variant="caption">{formatPhone(phone)}</Text>
           {provider && <RatingPill provider={provider} />}
         </Row>
-        {truck_unit && <Text variant="caption">{truck_unit}</Text>}
+        {truck_unit && (
+          <Text variant="caption" numberOfLines={2}>
+            {truck_unit}
+          </Text>
+        )}
       </Column>
       <IconButton
         icon="pencil"
