@@ -106,6 +106,15 @@ test("a descending range counts its houses from the right end, and a nameless on
   assert.equal(await addressAt(house.lat, house.lng), house.address);
 });
 
+test("an address range with no ZIP takes its locality from the nearest town", async () => {
+  const range = "1;99;odd;Depot Rd;Scott;IA;;LINESTRING(-90.775 41.585,-90.77 41.585)";
+  await load("addresses", csv(`${RANGES_HEADER}\n${range}`));
+
+  const [match] = await search("51 Depot Rd, Walcott, IA");
+
+  assert.equal(match.address, "51 Depot Rd, Walcott, IA");
+});
+
 test("a file imported again, or as a spreadsheet saves it, adds nothing", async () => {
   const withCommas = `${RANGES_HEADER.replaceAll(";", ",")}\r\n"1,199",1101.00,Odd,Peña Rd,,ma,1001,"${LINE}"\r\n`;
   const resaved = {

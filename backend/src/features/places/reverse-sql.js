@@ -1,9 +1,13 @@
 import { sql } from "#src/platform/database";
 
+/** The name of the post office of address range `a`, or null for an unknown ZIP. */
+export const postOffice = sql`
+  (select z.name from zip_codes z where z.zip = a.zip and z.state = a.state)`;
+
 /** The columns that describe address range `a`. */
 export const rangeColumns = sql`
   a.street, a.first_number, a.last_number, a.step, a.state, a.zip, a.line,
-  (select z.name from zip_codes z where z.zip = a.zip and z.state = a.state) as post_office`;
+  ${postOffice} as post_office`;
 
 /** The nearest town, and the roads, exits and address ranges that may be within their `reach`. */
 export function findSurroundings(db, { lat, lng }, reach) {

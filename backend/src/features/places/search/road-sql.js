@@ -1,7 +1,7 @@
 import { sql } from "#src/platform/database";
 
 import { cellsAround } from "../address-ranges.js";
-import { rangeColumns } from "../reverse-sql.js";
+import { postOffice, rangeColumns } from "../reverse-sql.js";
 
 const pointOf = (near) => sql`point(${near?.lng}, ${near?.lat})`;
 
@@ -23,9 +23,15 @@ export const findHighwayPieces = (db, highways, { lat, lng }, miles) =>
     select name, line from road_pieces
     where name = any(${highways}) and bounds && (select box_around(${lat}, ${lng}, ${miles}))`);
 
-/** One range for each street and ZIP among `candidates`: the one with the number, or the closest. */
-const bestRanges = (candidates, number, near) => sql`
-  select ${rangeColumns}, a.has_number, town from (
+/**
+ * One range for each street and ZIP among `candidates`: the one with `number`, or the closest.
+ * The nearest `town` is slow to find, so it is null where the ZIP's post office names the locality.
+ */
+const selectBestRanges = (candidates, number, near) => sql`
+  select ${rangeColumns}, a.has_number,
+    case when ${postOffice} is null
+      then (select town from nearest_town(center(a.bounds)) town) end as town
+  from (
     select * from (
       select distinct on (street, zip) *,
         coalesce(${number}::int between symmetric first_number and last_number
@@ -36,14 +42,14 @@ const bestRanges = (candidates, number, near) => sql`
     ) best
     order by center(bounds) <-> ${pointOf(near)}, has_number desc
     limit 24
-  ) a, nearest_town(center(a.bounds)) town`;
+  ) a`;
 
 /** Streets around a point with this key or, if `isUnfinished`, one that starts with it. */
 export function findRangesAround(db, { key, number, isUnfinished }, near) {
   const candidates = sql`
     select * from address_ranges
     where cell = any(${cellsAround(near)}) and key between ${key} and ${isUnfinished ? `${key}~` : key}`;
-  return db.all(bestRanges(candidates, number, near));
+  return db.all(selectBestRanges(candidates, number, near));
 }
 
 /** With no town to look around, only so many ranges are read: enough for any but a common name. */
@@ -52,5 +58,5 @@ export function findRangesAnywhere(db, { key, number }, states, near) {
     select * from address_ranges
     where key = ${key} and state between ${states?.[0] ?? "AA"} and ${states?.[0] ?? "ZZ"}
     limit 500`;
-  return db.all(bestRanges(candidates, number, near));
+  return db.all(selectBestRanges(candidates, number, near));
 }
