@@ -59,6 +59,28 @@ test("the trucker gets a push when a provider takes up their request, unless it 
   await expect.poll(async () => (await trucker.get("/notifications")).unread).toBe(0);
 });
 
+test("an extra reaches the trucker wherever they are in the job", async ({ world, openPhone }) => {
+  const job = await bookJob(world);
+  await advanceTo(job, "on_site");
+  const phone = await openLivePhone(openPhone, job.trucker, `/request/${job.request.id}`);
+
+  await test.step("a scrolled page returns to the top", async () => {
+    await phone.text("Last updated").scrollIntoViewIfNeeded();
+    await proposeExtra(job);
+    await expect(phone.text("Extra work needs your OK")).toBeInViewport();
+  });
+
+  await test.step("its banner closes the chat without stacking a second Request Detail", async () => {
+    await phone.tapOn("Chat");
+    await phone.sees("No messages yet");
+    await proposeExtra(job);
+    await phone.tapOn(/^Notification: Approve/);
+    await phone.sees("Extra work needs your OK");
+    await phone.tapOn("Back");
+    await expect(phone).toHaveURL("/home");
+  });
+});
+
 test("a burst of leads shows at once, for one refetch", async ({ world, openPhone }) => {
   const provider = await world.provider();
   const phone = await openLivePhone(openPhone, provider, "/leads");

@@ -32,7 +32,10 @@ export const QuoteTerms = ({ request, quote, priceCaption }) => (
     ))}
     {quote.line_items.length > 0 && <Divider />}
     <PriceRow cents={quote.price_cents} caption={priceCaption} />
-    <Fact label="Arrival" value={formatArrival(request, quote)} />
+    <Fact
+      label={request.promised_at ? "Promised arrival" : "Arrival"}
+      value={formatArrival(request, quote)}
+    />
     {quote.callout_fee_cents > 0 && (
       <Fact
         label="Callout fee"

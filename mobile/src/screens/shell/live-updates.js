@@ -12,7 +12,12 @@ import { useStayConnected } from "#src/hooks/use-realtime";
 import { formatAnnouncement, PushBanner } from "#src/screens/notifications/push-banner";
 import { buzz } from "#src/services/haptics";
 
-const open = (notification) => router.push(screenOf(notification));
+/** From a request's chat, payment or receipt, this returns to the request without stacking a copy. */
+function openNotification(notification, pathname) {
+  const path = screenOf(notification);
+  if (pathname.startsWith(`${path}/`)) router.dismissTo(path);
+  else if (pathname !== path) router.push(path);
+}
 
 /** Keeps the signed-in app current, and shows its news as it comes. */
 export function LiveUpdates() {
@@ -38,9 +43,7 @@ function Pushes() {
     if (screenOf(notification) === pathname) announceMessage(formatAnnouncement(notification));
     else setBanner({ notification, shownOn: pathname });
   });
-  const openFromTray = useEffectEvent((notification) => {
-    if (screenOf(notification) !== pathname) open(notification);
-  });
+  const openFromTray = useEffectEvent((notification) => openNotification(notification, pathname));
   useEffect(() => push.onMessage((notification) => showNotification(notification)), [push]);
   useEffect(() => notifier.onOpen((notification) => openFromTray(notification)), [notifier]);
   useEffect(() => {
@@ -52,7 +55,7 @@ function Pushes() {
     <PushBanner
       key={banner.notification.id}
       notification={banner.notification}
-      onOpen={() => open(banner.notification)}
+      onOpen={() => openNotification(banner.notification, pathname)}
       onDismiss={() => setBanner(null)}
     />
   );
