@@ -32,7 +32,7 @@ test("the app takes its server and Maps keys from settings, and asks only for wh
     Object.keys(ios.infoPlist)
       .flatMap((key) => key.match(/^NS(.+)UsageDescription$/)?.[1] ?? [])
       .sort(),
-    ["Camera", "LocationWhenInUse", "PhotoLibrary"],
+    ["Camera", "LocationWhenInUse", "Motion", "PhotoLibrary"],
   );
   assert.deepEqual(
     manifest["uses-permission"]
