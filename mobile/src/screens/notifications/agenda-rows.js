@@ -77,7 +77,7 @@ export const PendingRow = memo(function PendingRow({ item, role, now }) {
 
 export const ActiveJobRow = memo(function ActiveJobRow({ item: job, now }) {
   const isComing = isAwaitingArrival(job.status);
-  const caption = dotted(job.other_party, isComing && `Due ${formatMoment(job.promised_at, now)}`);
+  const caption = dotted(isComing && `Due ${formatMoment(job.promised_at, now)}`, job.other_party);
   const unread = job.unread_messages > 0 && `${job.unread_messages} new`;
 
   return (
@@ -88,7 +88,7 @@ export const ActiveJobRow = memo(function ActiveJobRow({ item: job, now }) {
       label={[job.service_label, caption, STATUS_LABELS[job.status], unread && `${unread} in chat`]
         .filter(Boolean)
         .join(", ")}
-      lines={3}
+      lines={2}
       onPress={() => openRequest(job)}
     >
       <Column gap="xxs" align="flex-end">

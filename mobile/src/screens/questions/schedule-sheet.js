@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   grid: { marginHorizontal: -space.xxs },
   // The height of a full grid, so that the sheet does not resize when the day changes.
   times: { minHeight: (SLOTS_IN_HALF_A_DAY / TIME_COLUMNS) * (touch.min + space.xs) },
-  cell: { padding: space.xxs },
-  chip: { paddingHorizontal: space.xxs },
+  cell: { flexDirection: "row", padding: space.xxs },
+  chip: { flex: 1, paddingHorizontal: space.xxs },
 });
