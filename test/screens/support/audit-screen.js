@@ -21,11 +21,11 @@ export async function auditScreen(page, pathPrefix) {
     hasNextPage = await root.evaluate(scrollToPage, pageIndex);
     await page.evaluate(waitForStableDom);
     const path = `${pathPrefix}-${pageIndex + 1}.png`;
-    const { texts, screenshot } = await capturePage(page, root, path);
+    const { texts, contrastViolations } = await capturePage(page, root, path);
     violations.push(
       ...findControlViolations(await root.evaluate(measureControls)),
       ...findLayoutViolations(texts),
-      ...(await findContrastViolations(texts, screenshot)),
+      ...contrastViolations,
       ...(hasNextPage ? [] : findTabBarViolations(texts)),
     );
   }
@@ -33,10 +33,12 @@ export async function auditScreen(page, pathPrefix) {
   return [...new Set(violations)];
 }
 
-/** Returns a screenshot and text measurements of the same render, even if a timer updates the app. */
+/** Saves a screenshot to `path`. Returns the measured `texts` and their `contrastViolations`. */
 async function capturePage(page, root, path) {
   const texts = await root.evaluate(measureTexts);
-  const screenshot = await page.screenshot({ path });
-  const isUnchanged = isDeepStrictEqual(texts, await root.evaluate(measureTexts));
-  return isUnchanged ? { texts, screenshot } : capturePage(page, root, path);
+  const contrastViolations = await findContrastViolations(texts, await page.screenshot({ path }));
+  // If a timer re-rendered the app before the screenshot, the wrong pixels were sampled.
+  const isStale =
+    contrastViolations.length > 0 && !isDeepStrictEqual(texts, await root.evaluate(measureTexts));
+  return isStale ? capturePage(page, root, path) : { texts, contrastViolations };
 }

@@ -20,8 +20,9 @@ export function scrollToPage(root, pageIndex) {
       element.scrollHeight > element.clientHeight && getComputedStyle(element).overflowY === "auto",
   );
   if (!scrollView) return false;
-  // Pages overlap, because the tab bar covers the bottom of each.
-  const pageHeight = scrollView.clientHeight * 0.8;
+  // Pages overlap by a line of text, plus the tab bar's height if it covers their bottom.
+  const hasTabBar = root.querySelector('[role="tablist"]:not([aria-hidden="true"] *)') !== null;
+  const pageHeight = scrollView.clientHeight - (hasTabBar ? 120 : 30);
   scrollView.scrollTop = pageIndex * pageHeight;
   return pageIndex * pageHeight + scrollView.clientHeight < scrollView.scrollHeight;
 }
