@@ -7,7 +7,8 @@ const KEEP_ALIVE_TIMEOUT_MS = 75 * SECOND;
 
 /**
  * An HTTP server for an Express `app`. Express sets the prototype of every request and response,
- * which defeats V8's inline caches. Here they are created with that prototype, so it never changes.
+ * which defeats V8's inline caches. Here they are created with that prototype, so it never changes,
+ * and an upgrade request has `req.ip` too.
  */
 export function createHttpServer(app) {
   class IncomingMessage extends http.IncomingMessage {}

@@ -7,11 +7,9 @@ import helmet from "helmet";
 
 import { invalid, notFound, Refusal, tooLarge, unauthenticated, wrongRole } from "./errors.js";
 import { logCalls } from "./logging.js";
-import { createRateLimit } from "./rate-limits.js";
+import { createNetworkRateLimit, createRateLimit } from "./rate-limits.js";
 import { validate, validateQuery } from "./validate.js";
 
-// Thousands of phones can share one carrier address.
-const CALLS_BY_ADDRESS = { points: 12_000, seconds: 60 };
 const CALLS_BY_ACCOUNT = { points: 1200, seconds: 60 };
 
 const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
@@ -31,14 +29,14 @@ const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
  * What `handle` returns is sent as JSON, and nothing as 204, unless it has answered through `res`.
  */
 export function createHttpApp(context, { routes, authenticate }) {
-  const limitAddress = createRateLimit(context.config, CALLS_BY_ADDRESS);
+  const limitNetwork = createNetworkRateLimit(context.config);
   const limitAccount = createRateLimit(context.config, CALLS_BY_ACCOUNT);
   const limitsByRoute = new Map(
     routes.map((route) => [route, route.limit && createRateLimit(context.config, route.limit)]),
   );
 
-  async function admit(req, access) {
-    await limitAddress(req.ip);
+  async function authorizeRequest(req, access) {
+    await limitNetwork(req);
     if (access === "anyone") return null;
 
     const token = req.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
@@ -53,7 +51,7 @@ export function createHttpApp(context, { routes, authenticate }) {
   }
 
   const serve = (route) => async (req, res) => {
-    const user = await admit(req, route.access);
+    const user = await authorizeRequest(req, route.access);
     await limitsByRoute.get(route)?.(user.id);
     const params = readParams(req.params);
     const body = route.body && validate(route.body, await readJson(req, res));

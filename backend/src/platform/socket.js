@@ -6,6 +6,7 @@ import { SECOND } from "@fourways/domain/time";
 import { WebSocketServer } from "ws";
 
 import { notFound, Refusal, tooMany, unauthenticated } from "./errors.js";
+import { createNetworkRateLimit } from "./rate-limits.js";
 import { Connection, RECONNECT, SIGNED_OUT } from "./socket-connection.js";
 import { createFrameHandler } from "./socket-frames.js";
 
@@ -45,8 +46,11 @@ export function attachSocket(server, context, { socketEvents, authenticate }) {
   const withEach = (act) => byUser.forEach((connections) => connections.forEach(act));
   const closeAll = () => withEach((connection) => connection.close(RECONNECT));
 
-  async function admit(url) {
-    const [path, query] = url.split("?");
+  const limitNetwork = createNetworkRateLimit(context.config);
+
+  async function authorizeUpgrade(req) {
+    await limitNetwork(req);
+    const [path, query] = req.url.split("?");
     if (path !== "/ws") throw notFound("address");
     const token = new URLSearchParams(query).get("token");
     const user = token && (await authenticate(context, token));
@@ -79,7 +83,7 @@ export function attachSocket(server, context, { socketEvents, authenticate }) {
   server.on("upgrade", async (req, stream, head) => {
     stream.on("error", stream.destroy);
     try {
-      const caller = await admit(req.url);
+      const caller = await authorizeUpgrade(req);
       sockets.handleUpgrade(req, stream, head, (socket) => keep(socket, stream, caller));
     } catch (error) {
       refuse(stream, error);

@@ -1,7 +1,7 @@
 import { after, DAY, formatMinutes, HOUR, MINUTE, SECOND } from "@fourways/domain/time";
-import ipaddr from "ipaddr.js";
 
 import { tooMany } from "#src/platform/errors";
+import { getNetwork } from "#src/platform/rate-limits";
 
 import { seal } from "./seal.js";
 import { countUse, deleteQuotas } from "./sign-in-sql.js";
@@ -19,15 +19,6 @@ const GUESS_LIMITS = [
 const ALL_NETWORKS_FACTOR = 3;
 // To any address. Thousands of phones can share a carrier's IP address.
 const NETWORK_SEND_LIMIT = { name: "network sends", max: 600, period: HOUR };
-
-// One subscriber can control a whole /56.
-const IPV6_PREFIX_BYTES = 7;
-
-function getNetwork(ip) {
-  // `ip` can come from a proxy's header, and is undefined once the client has disconnected.
-  if (!ipaddr.isValid(ip)) return ip;
-  return ipaddr.process(ip).toByteArray().slice(0, IPV6_PREFIX_BYTES).join(".");
-}
 
 const getAddressQuotas = (config, limits, { address, ip }) =>
   limits.flatMap(({ name, max, period }) => [
