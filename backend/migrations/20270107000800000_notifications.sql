@@ -8,6 +8,8 @@ create table notifications (
   user_id uuid not null,
   type notification_type not null,
   request_id uuid not null,
+  -- Set for 'quote_received', so that deleting a provider deletes only its own.
+  quote_id uuid,
   title text not null,
   body text not null,
   read boolean not null default false,

@@ -10,7 +10,7 @@ import { chargesOf, operator, sweepAfter } from "#test/support/books";
 import { paidJob, setUpPayouts } from "#test/support/earnings";
 import { accept, advanceTo, bookJob, cancel, quotedJob } from "#test/support/jobs";
 import { addPhoto, storedPhotos } from "#test/support/photos";
-import { reread } from "#test/support/requests";
+import { reread, sendQuote } from "#test/support/requests";
 import { openSocket } from "#test/support/socket";
 import { findStored } from "#test/support/stored-text";
 
@@ -234,4 +234,18 @@ test("money that cannot move is stated beforehand, and listed by the audit after
   const { output } = await operator(world, "payments audit");
   assert.match(output, /\$699\.30/);
   assert.match(output, /\$333\.00/);
+});
+
+test("deleting a provider keeps the trucker's notifications of other providers' quotes", async () => {
+  const otherProvider = await world.provider({ business_name: "Big River Wrecker" });
+  const { trucker, provider, request } = await quotedJob(world);
+  await sendQuote(otherProvider, request);
+
+  await provider.delete("/me");
+
+  const { items } = await trucker.get("/notifications");
+  assert.deepEqual(
+    items.map(({ title }) => title),
+    ["Big River Wrecker sent a quote"],
+  );
 });

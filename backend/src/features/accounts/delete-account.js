@@ -4,7 +4,7 @@ import { endRequest } from "#src/features/bookings/end-request";
 import { forgetMessages } from "#src/features/chat/message-sql";
 import { unpayableBalance } from "#src/features/earnings/balance-sql";
 import { forgetMoneyDetails } from "#src/features/earnings/forget-money-details";
-import { forgetNotifications } from "#src/features/notifications/notification-sql";
+import { deleteUserNotifications } from "#src/features/notifications/notification-sql";
 import { forgetPaymentMethods } from "#src/features/payments/payment-methods";
 import { forgetPhotos } from "#src/features/photos/clear-photos";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
@@ -39,7 +39,7 @@ const ERASERS = [
   forgetComments,
   forgetPhotos,
   forgetMessages,
-  forgetNotifications,
+  deleteUserNotifications,
   forgetPaymentMethods,
   forgetMoneyDetails,
   forgetProfile,

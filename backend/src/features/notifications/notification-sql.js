@@ -2,11 +2,11 @@ import { empty, sql } from "#src/platform/database";
 
 const COUNT_UP_TO = 1000;
 
-export function insertNotifications(db, { ids, userIds, shared, alert }) {
+export function insertNotifications(db, { ids, userIds, quoteId, shared, alert }) {
   const insert = sql`
-    insert into notifications (id, user_id, type, request_id, title, body, created_at)
+    insert into notifications (id, user_id, type, request_id, quote_id, title, body, created_at)
     select unnest(${ids}::uuid[]), unnest(${userIds}::uuid[]), ${shared.type}, ${shared.request_id},
-      ${shared.title}, ${shared.body}, ${shared.created_at}`;
+      ${quoteId}, ${shared.title}, ${shared.body}, ${shared.created_at}`;
   if (!alert) return db.enqueue(insert);
 
   // The statement cannot see its own rows, so any notification that it finds is an earlier one.
@@ -57,8 +57,8 @@ export const markChatNotificationRead = (db, userId, requestId) =>
 export const deleteChatNotification = (db, userId, requestId) =>
   db.enqueue(sql`delete from notifications where ${aboutChat(userId, requestId)}`);
 
-/** Removes a deleted account's notifications, and others' that could hold its name, words or place. */
-export async function forgetNotifications({ db }, userId) {
+/** Deletes a user's notifications, and other users' that can contain its name, text or location. */
+export async function deleteUserNotifications({ db }, userId) {
   await db.run(sql`delete from notifications where user_id = ${userId}`);
   await db.run(sql`
     delete from notifications n using service_requests r
@@ -66,5 +66,5 @@ export async function forgetNotifications({ db }, userId) {
   await db.run(sql`
     delete from notifications n using quotes q join service_requests r on r.id = q.request_id
     where q.provider_id = ${userId} and n.request_id = r.id and n.user_id = r.trucker_id
-      and (r.provider_id = ${userId} or n.type = 'quote_received')`);
+      and (r.provider_id = ${userId} or n.quote_id = q.id)`);
 }

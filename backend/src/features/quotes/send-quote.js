@@ -36,7 +36,7 @@ export function sendQuote(context, provider, requestId, { id = randomUUID(), ...
     const quote = draft && (await insertQuote(tx.db, draft, most));
     if (quote) {
       await upsertQuoteDefaults(tx.db, request.service_type, quote, presetRatesOf(quote));
-      await tellTrucker(tx, request, quote);
+      await notifyTrucker(tx, request, quote);
       return quote;
     }
 
@@ -60,12 +60,13 @@ const presetRatesOf = ({ line_items }) =>
     line_items.filter((line) => line.preset).map((line) => [line.preset, line.rate_cents]),
   );
 
-async function tellTrucker(tx, request, quote) {
+async function notifyTrucker(tx, request, quote) {
   announceQuote(tx, request.trucker_id, quote);
   await notify(tx, {
     to: [request.trucker_id],
     type: "quote_received",
     requestId: request.id,
+    quoteId: quote.id,
     title: `${quote.provider.business_name} sent a quote`,
     body: `${formatMoney(quote.price_cents)}, arrives in ${formatMinutes(quote.eta_minutes)}`,
     urgent: "first",
