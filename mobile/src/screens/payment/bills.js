@@ -14,7 +14,7 @@ const cancellationTerms = ({ callout_fee_cents }) =>
 /** What booking `quote` costs. */
 export const quoteBill = (request, quote) => ({
   payee: quote.provider.business_name,
-  occasion: `arrives ${formatArrival(request, quote)}`,
+  summary: `Arrives ${formatArrival(request, quote)}`,
   title: "Quote total",
   amountCents: quote.price_cents,
   // On a small phone the full terms are below the fold, and this must be seen before confirming.
@@ -36,7 +36,7 @@ export function balanceBill(request) {
   const covered = total_cents - due_cents;
   return {
     payee: request.provider.business_name,
-    occasion: request.service_label,
+    summary: request.service_label,
     title: "Still to pay",
     amountCents: due_cents,
     lines: [

@@ -71,7 +71,7 @@ export function Checkout({ request, bill }) {
 
   return (
     <Screen
-      header={<Header title="Payment" subtitle={`${bill.payee} · ${bill.occasion}`} />}
+      header={<Header title="Payment" subtitle={`${bill.summary} · ${bill.payee}`} />}
       footer={
         <>
           <ChargeNotice charge={charge} />
