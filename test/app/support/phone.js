@@ -11,6 +11,10 @@ import { createPorts } from "@fourways/mobile/services/ports";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
+// Compiles every route now, so that Babel does not block a test while its timeouts are running.
+const routes = require.context("../../../mobile/app");
+for (const key of routes.keys()) routes(key);
+
 const POSITION = { lat: 41.6165, lng: -90.783, accuracy: 5 };
 
 export const apiAs = (role) => createClient(process.env.API_URL, TEST_LOGINS[role].token);

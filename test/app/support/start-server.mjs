@@ -1,3 +1,5 @@
+import { subscribe } from "node:diagnostics_channel";
+
 import { startSession } from "@fourways/backend/features/accounts/sessions";
 import { sql } from "@fourways/backend/platform/database";
 import { inRepo } from "@fourways/dev/expo";
@@ -21,7 +23,18 @@ async function enrol(world, role) {
   return person;
 }
 
+/**
+ * With an empty cache, Babel blocks this process for longer than the server's keep-alive timeout.
+ * The next request would then reuse a connection that the server is about to close.
+ */
+function disableKeepAlive() {
+  subscribe("http.server.request.start", ({ response }) =>
+    response.setHeader("Connection", "close"),
+  );
+}
+
 export default async function startServer() {
+  disableKeepAlive();
   const world = await startWorld();
   await addCard(await enrol(world, "trucker"));
   await enrol(world, "provider");
