@@ -11,6 +11,10 @@ import { openLivePhone } from "./support/live-phone.js";
 
 const chatOf = (request) => `/request/${request.id}/chat`;
 
+// Noon in the phone's time zone, so that a day separator cannot change during a test.
+const START_TIME = Date.parse("2026-09-08T12:00:00-05:00");
+const setPhoneClock = (page) => page.clock.setSystemTime(START_TIME);
+
 async function send(phone, text) {
   await phone.enter("Message", text);
   await phone.tapOn("Send");
@@ -20,17 +24,19 @@ test("check 11: the provider sees the trucker's message, and gets a message noti
   world,
   openPhone,
 }) => {
+  world.clock.set(START_TIME);
   const { trucker, provider, request } = await bookJob(world);
-  const shop = await openLivePhone(openPhone, provider, `/request/${request.id}`);
-  const cab = await openPhone(trucker, `/request/${request.id}`);
+  const requestPath = `/request/${request.id}`;
+  const providerPhone = await openLivePhone(openPhone, provider, requestPath, setPhoneClock);
+  const truckerPhone = await openPhone(trucker, requestPath, { prepare: setPhoneClock });
 
-  await cab.tapOn("Chat");
-  await cab.sees("No messages yet");
-  await send(cab, "I'm just past the overpass.");
+  await truckerPhone.tapOn("Chat");
+  await truckerPhone.sees("No messages yet");
+  await send(truckerPhone, "I'm just past the overpass.");
 
-  await expect(shop.control("Chat, 1 unread")).toBeVisible();
-  await shop.tapOn("Notification: Dana Reyes. I'm just past the overpass.");
-  await expect(shop.getByRole("log")).toContainText(
+  await expect(providerPhone.control("Chat, 1 unread")).toBeVisible();
+  await providerPhone.tapOn("Notification: Dana Reyes. I'm just past the overpass.");
+  await expect(providerPhone.getByRole("log")).toContainText(
     /Today.*I'm just past the overpass\.\d+:\d\d [AP]M/,
   );
   expect((await provider.get("/notifications")).items[0]).toMatchObject({
@@ -38,11 +44,11 @@ test("check 11: the provider sees the trucker's message, and gets a message noti
     request_id: request.id,
   });
 
-  await shop.tapOn("Send: On my way");
-  await expect(cab.getByRole("log")).toContainText("On my way");
-  await expect(cab.control(/^Notification:/)).toHaveCount(0);
-  await shop.tapOn("Back");
-  await expect(shop.control("Chat")).toBeVisible();
+  await providerPhone.tapOn("Send: On my way");
+  await expect(truckerPhone.getByRole("log")).toContainText("On my way");
+  await expect(truckerPhone.control(/^Notification:/)).toHaveCount(0);
+  await providerPhone.tapOn("Back");
+  await expect(providerPhone.control("Chat")).toBeVisible();
 });
 
 test("the outbox keeps text and a photo through lost signal and a restart, and a failure can be retried", async ({
@@ -107,23 +113,26 @@ test("200 mixed messages keep their order, and one that arrives while scrolled u
   world,
   openPhone,
 }) => {
-  world.clock.advance(-DAY);
+  world.clock.set(START_TIME - DAY);
   const { trucker, provider, request } = await bookJob(world);
-  const [theirCab, shop] = [await openSocket(world, trucker), await openSocket(world, provider)];
+  const [truckerSocket, providerSocket] = [
+    await openSocket(world, trucker),
+    await openSocket(world, provider),
+  ];
   const { storage_key: image_key } = await addPhoto(provider, request, { kind: "chat" });
   for (const [index, note] of numbered("Note", 200).entries()) {
-    if (index === 197) world.clock.reset();
-    if (index % 20 === 10) await shop.say(request, { image_key });
+    if (index === 197) world.clock.set(START_TIME);
+    if (index % 20 === 10) await providerSocket.say(request, { image_key });
     else
-      await (index % 3 ? shop : theirCab).say(
+      await (index % 3 ? providerSocket : truckerSocket).say(
         request,
         `${note}.${" More words.".repeat(index % 7)}`,
       );
   }
 
-  const cab = await openLivePhone(openPhone, trucker, chatOf(request));
-  const log = cab.getByRole("log");
-  const notesInView = () =>
+  const phone = await openLivePhone(openPhone, trucker, chatOf(request), setPhoneClock);
+  const log = phone.getByRole("log");
+  const getVisibleNotes = () =>
     log.getByText(/^Note/).evaluateAll((notes) =>
       notes
         .map((note) => ({
@@ -133,45 +142,45 @@ test("200 mixed messages keep their order, and one that arrives while scrolled u
         .filter(({ top }) => top > 0 && top < 844)
         .sort((a, b) => a.top - b.top),
     );
-  await expect(cab.text("Note 200.")).toBeInViewport();
-  await cab.sees("Today");
+  await expect(phone.text("Note 200.")).toBeInViewport();
+  await phone.sees("Today");
 
   const scrollUpTo = (target) =>
     expect(async () => {
-      await cab.mouse.wheel(0, -1500);
+      await phone.mouse.wheel(0, -1500);
       await expect(target).toBeInViewport({ ratio: 1, timeout: 100 });
     }).toPass({ intervals: [0] });
 
   const heldPages = [];
-  await cab.route(/before=[\da-f]{8}/, (route) => heldPages.push(route), { times: 1 });
+  await phone.route(/before=[\da-f]{8}/, (route) => heldPages.push(route), { times: 1 });
   await log.hover();
-  await scrollUpTo(cab.getByLabel("Loading earlier messages"));
-  await expect(cab.text("Note 161.")).toBeInViewport();
+  await scrollUpTo(phone.getByLabel("Loading earlier messages"));
+  await expect(phone.text("Note 161.")).toBeInViewport();
   await heldPages[0].continue();
-  await cab.sees("Note 160.");
-  await expect(cab.text("Note 163.")).toBeInViewport();
+  await phone.sees("Note 160.");
+  await expect(phone.text("Note 163.")).toBeInViewport();
 
-  await scrollUpTo(cab.text("Yesterday"));
+  await scrollUpTo(phone.text("Yesterday"));
   expect(await log.getByText(/^Note/).count()).toBeLessThan(60);
   await expect
-    .poll(async () => (await notesInView()).slice(0, 5).map(({ number }) => number))
+    .poll(async () => (await getVisibleNotes()).slice(0, 5).map(({ number }) => number))
     .toEqual([1, 2, 3, 4, 5]);
-  const before = await notesInView();
+  const before = await getVisibleNotes();
 
-  await shop.say(request, "Just pulled up");
-  await cab.sees("1 new message");
-  expect(await notesInView()).toEqual(before);
+  await providerSocket.say(request, "Just pulled up");
+  await phone.sees("1 new message");
+  expect(await getVisibleNotes()).toEqual(before);
 
-  await cab.tapOn("1 new message");
-  await expect(cab.text("Just pulled up")).toBeInViewport();
-  await shop.say(request, "Behind the trailer");
-  await expect(cab.text("Behind the trailer")).toBeInViewport();
+  await phone.tapOn("1 new message");
+  await expect(phone.text("Just pulled up")).toBeInViewport();
+  await providerSocket.say(request, "Behind the trailer");
+  await expect(phone.text("Behind the trailer")).toBeInViewport();
 
   await log.hover();
-  await cab.mouse.wheel(0, -1500);
-  await cab.sees("Latest");
-  await send(cab, "Coming around");
-  await expect(cab.text("Coming around")).toBeInViewport();
+  await phone.mouse.wheel(0, -1500);
+  await phone.sees("Latest");
+  await send(phone, "Coming around");
+  await expect(phone.text("Coming around")).toBeInViewport();
 });
 
 test("the latest message stays visible when the keyboard shrinks the list", async ({
