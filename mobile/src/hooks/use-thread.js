@@ -9,9 +9,9 @@ import { usePorts } from "./use-ports.js";
 import { useLink } from "./use-realtime.js";
 import { requestKeys } from "./use-requests.js";
 
-const SCREENFUL = 40;
+const THREAD_PAGE_SIZE = 40;
 // A server that dies between its commit and its broadcast leaves a message that nothing announces.
-const DOUBLE_CHECK_EVERY = 30 * SECOND;
+const REFETCH_INTERVAL_MS = 30 * SECOND;
 
 const threadKey = (requestId) => ["messages", requestId];
 const threadPath = (requestId) => `/requests/${encodeURIComponent(requestId)}/messages`;
@@ -21,17 +21,21 @@ function merge(thread = [], messages) {
   return [...bySeq.values()].sort((a, b) => a.seq - b.seq);
 }
 
-const lastBeforeAnyHole = (thread = []) =>
-  thread.find((message, index) => thread[index + 1]?.seq !== message.seq + 1);
+/** Returns the last message before the first gap in `seq`, or undefined if the gap is at the start. */
+function findLastContiguous(thread) {
+  // A fetched thread either has a full page or starts at 1.
+  if (thread.length < THREAD_PAGE_SIZE && thread[0].seq > 1) return undefined;
+  return thread.find((message, index) => thread[index + 1]?.seq !== message.seq + 1);
+}
 
 /** Adds a message from the socket to its thread, and fetches any that it shows to be missing. */
 export function receiveMessage(queryClient, message) {
   const [root, requestId] = threadKey(message.request_id);
   const thread = queryClient.setQueryData(
     [root, requestId],
-    (held) => held && merge(held, [message]),
+    (cached) => cached && merge(cached, [message]),
   );
-  if (!thread || lastBeforeAnyHole(thread) !== thread.at(-1)) {
+  if (!thread || findLastContiguous(thread) !== thread.at(-1)) {
     refreshQueries(queryClient, (key) => key[0] === root && key[1] === requestId);
   }
 }
@@ -42,19 +46,22 @@ export function useThread(requestId) {
   const queryClient = useQueryClient();
   const link = useLink();
   const queryKey = threadKey(requestId);
-  const held = () => queryClient.getQueryData(queryKey);
+  const getCachedThread = () => queryClient.getQueryData(queryKey);
   const fetchPage = (query) => api.get(threadPath(requestId), query);
-  const fetchBefore = async (before) => (await fetchPage({ before, limit: SCREENFUL })).items;
+  const fetchBefore = async (before) =>
+    (await fetchPage({ before, limit: THREAD_PAGE_SIZE })).items;
 
   async function fetchAfter(after) {
     const { items, next } = await fetchPage({ after, limit: PAGE_SIZE.max });
     return next ? [...items, ...(await fetchAfter(items.at(-1).id))] : items;
   }
 
-  async function catchUp() {
-    const last = lastBeforeAnyHole(held());
-    const fetched = await (last ? fetchAfter(last.id) : fetchBefore("end"));
-    return merge(held(), fetched);
+  async function fetchMissingMessages() {
+    const thread = getCachedThread();
+    const fetched = thread?.length
+      ? await fetchAfter(findLastContiguous(thread)?.id)
+      : await fetchBefore("end");
+    return merge(getCachedThread(), fetched);
   }
 
   useEffect(() => {
@@ -64,13 +71,14 @@ export function useThread(requestId) {
   return {
     query: useQuery({
       queryKey,
-      queryFn: catchUp,
+      queryFn: fetchMissingMessages,
       staleTime: 0,
-      refetchInterval: DOUBLE_CHECK_EVERY,
+      refetchInterval: REFETCH_INTERVAL_MS,
     }),
     older: useMutation({
-      mutationFn: () => fetchBefore(held()[0].id),
-      onSuccess: (messages) => queryClient.setQueryData(queryKey, merge(held(), messages)),
+      mutationFn: () => fetchBefore(getCachedThread()[0].id),
+      onSuccess: (messages) =>
+        queryClient.setQueryData(queryKey, merge(getCachedThread(), messages)),
     }),
   };
 }
