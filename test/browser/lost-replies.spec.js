@@ -67,6 +67,8 @@ test("a whole job in which every kind of write loses its reply once has no dupli
 
   await cab.tapOn(/^Accept quote/);
   await cab.tapOn("Add a card");
+  // A sheet has no dialog role until it has faded in, which would read as closed below.
+  await expect(cab.getByRole("dialog")).toBeVisible();
   await cab.enter("Card number", TEST_CARDS.visa.number);
   await cab.enter("Expiration", "12/39");
   await cab.enter("Security code", "123");
