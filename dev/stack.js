@@ -19,6 +19,7 @@ export async function startStack({
   sitePort = 0,
   preview,
   config,
+  sweeps,
   outbox = createOutbox(),
   log = createLogger("error"),
 }) {
@@ -43,6 +44,7 @@ export async function startStack({
       rateLimitFactor: 1,
       ...config,
     },
+    sweeps,
     log,
     clock,
     processor,

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 
 import { authenticate } from "./features/accounts/sessions.js";
-import { routes, socketEvents, sweeps } from "./features/index.js";
+import { sweeps as allSweeps, routes, socketEvents } from "./features/index.js";
 import { openContext } from "./platform/context.js";
 import { drain } from "./platform/drain.js";
 import { createHttpApp } from "./platform/http.js";
@@ -11,7 +11,7 @@ import { attachSocket } from "./platform/socket.js";
 import { startSweeps } from "./platform/sweeps.js";
 
 /** Takes `{ config, log, clock, processor, sms, mail, photoStore }` and starts serving. */
-export async function createServer(parts) {
+export async function createServer({ sweeps = allSweeps, ...parts }) {
   const context = await openContext(parts);
   const app = createHttpApp(context, { routes, authenticate });
   const server = createHttpServer(app);

@@ -25,16 +25,22 @@ async function refreshTemplate(client) {
   await migrate({ databaseUrl, log: createLogger("error") });
 }
 
-/** A migrated database of one's own, copied from a template that is migrated only once. */
-export async function createTestDatabase() {
+async function createDatabase(createWithName) {
   const name = `fourways_test_${randomBytes(6).toString("hex")}`;
-  await onDatabaseServer(async (client) => {
-    await client.query("select pg_advisory_lock(hashtext($1))", [TEMPLATE_PREFIX]);
-    await refreshTemplate(client);
-    await client.query(`create database ${name} template ${template}`);
-  });
+  await onDatabaseServer((client) => createWithName(client, name));
   return {
     url: databaseUrlFor(name),
     drop: () => onDatabaseServer((client) => client.query(`drop database ${name} with (force)`)),
   };
 }
+
+export const createEmptyDatabase = () =>
+  createDatabase((client, name) => client.query(`create database ${name}`));
+
+/** A migrated database of one's own, copied from a template that is migrated only once. */
+export const createTestDatabase = () =>
+  createDatabase(async (client, name) => {
+    await client.query("select pg_advisory_lock(hashtext($1))", [TEMPLATE_PREFIX]);
+    await refreshTemplate(client);
+    await client.query(`create database ${name} template ${template}`);
+  });

@@ -12,8 +12,8 @@ import { peopleOf } from "./people.js";
 import { checkReply } from "./reply-check.js";
 
 /** The dev stack on a database of its own, with ways to make people and to let time pass. */
-export async function startWorld(options) {
-  const database = await createTestDatabase();
+export async function startWorld({ database, ...options } = {}) {
+  database ??= await createTestDatabase();
   const photoDir = await mkdtemp(path.join(os.tmpdir(), "fourways-photos-"));
   const stack = await startStack({ databaseUrl: database.url, photoDir, ...options });
   const { context } = stack;

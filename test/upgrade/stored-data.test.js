@@ -1,0 +1,47 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+
+import { readThread } from "#test/support/chat";
+import { isUpright } from "#test/support/photos";
+
+import { manifest, readFixture, startUpgradedWorld } from "./fixture.js";
+
+const world = await startUpgradedWorld();
+after(world.close);
+const { trucker } = world.accounts;
+
+const responses = readFixture("responses.jsonl")
+  .trim()
+  .split("\n")
+  .map((line) => JSON.parse(line));
+
+/** `actual` without the object fields that `expected` lacks, since a release may add fields. */
+function omitNewFields(actual, expected) {
+  if (Array.isArray(actual)) {
+    return actual.map((item, index) => omitNewFields(item, expected?.[index]));
+  }
+  if (!(actual instanceof Object && expected instanceof Object)) return actual;
+  return Object.fromEntries(
+    Object.keys(expected).map((key) => [key, omitNewFields(actual[key], expected[key])]),
+  );
+}
+
+for (const { account, path, body: expected } of responses) {
+  test(`GET ${path} gives the ${account} every field that 1.0 did`, async () => {
+    const actual = await world.accounts[account].get(path);
+    assert.deepEqual(omitNewFields(actual, expected), expected);
+  });
+}
+
+const downloadPhoto = (storageKey) => trucker.get(`/photos/${storageKey}`);
+
+test("a request's photo and its final photo are served", async () => {
+  const { photos } = await trucker.get(`/requests/${manifest.requestIds.paidWithExtras}`);
+  const jpegs = await Promise.all(photos.map((photo) => downloadPhoto(photo.storage_key)));
+  assert.deepEqual(await Promise.all(jpegs.map(isUpright)), [true, true]);
+});
+
+test("a chat photo is served", async () => {
+  const messages = await readThread(trucker, { id: manifest.requestIds.enRoute });
+  assert.ok(await isUpright(await downloadPhoto(messages.at(-1).image_key)));
+});
