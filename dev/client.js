@@ -12,20 +12,20 @@ export function createClient(apiUrl, token, inspect = () => {}) {
     });
     const { status, headers } = response;
     const isJson = headers.get("content-type")?.startsWith("application/json");
-    const reply = {
+    const result = {
       status,
       headers,
       body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
     };
-    inspect(method, path, reply);
-    return reply;
+    inspect(method, path, result);
+    return result;
   }
 
   const succeeding = (method) => async (path, body) => {
-    const reply = await send(method, path, body);
-    if (reply.status < 400) return reply.body;
-    throw Object.assign(new Error(), reply.body.error, {
-      status: reply.status,
+    const result = await send(method, path, body);
+    if (result.status < 400) return result.body;
+    throw Object.assign(new Error(), result.body.error, {
+      status: result.status,
       call: `${method} ${path}`,
     });
   };

@@ -36,9 +36,9 @@ function paramsOf({ path }) {
   );
 }
 
-function successOf({ reply, replyType }) {
-  if (reply) return { description: "Done", ...contentOf(JSON_TYPE, reply) };
-  return { description: "Done", ...(replyType && contentOf(replyType)) };
+function successOf({ response, responseType }) {
+  if (response) return { description: "Done", ...contentOf(JSON_TYPE, response) };
+  return { description: "Done", ...(responseType && contentOf(responseType)) };
 }
 
 const operationOf = (route) => ({
@@ -55,7 +55,7 @@ const operationOf = (route) => ({
   },
 });
 
-// The tests hold replies to exact fields, but a client must be ready for new ones.
+// The tests hold responses to exact fields, but a client must be ready for new ones.
 const leftOpen = (key, value) => (key === "additionalProperties" && !value ? undefined : value);
 
 /** The text of the OpenAPI document, from the schemas that the routes themselves use. */

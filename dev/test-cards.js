@@ -23,7 +23,7 @@ export const TEST_CARDS = {
   noFunds: card("no_funds", "Visa", "4000000000009995", "Not enough funds", "insufficient_funds"),
   expired: card("expired", "Visa", "4000000000000069", "Expired", "expired_card"),
   wrongDetails: card("wrong", "Visa", "4000000000000127", "Wrong details", "incorrect_details"),
-  timeout: card("timeout", "Visa", "4000000000000119", "The reply is lost", "lose_reply"),
+  timeout: card("timeout", "Visa", "4000000000000119", "The response is lost", "lose_response"),
   captureFails: card("no_capture", "Visa", "4000000000000341", "Fails on Complete", "no_capture"),
 };
 

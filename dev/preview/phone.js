@@ -16,8 +16,8 @@ const API_URL = `${window.location.origin}/api`;
 
 async function openSession(session, token) {
   if (!token) return session.restore();
-  const reply = await fetch(`${API_URL}/me`, { headers: { Authorization: `Bearer ${token}` } });
-  return reply.ok ? session.begin({ token, user: await reply.json() }) : session.end();
+  const response = await fetch(`${API_URL}/me`, { headers: { Authorization: `Bearer ${token}` } });
+  return response.ok ? session.begin({ token, user: await response.json() }) : session.end();
 }
 
 /** The real app against the real API, with a browser's stand-ins for the device. */

@@ -15,7 +15,7 @@ import { validInput } from "./valid-calls.js";
 const world = await worldForFile();
 
 // One job is played from its posting to its rating. At each stage every account reads all that it
-// can and tries to join the chat, and all that reaches it, by reply or by socket, is kept.
+// can and tries to join the chat, and all that reaches it, by response or by socket, is kept.
 
 const CHAT_TEXT = "The gate code is 5512";
 const { nobody: _nobody, deleted: _deleted, ...cast } = await castEveryone(world);
@@ -24,19 +24,19 @@ const job = {};
 
 const witnesses = await Promise.all(
   Object.entries(cast).map(async ([name, person]) => {
-    return { name, person, socket: await openSocket(world, person), replies: [], knewAt: {} };
+    return { name, person, socket: await openSocket(world, person), responses: [], knewAt: {} };
   }),
 );
 
-async function lookAround({ person, socket, replies, knewAt }, stage) {
+async function lookAround({ person, socket, responses, knewAt }, stage) {
   const stagesSoFar = [null, ...Object.keys(knewAt), stage];
   const reads = ROWS.filter((row) => row.call.startsWith("GET") && stagesSoFar.includes(row.stage));
   for (const call of new Set(reads.map((row) => row.call))) {
     const { body } = await perform(world, person, call, validInput(call, job));
-    replies.push(Buffer.isBuffer(body) ? String(body) : body);
+    responses.push(Buffer.isBuffer(body) ? String(body) : body);
   }
   await socket.join(job.request);
-  knewAt[stage] = JSON.stringify([replies, socket.all(Boolean)]);
+  knewAt[stage] = JSON.stringify([responses, socket.all(Boolean)]);
 }
 
 async function afterward() {

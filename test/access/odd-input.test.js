@@ -52,10 +52,10 @@ const callerOf = ({ statuses }) => ["owner", "winner"].find((name) => statuses[n
 async function send(row, path, value) {
   const { cast, job } = await scenes.setFor(row);
   const input = replaced(fullInput(row.call, job), path, value);
-  const reply = await perform(world, cast[callerOf(row)], row.call, input);
+  const response = await perform(world, cast[callerOf(row)], row.call, input);
   // A job can be rated, cancelled or quoted only once, and the next call must get as far.
-  if (reply.status < 400) scenes.dropJob(row);
-  return reply;
+  if (response.status < 400) scenes.dropJob(row);
+  return response;
 }
 
 async function assertUnstorableRefused(row, path, validValue) {

@@ -93,7 +93,7 @@ test("several servers and the operator at once send one payout", async () => {
   await assertPayouts(provider, ["22500 in_transit"]);
 });
 
-for (const fault of ["fail", "lose_reply"]) {
+for (const fault of ["fail", "lose_response"]) {
   test(`a payout that meets "${fault}" keeps its entries, and is sent again under its ref`, async () => {
     const job = await payableJob();
     faults.add("payOut", fault);

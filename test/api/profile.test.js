@@ -12,13 +12,13 @@ test("a role is chosen once, even by two phones at the same moment", async () =>
   const profiles = [(await world.trucker()).profile, (await world.provider()).profile];
   const newcomer = await world.newcomer();
 
-  const replies = await Promise.all(
+  const responses = await Promise.all(
     profiles.map((body) => newcomer.send("PUT", "/me/profile", body)),
   );
 
-  assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 409]);
+  assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 409]);
   const { role, provider } = await newcomer.get("/me");
-  assert.equal(role, replies.find(({ status }) => status === 200).body.role);
+  assert.equal(role, responses.find(({ status }) => status === 200).body.role);
   assert.equal(provider !== null, role === "provider");
 });
 
@@ -104,8 +104,8 @@ test("a bad field is named, and nothing is saved", async () => {
     ["base_lat", 91],
   ]) {
     const body = { ...provider.profile, alerts_enabled: false, [field]: value };
-    const reply = await provider.send("PUT", "/me/profile", body);
-    assert.deepEqual([reply.status, Object.keys(reply.body.error.fields)], [422, [field]]);
+    const response = await provider.send("PUT", "/me/profile", body);
+    assert.deepEqual([response.status, Object.keys(response.body.error.fields)], [422, [field]]);
   }
   assert.deepEqual(await provider.get("/me"), before);
 });

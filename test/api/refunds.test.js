@@ -105,9 +105,10 @@ test("sending a refund again, even at once, refunds once", async () => {
   const job = await paidJob(world);
   const id = randomUUID();
 
-  const replies = await Promise.all([1, 2, 3].map(() => giveRefund(job, 25_000, { id })));
+  const responses = await Promise.all([1, 2, 3].map(() => giveRefund(job, 25_000, { id })));
 
-  for (const reply of replies) assert.deepEqual(reply, await giveRefund(job, 25_000, { id }));
+  for (const response of responses)
+    assert.deepEqual(response, await giveRefund(job, 25_000, { id }));
   await assert.rejects(giveRefund(job, 100, { id }), { status: 409, code: "already_saved" });
   await assert.rejects(giveRefund(await paidJob(world), 25_000, { id }), { status: 404 });
   assert.deepEqual(
@@ -128,7 +129,7 @@ test("refunds that race never return more than was captured", async () => {
   assert.deepEqual([await returned(job), await balanceOf(job)], [[20_000], 4500]);
 });
 
-for (const fault of ["fail", "lose_reply", "pending"]) {
+for (const fault of ["fail", "lose_response", "pending"]) {
   test(`a refund that meets "${fault}" counts as given, and the sweep finishes it once`, async () => {
     const job = await paidJob(world);
     faults.add("refund", fault);

@@ -60,24 +60,24 @@ test("an address that cannot take a code is refused by name, and nothing is sent
     [{ email: "dana\0@example.com" }, "email", /email address/],
     [{ phone: newPhone(), code: "" }, "code", /six digits/],
   ]) {
-    const reply = await stranger.send("POST", "/auth/sign-in", body);
-    assert.equal(reply.status, 422);
-    assert.match(reply.body.error.fields[field], message);
+    const response = await stranger.send("POST", "/auth/sign-in", body);
+    assert.equal(response.status, 422);
+    assert.match(response.body.error.fields[field], message);
   }
   assert.equal(world.outbox.messages.length, sent);
 });
 
-test("replies are the same whether or not the address has an account", async () => {
-  async function repliesTo(phone) {
-    const replies = [];
+test("responses are the same whether or not the address has an account", async () => {
+  async function responsesTo(phone) {
+    const responses = [];
     for (const body of [{ phone, code: "123456" }, { phone }]) {
-      const { status, body: reply } = await stranger.send("POST", "/auth/sign-in", body);
-      replies.push([status, JSON.stringify(reply).replace(phone, "")]);
+      const { status, body: response } = await stranger.send("POST", "/auth/sign-in", body);
+      responses.push([status, JSON.stringify(response).replace(phone, "")]);
     }
-    return replies;
+    return responses;
   }
-  const toMember = await repliesTo((await world.trucker()).phone);
-  assert.deepEqual(toMember, await repliesTo(newPhone()));
+  const toMember = await responsesTo((await world.trucker()).phone);
+  assert.deepEqual(toMember, await responsesTo(newPhone()));
   assert.equal(toMember[1][0], 202);
 });
 
@@ -86,13 +86,13 @@ test("a code works once, even when it is sent ten times at once", async () => {
   const code = await codeFor(contact);
   const spaced = `${code.slice(0, 3)} ${code.slice(3)}`;
 
-  const replies = await Promise.all(
+  const responses = await Promise.all(
     Array.from({ length: 10 }, () =>
       stranger.send("POST", "/auth/sign-in", { ...contact, code: spaced }),
     ),
   );
 
-  assert.deepEqual(replies.map(({ status }) => status).sort(), [200, ...Array(9).fill(422)]);
+  assert.deepEqual(responses.map(({ status }) => status).sort(), [200, ...Array(9).fill(422)]);
 });
 
 test("a code is good for ten minutes, and only for its own address", async () => {

@@ -37,7 +37,7 @@ test.each([null, false])("NetInfo saying %s means nothing while our API answers"
 
 test.each([
   ["never answers", silent],
-  ["stalls within its reply", stallsInBody],
+  ["stalls within its response", stallsInBody],
   ["returns a partial body on abort", fetchPartialBody],
 ])("a link that %s times out after 15 seconds, then counts as offline", async (_name, behave) => {
   link.mockImplementation(behave);

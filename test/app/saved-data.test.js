@@ -9,7 +9,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-test("the saved cache keeps the newest replies that fit", async () => {
+test("the saved cache keeps the newest responses that fit", async () => {
   const { queryClient } = await openQueryCache(AsyncStorage, "dana");
   for (let age = 0; age < 300; age++) {
     queryClient.setQueryData([age], "x".repeat(10_000), { updatedAt: Date.now() - age });

@@ -6,7 +6,7 @@ import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { postRequest, sendQuote } from "#test/support/requests";
 import { startWorld } from "#test/support/world";
 
-import { detailPath, fillCard, loseReply, payPath, saveCard } from "./support/checkout.js";
+import { detailPath, fillCard, loseResponse, payPath, saveCard } from "./support/checkout.js";
 import { test as base, expect } from "./support/fixtures.js";
 
 const logLines = [];
@@ -63,7 +63,7 @@ test("cards are checked, added, selected and removed in Settings", async ({ worl
   await phone.tapOn("Add a card");
   await expect(phone.field("Card number")).toHaveValue("3782 822463 10006");
   await fillCard(phone, TEST_CARDS.visa);
-  await phone.route("**/api/payment-methods", loseReply, { times: 1 });
+  await phone.route("**/api/payment-methods", loseResponse, { times: 1 });
   await phone.tapOn("Save card");
   await phone.sees("No connection.");
   await phone.tapOn("Save card");

@@ -36,7 +36,7 @@ test("a provider refunds part of a job, and the trucker's receipt shows it", asy
   await provider.tapOn("Refund $250.00");
   await expect(provider.getByRole("dialog").getByText(/No money moved/)).toBeVisible();
 
-  // The second try goes through, but its reply never reaches the phone.
+  // The second try goes through, but its response never reaches the phone.
   await provider.route("**/refunds", (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });

@@ -5,7 +5,7 @@ import { chargesOf, sweepAfter } from "#test/support/books";
 import { advanceTo, bookJob, proposeExtra } from "#test/support/jobs";
 import { reread } from "#test/support/requests";
 
-import { answerBank, detailPath, loseReply, saveCard } from "./support/checkout.js";
+import { answerBank, detailPath, loseResponse, saveCard } from "./support/checkout.js";
 import { expect, test } from "./support/fixtures.js";
 
 test("only the extra that the trucker approves is charged", async ({ world, openPhone }) => {
@@ -14,8 +14,8 @@ test("only the extra that the trucker approves is charged", async ({ world, open
   const shop = await openPhone(job.provider, detailPath(job));
   const phone = await openPhone(job.trucker, detailPath(job));
 
-  await test.step("proposed once, though its reply is lost and it is sent again", async () => {
-    await shop.route("**/extras", loseReply, { times: 1 });
+  await test.step("proposed once, though its response is lost and it is sent again", async () => {
+    await shop.route("**/extras", loseResponse, { times: 1 });
     await shop.tapOn("Add extra work");
     await shop.enter("What needs doing", "Replace torn mud flap");
     await shop.enter("Amount, tax included", "$48");

@@ -50,7 +50,7 @@ test("after the processor times out, a retry leaves one hold", async ({ world, o
   const job = await quotedJob(world);
   const phone = await openPhone(job.trucker, payPath(job));
 
-  world.processor.faults.add("authorize", "lose_reply");
+  world.processor.faults.add("authorize", "lose_response");
   await phone.tapOn(CONFIRM);
   await phone.sees("Not charged, try again");
   expect(await statusOf(job)).toBe("open");

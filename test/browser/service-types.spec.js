@@ -96,8 +96,8 @@ async function quoteByLines(phone, { summary, fact, lines, warning }) {
   await phone.sees("Quote sent");
 }
 
-const answeringTypesWith = (reply) => ({
-  prepare: (page) => page.route("**/service-types?*", (route) => route.fulfill(reply)),
+const answeringTypesWith = (response) => ({
+  prepare: (page) => page.route("**/service-types?*", (route) => route.fulfill(response)),
 });
 
 test("each of the six types goes from answers to an itemized quote", async ({

@@ -128,7 +128,7 @@ test("a broken keychain leads to Welcome, and signing in still works", async ({
   await expect(phone).toHaveURL("/welcome");
 
   const signedIn = phone.waitForResponse(
-    (reply) => reply.url().endsWith("/auth/sign-in") && reply.status() === 200,
+    (response) => response.url().endsWith("/auth/sign-in") && response.status() === 200,
   );
   await signInByCode(phone, world, trucker.phone);
   await expect(phone).toHaveURL("/home");

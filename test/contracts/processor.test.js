@@ -88,7 +88,7 @@ describe("holds", () => {
     assert.equal(new Set(charges.map(({ txnId }) => txnId)).size, 1);
   });
 
-  test("a hold whose reply was lost is found and voided by its ref alone", async () => {
+  test("a hold whose response was lost is found and voided by its ref alone", async () => {
     const { ref, txnId } = await newHold();
 
     assert.equal((await lookup({ ref })).txnId, txnId);

@@ -105,7 +105,7 @@ const killInWrite = (table, cause) =>
     await rig.kill();
   });
 
-/** Resolves, once `method` is called, to that call: `act` carries it out and `answer` replies. */
+/** Resolves, once `method` is called, to that call: `act` carries it out and `answer` responds. */
 const intercept = (method) =>
   new Promise((reached) =>
     faults.add(method, (act) => new Promise((answer) => reached({ act, answer }))),

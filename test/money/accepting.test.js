@@ -142,7 +142,7 @@ test("a repeat that the processor turns away does not spoil the first call", asy
   assert.deepEqual(await chargesOf(world, job.request), ["authorized 25000"]);
 });
 
-for (const fault of ["lose_reply", "pending"]) {
+for (const fault of ["lose_response", "pending"]) {
   test(`after ${fault} on a hold that was placed, the retry leaves one live hold`, async () => {
     const job = await quotedJob(world);
     faults.add("authorize", fault);
@@ -178,7 +178,7 @@ test("a hold that never appears is forgotten after a day, but one that may exist
   const [neverPlaced, placed] = [await quotedJob(world), await quotedJob(world)];
   faults.add("authorize", "fail");
   await assert.rejects(accept(neverPlaced), NOT_CHARGED);
-  faults.add("authorize", "lose_reply");
+  faults.add("authorize", "lose_response");
   faults.add("void", "fail", Infinity);
   await assert.rejects(accept(placed), NOT_CHARGED);
   await sweepAfter(world, 2 * DAY);

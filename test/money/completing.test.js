@@ -32,7 +32,7 @@ async function unpaidJob() {
   return job;
 }
 
-test("the three steps reach the trucker, and Complete's reply already says paid", async () => {
+test("the three steps reach the trucker, and Complete's response already says paid", async () => {
   const job = await bookJob(world);
   const request = await advanceTo(job, "completed");
 
@@ -108,7 +108,7 @@ test("Complete twice, a capture call and the sweep at once capture and credit on
 
 const UNSURE_ANSWERS = {
   "never arrives": "fail",
-  "loses its reply": "lose_reply",
+  "loses its response": "lose_response",
   "is pending": "pending",
   "is not found": async () => ({ state: "not_found" }),
 };

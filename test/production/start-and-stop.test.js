@@ -58,10 +58,10 @@ test("SIGTERM lets a call under way finish, takes no new one, and exits cleanly"
 
   const exited = server.kill("SIGTERM");
   await server.logged("draining");
-  const [reply] = await once(call.end(JSON.stringify({ phone: "563-555-0142" })), "response");
-  reply.resume();
+  const [response] = await once(call.end(JSON.stringify({ phone: "563-555-0142" })), "response");
+  response.resume();
 
-  assert.equal(reply.statusCode, 202);
+  assert.equal(response.statusCode, 202);
   await assert.rejects(fetch(`${server.apiUrl}/health`));
   assert.equal(await exited, 0);
 });

@@ -9,7 +9,7 @@ import { startStack } from "@fourways/dev/stack";
 
 import { createTestDatabase } from "./database.js";
 import { peopleOf } from "./people.js";
-import { checkReply } from "./reply-check.js";
+import { checkResponse } from "./response-check.js";
 
 /** The dev stack on a database of its own, with ways to make people and to let time pass. */
 export async function startWorld({ database, ...options } = {}) {
@@ -17,7 +17,7 @@ export async function startWorld({ database, ...options } = {}) {
   const photoDir = await mkdtemp(path.join(os.tmpdir(), "fourways-photos-"));
   const stack = await startStack({ databaseUrl: database.url, photoDir, ...options });
   const { context } = stack;
-  const client = (token) => createClient(stack.apiUrl, token, checkReply);
+  const client = (token) => createClient(stack.apiUrl, token, checkResponse);
 
   return {
     ...stack,

@@ -1,7 +1,5 @@
 import pg from "pg";
 
-import { runTransaction } from "./transaction.js";
-
 export { default as sql, empty } from "sql-template-tag";
 
 const { builtins } = pg.types;
@@ -20,18 +18,39 @@ function nameStatement({ text, values }) {
   return { name: statementNames.get(text), text, values };
 }
 
-function createQueryMethods({ query, enqueue = query }) {
+function createQueryMethods(query) {
   return {
     all: async (statement) => (await query(nameStatement(statement))).rows,
     first: async (statement) => (await query(nameStatement(statement))).rows[0],
     /** Resolves to the number of rows changed. */
     run: async (statement) => (await query(nameStatement(statement))).rowCount,
-    /**
-     * For a write whose result is not needed. In a transaction it resolves at once and shares the
-     * round trip of the next statement, or of the commit, which rejects if this one failed.
-     */
-    enqueue: async (statement) => void (await enqueue(nameStatement(statement))),
   };
+}
+
+async function runTransaction(pool, operation) {
+  const client = await pool.connect();
+  let isOpen = true;
+  function query(statement) {
+    // A released client may already be inside another caller's transaction.
+    if (!isOpen) throw new Error(`Statement issued after its transaction ended: ${statement.text}`);
+    return client.query(statement);
+  }
+
+  try {
+    await client.query("begin");
+    const result = await operation(createQueryMethods(query));
+    isOpen = false;
+    // PostgreSQL turns COMMIT into ROLLBACK if `operation` caught a statement's error.
+    const { command } = await client.query("commit");
+    if (command !== "COMMIT")
+      throw new Error(`COMMIT of a failed transaction returned ${command}.`);
+    client.release();
+    return result;
+  } catch (error) {
+    isOpen = false;
+    await client.query("rollback").then(() => client.release(), client.release);
+    throw error;
+  }
 }
 
 export function openDatabase({ url, log, poolSize = 10, statementTimeout = 10_000 }) {
@@ -39,7 +58,6 @@ export function openDatabase({ url, log, poolSize = 10, statementTimeout = 10_00
     connectionString: url,
     types,
     max: poolSize,
-    pipeline: true,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
     statement_timeout: statementTimeout,
@@ -49,19 +67,15 @@ export function openDatabase({ url, log, poolSize = 10, statementTimeout = 10_00
   pool.on("connect", (client) => client.on("error", logDisconnect));
   pool.on("error", () => {});
 
-  const attemptTransaction = (operation) =>
-    runTransaction(pool, (connection) => operation(createQueryMethods(connection)));
-
   return {
-    ...createQueryMethods({ query: (statement) => pool.query(statement) }),
+    ...createQueryMethods((statement) => pool.query(statement)),
     /**
-     * Statements execute in call order, so those in one `Promise.all` share a round trip and each
-     * still sees the effects and locks of those before it. A deadlock is retried once, so
-     * `operation` must have no effect outside the database.
+     * `operation` awaits each statement before it issues the next. A deadlock is retried once, so
+     * it must have no effect outside the database.
      */
     transaction: (operation) =>
-      attemptTransaction(operation).catch((error) =>
-        error.code === DEADLOCK ? attemptTransaction(operation) : Promise.reject(error),
+      runTransaction(pool, operation).catch((error) =>
+        error.code === DEADLOCK ? runTransaction(pool, operation) : Promise.reject(error),
       ),
     close: () => pool.end(),
   };

@@ -1,5 +1,5 @@
 import { sql } from "./database.js";
-import { Refusal } from "./errors.js";
+import { ApiError } from "./errors.js";
 
 export const healthRoutes = [
   {
@@ -18,7 +18,7 @@ export const healthRoutes = [
     status: 204,
     async handle({ db }) {
       await db.run(sql`select 1`).catch(() => {
-        throw new Refusal(503, "not_ready", "The database is not answering.");
+        throw new ApiError(503, "not_ready", "The database is not answering.");
       });
     },
   },

@@ -5,7 +5,7 @@ import { id } from "@fourways/domain/schemas/fields";
 import express from "express";
 import helmet from "helmet";
 
-import { invalid, notFound, Refusal, tooLarge, unauthenticated, wrongRole } from "./errors.js";
+import { invalid, notFound, ApiError, tooLarge, unauthenticated, wrongRole } from "./errors.js";
 import { logCalls } from "./logging.js";
 import { createNetworkRateLimit, createRateLimit } from "./rate-limits.js";
 import { validate, validateQuery } from "./validate.js";
@@ -20,8 +20,8 @@ const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
  *   method, path, summary
  *   access   "anyone", "signed_in" (no role needed yet), "either_role", "trucker" or "provider"
  *   body, query   zod schemas, where it takes them
- *   reply    the zod schema of its JSON reply, for the OpenAPI document and the tests
- *   replyType   in its place, the media type of a reply that is not JSON
+ *   response    the zod schema of its JSON response, for the OpenAPI document and the tests
+ *   responseType   in its place, the media type of a response that is not JSON
  *   status   200 unless given; `otherStatus` is one that `handle` may set instead
  *   limit    `{ points, seconds }` for each account, where a call is costly
  *   handle(context, { user, params, body, query, req, res })
@@ -58,8 +58,8 @@ export function createHttpApp(context, { routes, authenticate }) {
     const query = route.query && validateQuery(route.query, req.query);
 
     res.status(route.status ?? 200).setHeader("Cache-Control", "no-store");
-    const reply = await route.handle(context, { user, params, body, query, req, res });
-    if (reply !== undefined) res.json(reply);
+    const response = await route.handle(context, { user, params, body, query, req, res });
+    if (response !== undefined) res.json(response);
     else if (!res.headersSent) res.status(204).end();
   };
 
@@ -88,8 +88,8 @@ function readParams(params) {
   return { ...params, id: data };
 }
 
-function asRefusal(error) {
-  if (error instanceof Refusal) return error;
+function toApiError(error) {
+  if (error instanceof ApiError) return error;
   if (error instanceof URIError) return notFound("address");
   // Express's body parser marks the caller's own mistakes with `expose`.
   if (!error.expose) return null;
@@ -98,12 +98,12 @@ function asRefusal(error) {
 }
 
 const answerError = (log) => (error, req, res, _next) => {
-  const refusal = asRefusal(error);
+  const refusal = toApiError(error);
   if (!refusal) log.error({ req_id: req.id, err: error }, "call failed");
   if (res.headersSent) return res.destroy();
 
   const { status, code, message, details } =
-    refusal ?? new Refusal(500, "internal", "Something went wrong on our end. Try again.");
+    refusal ?? new ApiError(500, "internal", "Something went wrong on our end. Try again.");
   if (details.retry_after) res.setHeader("Retry-After", details.retry_after);
   res
     .status(status)

@@ -1,6 +1,6 @@
 import { id } from "@fourways/domain/schemas/fields";
 
-import { invalid, Refusal, unauthenticated } from "./errors.js";
+import { invalid, ApiError, unauthenticated } from "./errors.js";
 import { createRateLimit } from "./rate-limits.js";
 import { SIGNED_OUT, TOO_FAST } from "./socket-connection.js";
 import { validate } from "./validate.js";
@@ -35,10 +35,10 @@ export function createFrameHandler(context, { socketEvents, authenticate }) {
     await event.handle(context, { user, body, connection });
   }
 
-  function asRefusal(err) {
-    if (err instanceof Refusal) return err;
+  function toApiError(err) {
+    if (err instanceof ApiError) return err;
     context.log.error({ err }, "frame failed");
-    return new Refusal(500, "internal", "Something went wrong on our end. Try again.");
+    return new ApiError(500, "internal", "Something went wrong on our end. Try again.");
   }
 
   return async (connection, data) => {
@@ -46,7 +46,7 @@ export function createFrameHandler(context, { socketEvents, authenticate }) {
     try {
       await serve(connection, frame);
     } catch (error) {
-      const { status, code, message, details } = asRefusal(error);
+      const { status, code, message, details } = toApiError(error);
       connection.send({
         type: "error",
         id: id.safeParse(frame.id).data,

@@ -5,7 +5,7 @@ import { MAX_JSON_BYTES } from "@fourways/domain/limits";
 import { SECOND } from "@fourways/domain/time";
 import { WebSocketServer } from "ws";
 
-import { notFound, Refusal, tooMany, unauthenticated } from "./errors.js";
+import { notFound, ApiError, tooMany, unauthenticated } from "./errors.js";
 import { createNetworkRateLimit } from "./rate-limits.js";
 import { Connection, RECONNECT, SIGNED_OUT } from "./socket-connection.js";
 import { createFrameHandler } from "./socket-frames.js";
@@ -72,7 +72,7 @@ export function attachSocket(server, context, { socketEvents, authenticate }) {
   }
 
   function refuse(stream, err) {
-    if (!(err instanceof Refusal)) context.log.error({ err }, "socket upgrade failed");
+    if (!(err instanceof ApiError)) context.log.error({ err }, "socket upgrade failed");
     const status = err.status ?? 503;
     const head = [`HTTP/1.1 ${status} ${STATUS_CODES[status]}`, "Connection: close"];
     if (err.details?.retry_after) head.push(`Retry-After: ${err.details.retry_after}`);

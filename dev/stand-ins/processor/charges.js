@@ -52,7 +52,7 @@ export function createCharges({ db, clock, pagesUrl }, cards) {
             ${after(clock.now(), HOLD_LASTS)})
           on conflict do nothing`,
       );
-      if (card?.behavior === "lose_reply") throw new Error("This test card loses the reply.");
+      if (card?.behavior === "lose_response") throw new Error("This test card loses the response.");
       return charge;
     },
 

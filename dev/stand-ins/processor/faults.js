@@ -4,8 +4,8 @@ const unreachable = () => Promise.reject(new Error("The stand-in processor was t
 const FAULTS = {
   /** The call never arrives. */
   fail: unreachable,
-  /** The call takes effect, and its reply is lost. */
-  lose_reply: (act) => act().then(unreachable),
+  /** The call takes effect, and its response is lost. */
+  lose_response: (act) => act().then(unreachable),
   /** The call takes effect, and is never answered. */
   hang: (act) => act().then(() => new Promise(() => {})),
   /** The call takes effect, and is answered with `pending`. */

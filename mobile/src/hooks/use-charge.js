@@ -34,9 +34,9 @@ export function useCharge(request, send) {
   const queryClient = useQueryClient();
 
   const attempt = useRequestMutation(request.id, async () => {
-    const reply = await withBankChecks(browser, send);
+    const response = await withBankChecks(browser, send);
     buzz();
-    return reply;
+    return response;
   });
 
   const isInDoubt = attempt.isError && leavesDoubt(attempt.error);

@@ -34,7 +34,7 @@ export function useFinalPhoto(request) {
     writeFormDraft(key);
     ports.camera.discard(unsent.file);
   }
-  // The request is the judge, because the reply to an upload that worked can be lost.
+  // The request is the judge, because the response to an upload that worked can be lost.
   const onSent = useEffectEvent(dropUnsent);
   useEffect(() => {
     if (sent) onSent();

@@ -24,7 +24,7 @@ export function useQuoteForm({ request, presets, lastQuote }) {
   });
   const forgetDraft = useFormDraft(`quote/${request.id}/${request.quotes.length}`, form);
 
-  // Every try carries the same id, so a lost reply cannot make a second quote.
+  // Every try carries the same id, so a lost response cannot make a second quote.
   const [id] = useState(randomUUID);
   const send = useSendQuote(request.id);
   const submit = form.handleSubmit((offer) =>

@@ -61,13 +61,13 @@ export async function refreshRequest(queryClient, id, response) {
 
 /**
  * A write that changes request `id`, pending until the screen shows the change. A failure refreshes
- * the request too, since a write whose reply was lost may still have happened.
+ * the request too, since a write whose response was lost may still have happened.
  */
 export function useRequestMutation(id, mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (reply) => refreshRequest(queryClient, id, reply?.id === id && reply),
+    onSuccess: (response) => refreshRequest(queryClient, id, response?.id === id && response),
     onError: () => void refreshRequest(queryClient, id),
   });
 }

@@ -45,15 +45,15 @@ async function fetchText(url, { timeout, signal, ...request }) {
 
 /** A proxy's error page and a truck stop's Wi-Fi login are not answers, whatever their status. */
 function readAnswer({ status, text }) {
-  if (status === 204) return { status, reply: null };
-  let reply;
+  if (status === 204) return { status, data: null };
+  let data;
   try {
-    reply = JSON.parse(text);
+    data = JSON.parse(text);
   } catch {
     throw noAnswer("unavailable");
   }
-  if (status >= 300 && !reply?.error?.message) throw noAnswer("unavailable");
-  return { status, reply };
+  if (status >= 300 && !data?.error?.message) throw noAnswer("unavailable");
+  return { status, data };
 }
 
 export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
@@ -94,7 +94,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
     const search = given.length > 0 ? `?${new URLSearchParams(given)}` : "";
     const isForm = body instanceof FormData;
 
-    const { status, reply } = await exchange(path + search, {
+    const { status, data } = await exchange(path + search, {
       method,
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
@@ -108,9 +108,9 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
       throw error;
     });
 
-    if (status < 300) return reply;
+    if (status < 300) return data;
     if (status === 401 && token && token === getToken()) onUnauthorized();
-    throw new ApiError(status, reply.error);
+    throw new ApiError(status, data.error);
   }
 
   return {

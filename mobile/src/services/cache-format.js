@@ -20,7 +20,7 @@ const atRest = (query) => ({
   },
 });
 
-/** react-query's cache as text of a bounded size. The most recent replies get the room. */
+/** react-query's cache as text of a bounded size. The most recent responses get the room. */
 export function packCache({ clientState, ...stamp }) {
   let room = MAX_CHARACTERS;
   const queries = clientState.queries

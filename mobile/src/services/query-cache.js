@@ -10,7 +10,7 @@ import { useConnection } from "#src/state/connection";
 
 import { packCache, unpackCache } from "./cache-format.js";
 
-// Raise this when a screen starts to rely on something that earlier replies lacked.
+// Raise this when a screen starts to rely on something that earlier responses lacked.
 const FORMAT = "1";
 const KEPT_FOR = 7 * DAY;
 
@@ -28,7 +28,7 @@ export const createQueryClient = () =>
         networkMode: "always",
         refetchOnReconnect: true,
         retry: isWorthRetrying,
-        // Long enough that the parts of one screen share a reply.
+        // Long enough that the parts of one screen share a response.
         staleTime: 2 * SECOND,
         gcTime: KEPT_FOR,
       },

@@ -52,7 +52,7 @@ export function createSession({ tokenStore, storage, camera, files }) {
       await open(signIn);
     },
     async updateUser(user) {
-      // A reply can arrive after its account has signed out.
+      // A response can arrive after its account has signed out.
       if (user.id !== useSession.getState().user?.id) return;
       useSession.setState({ user });
       await saved.saveUser(user);

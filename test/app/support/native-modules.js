@@ -28,7 +28,7 @@ provideThrough(jest.requireMock("expo-modules-core"), "requireNativeModule");
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Replies from the real API arrive when they will, as on a phone, and not inside an act().
+// Responses from the real API arrive when they will, as on a phone, and not inside an act().
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });

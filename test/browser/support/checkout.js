@@ -23,8 +23,8 @@ export async function answerBank(phone, answer) {
   await phone.tapOn("Done");
 }
 
-/** A route handler: the call reaches the server, and its reply never reaches the phone. */
-export async function loseReply(route) {
+/** A route handler: the call reaches the server, and its response never reaches the phone. */
+export async function loseResponse(route) {
   await route.fetch();
   await route.abort();
 }

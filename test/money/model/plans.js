@@ -3,7 +3,7 @@ import fc from "fast-check";
 const fault = fc.option(
   fc.record({
     on: fc.constantFrom("holding", "settling"),
-    kind: fc.constantFrom("fail", "lose_reply", "pending", "late"),
+    kind: fc.constantFrom("fail", "lose_response", "pending", "late"),
   }),
   { freq: 2 },
 );

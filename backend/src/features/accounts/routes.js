@@ -10,7 +10,7 @@ import { openChannels } from "#src/platform/messengers";
 
 import { findAccount } from "./account-sql.js";
 import { deleteAccount, previewDeletion } from "./delete-account.js";
-import { accountReply, configReply, deletionReply, signInReply } from "./replies.js";
+import { accountResponse, configResponse, deletionResponse, signInResponse } from "./responses.js";
 import { saveProfile } from "./save-profile.js";
 import { updatePushToken } from "./session-sql.js";
 import { signOut } from "./sessions.js";
@@ -18,7 +18,7 @@ import { redeemCode, sendCode } from "./sign-in.js";
 
 const profileChange = {
   method: "put",
-  reply: accountReply,
+  response: accountResponse,
   handle: (context, { user, body }) => saveProfile(context, user, body),
 };
 
@@ -28,7 +28,7 @@ export const routes = [
     path: "/config",
     summary: "How to sign in to this installation, and how to reach its operator",
     access: "anyone",
-    reply: configReply,
+    response: configResponse,
     handle: (context) => ({
       sign_in_channels: openChannels(context),
       support_contact: context.config.supportContact,
@@ -40,7 +40,7 @@ export const routes = [
     summary: "Send a code to a phone or an email address, or trade that code for a token",
     access: "anyone",
     body: signInSchema,
-    reply: signInReply,
+    response: signInResponse,
     otherStatus: 202,
     async handle(context, { body, req, res }) {
       const channel = body.phone ? "phone" : "email";
@@ -65,7 +65,7 @@ export const routes = [
     path: "/me",
     summary: "The signed-in account",
     access: "signed_in",
-    reply: accountReply,
+    response: accountResponse,
     handle: ({ db }, { user }) => findAccount(db, user.id),
   },
   {
@@ -105,7 +105,7 @@ export const routes = [
     path: "/me/deletion",
     summary: "What deleting the account would end, and what it would leave unsettled",
     access: "signed_in",
-    reply: deletionReply,
+    response: deletionResponse,
     handle: (context, { user }) => previewDeletion(context, user),
   },
   {

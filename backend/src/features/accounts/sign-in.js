@@ -4,7 +4,7 @@ import { CODE_LENGTH, CODE_MINUTES } from "@fourways/domain/schemas/accounts";
 import { after, MINUTE } from "@fourways/domain/time";
 
 import { transact } from "#src/platform/context";
-import { invalid, Refusal } from "#src/platform/errors";
+import { invalid, ApiError } from "#src/platform/errors";
 import { openChannels, sendTo } from "#src/platform/messengers";
 
 import { findAccount, findOrCreateUser } from "./account-sql.js";
@@ -22,7 +22,7 @@ const CHANNEL_CLOSED = {
 const WRONG_CODE = "That code isn't right. Use the newest one.";
 const DEAD_CODE = "That code no longer works. Send a new one.";
 
-/** Never looks at accounts, so neither its reply nor its timing can tell who has one. */
+/** Never looks at accounts, so neither its response nor its timing can tell who has one. */
 export async function sendCode(context, identity, ip) {
   const { channel, address } = identity;
   if (!openChannels(context).includes(channel)) {
@@ -41,7 +41,7 @@ export async function sendCode(context, identity, ip) {
     text: `Your Fourways code is ${code}. It works for ${CODE_MINUTES} minutes. Don't share it with anyone.`,
   }).catch((err) => {
     context.log.error({ err, channel }, "sign-in code not sent");
-    throw new Refusal(
+    throw new ApiError(
       503,
       "not_sent",
       "We couldn't send the code. Check what you typed and try again.",

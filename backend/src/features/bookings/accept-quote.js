@@ -3,7 +3,7 @@ import { formatMoney } from "@fourways/domain/money";
 
 import { findQuote } from "#src/features/quotes/quote-sql";
 import { closePendingQuotes, closeQuote } from "#src/features/quotes/quote-state";
-import { moveRequest, notInThisState } from "#src/features/requests/request-state";
+import { transitionRequest, notInThisState } from "#src/features/requests/request-state";
 import { conflict, notFound } from "#src/platform/errors";
 
 import { authorsOf, nameOfJob, tell } from "./announce.js";
@@ -31,14 +31,12 @@ async function priceOfQuote(tx, request, quoteId) {
 
 async function assignJob(tx, request, quoteId) {
   assertOpen(tx, request);
-  const [quote, declinedQuotes] = await Promise.all([
-    closeQuote(tx, request, quoteId, "accepted"),
-    closePendingQuotes(tx, request, "declined"),
-  ]);
+  const quote = await closeQuote(tx, request, quoteId, "accepted");
+  const declinedQuotes = await closePendingQuotes(tx, request, "declined");
   if (!quote) throw quoteWithdrawn();
 
   const now = tx.clock.now();
-  await moveRequest(tx, request, "accept", {
+  await transitionRequest(tx, request, "accept", {
     provider_id: quote.provider_id,
     accepted_quote_id: quote.id,
     promised_at: promisedArrival(request, quote, now),

@@ -2,8 +2,8 @@ import { stepTo } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 
 import { findCharged } from "#src/features/payments/payment-sql";
-import { movePaymentsOf, totalOf } from "#src/features/payments/payment-state";
-import { lockOwnRequest, moveRequest } from "#src/features/requests/request-state";
+import { transitionRequestPayments, totalOf } from "#src/features/payments/payment-state";
+import { lockOwnRequest, transitionRequest } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 
 import { tell } from "./announce.js";
@@ -23,7 +23,7 @@ export async function advanceJob(context, provider, requestId, status) {
     if (step === "complete") return completeJob(tx, request, step);
 
     if (request.status !== status) {
-      await moveRequest(tx, request, step);
+      await transitionRequest(tx, request, step);
       await tell(tx, request, [request.trucker_id], NEWS_OF_STEP[step]);
     }
     return [];
@@ -37,12 +37,11 @@ export async function completeJob(tx, request, action) {
     return (await findCharged(tx.db, request.id)).filter(({ state }) => state === "capturing");
   }
 
-  await moveRequest(tx, request, action);
-  const [lapsedExtraCount, capturing] = await Promise.all([
-    updateExtrasOf(tx.db, request.id, "pending", "lapsed"),
-    movePaymentsOf(tx, request, "capturing"),
-  ]);
-  const abandoned = lapsedExtraCount > 0 ? await movePaymentsOf(tx, request, "abandoned") : [];
+  await transitionRequest(tx, request, action);
+  const lapsedExtraCount = await updateExtrasOf(tx.db, request.id, "pending", "lapsed");
+  const capturing = await transitionRequestPayments(tx, request, "capturing");
+  const abandoned =
+    lapsedExtraCount > 0 ? await transitionRequestPayments(tx, request, "abandoned") : [];
 
   await tell(tx, request, [request.trucker_id], {
     title: "Job complete",

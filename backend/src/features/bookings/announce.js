@@ -1,10 +1,10 @@
 import { notify } from "#src/features/notifications/notify";
-import { partiesOf } from "#src/features/requests/request-state";
+import { getPartyIds } from "#src/features/requests/request-state";
 
 /** Has both parties' apps fetch a request again, when its money changed and its status did not. */
 export function announceChange({ events }, request) {
   const { id: request_id, status } = request;
-  events.publish(partiesOf(request), { type: "status", request_id, status });
+  events.publish(getPartyIds(request), { type: "status", request_id, status });
 }
 
 /** Sends `news`, a `{ title, body, urgent? }` about a request, to each of `userIds`. */

@@ -1,7 +1,7 @@
 import { formatMoney } from "@fourways/domain/money";
 
 import { findUndecidedAttempt } from "#src/features/payments/payment-sql";
-import { movePayment } from "#src/features/payments/payment-state";
+import { transitionPayment } from "#src/features/payments/payment-state";
 import { lockOwnRequest } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 import { conflict, notFound } from "#src/platform/errors";
@@ -36,7 +36,7 @@ export async function declineExtra(context, trucker, extraId) {
 
     await recordAnswer(tx, request, extraId, "declined");
     const approval = await findUndecidedAttempt(tx.db, item);
-    return approval && movePayment(tx, approval, "abandoned");
+    return approval && transitionPayment(tx, approval, "abandoned");
   });
   if (abandoned) await settlePayments(context, [abandoned]);
   return findExtra(context.db, extraId);

@@ -5,12 +5,12 @@ import { findCharged } from "#src/features/payments/payment-sql";
 import {
   checkLater,
   isCollected,
-  movePayment,
+  transitionPayment,
   stopChecking,
   totalOf,
 } from "#src/features/payments/payment-state";
 import { askAboutCharge, isReleased } from "#src/features/payments/processor";
-import { lockRequest, moveRequest } from "#src/features/requests/request-state";
+import { lockRequest, transitionRequest } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 
 import { announceChange, nameOfJob, tell } from "./announce.js";
@@ -41,10 +41,8 @@ export async function releaseUncollected(context, payment) {
 
 const recordCapture = (context, payment, charge) =>
   transact(context, async (tx) => {
-    const [request, captured] = await Promise.all([
-      lockRequest(tx, payment.request_id),
-      movePayment(tx, payment, "captured", charge),
-    ]);
+    const request = await lockRequest(tx, payment.request_id);
+    const captured = await transitionPayment(tx, payment, "captured", charge);
     if (!captured) return;
 
     await recordEarning(tx, {
@@ -57,7 +55,7 @@ const recordCapture = (context, payment, charge) =>
 
     const charged = await findCharged(tx.db, request.id);
     const isJobPaid = request.status === "completed" && charged.every(isCollected);
-    if (isJobPaid) await moveRequest(tx, request, "settle");
+    if (isJobPaid) await transitionRequest(tx, request, "settle");
     else announceChange(tx, request);
 
     // A callout fee that is collected at once is already in the news of the cancellation.
@@ -73,7 +71,7 @@ const recordCapture = (context, payment, charge) =>
 const recordFailure = (context, payment, charge) =>
   transact(context, async (tx) => {
     const request = await lockRequest(tx, payment.request_id);
-    const uncollected = await movePayment(tx, payment, "uncollected", charge);
+    const uncollected = await transitionPayment(tx, payment, "uncollected", charge);
     if (!uncollected) return null;
 
     const amount = formatMoney(payment.amount_cents);

@@ -1,6 +1,6 @@
 import { findCharged, findPayment, findUncollected } from "#src/features/payments/payment-sql";
-import { isCollected, movePayment } from "#src/features/payments/payment-state";
-import { declined, notCharged } from "#src/features/payments/refusals";
+import { isCollected, transitionPayment } from "#src/features/payments/payment-state";
+import { declined, notCharged } from "#src/features/payments/errors";
 import { notInThisState, readOwnRequest } from "#src/features/requests/request-state";
 
 import { placeHold } from "./place-hold.js";
@@ -38,8 +38,8 @@ async function payAgain(context, trucker, { kind, request_id, quote_id, extra_id
       return failed?.amount_cents ?? null;
     },
     async grant(tx, _request, hold) {
-      await movePayment(tx, await findUncollected(tx.db, item), "replaced");
-      return movePayment(tx, hold, "capturing");
+      await transitionPayment(tx, await findUncollected(tx.db, item), "replaced");
+      return transitionPayment(tx, hold, "capturing");
     },
   });
   if (!replacement) return;

@@ -1,9 +1,9 @@
 import { formatMoney } from "@fourways/domain/money";
 
 import { lowerToCalloutFee } from "#src/features/payments/payment-sql";
-import { movePayment, movePaymentsOf } from "#src/features/payments/payment-state";
+import { transitionPayment, transitionRequestPayments } from "#src/features/payments/payment-state";
 import { closePendingQuotes } from "#src/features/quotes/quote-state";
-import { moveRequest, partiesOf } from "#src/features/requests/request-state";
+import { transitionRequest, getPartyIds } from "#src/features/requests/request-state";
 
 import { authorsOf, nameOfJob, tell } from "./announce.js";
 import { updateExtrasOf } from "./extra-sql.js";
@@ -16,7 +16,7 @@ const NEWS_OF_ENDING = {
   call_off: { audience: theProvider, title: "The driver called off the job" },
   no_show: { audience: theProvider, title: "The driver reported a no-show" },
   back_out: { audience: theTrucker, title: "Your provider backed out" },
-  operator_cancel: { audience: partiesOf, title: "Support cancelled the job" },
+  operator_cancel: { audience: getPartyIds, title: "Support cancelled the job" },
 };
 
 /**
@@ -25,8 +25,8 @@ const NEWS_OF_ENDING = {
  * the sweep settles any that the caller does not.
  */
 export async function endRequest(tx, request, action, { feeCents = 0, note } = {}) {
-  await moveRequest(tx, request, action, { ending_note: note });
-  const attempts = await movePaymentsOf(tx, request, "abandoned");
+  await transitionRequest(tx, request, action, { ending_note: note });
+  const attempts = await transitionRequestPayments(tx, request, "abandoned");
   if (!request.provider_id) {
     await declineQuotes(tx, request);
     return attempts;
@@ -35,7 +35,7 @@ export async function endRequest(tx, request, action, { feeCents = 0, note } = {
   await updateExtrasOf(tx.db, request.id, "pending", "lapsed");
   await updateExtrasOf(tx.db, request.id, "approved", "voided");
   const fees = feeCents > 0 ? [await chargeCalloutFee(tx, request, feeCents)] : [];
-  const holds = await movePaymentsOf(tx, request, "voiding");
+  const holds = await transitionRequestPayments(tx, request, "voiding");
 
   const { audience, title } = NEWS_OF_ENDING[action];
   const cost = feeCents > 0 ? `The ${formatMoney(feeCents)} callout fee applies.` : "No charge.";
@@ -57,5 +57,5 @@ async function declineQuotes(tx, request) {
 
 async function chargeCalloutFee(tx, request, feeCents) {
   const hold = await lowerToCalloutFee(tx.db, request.id, feeCents);
-  return movePayment(tx, hold, "capturing");
+  return transitionPayment(tx, hold, "capturing");
 }

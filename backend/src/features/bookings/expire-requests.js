@@ -1,7 +1,7 @@
-import { movePaymentsOf } from "#src/features/payments/payment-state";
+import { transitionRequestPayments } from "#src/features/payments/payment-state";
 import { closePendingQuotes } from "#src/features/quotes/quote-state";
 import { lockLapsedRequests } from "#src/features/requests/request-sql";
-import { moveRequest } from "#src/features/requests/request-state";
+import { transitionRequest } from "#src/features/requests/request-state";
 import { drainInBatches } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
 
@@ -20,9 +20,9 @@ export const expireRequests = (context) =>
   );
 
 async function expire(tx, request) {
-  await moveRequest(tx, request, "expire", { updated_at: request.expires_at });
+  await transitionRequest(tx, request, "expire", { updated_at: request.expires_at });
   const quotes = await closePendingQuotes(tx, request, "expired");
-  await movePaymentsOf(tx, request, "abandoned");
+  await transitionRequestPayments(tx, request, "abandoned");
   await tell(tx, request, [request.trucker_id], {
     title: "Your request expired",
     body: `${request.service_label}. Post it again if you still need help.`,

@@ -1,6 +1,6 @@
 import { authorizeSchema, requestPaymentSchema } from "@fourways/domain/schemas/payments";
 
-import { paymentOutcomeReply } from "#src/features/payments/replies";
+import { paymentOutcomeResponse } from "#src/features/payments/responses";
 import { showRequest } from "#src/features/requests/views";
 
 import { acceptQuote } from "./accept-quote.js";
@@ -17,7 +17,7 @@ export const gatewayRoutes = [
     summary: "The same as accepting the quote",
     access: "trucker",
     body: authorizeSchema,
-    reply: paymentOutcomeReply,
+    response: paymentOutcomeResponse,
     async handle(context, { user, body }) {
       await acceptQuote(context, user, body.request_id, body.quote_id);
       return outcomeOf((await showRequest(context, user, body.request_id)).payment);
@@ -29,7 +29,7 @@ export const gatewayRoutes = [
     summary: "Retry a capture. From the trucker, pay again for one that failed",
     access: "either_role",
     body: requestPaymentSchema,
-    reply: paymentOutcomeReply,
+    response: paymentOutcomeResponse,
     handle: async (context, { user, body }) =>
       outcomeOf(await collectPayments(context, user, body.request_id)),
   },
@@ -39,7 +39,7 @@ export const gatewayRoutes = [
     summary: "Cancel an assigned job at no charge",
     access: "trucker",
     body: requestPaymentSchema,
-    reply: paymentOutcomeReply,
+    response: paymentOutcomeResponse,
     async handle(context, { user, body }) {
       await voidBooking(context, user, body.request_id);
       return outcomeOf((await showRequest(context, user, body.request_id)).payment);

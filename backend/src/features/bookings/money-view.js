@@ -65,5 +65,5 @@ const NO_MONEY = {
   cards: [],
 };
 
-/** The money fields of a request's reply. `money` is null if there is none that the viewer may see. */
+/** The money fields of a request's response. `money` is null if there is none that the viewer may see. */
 export const presentMoney = (money) => money ?? NO_MONEY;

@@ -1,14 +1,14 @@
 import { hasPassed } from "@fourways/domain/time";
 
 import { findPayment, selectPayerStanding } from "#src/features/payments/payment-sql";
-import { movePayment, startPayment } from "#src/features/payments/payment-state";
+import { transitionPayment, startPayment } from "#src/features/payments/payment-state";
 import { askAboutCharge, UNKNOWN } from "#src/features/payments/processor";
 import {
   balanceDue,
   noPaymentMethod,
   paymentInProgress,
   refusalFor,
-} from "#src/features/payments/refusals";
+} from "#src/features/payments/errors";
 import { lockOwnRequest, lockRequest } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 
@@ -50,17 +50,15 @@ export async function placeHold(context, trucker, purchase) {
 }
 
 async function openAttempt(tx, trucker, { item, price }) {
-  const [request, { card, earlier, unpaid_request_id }] = await Promise.all([
-    lockOwnRequest(tx, trucker, item.request_id),
-    selectPayerStanding(tx.db, trucker.id, item),
-  ]);
+  const request = await lockOwnRequest(tx, trucker, item.request_id);
+  const { card, earlier, unpaid_request_id } = await selectPayerStanding(tx.db, trucker.id, item);
   const isLive = earlier && !hasPassed(earlier.check_at, tx.clock.now());
   const isInFlight = isLive && earlier.state === "authorizing";
 
   // A repeated call carries on under the same ref, so it can't place a second hold.
   if (isLive && earlier.quote_id === item.quote_id && earlier.method_ref === card?.method_ref) {
     if (isInFlight) return { attempt: earlier, isShared: true };
-    const resumed = await movePayment(tx, earlier, "authorizing");
+    const resumed = await transitionPayment(tx, earlier, "authorizing");
     if (resumed) return { attempt: resumed };
   }
 
@@ -70,7 +68,7 @@ async function openAttempt(tx, trucker, { item, price }) {
   if (unpaid_request_id && request.status === "open") throw balanceDue(unpaid_request_id);
   if (!card) throw noPaymentMethod();
 
-  if (earlier) await movePayment(tx, earlier, "abandoned");
+  if (earlier) await transitionPayment(tx, earlier, "abandoned");
   return {
     attempt: await startPayment(tx, { ...item, trucker_id: trucker.id, amount_cents }, card),
   };
@@ -89,10 +87,8 @@ function askForHold(context, attempt) {
 // A refusal that is returned keeps what was written. One that is thrown gives the attempt up.
 async function recordAnswer(tx, { price, grant }, attempt, charge) {
   const state = STATE_FOR_ANSWER[charge.state] ?? "abandoned";
-  const [request, payment] = await Promise.all([
-    lockRequest(tx, attempt.request_id),
-    movePayment(tx, attempt, state, charge),
-  ]);
+  const request = await lockRequest(tx, attempt.request_id);
+  const payment = await transitionPayment(tx, attempt, state, charge);
   if (payment?.state === "authorized") return { granted: await grant(tx, request, payment) };
 
   const wasGrantedToRepeat = (await price(tx, request)) === null;
@@ -102,7 +98,7 @@ async function recordAnswer(tx, { price, grant }, attempt, charge) {
 }
 
 async function giveUp(context, attempt, charge) {
-  const abandoned = await movePayment(context, attempt, "abandoned", charge);
+  const abandoned = await transitionPayment(context, attempt, "abandoned", charge);
   // The trucker does not wait twice on a silent processor. The sweep will void the hold.
   if (abandoned && charge !== UNKNOWN) await voidPayment(context, abandoned);
 }

@@ -5,7 +5,7 @@ import {
   stepSchema,
 } from "@fourways/domain/schemas/bookings";
 
-import { requestReply } from "#src/features/requests/replies";
+import { requestResponse } from "#src/features/requests/responses";
 import { showRequest } from "#src/features/requests/views";
 
 import { acceptQuote } from "./accept-quote.js";
@@ -13,7 +13,7 @@ import { advanceJob } from "./advance-job.js";
 import { approveExtra, declineExtra } from "./answer-extra.js";
 import { cancelRequest } from "./cancel-request.js";
 import { proposeExtra } from "./propose-extra.js";
-import { extraReply } from "./replies.js";
+import { extraResponse } from "./responses.js";
 
 export const routes = [
   {
@@ -22,7 +22,7 @@ export const routes = [
     summary: "Hold a quote's price on the selected card, and assign the job",
     access: "trucker",
     body: acceptSchema,
-    reply: requestReply,
+    response: requestResponse,
     async handle(context, { user, params, body }) {
       await acceptQuote(context, user, params.id, body.quote_id);
       return showRequest(context, user, params.id);
@@ -34,7 +34,7 @@ export const routes = [
     summary: "Take the job to its next step. Completing it captures the money",
     access: "provider",
     body: stepSchema,
-    reply: requestReply,
+    response: requestResponse,
     async handle(context, { user, params, body }) {
       await advanceJob(context, user, params.id, body.status);
       return showRequest(context, user, params.id);
@@ -46,7 +46,7 @@ export const routes = [
     summary: "Cancel, call off, report a no-show or back out",
     access: "either_role",
     body: cancelSchema,
-    reply: requestReply,
+    response: requestResponse,
     async handle(context, { user, params, body }) {
       await cancelRequest(context, user, params.id, body);
       return showRequest(context, user, params.id);
@@ -59,7 +59,7 @@ export const routes = [
     access: "provider",
     body: newExtraSchema,
     status: 201,
-    reply: extraReply,
+    response: extraResponse,
     handle: (context, { user, params, body }) => proposeExtra(context, user, params.id, body),
   },
   {
@@ -67,7 +67,7 @@ export const routes = [
     path: "/extras/:id/approve",
     summary: "Approve extra work, and hold its price on the selected card",
     access: "trucker",
-    reply: extraReply,
+    response: extraResponse,
     handle: (context, { user, params }) => approveExtra(context, user, params.id),
   },
   {
@@ -75,7 +75,7 @@ export const routes = [
     path: "/extras/:id/decline",
     summary: "Decline extra work",
     access: "trucker",
-    reply: extraReply,
+    response: extraResponse,
     handle: (context, { user, params }) => declineExtra(context, user, params.id),
   },
 ];

@@ -1,5 +1,5 @@
 import { findPaymentsToCheck } from "#src/features/payments/payment-sql";
-import { checkLater, movePayment } from "#src/features/payments/payment-state";
+import { checkLater, transitionPayment } from "#src/features/payments/payment-state";
 import { UNKNOWN } from "#src/features/payments/processor";
 import { drainInBatches } from "#src/platform/batches";
 
@@ -21,7 +21,7 @@ const NEXT_STEP = {
 // Abandoning and assigning both move the same row, and only one of them can. So the hold that is
 // voided here is never one that another server is about to assign a job on.
 async function abandonAttempt(context, attempt) {
-  const abandoned = await movePayment(context, attempt, "abandoned");
+  const abandoned = await transitionPayment(context, attempt, "abandoned");
   if (abandoned) await voidPayment(context, abandoned);
 }
 

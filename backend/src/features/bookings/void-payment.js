@@ -1,4 +1,4 @@
-import { checkLater, movePayment } from "#src/features/payments/payment-state";
+import { checkLater, transitionPayment } from "#src/features/payments/payment-state";
 import { askAboutCharge, isReleased } from "#src/features/payments/processor";
 import { lockRequest } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
@@ -12,6 +12,6 @@ export async function voidPayment(context, payment) {
 
   await transact(context, async (tx) => {
     const request = await lockRequest(tx, payment.request_id);
-    if (await movePayment(tx, payment, "voided", charge)) announceChange(tx, request);
+    if (await transitionPayment(tx, payment, "voided", charge)) announceChange(tx, request);
   });
 }

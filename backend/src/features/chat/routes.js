@@ -7,7 +7,7 @@ import { listMessages, markThreadRead, SEQ } from "./read-thread.js";
 
 const seq = wholeNumber(SEQ, "Use the `seq` of a message.");
 
-const messageReply = z
+const messageResponse = z
   .strictObject({
     id: z.guid(),
     request_id: z.guid(),
@@ -29,7 +29,7 @@ export const routes = [
       after: id.optional(),
       before: z.union([id, z.literal("end")], "Use a message's id, or `end`.").optional(),
     }),
-    reply: pageOf(messageReply),
+    response: pageOf(messageResponse),
     handle: (context, { user, params, query }) => listMessages(context, user, params.id, query),
   },
   {

@@ -5,7 +5,7 @@ import { chatState, WHY_NO_CHAT } from "@fourways/domain/chat";
 import { deleteChatNotification } from "#src/features/notifications/notification-sql";
 import { notify } from "#src/features/notifications/notify";
 import { assertChatImage } from "#src/features/photos/assert-chat-image";
-import { lockOwnRequest, partiesOf } from "#src/features/requests/request-state";
+import { lockOwnRequest, getPartyIds } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 import { conflict, notFound } from "#src/platform/errors";
 import { assertReplay, hashBody } from "#src/platform/replay";
@@ -27,7 +27,7 @@ export function sendMessage(context, sender, { id = randomUUID(), ...content }) 
       : await addMessage(tx, sender, request, { ...content, id, body_hash });
 
     // A repeat is published too: the server that took the first may have died before it could.
-    tx.events.publish(partiesOf(request), { type: "message", ...message });
+    tx.events.publish(getPartyIds(request), { type: "message", ...message });
     return message;
   });
 }
@@ -43,7 +43,7 @@ async function addMessage(tx, sender, request, draft) {
   const { sender_name, ...message } = added;
 
   // A thread keeps one notification, for its latest message, so that it buries nothing else.
-  const recipientId = partiesOf(request).find((party) => party !== sender.id);
+  const recipientId = getPartyIds(request).find((party) => party !== sender.id);
   await deleteChatNotification(tx.db, recipientId, request.id);
   await notify(tx, {
     to: [recipientId],

@@ -1,7 +1,7 @@
 import { sql } from "#src/platform/database";
 
 export const insertEntry = (db, entry, now) =>
-  db.enqueue(sql`
+  db.run(sql`
     insert into earning_entries (provider_id, request_id, payment_id, refund_part_id, kind,
       gross_cents, fee_cents, created_at)
     values (${entry.provider_id}, ${entry.request_id}, ${entry.payment_id}, ${entry.refund_part_id},

@@ -2,7 +2,7 @@ import { sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 
 import { notify } from "#src/features/notifications/notify";
-import { partiesOf } from "#src/features/requests/request-state";
+import { getPartyIds } from "#src/features/requests/request-state";
 
 const centsThatAre = (status, { parts }) =>
   sumOf(
@@ -40,5 +40,5 @@ export async function notifyOfRefund(tx, request, refund) {
   }
 
   const failure = failureOf(refund);
-  if (failure) await tell(partiesOf(request), "A refund didn't go through", failure);
+  if (failure) await tell(getPartyIds(request), "A refund didn't go through", failure);
 }

@@ -8,7 +8,7 @@ import { exportEarnings } from "./export-earnings.js";
 import { issueRefund } from "./issue-refund.js";
 import { listEarnings } from "./list-earnings.js";
 import { listPayouts, startPayoutSetup } from "./payout-account.js";
-import { earningsReply, payoutsReply, refundReply } from "./replies.js";
+import { earningsResponse, payoutsResponse, refundResponse } from "./responses.js";
 
 export const routes = [
   {
@@ -17,7 +17,7 @@ export const routes = [
     summary: "A month's earnings, one row for each job, newest first",
     access: "provider",
     query: pageQuery(timeAndId).extend({ month: monthInQuery, tz: zoneInQuery }),
-    reply: earningsReply,
+    response: earningsResponse,
     handle: (context, { user, query }) => listEarnings(context, user, query),
   },
   {
@@ -31,7 +31,7 @@ export const routes = [
         path: ["year"],
         error: "Ask for a month or a year, not both.",
       }),
-    replyType: "text/csv",
+    responseType: "text/csv",
     handle: (context, { user, query, res }) => exportEarnings(context, user, query, res),
   },
   {
@@ -40,7 +40,7 @@ export const routes = [
     summary: "The provider's payout set-up, unpaid balance and payouts, newest first",
     access: "provider",
     query: pageQuery(timeAndId),
-    reply: payoutsReply,
+    response: payoutsResponse,
     handle: (context, { user, query }) => listPayouts(context, user, query),
   },
   {
@@ -48,7 +48,7 @@ export const routes = [
     path: "/payouts/setup",
     summary: "The processor's page where the provider gives or changes their bank details",
     access: "provider",
-    reply: z.strictObject({ url: z.url() }),
+    response: z.strictObject({ url: z.url() }),
     handle: (context, { user }) => startPayoutSetup(context, user),
   },
   {
@@ -58,7 +58,7 @@ export const routes = [
     access: "provider",
     body: newRefundSchema,
     status: 201,
-    reply: refundReply,
+    response: refundResponse,
     handle: (context, { user, params, body }) =>
       issueRefund(context, { ...body, provider: user, requestId: params.id }),
   },

@@ -1,5 +1,5 @@
 import { announceChange } from "#src/features/bookings/announce";
-import { movePayment } from "#src/features/payments/payment-state";
+import { transitionPayment } from "#src/features/payments/payment-state";
 import { askProcessor } from "#src/features/payments/processor";
 import { lockRequest } from "#src/features/requests/request-state";
 import { forEachRow } from "#src/platform/batches";
@@ -51,7 +51,7 @@ async function recordOutcome(tx, { id, request_id }, part, outcome) {
     await creditRefundPart(db, request, part, clock.now());
   } else {
     const emptied = await findEmptiedPayment(db, part.payment_id);
-    if (emptied) await movePayment(tx, emptied, "refunded");
+    if (emptied) await transitionPayment(tx, emptied, "refunded");
   }
 
   announceChange(tx, request);

@@ -7,10 +7,10 @@ export function insertNotifications(db, { ids, userIds, quoteId, shared, alert }
     insert into notifications (id, user_id, type, request_id, quote_id, title, body, created_at)
     select unnest(${ids}::uuid[]), unnest(${userIds}::uuid[]), ${shared.type}, ${shared.request_id},
       ${quoteId}, ${shared.title}, ${shared.body}, ${shared.created_at}`;
-  if (!alert) return db.enqueue(insert);
+  if (!alert) return db.run(insert);
 
   // The statement cannot see its own rows, so any notification that it finds is an earlier one.
-  return db.enqueue(sql`
+  return db.run(sql`
     with added as (${insert} returning id, user_id, request_id, type)
     insert into alerts (notification_id, user_id, request_id, is_lead, due_at)
     select id, user_id, request_id, type = 'new_lead', ${alert.dueAt} from added
@@ -55,7 +55,7 @@ export const markChatNotificationRead = (db, userId, requestId) =>
   db.run(sql`update notifications set read = true where ${aboutChat(userId, requestId)}`);
 
 export const deleteChatNotification = (db, userId, requestId) =>
-  db.enqueue(sql`delete from notifications where ${aboutChat(userId, requestId)}`);
+  db.run(sql`delete from notifications where ${aboutChat(userId, requestId)}`);
 
 /** Deletes a user's notifications, and other users' that can contain its name, text or location. */
 export async function deleteUserNotifications({ db }, userId) {

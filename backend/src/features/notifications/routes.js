@@ -6,7 +6,7 @@ import { pageQuery, timeAndId } from "#src/platform/paging";
 
 import { listNotifications } from "./list-notifications.js";
 import { markRead } from "./notification-sql.js";
-import { notificationsReply } from "./replies.js";
+import { notificationsResponse } from "./responses.js";
 
 const SOME_IDS = `Send a list of up to ${PAGE_SIZE.max} ids.`;
 
@@ -17,7 +17,7 @@ export const routes = [
     summary: "Notifications, newest first; the first page adds what is pending and the active jobs",
     access: "either_role",
     query: pageQuery(timeAndId),
-    reply: notificationsReply,
+    response: notificationsResponse,
     handle: (context, { user, query }) => listNotifications(context, user, query),
   },
   {

@@ -64,7 +64,7 @@ export const startPayment = ({ db, clock }, payment, card) =>
  * Moves a payment to `state` and returns it. Resolves to nothing if the payment has meanwhile gone
  * where that is not allowed, so of any callers who race, only one gets to act on the move.
  */
-export const movePayment = ({ db, clock }, payment, state, charge) =>
+export const transitionPayment = ({ db, clock }, payment, state, charge) =>
   updatePayment(
     db,
     payment.id,
@@ -73,7 +73,7 @@ export const movePayment = ({ db, clock }, payment, state, charge) =>
   );
 
 /** Moves each of a locked request's payments that can go to `state`, and returns those. */
-export const movePaymentsOf = ({ db, clock }, request, state) =>
+export const transitionRequestPayments = ({ db, clock }, request, state) =>
   updatePaymentsOf(db, request.id, STATES[state].from, changesFor(state, clock.now()));
 
 /** Leaves a payment to the sweep, after an answer that settled nothing. */

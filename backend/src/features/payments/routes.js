@@ -10,7 +10,7 @@ import {
   selectPaymentMethod,
   startCardEntry,
 } from "./payment-methods.js";
-import { paymentMethodReply } from "./replies.js";
+import { paymentMethodResponse } from "./responses.js";
 
 export const routes = [
   {
@@ -18,7 +18,7 @@ export const routes = [
     path: "/payment-methods",
     summary: "The trucker's saved cards, oldest first",
     access: "trucker",
-    reply: pageOf(paymentMethodReply),
+    response: pageOf(paymentMethodResponse),
     handle: async ({ db }, { user }) => ({ items: await selectMethods(db, user.id), next: null }),
   },
   {
@@ -26,7 +26,7 @@ export const routes = [
     path: "/payment-methods/entry",
     summary: "Where to post a card's details, in exchange for a token",
     access: "trucker",
-    reply: z.strictObject({ url: z.string() }),
+    response: z.strictObject({ url: z.string() }),
     handle: (context, { user }) => startCardEntry(context, user),
   },
   {
@@ -36,7 +36,7 @@ export const routes = [
     access: "trucker",
     body: newPaymentMethodSchema,
     status: 201,
-    reply: paymentMethodReply,
+    response: paymentMethodResponse,
     handle: (context, { user, body }) => savePaymentMethod(context, user, body.token),
   },
   {
@@ -44,7 +44,7 @@ export const routes = [
     path: "/payment-methods/:id/select",
     summary: "Choose the card that pays from now on",
     access: "trucker",
-    reply: paymentMethodReply,
+    response: paymentMethodResponse,
     handle: (context, { user, params }) => selectPaymentMethod(context, user, params.id),
   },
   {

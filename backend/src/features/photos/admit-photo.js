@@ -4,7 +4,7 @@ import { MAX_REQUEST_PHOTOS } from "@fourways/domain/limits";
 import { after, DAY, SECOND } from "@fourways/domain/time";
 
 import { selectRequest } from "#src/features/requests/request-sql";
-import { notInThisState, partiesOf } from "#src/features/requests/request-state";
+import { notInThisState, getPartyIds } from "#src/features/requests/request-state";
 import { conflict, invalid, notFound, tooMany, wrongRole } from "#src/platform/errors";
 
 import { countPhotos } from "./photo-sql.js";
@@ -46,7 +46,7 @@ export async function admitPhoto(tx, user, photo, draftPhotoIds) {
     await assertRoomToStage(tx, user);
   } else {
     const request = asOf(row, photo.created_at);
-    if (!partiesOf(request).includes(user.id)) throw notFound("request");
+    if (!getPartyIds(request).includes(user.id)) throw notFound("request");
     if (rules.role && user.role !== rules.role)
       throw wrongRole(`Only the ${rules.role} can add this photo.`);
     // A slow upload must not land on a request that was since sent without it.

@@ -8,7 +8,7 @@ import * as z from "zod";
 import { invalid } from "#src/platform/errors";
 import { validate } from "#src/platform/validate";
 
-import { photoKind } from "./replies.js";
+import { photoKind } from "./responses.js";
 
 const ONE_JPEG = 'Send one JPEG as multipart form data, in a file part named "photo".';
 const TOO_LARGE = `Keep the photo to ${MAX_PHOTO_BYTES / 1024 ** 2} MB.`;

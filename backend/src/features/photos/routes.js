@@ -5,7 +5,7 @@ import { addPhoto } from "./add-photo.js";
 import { readPhoto } from "./read-photo.js";
 import { readUpload, uploadForm } from "./read-upload.js";
 import { removeFinalPhoto } from "./remove-final-photo.js";
-import { photoReply } from "./replies.js";
+import { photoResponse } from "./responses.js";
 
 export const routes = [
   {
@@ -16,7 +16,7 @@ export const routes = [
     limit: { points: 120, seconds: 60 },
     multipart: uploadForm,
     status: 201,
-    reply: photoReply,
+    response: photoResponse,
     handle: async (context, { user, params, req, res }) =>
       addPhoto(context, user, params.id, await readUpload(req, res)),
   },
@@ -34,7 +34,7 @@ export const routes = [
     summary: "A photo or its thumbnail, as a JPEG",
     access: "either_role",
     query: z.object({ size: z.enum(["full", "thumb"], "Choose full or thumb.").default("full") }),
-    replyType: "image/jpeg",
+    responseType: "image/jpeg",
     async handle(context, { user, params, query, res }) {
       const jpeg = await readPhoto(context, user, params.key, query.size);
       res.set("Cache-Control", `private, max-age=${DAY / SECOND}, immutable`);

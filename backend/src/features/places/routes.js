@@ -10,9 +10,9 @@ import { numberInQuery } from "#src/platform/validate";
 import { reverse } from "./reverse.js";
 import { geocode } from "./search/geocode.js";
 
-const placeReply = z.strictObject({ address: z.string(), precision: z.enum(PRECISIONS) });
+const placeResponse = z.strictObject({ address: z.string(), precision: z.enum(PRECISIONS) });
 
-const matchReply = placeReply.extend({
+const matchResponse = placeResponse.extend({
   lat: latitude,
   lng: longitude,
   approximate: z.boolean().describe("True unless the point is a house, an exit or coordinates"),
@@ -26,7 +26,7 @@ export const routes = [
     summary: "The places that typed text may mean, best first",
     access: "signed_in",
     body: geocodeSchema,
-    reply: pageOf(matchReply),
+    response: pageOf(matchResponse),
     handle: async (context, { body }) => ({ items: await geocode(context, body), next: null }),
   },
   {
@@ -35,7 +35,7 @@ export const routes = [
     summary: "A point in a trucker's words",
     access: "signed_in",
     query: z.object({ lat: numberInQuery(latitude), lng: numberInQuery(longitude) }),
-    reply: placeReply,
+    response: placeResponse,
     async handle(context, { query }) {
       const place = await reverse(context, query);
       if (!place) throw notFound("place");

@@ -1,7 +1,7 @@
 import { sql } from "#src/platform/database";
 
 export const upsertQuoteDefaults = (db, serviceType, quote, rates) =>
-  db.enqueue(sql`
+  db.run(sql`
     insert into quote_defaults as d
       (provider_id, service_type, price_cents, eta_minutes, line_items, rates)
     values (${quote.provider_id}, ${serviceType}, ${quote.price_cents}, ${quote.eta_minutes},

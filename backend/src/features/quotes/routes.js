@@ -3,7 +3,7 @@ import { newQuoteSchema } from "@fourways/domain/schemas/quotes";
 import { pageOf } from "#src/platform/paging";
 
 import { selectQuoteDefaults } from "./defaults-sql.js";
-import { quoteDefaultsReply, quoteReply } from "./replies.js";
+import { quoteDefaultsResponse, quoteResponse } from "./responses.js";
 import { sendQuote } from "./send-quote.js";
 import { withdrawQuote } from "./withdraw-quote.js";
 
@@ -15,7 +15,7 @@ export const routes = [
     access: "provider",
     body: newQuoteSchema,
     status: 201,
-    reply: quoteReply,
+    response: quoteResponse,
     handle: (context, { user, params, body }) => sendQuote(context, user, params.id, body),
   },
   {
@@ -23,7 +23,7 @@ export const routes = [
     path: "/quotes/:id/withdraw",
     summary: "Withdraw a pending quote",
     access: "provider",
-    reply: quoteReply,
+    response: quoteResponse,
     handle: (context, { user, params }) => withdrawQuote(context, user, params.id),
   },
   {
@@ -31,7 +31,7 @@ export const routes = [
     path: "/quote-defaults",
     summary: "The provider's last quote and last-used rates for each service",
     access: "provider",
-    reply: pageOf(quoteDefaultsReply),
+    response: pageOf(quoteDefaultsResponse),
     handle: async ({ db }, { user }) => ({
       items: await selectQuoteDefaults(db, user.id),
       next: null,

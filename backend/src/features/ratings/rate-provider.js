@@ -1,4 +1,4 @@
-import { partiesOf, readOwnRequest } from "#src/features/requests/request-state";
+import { getPartyIds, readOwnRequest } from "#src/features/requests/request-state";
 import { conflict } from "#src/platform/errors";
 
 import { insertRating } from "./rating-sql.js";
@@ -12,7 +12,7 @@ export async function rateProvider(context, trucker, requestId, review) {
   const rating = await insertRating(context.db, request, review, context.clock.now());
   if (!rating) throw conflict("already_rated", "You have already rated this job.");
 
-  context.events.publish(partiesOf(request), {
+  context.events.publish(getPartyIds(request), {
     type: "status",
     request_id: request.id,
     status: request.status,

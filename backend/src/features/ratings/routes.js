@@ -4,7 +4,7 @@ import { pageOf, pageQuery, timeAndId } from "#src/platform/paging";
 
 import { listComments } from "./list-comments.js";
 import { rateProvider } from "./rate-provider.js";
-import { commentReply, ratingReply } from "./replies.js";
+import { commentResponse, ratingResponse } from "./responses.js";
 
 export const routes = [
   {
@@ -14,7 +14,7 @@ export const routes = [
     access: "trucker",
     body: ratingSchema,
     status: 201,
-    reply: ratingReply,
+    response: ratingResponse,
     handle: (context, { user, params, body }) => rateProvider(context, user, params.id, body),
   },
   {
@@ -23,7 +23,7 @@ export const routes = [
     summary: "What truckers wrote about a provider, newest first and without their names",
     access: "either_role",
     query: pageQuery(timeAndId),
-    reply: pageOf(commentReply),
+    response: pageOf(commentResponse),
     handle: (context, { params, query }) => listComments(context, params.id, query),
   },
 ];

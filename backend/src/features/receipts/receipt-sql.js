@@ -3,7 +3,7 @@ import { sql } from "#src/platform/database";
 
 /** Numbers a job's receipt at its first capture, and notes who the two parties were. */
 export const issueReceipt = (db, requestId, now) =>
-  db.enqueue(sql`
+  db.run(sql`
     insert into receipts (request_id, issued_at, trucker, provider)
     select r.id, ${now},
       jsonb_build_object('name', t.display_name, 'phone', t.phone, 'unit', t.truck_unit),

@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { zoneInQuery } from "#src/features/earnings/calendar";
 
-import { receiptReply } from "./replies.js";
+import { receiptResponse } from "./responses.js";
 import { printReceipt, showReceipt } from "./show-receipt.js";
 
 const query = z.object({ tz: zoneInQuery });
@@ -15,7 +15,7 @@ export const routes = [
     access: "either_role",
     limit: { points: 60, seconds: 60 },
     query,
-    replyType: "application/pdf",
+    responseType: "application/pdf",
     async handle(context, { user, params, query, res }) {
       const receipt = await showReceipt(context, user, params.id, query.tz);
       const pdf = await printReceipt(receipt);
@@ -28,7 +28,7 @@ export const routes = [
     summary: "The words and figures of that receipt, ready to show",
     access: "either_role",
     query,
-    reply: receiptReply,
+    response: receiptResponse,
     handle: (context, { user, params, query }) => showReceipt(context, user, params.id, query.tz),
   },
 ];

@@ -22,12 +22,10 @@ export async function postRequest(context, trucker, { id = randomUUID(), photo_i
   const body_hash = hashBody({ ...form, photo_ids });
 
   await transact(context, async (tx) => {
-    const [user, existing, openRequests, providerIds] = await Promise.all([
-      lockUser(tx.db, trucker.id),
-      findRequestOrigin(tx.db, id),
-      countOpenRequests(tx.db, trucker.id, tx.clock.now()),
-      findMatchingProviderIds(tx.db, form),
-    ]);
+    const user = await lockUser(tx.db, trucker.id);
+    const existing = await findRequestOrigin(tx.db, id);
+    const openRequests = await countOpenRequests(tx.db, trucker.id, tx.clock.now());
+    const providerIds = await findMatchingProviderIds(tx.db, form);
     if (!user) throw unauthenticated();
     if (existing) return assertReplay("request", existing, trucker, body_hash);
 

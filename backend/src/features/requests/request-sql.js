@@ -4,7 +4,7 @@ const nonTimeColumns = sql`
   r.id, r.trucker_id, r.service_type, r.service_label, r.service_icon, r.summary, r.description,
   r.urgency, r.lat, r.lng, r.address, r.status, r.provider_id, r.accepted_quote_id, r.ending`;
 
-/** For a query that has a request `r`: the fields that every reply has, with times as Dates. */
+/** For a query that has a request `r`: the fields that every response has, with times as Dates. */
 export const requestColumns = sql`${nonTimeColumns},
   r.scheduled_for, r.promised_at, r.ended_at, r.created_at, r.updated_at, r.expires_at`;
 
@@ -51,7 +51,7 @@ export const lockLapsedRequests = (db, now, limit) =>
     limit ${limit} for no key update skip locked`);
 
 export const updateRequestState = (db, request) =>
-  db.enqueue(sql`
+  db.run(sql`
     update service_requests
     set status = ${request.status}, updated_at = ${request.updated_at},
       timeline = timeline || ${JSON.stringify({ status: request.status, at: request.updated_at })}::jsonb,

@@ -5,7 +5,7 @@ import { conflict, notFound } from "#src/platform/errors";
 import { findMatchingProviderIds } from "./matching-sql.js";
 import { selectRequest, selectRequestForUpdate, updateRequestState } from "./request-sql.js";
 
-export const partiesOf = (request) => [request.trucker_id, request.provider_id].filter(Boolean);
+export const getPartyIds = (request) => [request.trucker_id, request.provider_id].filter(Boolean);
 
 export const notInThisState = ({ status }) =>
   conflict(
@@ -19,7 +19,7 @@ function current(row, clock) {
 }
 
 function ownedBy(user, request) {
-  if (!partiesOf(request).includes(user.id)) throw notFound("request");
+  if (!getPartyIds(request).includes(user.id)) throw notFound("request");
   return request;
 }
 
@@ -38,7 +38,7 @@ export const readOwnRequest = async ({ db, clock }, user, id) =>
  * The only writer of a request's status. Takes a locked request through one transition of the
  * lifecycle table, along with any `changes` that belong to that step, and returns it as moved.
  */
-export async function moveRequest({ db, clock, events }, request, action, changes = {}) {
+export async function transitionRequest({ db, clock, events }, request, action, changes = {}) {
   const now = clock.now();
   if (!canTake(action, request, now)) throw notInThisState(request);
 
@@ -47,7 +47,7 @@ export async function moveRequest({ db, clock, events }, request, action, change
   await updateRequestState(db, moved);
 
   const news = { request_id: moved.id, status: moved.status };
-  events.publish(partiesOf(moved), { type: "status", ...news });
+  events.publish(getPartyIds(moved), { type: "status", ...news });
   if (request.status === "open") {
     events.publish(await findMatchingProviderIds(db, request), { type: "lead", ...news });
   }

@@ -8,7 +8,7 @@ import { numberInQuery } from "#src/platform/validate";
 
 import { countCoveringProviders } from "./matching-sql.js";
 import { postRequest } from "./post-request.js";
-import { leadReply, requestReply, requestRowReply } from "./replies.js";
+import { leadResponse, requestResponse, requestRowResponse } from "./responses.js";
 import { listLeads, listOwnRequests, showRequest } from "./views.js";
 
 export const routes = [
@@ -20,7 +20,7 @@ export const routes = [
     query: pageQuery(timeAndId).extend({
       group: z.enum(["active", "past"], "Choose active or past.").optional(),
     }),
-    reply: pageOf(requestRowReply),
+    response: pageOf(requestRowResponse),
     handle: (context, { user, query }) => listOwnRequests(context, user, query),
   },
   {
@@ -30,7 +30,7 @@ export const routes = [
     access: "trucker",
     body: newRequestSchema,
     status: 201,
-    reply: requestReply,
+    response: requestResponse,
     handle: async (context, { user, body }) =>
       showRequest(context, user, await postRequest(context, user, body)),
   },
@@ -39,7 +39,7 @@ export const routes = [
     path: "/requests/:id",
     summary: "One request, with its timeline, photos, quotes and money",
     access: "either_role",
-    reply: requestReply,
+    response: requestResponse,
     handle: (context, { user, params }) => showRequest(context, user, params.id),
   },
   {
@@ -48,7 +48,7 @@ export const routes = [
     summary: "Open requests that the provider matches: emergencies first, then the nearest",
     access: "provider",
     query: pageQuery(z.tuple([urgency, z.number(), id])),
-    reply: pageOf(leadReply).extend({ total: z.int() }),
+    response: pageOf(leadResponse).extend({ total: z.int() }),
     handle: (context, { user, query }) => listLeads(context, user, query),
   },
   {
@@ -57,7 +57,7 @@ export const routes = [
     summary: `How many available providers cover a spot, up to ${MAX_COVERAGE_COUNT}`,
     access: "trucker",
     query: z.object({ lat: numberInQuery(latitude), lng: numberInQuery(longitude) }),
-    reply: z.strictObject({ providers: z.int() }),
+    response: z.strictObject({ providers: z.int() }),
     handle: ({ db }, { query }) => countCoveringProviders(db, query),
   },
 ];

@@ -4,7 +4,7 @@ import { presentMoney } from "#src/features/bookings/money-view";
 import { notFound } from "#src/platform/errors";
 import { toPage } from "#src/platform/paging";
 
-import { partiesOf } from "./request-state.js";
+import { getPartyIds } from "./request-state.js";
 import { selectLeads, selectOwnRequests, selectRequestDetail } from "./view-sql.js";
 
 /** One request, with as much of it as `viewer` may see. */
@@ -13,7 +13,7 @@ export async function showRequest({ db, clock }, viewer, id) {
   if (!row) throw notFound("request");
 
   const request = asOf(row.request, clock.now());
-  if (partiesOf(request).includes(viewer.id)) {
+  if (getPartyIds(request).includes(viewer.id)) {
     return Object.assign(request, presentMoney(row.money));
   }
   if (row.matches_viewer && request.status === "open") return asLead(request);

@@ -2,9 +2,9 @@ import * as z from "zod";
 
 import { selectServiceTypes } from "./service-type-sql.js";
 
-const typeReply = z.strictObject({ code: z.string(), label: z.string(), active: z.boolean() });
+const typeResponse = z.strictObject({ code: z.string(), label: z.string(), active: z.boolean() });
 
-const formReply = typeReply.extend({
+const formResponse = typeResponse.extend({
   short_label: z.string(),
   icon: z.string(),
   hint: z.string(),
@@ -22,8 +22,11 @@ export const routes = [
     query: z.object({
       include: z.literal("form", "Use include=form, or leave it out.").optional(),
     }),
-    reply: z.array(
-      z.union([typeReply.meta({ id: "ServiceType" }), formReply.meta({ id: "ServiceTypeForm" })]),
+    response: z.array(
+      z.union([
+        typeResponse.meta({ id: "ServiceType" }),
+        formResponse.meta({ id: "ServiceTypeForm" }),
+      ]),
     ),
     async handle({ db }, { query }) {
       const types = await selectServiceTypes(db);

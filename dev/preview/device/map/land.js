@@ -48,7 +48,7 @@ export function attachLand(map, canvas) {
     asked = bounds;
     // With no connection the map keeps the land that it has.
     const loaded = await fetch(`/dev/map?bounds=${bounds}`)
-      .then((reply) => reply.json())
+      .then((response) => response.json())
       .catch(() => land);
     if (bounds !== asked) return;
     land = loaded;

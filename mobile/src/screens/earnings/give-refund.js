@@ -34,7 +34,7 @@ function RefundForm({ request, onGiven }) {
   const { control, formState } = form;
   const { cents } = parseMoney(useWatch({ control, name: "amount_cents" }));
 
-  // The request is the judge, because the reply to a refund that went through can be lost.
+  // The request is the judge, because the response to a refund that went through can be lost.
   const isGiven = !refund.isPending && request.refunds.some((given) => given.id === id);
   useEffect(() => {
     if (isGiven) onGiven();

@@ -19,7 +19,7 @@ const formSchema = newExtraSchema.extend({ amount_cents: typedMoney(PRICE_CENTS)
 export function ProposeExtraSheet({ request, onClose }) {
   const form = useForm({
     resolver: zodResolver(formSchema),
-    // The id is kept with the draft, so sending it again after a lost reply adds no second extra.
+    // The id is kept with the draft, so sending it again after a lost response adds no second extra.
     defaultValues: { id: randomUUID(), description: "", amount_cents: "" },
   });
   const forgetDraft = useFormDraft(`extra/${request.id}`, form);

@@ -63,7 +63,7 @@ export function ContactStep({ onSent }) {
   const submit = form.handleSubmit((contact) => {
     if (!send.isPending) send.mutate(contact, { onSuccess: () => onSent(contact) });
   });
-  // A text can get through on a signal too weak for our reply.
+  // A text can get through on a signal too weak for our response.
   const mayHaveCode = wasUnanswered(send.error) || send.error?.code === "rate_limited";
 
   function choose(next) {

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-export const ratingReply = z
+export const ratingResponse = z
   .strictObject({
     id: z.guid(),
     request_id: z.guid(),
@@ -11,4 +11,4 @@ export const ratingReply = z
   })
   .meta({ id: "Rating" });
 
-export const commentReply = ratingReply.omit({ request_id: true, provider_id: true });
+export const commentResponse = ratingResponse.omit({ request_id: true, provider_id: true });

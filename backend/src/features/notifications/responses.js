@@ -1,9 +1,9 @@
 import * as z from "zod";
 
-import { requestRowReply } from "#src/features/requests/replies";
+import { requestRowResponse } from "#src/features/requests/responses";
 import { pageOf } from "#src/platform/paging";
 
-const notificationReply = z
+const notificationResponse = z
   .strictObject({
     id: z.guid(),
     user_id: z.guid(),
@@ -18,11 +18,11 @@ const notificationReply = z
   })
   .meta({ id: "Notification" });
 
-const request = requestRowReply
+const request = requestRowResponse
   .omit({ quote_count: true, total_cents: true })
   .extend({ request_id: z.guid() });
 
-const pendingReply = request.extend({
+const pendingResponse = request.extend({
   reason: z.enum(["quotes", "extras", "payment_failed", "lead", "quoted"]),
   count: z.int(),
   amount_cents: z.int().nullable().describe("The lowest quote, or the sum to approve or to pay"),
@@ -30,8 +30,8 @@ const pendingReply = request.extend({
   since: z.iso.datetime(),
 });
 
-export const notificationsReply = pageOf(notificationReply).extend({
+export const notificationsResponse = pageOf(notificationResponse).extend({
   unread: z.int().describe("Counted up to 1,000"),
-  pending: z.array(pendingReply),
+  pending: z.array(pendingResponse),
   active: z.array(request.extend({ other_party: z.string().nullable(), unread_messages: z.int() })),
 });

@@ -2,10 +2,10 @@ import { isEnded, STATUSES, TRANSITIONS } from "@fourways/domain/lifecycle";
 import { urgency } from "@fourways/domain/schemas/requests";
 import * as z from "zod";
 
-import { moneyFields } from "#src/features/bookings/replies";
-import { photoReply } from "#src/features/photos/replies";
-import { providerSummary, quoteReply } from "#src/features/quotes/replies";
-import { ratingReply } from "#src/features/ratings/replies";
+import { moneyFields } from "#src/features/bookings/responses";
+import { photoResponse } from "#src/features/photos/responses";
+import { providerSummary, quoteResponse } from "#src/features/quotes/responses";
+import { ratingResponse } from "#src/features/ratings/responses";
 
 const time = z.iso.datetime();
 const status = z.enum(STATUSES);
@@ -35,19 +35,19 @@ const requestCore = z.strictObject({
   expires_at: time,
 });
 
-export const requestRowReply = requestCore
+export const requestRowResponse = requestCore
   .extend({ quote_count: z.int(), total_cents: z.int().nullable() })
   .meta({ id: "RequestRow" });
 
-export const leadReply = requestCore
+export const leadResponse = requestCore
   .extend({
     distance_miles: z.number(),
-    photos: z.array(photoReply),
-    own_quote: quoteReply.pick({ id: true, price_cents: true, eta_minutes: true }).nullable(),
+    photos: z.array(photoResponse),
+    own_quote: quoteResponse.pick({ id: true, price_cents: true, eta_minutes: true }).nullable(),
   })
   .meta({ id: "Lead" });
 
-export const requestReply = requestCore
+export const requestResponse = requestCore
   .extend({
     answers: z.record(z.string(), z.unknown()),
     facts: z.array(z.looseObject({ key: z.string(), label: z.string(), value: z.string() })),
@@ -63,9 +63,9 @@ export const requestReply = requestCore
       })
       .nullable(),
     provider: providerSummary.extend({ phone: z.string().nullable() }).nullable(),
-    photos: z.array(photoReply),
-    quotes: z.array(quoteReply),
-    rating: ratingReply.or(z.null()),
+    photos: z.array(photoResponse),
+    quotes: z.array(quoteResponse),
+    rating: ratingResponse.or(z.null()),
     unread_messages: z.int(),
     ...moneyFields,
   })

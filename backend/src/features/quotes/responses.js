@@ -15,7 +15,7 @@ const lineItem = z.strictObject({
   amount_cents: z.int(),
 });
 
-export const quoteReply = z
+export const quoteResponse = z
   .strictObject({
     id: z.guid(),
     request_id: z.guid(),
@@ -31,6 +31,6 @@ export const quoteReply = z
   })
   .meta({ id: "Quote" });
 
-export const quoteDefaultsReply = quoteReply
+export const quoteDefaultsResponse = quoteResponse
   .pick({ price_cents: true, eta_minutes: true, line_items: true })
   .extend({ service_type: z.string(), rates: z.record(z.string(), z.int()) });

@@ -17,7 +17,7 @@ const providerProfile = z.strictObject({
   payout_account_ref: z.string().nullable(),
 });
 
-export const accountReply = z
+export const accountResponse = z
   .strictObject({
     id: z.guid(),
     role: z.enum(["trucker", "provider"]).nullable(),
@@ -34,17 +34,17 @@ export const accountReply = z
   })
   .meta({ id: "User" });
 
-export const signInReply = z.union([
+export const signInResponse = z.union([
   z.strictObject({ sent_to: z.string() }).describe("With status 202, when a code was sent"),
-  z.strictObject({ token: z.string(), user: accountReply }),
+  z.strictObject({ token: z.string(), user: accountResponse }),
 ]);
 
-export const configReply = z.strictObject({
+export const configResponse = z.strictObject({
   sign_in_channels: z.array(channel),
   support_contact: z.string().nullable().describe("A phone number or an email address"),
 });
 
-export const deletionReply = z.strictObject({
+export const deletionResponse = z.strictObject({
   running_jobs: z.int().describe("Deletion is refused while there are any"),
   open_requests: z.int(),
   pending_quotes: z.int(),

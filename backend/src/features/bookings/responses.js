@@ -1,9 +1,9 @@
 import * as z from "zod";
 
-import { refundReply } from "#src/features/earnings/replies";
-import { cardReply, paymentReply } from "#src/features/payments/replies";
+import { refundResponse } from "#src/features/earnings/responses";
+import { cardResponse, paymentResponse } from "#src/features/payments/responses";
 
-export const extraReply = z
+export const extraResponse = z
   .strictObject({
     id: z.guid(),
     request_id: z.guid(),
@@ -16,15 +16,15 @@ export const extraReply = z
   .meta({ id: "Extra" });
 
 export const moneyFields = {
-  payment: paymentReply.nullable().describe("The latest payment for the quote"),
+  payment: paymentResponse.nullable().describe("The latest payment for the quote"),
   payment_pending: z.boolean().describe("A hold or a capture is waiting on the processor"),
-  extras: z.array(extraReply),
+  extras: z.array(extraResponse),
   total_cents: z.int().nullable().describe("What the job costs as it stands, before refunds"),
   held_cents: z.int(),
   captured_cents: z.int(),
   due_cents: z.int().describe("What failed to capture, for the trucker to pay again"),
-  refunds: z.array(refundReply),
+  refunds: z.array(refundResponse),
   refunded_cents: z.int(),
   net_cents: z.int().describe("The provider's share of the total, after fees and refunds"),
-  cards: z.array(cardReply).describe("Each card that holds or paid part of the total"),
+  cards: z.array(cardResponse).describe("Each card that holds or paid part of the total"),
 };

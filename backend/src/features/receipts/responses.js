@@ -6,7 +6,7 @@ const row = z.strictObject({
   caption: z.string().nullable(),
 });
 
-export const receiptReply = z
+export const receiptResponse = z
   .strictObject({
     number: z.string(),
     date: z.string(),

@@ -5,7 +5,7 @@ import { pageOf } from "#src/platform/paging";
 
 const time = z.iso.datetime();
 
-export const refundReply = z
+export const refundResponse = z
   .strictObject({
     id: z.guid(),
     amount_cents: z.int(),
@@ -17,7 +17,7 @@ export const refundReply = z
 
 const payoutStatus = z.enum(Object.keys(PAYOUT_STATUS_LABELS));
 
-const entryReply = z.strictObject({
+const entryResponse = z.strictObject({
   kind: z.enum(Object.keys(ENTRY_LABELS)),
   gross_cents: z.int().describe("Negative for a refund, and positive again for one that failed"),
   fee_cents: z.int(),
@@ -26,7 +26,7 @@ const entryReply = z.strictObject({
   created_at: time,
 });
 
-const jobEarningsReply = z
+const jobEarningsResponse = z
   .strictObject({
     request_id: z.guid(),
     service_label: z.string(),
@@ -37,11 +37,11 @@ const jobEarningsReply = z
     fee_cents: z.int(),
     net_cents: z.int(),
     payout_status: payoutStatus.describe("That of the least settled entry"),
-    entries: z.array(entryReply),
+    entries: z.array(entryResponse),
   })
   .meta({ id: "JobEarnings" });
 
-export const earningsReply = pageOf(jobEarningsReply).extend({
+export const earningsResponse = pageOf(jobEarningsResponse).extend({
   month: z.string(),
   month_total_cents: z.int().describe("After fees and refunds"),
   month_gross_cents: z.int(),
@@ -52,7 +52,7 @@ export const earningsReply = pageOf(jobEarningsReply).extend({
   first_month: z.string().describe("The month of the provider's first earnings"),
 });
 
-export const payoutsReply = pageOf(
+export const payoutsResponse = pageOf(
   z
     .strictObject({ id: z.guid(), amount_cents: z.int(), status: payoutStatus, created_at: time })
     .meta({ id: "Payout" }),

@@ -30,25 +30,25 @@ const countRows = () =>
     select relname, query_to_xml('select count(*) from ' || relid::regclass, false, true, '') as size
     from pg_stat_user_tables order by relid`);
 
-/** `person`, sending each write a second time as if its reply had been lost. */
-function losingReplies(person, tried) {
+/** `person`, sending each write a second time as if its response had been lost. */
+function losingResponses(person, tried) {
   const twice = (method) => async (path, body) => {
-    const reply = await person[method](path, body);
+    const response = await person[method](path, body);
     const before = await countRows();
     const { status } = await person.send(method.toUpperCase(), path, body);
 
     const route = `${method} ${path.replace(/[0-9a-f-]{36}/, ":id")}`;
     assert.deepEqual(await countRows(), before, `${route} was done twice`);
     tried.set(route, status);
-    return reply;
+    return response;
   };
   return { ...person, post: twice("post"), put: twice("put"), delete: twice("delete") };
 }
 
-test("every write can be sent again after a lost reply, and adds nothing", async () => {
+test("every write can be sent again after a lost response, and adds nothing", async () => {
   const tried = new Map();
-  const trucker = losingReplies(await world.trucker(), tried);
-  const provider = losingReplies(await world.provider(), tried);
+  const trucker = losingResponses(await world.trucker(), tried);
+  const provider = losingResponses(await world.provider(), tried);
   const withId = () => ({ id: randomUUID() });
   const newJob = () => quotedJob(world, { trucker, provider, request: withId(), quote: withId() });
 

@@ -12,8 +12,8 @@ import {
 } from "./support/drafts.js";
 import { expect, test } from "./support/fixtures.js";
 
-/** Each kind of write reaches the server, but the first time its reply never comes back. */
-async function dropFirstReplies(page, dropped) {
+/** Each kind of write reaches the server, but the first time its response never comes back. */
+async function dropFirstResponses(page, dropped) {
   const isFirst = (kind) => !dropped.has(kind) && dropped.add(kind);
 
   await page.route("**/api/**", async (route) => {
@@ -43,7 +43,7 @@ const insist = (phone, name, isDone) =>
     await expect(isDone.first()).toBeVisible({ timeout: 1000 });
   }).toPass({ timeout: 30_000 });
 
-test("a whole job in which every kind of write loses its reply once has no duplicate", async ({
+test("a whole job in which every kind of write loses its response once has no duplicate", async ({
   world,
   openPhone,
 }) => {
@@ -51,7 +51,7 @@ test("a whole job in which every kind of write loses its reply once has no dupli
   const [trucker, provider] = [await world.trucker(), await world.provider()];
   await addCard(trucker, TEST_CARDS.mastercard);
   const dropped = new Set();
-  const prepare = (page) => dropFirstReplies(page, dropped);
+  const prepare = (page) => dropFirstResponses(page, dropped);
 
   const cab = await openPhone(trucker, "/", { prepare });
   await describeBlowout(cab);

@@ -5,7 +5,7 @@ export const photoKind = z.enum(
   "Choose request, completion or chat.",
 );
 
-export const photoReply = z
+export const photoResponse = z
   .strictObject({
     id: z.guid(),
     request_id: z.guid(),
