@@ -1,7 +1,11 @@
+import { readdirSync } from "node:fs";
+
 import js from "@eslint/js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
+
+import { LAYERS } from "./layers.config.js";
 
 const PHONE_CODE = ["mobile/**", "domain/**"];
 const REACT_CODE = ["mobile/**", "dev/preview/**", "test/app/**"];
@@ -21,6 +25,23 @@ const without = (folder, workspaces) => ({
     "no-restricted-imports": ["error", { patterns: workspaces.map((name) => `@fourways/${name}`) }],
   },
 });
+
+/** One zone for each subdirectory of `root`, which admits only itself and the layers below it. */
+function createLayerZones([root, layers]) {
+  const entries = readdirSync(new URL(root, import.meta.url), { withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => {
+      const index = layers.findIndex((layer) => layer.includes(name));
+      if (index === -1) throw new Error(`Directory ${root}/${name} is not in layers.config.js.`);
+      return {
+        target: `./${root}/${name}`,
+        from: `./${root}`,
+        except: [name, ...layers.slice(0, index).flat()].map((allowed) => `./${allowed}`),
+        message: "Import only from a lower layer of layers.config.js.",
+      };
+    });
+}
 
 export default defineConfig([
   globalIgnores([".cache", "**/.expo"]),
@@ -56,6 +77,7 @@ export default defineConfig([
         "error",
         {
           zones: [
+            ...Object.entries(LAYERS).flatMap(createLayerZones),
             { target: SHIPPED, from: ["./dev", "./test", "./bench"] },
             { target: ["./mobile", "./domain"], from: "./backend" },
             { target: ["./backend", "./domain"], from: "./mobile" },

@@ -4,15 +4,10 @@ import * as z from "zod";
 
 const JSON_TYPE = "application/json";
 
-const CALLERS = {
-  anyone: "Needs no token.",
-  signed_in: "For any account, even one that has not chosen its role.",
-  either_role: "For truckers and providers.",
-  trucker: "For truckers.",
-  provider: "For providers.",
-};
+const describeActors = ({ isPublic, actors }) =>
+  isPublic ? "Needs no token." : `Admits: ${actors.join(", ")}.`;
 
-const refusal = z
+const errorResponse = z
   .object({
     error: z.looseObject({
       code: z.string(),
@@ -45,13 +40,13 @@ const operationOf = (route) => ({
   method: route.method,
   path: route.path.replace(/:(\w+)/g, "{$1}"),
   summary: route.summary,
-  description: CALLERS[route.access],
-  security: route.access === "anyone" ? [] : undefined,
+  description: describeActors(route),
+  security: route.isPublic ? [] : undefined,
   request: { params: paramsOf(route), query: route.query, body: bodyOf(route) },
   responses: {
     [route.status ?? 200]: successOf(route),
     ...(route.otherStatus && { [route.otherStatus]: successOf(route) }),
-    default: { description: "Refused, or failed", ...contentOf(JSON_TYPE, refusal) },
+    default: { description: "Refused, or failed", ...contentOf(JSON_TYPE, errorResponse) },
   },
 });
 

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 
 import { authenticate } from "./features/accounts/sessions.js";
-import { sweeps as allSweeps, routes, socketEvents } from "./features/index.js";
+import { sweeps as allSweeps, routes, socketActors, socketEvents } from "./features/index.js";
 import { openContext } from "./platform/context.js";
 import { drain } from "./platform/drain.js";
 import { createHttpApp } from "./platform/http.js";
@@ -15,7 +15,7 @@ export async function createServer({ sweeps = allSweeps, ...parts }) {
   const context = await openContext(parts);
   const app = createHttpApp(context, { routes, authenticate });
   const server = createHttpServer(app);
-  const socket = attachSocket(server, context, { socketEvents, authenticate });
+  const socket = attachSocket(server, context, { socketActors, socketEvents, authenticate });
 
   try {
     const { port, host } = context.config;

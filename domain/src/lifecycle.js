@@ -4,6 +4,7 @@ import { after, hasPassed, MINUTE } from "./time.js";
 export const MAIN_PATH = ["open", "assigned", "en_route", "on_site", "completed", "paid"];
 export const STATUSES = [...MAIN_PATH, "cancelled", "expired"];
 export const RUNNING_STATUSES = ["assigned", "en_route", "on_site"];
+const FINAL_STATUSES = ["paid", "cancelled", "expired"];
 
 export const STATUS_LABELS = {
   open: "Open",
@@ -16,20 +17,25 @@ export const STATUS_LABELS = {
   expired: "Expired",
 };
 
-/** Every way in which a request's status can change, and who may cause it. */
+/** Every way in which a request's status can change, and the permission that it takes. */
 export const TRANSITIONS = {
-  accept: { by: "trucker", from: ["open"], to: "assigned" },
-  depart: { by: "provider", from: ["assigned"], to: "en_route" },
-  arrive: { by: "provider", from: ["en_route"], to: "on_site" },
-  complete: { by: "provider", from: ["on_site"], to: "completed" },
-  settle: { by: "system", from: ["completed"], to: "paid" },
-  expire: { by: "system", from: ["open"], to: "expired" },
-  cancel: { by: "trucker", from: ["open", "assigned"], to: "cancelled" },
-  call_off: { by: "trucker", from: ["en_route", "on_site"], to: "cancelled", chargesCallout: true },
-  no_show: { by: "trucker", from: ["en_route"], to: "cancelled", onlyWhen: isProviderLate },
-  back_out: { by: "provider", from: RUNNING_STATUSES, to: "cancelled" },
-  operator_cancel: { by: "operator", from: RUNNING_STATUSES, to: "cancelled" },
-  operator_complete: { by: "operator", from: RUNNING_STATUSES, to: "completed" },
+  accept: { permission: "book", from: ["open"], to: "assigned" },
+  depart: { permission: "work", from: ["assigned"], to: "en_route" },
+  arrive: { permission: "work", from: ["en_route"], to: "on_site" },
+  complete: { permission: "work", from: ["on_site"], to: "completed" },
+  settle: { permission: "automate", from: ["completed"], to: "paid" },
+  expire: { permission: "automate", from: ["open"], to: "expired" },
+  cancel: { permission: "cancel", from: ["open", "assigned"], to: "cancelled" },
+  call_off: {
+    permission: "cancel",
+    from: ["en_route", "on_site"],
+    to: "cancelled",
+    chargesCallout: true,
+  },
+  no_show: { permission: "cancel", from: ["en_route"], to: "cancelled", onlyWhen: isProviderLate },
+  back_out: { permission: "work", from: RUNNING_STATUSES, to: "cancelled" },
+  operator_cancel: { permission: "override", from: RUNNING_STATUSES, to: "cancelled" },
+  operator_complete: { permission: "override", from: RUNNING_STATUSES, to: "completed" },
 };
 
 const PROVIDER_STEPS = ["depart", "arrive", "complete"];
@@ -37,9 +43,7 @@ export const STEP_STATUSES = PROVIDER_STEPS.map((action) => TRANSITIONS[action].
 
 export const isRunning = (status) => RUNNING_STATUSES.includes(status);
 export const isAwaitingArrival = (status) => ["assigned", "en_route"].includes(status);
-
-export const isEnded = (status) =>
-  Object.values(TRANSITIONS).every(({ from }) => !from.includes(status));
+export const isEnded = (status) => FINAL_STATUSES.includes(status);
 
 export function canTake(action, request, now) {
   const { from, onlyWhen } = TRANSITIONS[action];
@@ -77,6 +81,8 @@ export function asOf(request, now) {
     status,
     ending: "expire",
     ended_at: request.expires_at,
+    updated_at: request.expires_at,
+    version: request.version + 1,
     timeline: request.timeline?.concat({ status, at: request.expires_at }),
     quotes: request.quotes?.map((quote) =>
       quote.status === "pending" ? { ...quote, status: "expired" } : quote,

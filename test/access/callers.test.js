@@ -5,13 +5,12 @@ import { reread } from "#test/support/requests";
 import { startWorld } from "#test/support/world";
 
 import { endpointOf, ENDPOINTS, perform } from "./endpoints.js";
-import { createScenes } from "./scene.js";
+import { castEveryone, stageJob } from "./scene.js";
 import { ROWS } from "./table.js";
 import { validInput } from "./valid-calls.js";
 
 const world = await startWorld({ config: { rateLimitFactor: 1000 } });
 after(world.close);
-const scenes = createScenes(world);
 
 test("every route and socket event has a row in the table", () => {
   assert.deepEqual(new Set(ROWS.map(({ call }) => endpointOf(call))), new Set(ENDPOINTS.keys()));
@@ -25,13 +24,11 @@ const standingOf = ({ trucker, request }) =>
     trucker.get("/payment-methods"),
   ]);
 
-for (const row of ROWS) {
-  const { call, stage, statuses } = row;
-
+for (const { call, stage, statuses } of ROWS) {
   test(stage ? `${call}, when ${stage}` : call, async () => {
-    const { cast, job } = await scenes.setFor(row);
-    scenes.dropJob(row);
-    scenes.dropCast(row);
+    await world.clearMarket();
+    const cast = await castEveryone(world);
+    const job = await stageJob(cast, stage);
     const answered = {};
     async function callAs(isWanted) {
       for (const name of Object.keys(statuses).filter((name) => isWanted(statuses[name]))) {

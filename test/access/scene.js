@@ -46,7 +46,7 @@ export const STAGES = {
   paid: (job) => advanceTo(job, "paid"),
 };
 
-async function stageJob(cast, stage) {
+export async function stageJob(cast, stage) {
   const job = {};
   const stages = Object.keys(STAGES);
   for (const each of stages.slice(0, stages.indexOf(stage) + 1)) await STAGES[each](job, cast);

@@ -24,10 +24,10 @@ const copyJob = ({ request }, count) =>
       from generate_series(1, ${count}::int)
     ), requests as (
       insert into service_requests (id, accepted_quote_id, trucker_id, provider_id, service_type,
-        service_label, service_icon, description, urgency, lat, lng, address, status, timeline,
+        service_label, service_icon, description, urgency, lat, lng, address, status, payer_id,
         created_at, updated_at, expires_at, ended_at)
       select job, quote, trucker_id, provider_id, service_type, service_label, service_icon,
-        description, urgency, lat, lng, address, status, timeline, created_at, updated_at,
+        description, urgency, lat, lng, address, status, payer_id, created_at, updated_at,
         expires_at, ended_at
       from copy, service_requests where id = ${request.id}
     ), quotes as (
@@ -35,9 +35,9 @@ const copyJob = ({ request }, count) =>
       select quote, job, provider_id, price_cents, eta_minutes, status, created_at
       from copy, quotes where request_id = ${request.id}
     ), payments as (
-      insert into payments (id, request_id, quote_id, trucker_id, kind, held_cents, amount_cents,
+      insert into payments (id, request_id, quote_id, payer_id, kind, held_cents, amount_cents,
         platform_fee_cents, state, created_at, updated_at)
-      select payment, job, quote, trucker_id, kind, held_cents, amount_cents, platform_fee_cents,
+      select payment, job, quote, payer_id, kind, held_cents, amount_cents, platform_fee_cents,
         state, created_at, updated_at
       from copy, payments where request_id = ${request.id}
     )

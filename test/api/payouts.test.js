@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { beforeEach, test } from "node:test";
 
-import { auditEarnings } from "@fourways/backend/features/earnings/audit-earnings";
+import { auditEarnings } from "@fourways/backend/features/audit/audit-earnings";
 import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { nextPayoutAfter, sumOf } from "@fourways/domain/earnings";
 import { after, DAY, HOUR } from "@fourways/domain/time";

@@ -5,7 +5,7 @@ import http from "node:http";
 import { test } from "node:test";
 
 import { addPhoto as addPhotoOnServer } from "@fourways/backend/features/photos/add-photo";
-import { forgetPhotos } from "@fourways/backend/features/photos/clear-photos";
+import { deletePhotosOfUploader } from "@fourways/backend/features/photos/photo-sql";
 import { DAY, HOUR } from "@fourways/domain/time";
 
 import { worldForFile } from "#test/support/api-world";
@@ -152,7 +152,7 @@ test("forgetting an account removes its photos and their files", async () => {
   const { photos } = await stage(1, trucker);
   photos.push(await addPhoto(trucker, await postRequest(trucker)));
 
-  await forgetPhotos(world.context, trucker.id);
+  await deletePhotosOfUploader(world.db, trucker.id);
   await world.sweep();
   await assertStored(photos, 0);
 });

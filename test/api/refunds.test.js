@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { afterEach, test } from "node:test";
 
-import { auditEarnings } from "@fourways/backend/features/earnings/audit-earnings";
+import { auditEarnings } from "@fourways/backend/features/audit/audit-earnings";
 import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { sql } from "@fourways/backend/platform/database";
 

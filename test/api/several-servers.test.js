@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
 import { sendMessage } from "@fourways/backend/features/chat/send-message";
-import { notify } from "@fourways/backend/features/notifications/notify";
+import { notifyUsers } from "@fourways/backend/features/notifications/notify-users";
 import { transact } from "@fourways/backend/platform/context";
 import { sql } from "@fourways/backend/platform/database";
 import { openEventBus } from "@fourways/backend/platform/events";
@@ -141,13 +141,7 @@ test("an idle and a mid-transaction connection are ended: the write rolls back u
   await trucker.get("/notifications");
 
   const write = transact(world.context, async (tx) => {
-    await notify(tx, {
-      to: [trucker.id],
-      type: "status_changed",
-      requestId: request.id,
-      title: "Lost",
-      body: "",
-    });
+    await notifyUsers(tx, request, [trucker.id], { title: "Lost", body: "" });
     assert.ok((await endConnections(sql`application_name <> 'fourways_events'`)).length > 1);
   });
 

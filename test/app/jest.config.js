@@ -51,6 +51,6 @@ export default {
   // The query cache keeps timers that run for days.
   forceExit: true,
   testTimeout: 120_000,
-  // Both platforms sign in to the same two accounts.
+  // Each test clears the market of the one server.
   maxWorkers: 1,
 };

@@ -1,11 +1,11 @@
-import { requestKeys } from "@fourways/mobile/hooks/use-requests";
+import { queryKeys } from "@fourways/mobile/services/query-keys";
 import { useSession } from "@fourways/mobile/state/session";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { AccessibilityInfo, DeviceEventEmitter, Modal, Platform } from "react-native";
 
 import { openApp, openAppAndSignIn, sees, tapOn } from "./support/phone.js";
-import { createQuote, createTowRequest, truckerApi } from "./support/requests.js";
+import { createQuote, createTowRequest } from "./support/requests.js";
 
 /** Android's Back button, or the POP action that the iOS swipe dispatches. */
 const triggerSystemBack = () =>
@@ -23,11 +23,10 @@ async function openHome(overrides) {
 }
 
 let request, quote;
-beforeAll(async () => {
+beforeEach(async () => {
   request = await createTowRequest();
   quote = await createQuote(request, 25_000);
 });
-afterAll(() => truckerApi.post(`/requests/${request.id}/cancel`, {}));
 
 test("Back cannot return to sign-in after signing in", async () => {
   await openAppAndSignIn("trucker");
@@ -91,7 +90,7 @@ describe("a screen that crashes on a cached response", () => {
     jest.spyOn(console, "error").mockImplementation(() => {});
     await openHome();
     const { queryClient } = useSession.getState();
-    queryClient.setQueryData(requestKeys.detail(request.id), { id: request.id });
+    queryClient.setQueryData(queryKeys.request(request.id), { id: request.id });
     await navigateTo(`/request/${request.id}`);
     await sees("This screen hit a snag");
   });

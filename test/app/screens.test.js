@@ -4,8 +4,8 @@ import { DECLINE_REASONS } from "@fourways/domain/schemas/payments";
 import { act } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { enter, openApp, sees, tapOn } from "./support/phone.js";
-import { createQuote, createTowRequest, providerApi, truckerApi } from "./support/requests.js";
+import { enter, getApi, openApp, sees, tapOn } from "./support/phone.js";
+import { createQuote, createTowRequest } from "./support/requests.js";
 
 test("a trucker asks for help, hears of a quote, and is told that a card was declined", async () => {
   const paymentGateway = createLocalPaymentGateway(() => DECLINED_CENTS);
@@ -17,7 +17,7 @@ test("a trucker asks for help, hears of a quote, and is told that a card was dec
   for (const label of ["Confirm location", "Blowout", "Review", "Submit"]) await tapOn(label);
   await sees("1 provider notified");
 
-  const [request] = (await truckerApi.get("/requests")).items;
+  const [request] = (await getApi("trucker").get("/requests")).items;
   await createQuote(request, DECLINED_CENTS);
   act(() => realtime.emit({ type: "quote", request_id: request.id }));
   await tapOn("Accept quote");
@@ -34,7 +34,7 @@ test("a quote sent before the response to Submit arrives is shown", async () => 
   for (const label of ["Confirm location", "Blowout", "Review"]) await tapOn(label);
 
   jest.spyOn(api, "post").mockImplementationOnce(async (path, body) => {
-    const request = await truckerApi.post(path, body);
+    const request = await getApi("trucker").post(path, body);
     await createQuote(request, 31_700);
     realtime.emit({ type: "quote", request_id: request.id });
     return request;
@@ -64,8 +64,8 @@ test("a provider opens a pushed lead, quotes, chats and works the job to paid", 
   await tapOn("Send quote");
   await sees("Quote sent");
 
-  const { quotes } = await truckerApi.get(`/requests/${request.id}`);
-  await truckerApi.post(`/requests/${request.id}/accept`, { quote_id: quotes[0].id });
+  const { quotes } = await getApi("trucker").get(`/requests/${request.id}`);
+  await getApi("trucker").post(`/requests/${request.id}/accept`, { quote_id: quotes[0].id });
   act(() => realtime.emit({ type: "status", request_id: request.id }));
   for (const label of ["En route", "On site", "Complete", "Complete job"]) await tapOn(label);
   await sees("Receipt");
@@ -84,11 +84,11 @@ test("a provider opens a pushed lead, quotes, chats and works the job to paid", 
 
 test("a trucker rates a paid job, and finds its receipt, their notifications and Settings", async () => {
   const request = await createTowRequest();
-  await truckerApi.post(`/requests/${request.id}/accept`, {
+  await getApi("trucker").post(`/requests/${request.id}/accept`, {
     quote_id: (await createQuote(request, 25_000)).id,
   });
   for (const status of ["en_route", "on_site", "completed"])
-    await providerApi.post(`/requests/${request.id}/status`, { status });
+    await getApi("provider").post(`/requests/${request.id}/status`, { status });
   await openApp("trucker");
   await sees("Get Help");
 

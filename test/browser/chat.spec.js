@@ -109,10 +109,8 @@ test("the link goes silent without closing: the app notices, and three messages 
   expect(textsOf(shop.all("message"))).toEqual(["Which exit?", "One", "Two", "Three"]);
 });
 
-test("200 mixed messages keep their order, and one that arrives while scrolled up moves nothing", async ({
-  world,
-  openPhone,
-}) => {
+/** Opens the trucker's chat on 200 texts and photos, the last three of them from today. */
+async function openLongThread({ world, openPhone }) {
   world.clock.set(START_TIME - DAY);
   const { trucker, provider, request } = await bookJob(world);
   const [truckerSocket, providerSocket] = [
@@ -131,9 +129,16 @@ test("200 mixed messages keep their order, and one that arrives while scrolled u
   }
 
   const phone = await openLivePhone(openPhone, trucker, chatOf(request), setPhoneClock);
-  const log = phone.getByRole("log");
-  const getVisibleNotes = () =>
-    log.getByText(/^Note/).evaluateAll((notes) =>
+  await expect(phone.text("Note 200.")).toBeInViewport();
+  await phone.getByRole("log").hover();
+  return { phone, sendAsProvider: (text) => providerSocket.say(request, text) };
+}
+
+const getVisibleNotes = (phone) =>
+  phone
+    .getByRole("log")
+    .getByText(/^Note/)
+    .evaluateAll((notes) =>
       notes
         .map((note) => ({
           number: parseInt(note.textContent.slice(5)),
@@ -142,44 +147,66 @@ test("200 mixed messages keep their order, and one that arrives while scrolled u
         .filter(({ top }) => top > 0 && top < 844)
         .sort((a, b) => a.top - b.top),
     );
-  await expect(phone.text("Note 200.")).toBeInViewport();
+
+const scrollUpTo = (phone, target) =>
+  expect(async () => {
+    await phone.mouse.wheel(0, -1500);
+    await expect(target).toBeInViewport({ ratio: 1, timeout: 100 });
+  }).toPass({ intervals: [0] });
+
+test("loading earlier messages keeps the scroll position", async ({ world, openPhone }) => {
+  const { phone } = await openLongThread({ world, openPhone });
   await phone.sees("Today");
-
-  const scrollUpTo = (target) =>
-    expect(async () => {
-      await phone.mouse.wheel(0, -1500);
-      await expect(target).toBeInViewport({ ratio: 1, timeout: 100 });
-    }).toPass({ intervals: [0] });
-
   const heldPages = [];
   await phone.route(/before=[\da-f]{8}/, (route) => heldPages.push(route), { times: 1 });
-  await log.hover();
-  await scrollUpTo(phone.getByLabel("Loading earlier messages"));
+  await scrollUpTo(phone, phone.getByLabel("Loading earlier messages"));
   await expect(phone.text("Note 161.")).toBeInViewport();
+
   await heldPages[0].continue();
+
   await phone.sees("Note 160.");
   await expect(phone.text("Note 163.")).toBeInViewport();
+});
 
-  await scrollUpTo(phone.text("Yesterday"));
-  expect(await log.getByText(/^Note/).count()).toBeLessThan(60);
+test("200 messages keep their order, and a new one does not move them", async ({
+  world,
+  openPhone,
+}) => {
+  const { phone, sendAsProvider } = await openLongThread({ world, openPhone });
+  await scrollUpTo(phone, phone.text("Yesterday"));
+  expect(await phone.getByRole("log").getByText(/^Note/).count()).toBeLessThan(60);
   await expect
-    .poll(async () => (await getVisibleNotes()).slice(0, 5).map(({ number }) => number))
+    .poll(async () => (await getVisibleNotes(phone)).slice(0, 5).map(({ number }) => number))
     .toEqual([1, 2, 3, 4, 5]);
-  const before = await getVisibleNotes();
+  const expected = await getVisibleNotes(phone);
 
-  await providerSocket.say(request, "Just pulled up");
+  await sendAsProvider("Just pulled up");
+
   await phone.sees("1 new message");
-  expect(await getVisibleNotes()).toEqual(before);
+  expect(await getVisibleNotes(phone)).toEqual(expected);
+});
+
+test("the new-message button returns to the end, which then follows", async ({
+  world,
+  openPhone,
+}) => {
+  const { phone, sendAsProvider } = await openLongThread({ world, openPhone });
+  await scrollUpTo(phone, phone.text("Latest"));
+  await sendAsProvider("Just pulled up");
 
   await phone.tapOn("1 new message");
-  await expect(phone.text("Just pulled up")).toBeInViewport();
-  await providerSocket.say(request, "Behind the trailer");
-  await expect(phone.text("Behind the trailer")).toBeInViewport();
 
-  await log.hover();
-  await phone.mouse.wheel(0, -1500);
-  await phone.sees("Latest");
+  await expect(phone.text("Just pulled up")).toBeInViewport();
+  await sendAsProvider("Behind the trailer");
+  await expect(phone.text("Behind the trailer")).toBeInViewport();
+});
+
+test("sending a message while scrolled up returns to the end", async ({ world, openPhone }) => {
+  const { phone } = await openLongThread({ world, openPhone });
+  await scrollUpTo(phone, phone.text("Latest"));
+
   await send(phone, "Coming around");
+
   await expect(phone.text("Coming around")).toBeInViewport();
 });
 

@@ -29,6 +29,13 @@ test("a Cancel that En route overtakes asks again before any fee", async ({ worl
   await phone.sees("Quad Cities Tire just left");
   expect((await reread(job.trucker, job.request)).status).toBe("en_route");
   expect(await chargesOf(world, job.request)).toEqual(["authorized 61200"]);
+});
+
+test("calling off a job en route charges the callout fee", async ({ world, openPhone }) => {
+  const job = await bookWithCallout(world);
+  await advanceTo(job, "en_route");
+  const phone = await openPhone(job.trucker, detailPath(job));
+  const sheet = phone.getByRole("dialog");
 
   await phone.tapOn("Call off job · $125.00 fee");
   await expect(sheet).toContainText("You pay$125.00Released to your card$487.00");

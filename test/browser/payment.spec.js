@@ -61,37 +61,49 @@ test("after the processor times out, a retry leaves one hold", async ({ world, o
   expect(await chargesOf(world, job.request)).toEqual(["voided 25000", ONE_HOLD]);
 });
 
-test("a phone that gets no answer waits for the server's word", async ({ world, openPhone }) => {
-  const job = await quotedJob(world);
+async function openPaymentWithClock(openPhone, job) {
   const phone = await openPhone(job.trucker, payPath(job), {
     prepare: (page) => page.clock.install(),
   });
   await expect(phone.control(CONFIRM)).toBeEnabled();
+  return phone;
+}
 
-  await test.step("the call never arrives", async () => {
-    await phone.route(/\/api\/(payments|requests)\//, (route) => route.abort());
-    await phone.tapOn(CONFIRM);
-    await phone.sees("Checking payment…");
-    await Promise.all([phone.waitForEvent("requestfailed"), phone.clock.fastForward(5 * SECOND)]);
-    await phone.doesNotSee("Not charged");
+test("a call that never arrives is not charged, once the server confirms it", async ({
+  world,
+  openPhone,
+}) => {
+  const job = await quotedJob(world);
+  const phone = await openPaymentWithClock(openPhone, job);
+  await phone.route(/\/api\/(payments|requests)\//, (route) => route.abort());
+  await phone.tapOn(CONFIRM);
+  await phone.sees("Checking payment…");
+  await Promise.all([phone.waitForEvent("requestfailed"), phone.clock.fastForward(5 * SECOND)]);
+  await phone.doesNotSee("Not charged");
 
-    await phone.unrouteAll();
-    await phone.sees("Not charged, try again");
-    expect(await chargesOf(world, job.request)).toEqual([]);
-  });
+  await phone.unrouteAll();
 
-  await test.step("the call arrives, and outlasts the phone's patience", async () => {
-    const authorize = world.processor.faults.pause("authorize");
-    await phone.tapOn(CONFIRM);
-    await authorize.reached;
-    await phone.clock.fastForward(15 * SECOND);
-    await phone.sees("Checking payment…");
-    await phone.doesNotSee("Not charged");
+  await phone.sees("Not charged, try again");
+  expect(await chargesOf(world, job.request)).toEqual([]);
+});
 
-    authorize.release();
-    await expectBooked(phone, job);
-    expect(await chargesOf(world, job.request)).toEqual([ONE_HOLD]);
-  });
+test("a call that outlasts the phone's timeout still books the job", async ({
+  world,
+  openPhone,
+}) => {
+  const job = await quotedJob(world);
+  const phone = await openPaymentWithClock(openPhone, job);
+  const authorize = world.processor.faults.pause("authorize");
+  await phone.tapOn(CONFIRM);
+  await authorize.reached;
+  await phone.clock.fastForward(15 * SECOND);
+  await phone.sees("Checking payment…");
+  await phone.doesNotSee("Not charged");
+
+  authorize.release();
+
+  await expectBooked(phone, job);
+  expect(await chargesOf(world, job.request)).toEqual([ONE_HOLD]);
 });
 
 test("the bank's check can be left, denied and approved", async ({ world, openPhone }) => {

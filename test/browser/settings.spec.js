@@ -4,39 +4,52 @@ import { postRequest, reread, sendQuote } from "#test/support/requests";
 import { expect, test } from "./support/fixtures.js";
 import { storedOn } from "./support/sign-in.js";
 
-test("a provider is warned before an edit or going unavailable withdraws a quote", async ({
-  world,
-  openPhone,
-}) => {
+/** Opens Settings for a provider that has quoted on a tow and on a tire. */
+async function openSettingsWithQuotes({ world, openPhone }) {
   const [trucker, provider] = [await world.trucker(), await world.provider()];
   const requests = [
     await postRequest(trucker),
     await postRequest(trucker, { service_type: "tire" }),
   ];
   for (const request of requests) await sendQuote(provider, request);
-  const quoteStatuses = () =>
+  const getQuoteStatuses = () =>
     Promise.all(requests.map(async (request) => (await reread(trucker, request)).quotes[0].status));
-  const phone = await openPhone(provider, "/settings");
+  return { phone: await openPhone(provider, "/settings"), getQuoteStatuses };
+}
 
+test("a provider is warned before going unavailable withdraws quotes", async ({
+  world,
+  openPhone,
+}) => {
+  const { phone, getQuoteStatuses } = await openSettingsWithQuotes({ world, openPhone });
   await phone.tapOn("Available");
   await phone.sees("This withdraws 2 pending quotes");
   await phone.tapOn("Not now");
   await expect(phone.control("Available")).toBeChecked();
 
+  await phone.tapOn("Available");
+  await phone.tapOn("Go off duty");
+
+  await expect.poll(getQuoteStatuses).toEqual(["withdrawn", "withdrawn"]);
+  await expect(phone.control("Available")).not.toBeChecked();
+});
+
+test("a provider is warned before a profile edit withdraws a quote", async ({
+  world,
+  openPhone,
+}) => {
+  const { phone, getQuoteStatuses } = await openSettingsWithQuotes({ world, openPhone });
   await phone.tapOn("Edit profile");
   await phone.enter("Business name", "Quad Cities Tire & Hose");
   await phone.tapOn("Towing");
   await phone.tapOn("Save");
   await phone.sees("This withdraws 1 pending quote,");
-  expect(await quoteStatuses()).toEqual(["pending", "pending"]);
-  await phone.tapOn("Save and withdraw");
-  await phone.sees("Quad Cities Tire & Hose");
-  expect(await quoteStatuses()).toEqual(["withdrawn", "pending"]);
+  expect(await getQuoteStatuses()).toEqual(["pending", "pending"]);
 
-  await phone.tapOn("Available");
-  await phone.tapOn("Go off duty");
-  await expect.poll(quoteStatuses).toEqual(["withdrawn", "withdrawn"]);
-  await expect(phone.control("Available")).not.toBeChecked();
+  await phone.tapOn("Save and withdraw");
+
+  await phone.sees("Quad Cities Tire & Hose");
+  expect(await getQuoteStatuses()).toEqual(["withdrawn", "pending"]);
 });
 
 test("a change that fails to save is shown, and nothing typed is lost", async ({

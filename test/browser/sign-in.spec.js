@@ -6,16 +6,17 @@ import { postRequest } from "#test/support/requests";
 import { expect, test } from "./support/fixtures.js";
 import { signInByCode, storedOn } from "./support/sign-in.js";
 
-test("a provider signs up by email, after a wrong code and a wrong role", async ({
-  world,
-  openPhone,
-}) => {
+test("a phone number with no area code is explained", async ({ openPhone }) => {
   const phone = await openPhone(null);
   await phone.tapOn("Sign in");
   await phone.enter("Phone number", "555-0110");
   await phone.tapOn("Send code");
   await phone.sees("with its area code");
+});
 
+test("a pasted message signs in by email, after a wrong code", async ({ world, openPhone }) => {
+  const phone = await openPhone(null);
+  await phone.tapOn("Sign in");
   await phone.tapOn("Email");
   await phone.enter("Email address", " Dispatch@Example.com ");
   await phone.tapOn("Send code");
@@ -25,6 +26,14 @@ test("a provider signs up by email, after a wrong code and a wrong role", async 
   await phone.sees("Sign-in failed");
   await phone.enter("Code", `2:04 AM Your Fourways code is ${code}. It works for 10 minutes.`);
 
+  await expect(phone).toHaveURL("/role");
+});
+
+test("a provider sets up a profile, after a wrong role and a restart", async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await openPhone(await world.newcomer());
   await phone.tapOn("Trucker");
   await phone.sees("Who's driving?");
   await phone.tapOn("Back");
@@ -135,45 +144,61 @@ test("a broken keychain leads to Welcome, and signing in still works", async ({
   expect(await storedOn(phone)).not.toContain((await (await signedIn).json()).token);
 });
 
-test("nothing of one account shows or is sent after another signs in", async ({
-  world,
-  openPhone,
-}) => {
-  const [first, second] = [
-    await world.trucker(),
-    await world.trucker({ display_name: "Lee Okafor" }),
-  ];
-  await postRequest(first);
-  const held = [];
-  const phone = await openPhone(first, "/new-request?type=tire");
-  await phone.sees("Where is the truck?");
-  await phone.route("**/api/{me,me/alerts,requests}", (route) => {
-    if (route.request().headers().authorization.endsWith(first.token)) held.push(route);
+/** Resolves to the list in which `person`'s calls to `url` are held. */
+async function holdCalls(phone, person, url) {
+  const routes = [];
+  await phone.route(url, (route) => {
+    if (route.request().headers().authorization.endsWith(person.token)) routes.push(route);
     else route.continue();
   });
+  return routes;
+}
+
+async function switchAccount(phone, world, person) {
+  await phone.tapOn("Sign out");
+  await phone.sees("Sign out of this phone?");
+  await phone.tapOn("Sign out");
+  await signInByCode(phone, world, person.phone);
+}
+
+test("one account's requests and draft do not reach the next", async ({ world, openPhone }) => {
+  const [first, second] = [await world.trucker(), await world.trucker()];
+  await postRequest(first);
+  const phone = await openPhone(first, "/new-request?type=tire");
+  await phone.sees("Where is the truck?");
+  const held = await holdCalls(phone, first, "**/api/requests");
   for (const name of ["Confirm location", "Blowout", "Review", "Submit"]) await phone.tapOn(name);
   await expect.poll(() => held.map((route) => route.request().method())).toContain("POST");
   await phone.goto("/home");
   await phone.sees("Towing");
   await phone.tapOn("Settings");
-  await phone.tapOn("Alert me when the app is closed");
-  await phone.tapOn("Sign out");
-  await phone.sees("Sign out of this phone?");
-  const firstUser = await first.get("/me");
-  await phone.tapOn("Sign out");
 
-  await signInByCode(phone, world, second.phone);
-  await phone.tapOn("Settings");
-  await held.findLast((route) => route.request().method() === "PUT").fulfill({ json: firstUser });
-  await held.findLast((route) => route.request().method() === "GET").continue();
+  await switchAccount(phone, world, second);
 
-  await phone.tapOn("Edit profile");
-  await expect(phone.field("Your name")).toHaveValue("Lee Okafor");
-  await phone.tapOn("Back");
-  await phone.tapOn("Home");
   await phone.sees("No requests yet");
   await phone.tapOn("Get Help");
   await phone.sees("What do you need?");
   expect((await second.get("/requests")).items).toEqual([]);
   expect((await first.send("GET", "/me")).status).toBe(401);
+});
+
+test("one account's late responses do not reach the next", async ({ world, openPhone }) => {
+  const [first, second] = [
+    await world.trucker(),
+    await world.trucker({ display_name: "Lee Okafor" }),
+  ];
+  const firstUser = await first.get("/me");
+  const phone = await openPhone(first);
+  await phone.sees("No requests yet");
+  const held = await holdCalls(phone, first, "**/api/{me,me/alerts}");
+  await phone.goto("/settings");
+  await phone.tapOn("Alert me when the app is closed");
+  await switchAccount(phone, world, second);
+  await phone.tapOn("Settings");
+
+  await held.findLast((route) => route.request().method() === "PUT").fulfill({ json: firstUser });
+  await held.findLast((route) => route.request().method() === "GET").continue();
+
+  await phone.tapOn("Edit profile");
+  await expect(phone.field("Your name")).toHaveValue("Lee Okafor");
 });

@@ -129,11 +129,15 @@ for (const [name, fault] of Object.entries(UNSURE_ANSWERS)) {
   });
 }
 
-test("Complete after the hold lapsed tells both, and is not paid until paid again", async () => {
+async function completeAfterHoldLapsed() {
   const job = await bookJob(world);
-  const { trucker, provider } = job;
   await books.lapseHold(job.request.payment.id);
-  const request = await advanceTo(job, "completed");
+  await advanceTo(job, "completed");
+  return job;
+}
+
+test("Complete after the hold lapsed leaves the price due, and notifies both parties", async () => {
+  const { trucker, provider, request } = await completeAfterHoldLapsed();
 
   assert.deepEqual(
     [...standing(request), request.due_cents],
@@ -141,18 +145,35 @@ test("Complete after the hold lapsed tells both, and is not paid until paid agai
   );
   assert.ok((await newsFor(trucker, request)).includes("Your payment didn't go through"));
   assert.ok((await newsFor(provider, request)).includes("The driver's payment didn't go through"));
+});
+
+test("neither the sweep nor the provider can charge for a lapsed hold", async () => {
+  const job = await completeAfterHoldLapsed();
 
   await sweepAfter(world, 2 * MINUTE);
   await takeStep(job, "completed");
-  assert.equal((await collect(provider, request)).status, "failed");
-  await assert.rejects(rate(job), { status: 409 });
-  assert.deepEqual(await chargesOf(world, request), ["expired 25000"]);
+
+  assert.equal((await collect(job.provider, job.request)).status, "failed");
+  assert.deepEqual(await chargesOf(world, job.request), ["expired 25000"]);
+});
+
+test("the trucker pays again for a lapsed hold", async () => {
+  const { trucker, provider, request } = await completeAfterHoldLapsed();
 
   assert.equal((await collect(trucker, request)).status, "captured");
+
   assert.deepEqual(standing(await reread(provider, request)), ["paid", "captured", false]);
   assert.deepEqual(await chargesOf(world, request), ["expired 25000", "captured 25000"]);
   assert.deepEqual(await entriesOf(world, request), ["job 25000 = 2500 + 22500"]);
-  await rate(job);
+});
+
+test("a job whose hold lapsed can be rated only once it is paid again", async () => {
+  const job = await completeAfterHoldLapsed();
+  await assert.rejects(rate(job), { status: 409 });
+
+  await collect(job.trucker, job.request);
+
+  assert.equal((await rate(job)).stars, 5);
 });
 
 test("a trucker who owes for a job books no other until it is paid", async () => {

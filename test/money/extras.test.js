@@ -30,23 +30,46 @@ async function jobOnSite() {
 const answer = (person, extra, verdict) => person.post(`/extras/${extra.id}/${verdict}`);
 const statusesOf = ({ extras }) => extras.map(({ status }) => status);
 
-test("Complete captures approved extras, and neither declined nor unanswered ones", async () => {
+/** A job on site with an approved extra of $45.05, a declined one and an unanswered one. */
+async function createJobWithExtras() {
   const job = await jobOnSite();
   const approved = await addExtra(job, { amount_cents: 4505 });
   await answer(job.trucker, await proposeExtra(job, { amount_cents: 9900 }), "decline");
   await proposeExtra(job, { amount_cents: 12_000 });
-  assert.deepEqual(await answer(job.trucker, approved, "approve"), approved);
-  assert.equal((await reread(job.provider, job.request)).held_cents, 29_505);
+  return { ...job, approved };
+}
+
+test("approving an extra again holds nothing more", async () => {
+  const { trucker, provider, request, approved } = await createJobWithExtras();
+
+  assert.deepEqual(await answer(trucker, approved, "approve"), approved);
+  assert.equal((await reread(provider, request)).held_cents, 29_505);
+});
+
+test("Complete captures approved extras, and neither declined nor unanswered ones", async () => {
+  const job = await createJobWithExtras();
 
   const request = await advanceTo(job, "paid");
+
   assert.deepEqual([request.status, request.total_cents], ["paid", 29_505]);
   assert.equal((await job.provider.get("/requests")).items[0].total_cents, 29_505);
   assert.deepEqual(statusesOf(request), ["approved", "declined", "lapsed"]);
   assert.deepEqual(await chargesOf(world, request), ["captured 25000", "captured 4505"]);
+});
+
+test("a captured extra is an earnings entry with its own fee", async () => {
+  const request = await advanceTo(await createJobWithExtras(), "paid");
+
   assert.deepEqual(await entriesOf(world, request), [
     "job 25000 = 2500 + 22500",
     "extra 4505 = 451 + 4054",
   ]);
+});
+
+test("each party is notified of the other's action on an extra", async () => {
+  const job = await createJobWithExtras();
+  const request = await advanceTo(job, "paid");
+
   assert.ok((await newsFor(job.trucker, request)).includes("Approve $45.05 of extra work?"));
   assert.deepEqual((await newsFor(job.provider, request)).slice(1), [
     "Extra work approved: $45.05",

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import { text } from "node:stream/consumers";
-import { test } from "node:test";
+import { after, test } from "node:test";
 
 import { SMTPServer } from "smtp-server";
 
@@ -28,37 +28,53 @@ async function startMailServer() {
   return { inbox, port: listener.address().port, close: () => smtp.close() };
 }
 
-test("with only SMTP set, sign-in offers email and its code arrives by mail", async (t) => {
-  const mail = await startMailServer();
-  t.after(mail.close);
-  const database = await createTestDatabase();
-  const server = await startServerProcess({
-    databaseUrl: database.url,
-    env: {
-      SMS_MODULE: "",
-      SMTP_URL: `smtp://fourways:p%40ss@127.0.0.1:${mail.port}`,
-      MAIL_FROM: "Fourways <codes@fourways.example>",
-      SUPPORT_CONTACT: "(800) 555-0199",
-    },
-  });
-  t.after(() => server.kill().then(database.drop));
-  const signIn = (body) => server.client().post("/auth/sign-in", body);
+const mail = await startMailServer();
+const database = await createTestDatabase();
+const server = await startServerProcess({
+  databaseUrl: database.url,
+  env: {
+    SMS_MODULE: "",
+    SMTP_URL: `smtp://fourways:p%40ss@127.0.0.1:${mail.port}`,
+    MAIL_FROM: "Fourways <codes@fourways.example>",
+    SUPPORT_CONTACT: "(800) 555-0199",
+  },
+});
+after(() => server.kill().then(database.drop).then(mail.close));
 
+const signIn = (body) => server.client().post("/auth/sign-in", body);
+
+test("with only SMTP set, sign-in offers only email", async () => {
   assert.deepEqual(await server.client().get("/config"), {
     sign_in_channels: ["email"],
     support_contact: "+18005550199",
   });
   await assert.rejects(signIn({ phone: "563-555-0142" }), { status: 422, message: /email/ });
+});
 
+test("a code is mailed to the normalized address, from MAIL_FROM", async () => {
   await signIn({ email: " Dana@Example.com" });
-  const [{ to, source }] = mail.inbox;
+
+  const { to, source } = mail.inbox.at(-1);
   assert.deepEqual(to, ["dana@example.com"]);
   assert.match(source, /^From: Fourways <codes@fourways\.example>\r$/m);
   assert.match(source, /^Subject: Your Fourways sign-in code\r$/m);
-  const { user } = await signIn({ email: to[0], code: source.match(/code is (\d{6})/)[1] });
-  assert.deepEqual(user.identity, { channel: "email", address: "dana@example.com" });
+});
 
+test("a mailed code signs in", async () => {
+  const email = "lee@example.com";
+  await signIn({ email });
+
+  const { user } = await signIn({
+    email,
+    code: mail.inbox.at(-1).source.match(/code is (\d{6})/)[1],
+  });
+
+  assert.deepEqual(user.identity, { channel: "email", address: email });
+});
+
+test("a rejected mailbox is a 503, logged without its address", async () => {
   await assert.rejects(signIn({ email: "nobody@example.com" }), { status: 503 });
+
   const { err } = await server.logged("sign-in code not sent");
   assert.match(err.message, /No mailbox \[redacted\]/);
 });

@@ -10,7 +10,7 @@ export const northOf = ({ lat, lng }, miles) => ({ lat: lat + miles / MILES_IN_A
 let phonesIssued = 0;
 export const newPhone = () => `+1563556${String(phonesIssued++).padStart(4, "0")}`;
 
-/** Each person is an API client that also has their `id`, `phone` and the `profile` they saved. */
+/** Each person is an API client and an actor, with their `phone` and the `profile` they saved. */
 export function peopleOf({ context, client }) {
   async function newcomer() {
     const phone = newPhone();
@@ -26,7 +26,7 @@ export function peopleOf({ context, client }) {
     const person = await newcomer();
     const profile = { phone: person.phone, ...fields };
     await person.put("/me/profile", profile);
-    return { ...person, profile };
+    return { ...person, kind: profile.role, profile };
   }
 
   return {

@@ -9,7 +9,7 @@ import { createClient } from "@fourways/dev/client";
 import { inRepo } from "@fourways/dev/expo";
 import { lastCodeIn } from "@fourways/dev/stand-ins/outbox";
 
-import { checkResponse } from "./response-check.js";
+import { createResponseChecker } from "./response-check.js";
 
 /**
  * Starts the production entry point as a process of its own, on a migrated database. `env` adds to
@@ -64,7 +64,7 @@ export async function startServerProcess({
   if (!port) throw Object.assign(new Error(stderr), { exitCode });
 
   const apiUrl = `http://127.0.0.1:${port}`;
-  const client = (token) => createClient(apiUrl, token, checkResponse);
+  const client = (token) => createClient(apiUrl, token, createResponseChecker());
 
   async function texts() {
     const written = await readFile(smsFile, "utf8");

@@ -9,7 +9,7 @@ import { startStack } from "@fourways/dev/stack";
 
 import { createTestDatabase } from "./database.js";
 import { peopleOf } from "./people.js";
-import { checkResponse } from "./response-check.js";
+import { createResponseChecker } from "./response-check.js";
 
 /** The dev stack on a database of its own, with ways to make people and to let time pass. */
 export async function startWorld({ database, ...options } = {}) {
@@ -17,7 +17,7 @@ export async function startWorld({ database, ...options } = {}) {
   const photoDir = await mkdtemp(path.join(os.tmpdir(), "fourways-photos-"));
   const stack = await startStack({ databaseUrl: database.url, photoDir, ...options });
   const { context } = stack;
-  const client = (token) => createClient(stack.apiUrl, token, checkResponse);
+  const client = (token) => createClient(stack.apiUrl, token, createResponseChecker());
 
   return {
     ...stack,
@@ -35,7 +35,8 @@ export async function startWorld({ database, ...options } = {}) {
       stack.processor.faults.clear();
       await context.db.run(sql`update provider_profiles set available = false where available`);
       await context.db.run(sql`
-        update service_requests set status = 'cancelled', ending = 'cancel', ended_at = updated_at
+        update service_requests
+        set status = 'cancelled', ending = 'cancel', ended_at = updated_at, version = version + 1
         where status = 'open'`);
     },
     async close() {

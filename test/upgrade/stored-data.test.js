@@ -3,12 +3,13 @@ import { after, test } from "node:test";
 
 import { readThread } from "#test/support/chat";
 import { isUpright } from "#test/support/photos";
+import { listEvents } from "#test/support/request-events";
 
 import { manifest, readFixture, startUpgradedWorld } from "./fixture.js";
 
 const world = await startUpgradedWorld();
 after(world.close);
-const { trucker } = world.accounts;
+const { trucker, provider } = world.accounts;
 
 const responses = readFixture("responses.jsonl")
   .trim()
@@ -45,3 +46,33 @@ test("a chat photo is served", async () => {
   const messages = await readThread(trucker, { id: manifest.requestIds.enRoute });
   assert.ok(await isUpright(await downloadPhoto(messages.at(-1).image_key)));
 });
+
+test("a paid job's timeline becomes events with their actors", async () => {
+  assert.deepEqual(await listEvents(world, manifest.requestIds.paidWithExtras), [
+    ["post", "trucker", trucker.id],
+    ["accept", "trucker", trucker.id],
+    ["depart", "provider", provider.id],
+    ["arrive", "provider", provider.id],
+    ["complete", "provider", provider.id],
+    ["settle", "system", null],
+  ]);
+});
+
+const EXPECTED_EVENTS = {
+  calledOff: ["call_off", "trucker", trucker.id],
+  noShow: ["no_show", "trucker", trucker.id],
+  backedOut: ["back_out", "provider", provider.id],
+  expired: ["expire", "system", null],
+  operatorCancelled: ["operator_cancel", "operator", null],
+  operatorCompleted: ["operator_complete", "operator", null],
+};
+
+for (const [name, expected] of Object.entries(EXPECTED_EVENTS)) {
+  test(`${expected[0]} on 1.0 is attributed to the ${expected[1]}`, async () => {
+    const events = await listEvents(world, manifest.requestIds[name]);
+    assert.deepEqual(
+      events.find(([type]) => type === expected[0]),
+      expected,
+    );
+  });
+}

@@ -1,40 +1,54 @@
 import { healthRoutes } from "#src/platform/health-routes";
 
 import { accounts } from "./accounts/index.js";
+import { admin } from "./admin/index.js";
+import { agenda } from "./agenda/index.js";
 import { bookings } from "./bookings/index.js";
 import { chat } from "./chat/index.js";
+import { deletion } from "./deletion/index.js";
 import { earnings } from "./earnings/index.js";
 import { notifications } from "./notifications/index.js";
 import { payments } from "./payments/index.js";
 import { photos } from "./photos/index.js";
 import { places } from "./places/index.js";
+import { posting } from "./posting/index.js";
+import { profiles } from "./profiles/index.js";
 import { quotes } from "./quotes/index.js";
 import { ratings } from "./ratings/index.js";
 import { receipts } from "./receipts/index.js";
-import { requests } from "./requests/index.js";
+import { refunds } from "./refunds/index.js";
+import { requestViews } from "./request-views/index.js";
 import { serviceTypes } from "./service-types/index.js";
 
 const features = [
-  requests,
+  posting,
+  requestViews,
   quotes,
   bookings,
   ratings,
   notifications,
+  agenda,
   chat,
   accounts,
+  profiles,
+  deletion,
   serviceTypes,
   payments,
+  refunds,
   earnings,
   receipts,
   photos,
   places,
+  admin,
 ];
 
-const gather = (part) => features.flatMap((feature) => feature[part] ?? []);
+const collectParts = (part) => features.flatMap((feature) => feature[part] ?? []);
 
-export const routes = [...gather("routes"), ...healthRoutes];
-export const socketEvents = gather("socketEvents");
-export const sweeps = gather("sweeps");
-export const commands = gather("commands");
+export const routes = [...collectParts("routes"), ...healthRoutes];
+/** The kinds of actor that can open a socket. */
+export const socketActors = ["newcomer", "trucker", "provider"];
+export const socketEvents = collectParts("socketEvents");
+export const sweeps = collectParts("sweeps");
+export const commands = collectParts("commands");
 /** Functions of a database transaction that load what a new installation starts with. */
-export const referenceData = gather("referenceData");
+export const referenceData = collectParts("referenceData");

@@ -1,6 +1,6 @@
 import pg from "pg";
 
-export { default as sql, empty } from "sql-template-tag";
+export { default as sql, empty, raw } from "sql-template-tag";
 
 const { builtins } = pg.types;
 const DEADLOCK = "40P01";

@@ -6,7 +6,7 @@ export const healthRoutes = [
     method: "get",
     path: "/health",
     summary: "Answers while the process lives",
-    access: "anyone",
+    isPublic: true,
     status: 204,
     handle: () => {},
   },
@@ -14,7 +14,7 @@ export const healthRoutes = [
     method: "get",
     path: "/ready",
     summary: "Answers when the database does too",
-    access: "anyone",
+    isPublic: true,
     status: 204,
     async handle({ db }) {
       await db.run(sql`select 1`).catch(() => {

@@ -5,7 +5,8 @@ import { id } from "@fourways/domain/schemas/fields";
 import express from "express";
 import helmet from "helmet";
 
-import { invalid, notFound, ApiError, tooLarge, unauthenticated, wrongRole } from "./errors.js";
+import { assertActorKind } from "./actors.js";
+import { invalid, notFound, ApiError, tooLarge, unauthenticated } from "./errors.js";
 import { logCalls } from "./logging.js";
 import { createNetworkRateLimit, createRateLimit } from "./rate-limits.js";
 import { validate, validateQuery } from "./validate.js";
@@ -18,13 +19,13 @@ const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
  * Serves a list of routes. A route is plain data:
  *
  *   method, path, summary
- *   access   "anyone", "signed_in" (no role needed yet), "either_role", "trucker" or "provider"
+ *   actors   the kinds of actor that it admits, or else `isPublic` for a route that reads no token
  *   body, query   zod schemas, where it takes them
  *   response    the zod schema of its JSON response, for the OpenAPI document and the tests
  *   responseType   in its place, the media type of a response that is not JSON
  *   status   200 unless given; `otherStatus` is one that `handle` may set instead
  *   limit    `{ points, seconds }` for each account, where a call is costly
- *   handle(context, { user, params, body, query, req, res })
+ *   handle(context, { actor, params, body, query, req, res })
  *
  * What `handle` returns is sent as JSON, and nothing as 204, unless it has answered through `res`.
  */
@@ -35,30 +36,27 @@ export function createHttpApp(context, { routes, authenticate }) {
     routes.map((route) => [route, route.limit && createRateLimit(context.config, route.limit)]),
   );
 
-  async function authorizeRequest(req, access) {
+  async function authorizeRequest(req, route) {
     await limitNetwork(req);
-    if (access === "anyone") return null;
+    if (route.isPublic) return null;
 
     const token = req.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const user = token && (await authenticate(context, token));
-    if (!user) throw unauthenticated();
-    await limitAccount(user.id);
-
-    if (access === "signed_in" || access === user.role) return user;
-    if (!user.role) throw wrongRole("Finish setting up your profile first.");
-    if (access !== "either_role") throw wrongRole(`Only a ${access} can do this.`);
-    return user;
+    const actor = token && (await authenticate(context, token));
+    if (!actor) throw unauthenticated();
+    await limitAccount(actor.id);
+    assertActorKind(actor, route.actors);
+    return actor;
   }
 
   const serve = (route) => async (req, res) => {
-    const user = await authorizeRequest(req, route.access);
-    await limitsByRoute.get(route)?.(user.id);
+    const actor = await authorizeRequest(req, route);
+    await limitsByRoute.get(route)?.(actor.id);
     const params = readParams(req.params);
     const body = route.body && validate(route.body, await readJson(req, res));
     const query = route.query && validateQuery(route.query, req.query);
 
     res.status(route.status ?? 200).setHeader("Cache-Control", "no-store");
-    const response = await route.handle(context, { user, params, body, query, req, res });
+    const response = await route.handle(context, { actor, params, body, query, req, res });
     if (response !== undefined) res.json(response);
     else if (!res.headersSent) res.status(204).end();
   };

@@ -16,8 +16,8 @@ export class Connection {
   #isSilent = false;
 
   /** `onFrame(connection, data)` gets one frame at a time, in order, and must not reject. */
-  constructor({ socket, stream, user, token, onFrame }) {
-    this.user = user;
+  constructor({ socket, stream, actor, token, onFrame }) {
+    this.actor = actor;
     this.token = token;
     this.#socket = socket;
     this.#stream = stream;

@@ -1,5 +1,6 @@
 import { id } from "@fourways/domain/schemas/fields";
 
+import { assertActorKind } from "./actors.js";
 import { invalid, ApiError, unauthenticated } from "./errors.js";
 import { createRateLimit } from "./rate-limits.js";
 import { SIGNED_OUT, TOO_FAST } from "./socket-connection.js";
@@ -23,16 +24,17 @@ export function createFrameHandler(context, { socketEvents, authenticate }) {
   const unknownType = `Send a JSON object whose type is ${accepted.map(({ type }) => type).join(" or ")}.`;
 
   async function serve(connection, frame) {
-    await limitAccount(connection.user.id);
+    await limitAccount(connection.actor.id);
     // An app cannot see WebSocket's own pings, so it asks for a sign of life in this way.
     if (frame.type === "ping") return connection.send({ type: "pong" });
 
     const event = accepted.find(({ type }) => type === frame.type);
     if (!event) throw invalid({ type: unknownType });
     const body = validate(event.body, frame);
-    const user = await authenticate(context, connection.token);
-    if (!user) throw unauthenticated();
-    await event.handle(context, { user, body, connection });
+    const actor = await authenticate(context, connection.token);
+    if (!actor) throw unauthenticated();
+    assertActorKind(actor, event.actors);
+    await event.handle(context, { actor, body, connection });
   }
 
   function toApiError(err) {

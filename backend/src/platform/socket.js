@@ -5,6 +5,7 @@ import { MAX_JSON_BYTES } from "@fourways/domain/limits";
 import { SECOND } from "@fourways/domain/time";
 import { WebSocketServer } from "ws";
 
+import { assertActorKind } from "./actors.js";
 import { notFound, ApiError, tooMany, unauthenticated } from "./errors.js";
 import { createNetworkRateLimit } from "./rate-limits.js";
 import { Connection, RECONNECT, SIGNED_OUT } from "./socket-connection.js";
@@ -18,20 +19,20 @@ export const closeSockets = ({ events }, { userId, sessionId }) =>
   events.publish([userId], { type: "signed_out", session_id: sessionId });
 
 function signOut(_context, { connection, event: { session_id } }) {
-  if (!session_id || session_id === connection.user.session_id) connection.close(SIGNED_OUT);
+  if (!session_id || session_id === connection.actor.session_id) connection.close(SIGNED_OUT);
 }
 
 const forward = (_context, { connection, event }) => connection.send(event);
 
 /**
- * Serves `/ws?token=`, and passes each published event to its users' sockets. Features list their
- * `socketEvents` as plain data:
+ * Serves `/ws?token=` to the kinds in `socketActors`, and passes each published event to its
+ * recipients' sockets. Features list their `socketEvents` as plain data:
  *
  *   type
- *   body, handle(context, { user, body, connection })   for one that a client may send
+ *   actors, body, handle(context, { actor, body, connection })   for one that a client may send
  *   deliver(context, { connection, event })   for one that takes more than forwarding
  */
-export function attachSocket(server, context, { socketEvents, authenticate }) {
+export function attachSocket(server, context, { socketActors, socketEvents, authenticate }) {
   const sockets = new WebSocketServer({
     noServer: true,
     maxPayload: MAX_JSON_BYTES,
@@ -53,21 +54,22 @@ export function attachSocket(server, context, { socketEvents, authenticate }) {
     const [path, query] = req.url.split("?");
     if (path !== "/ws") throw notFound("address");
     const token = new URLSearchParams(query).get("token");
-    const user = token && (await authenticate(context, token));
-    if (!user) throw unauthenticated();
-    if (connectionsOf(user.id).length >= SOCKETS_BY_ACCOUNT * context.config.rateLimitFactor) {
+    const actor = token && (await authenticate(context, token));
+    if (!actor) throw unauthenticated();
+    assertActorKind(actor, socketActors);
+    if (connectionsOf(actor.id).length >= SOCKETS_BY_ACCOUNT * context.config.rateLimitFactor) {
       throw tooMany(HEARTBEAT / SECOND);
     }
-    return { user, token };
+    return { actor, token };
   }
 
-  function keep(socket, stream, { user, token }) {
-    const connection = new Connection({ socket, stream, user, token, onFrame });
-    byUser.set(user.id, [...connectionsOf(user.id), connection]);
+  function keep(socket, stream, { actor, token }) {
+    const connection = new Connection({ socket, stream, actor, token, onFrame });
+    byUser.set(actor.id, [...connectionsOf(actor.id), connection]);
     socket.on("close", () => {
-      const others = connectionsOf(user.id).filter((other) => other !== connection);
-      if (others.length > 0) byUser.set(user.id, others);
-      else byUser.delete(user.id);
+      const others = connectionsOf(actor.id).filter((other) => other !== connection);
+      if (others.length > 0) byUser.set(actor.id, others);
+      else byUser.delete(actor.id);
     });
   }
 

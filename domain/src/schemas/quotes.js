@@ -11,6 +11,7 @@ import {
 import { linesTotal } from "../money.js";
 import { cents, code, id, optionalText, text, wholeNumber } from "./fields.js";
 
+export const QUOTE_STATUSES = ["pending", "accepted", "declined", "withdrawn", "expired"];
 export const RATE_CENTS = { min: 0, max: PRICE_CENTS.max };
 
 const QUANTITY_EXAMPLE = "Enter a quantity, like 2 or 1.5.";

@@ -3,11 +3,11 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { keepTrying } from "#src/services/keep-trying";
+import { queryKeys } from "#src/services/query-keys";
 import { useSession } from "#src/state/session";
 
 import { usePorts } from "./use-ports.js";
 
-const SYNC_KEY = ["account"];
 const UNTIL_KNOWN = { sign_in_channels: ["phone", "email"], support_contact: null };
 
 export const useUser = () => useSession((session) => session.user);
@@ -16,7 +16,7 @@ export const useUser = () => useSession((session) => session.user);
 export function useAccountSync() {
   const { api, session } = usePorts();
   useQuery({
-    queryKey: SYNC_KEY,
+    queryKey: queryKeys.account,
     async queryFn({ signal }) {
       const user = await api.get("/me", {}, { signal });
       if (!signal.aborted) await session.updateUser(user);
@@ -33,7 +33,7 @@ export function useAccountChange(path, { onSaved, onError } = {}) {
     // The server then asks before it withdraws a quote.
     mutationFn: (changes) => api.put(path, { keep_quotes: true, ...changes }),
     async onSuccess(user) {
-      await queryClient.cancelQueries({ queryKey: SYNC_KEY });
+      await queryClient.cancelQueries({ queryKey: queryKeys.account });
       if (queryClient !== useSession.getState().queryClient) return;
       onSaved?.();
       await session.updateUser(user);
@@ -49,7 +49,7 @@ export const isAboutQuotes = (error) => error?.code === "quotes_at_stake";
 export function useServerConfig() {
   const { api } = usePorts();
   const { data } = useQuery({
-    queryKey: ["config"],
+    queryKey: queryKeys.config,
     queryFn: () => api.get("/config"),
     staleTime: HOUR,
   });
@@ -83,7 +83,7 @@ export function useAccountDeletion() {
   const { api, session } = usePorts();
   return {
     preview: useQuery({
-      queryKey: ["deletion"],
+      queryKey: queryKeys.deletion,
       queryFn: () => api.get("/me/deletion"),
       gcTime: 0,
     }),

@@ -3,9 +3,11 @@ import { SECOND } from "@fourways/domain/time";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { buzz } from "#src/services/haptics";
+import { queryKeys } from "#src/services/query-keys";
+import { storeRequest } from "#src/services/request-cache";
 
 import { usePorts } from "./use-ports.js";
-import { refreshRequest, useRequestMutation } from "./use-requests.js";
+import { useRequestMutation } from "./use-requests.js";
 
 const CHECK_EVERY = 2 * SECOND;
 
@@ -45,11 +47,11 @@ export function useCharge(request, send) {
 
   // Keyed by attempt, so that an answer from before it can never count as its verdict.
   const { data: isSettled } = useQuery({
-    queryKey: ["payment-settled", request.id, attempt.submittedAt],
+    queryKey: queryKeys.paymentCheck(request.id, attempt.submittedAt),
     async queryFn({ signal }) {
       const fresh = await api.get(`/requests/${request.id}`, {}, { signal });
       if (fresh.payment_pending) return false;
-      await refreshRequest(queryClient, request.id, fresh);
+      storeRequest(queryClient, fresh);
       return true;
     },
     enabled: (check) => needsCheck(check.state.data),

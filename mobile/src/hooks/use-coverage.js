@@ -1,5 +1,7 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
+import { queryKeys } from "#src/services/query-keys";
+
 import { usePorts } from "./use-ports.js";
 
 /** How many providers cover a position, once that is known. */
@@ -8,7 +10,7 @@ export function useCoverage({ lat, lng }) {
   // Rounded to about a hundred yards, so that a wandering fix does not ask again.
   const spot = { lat: lat.toFixed(3), lng: lng.toFixed(3) };
   const { data } = useQuery({
-    queryKey: ["coverage", spot],
+    queryKey: queryKeys.coverage(spot),
     queryFn: () => api.get("/coverage", spot),
     placeholderData: keepPreviousData,
   });

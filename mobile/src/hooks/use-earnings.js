@@ -1,24 +1,22 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 
+import { queryKeys } from "#src/services/query-keys";
 import { currentTimeZone } from "#src/services/time-zone";
 
 import { usePagedQuery } from "./use-paged-query.js";
 import { usePorts } from "./use-ports.js";
 import { useRequestMutation } from "./use-requests.js";
 
-const EARNINGS = ["earnings"];
-const PAYOUTS = [...EARNINGS, "payouts"];
-
 /** `month` is "YYYY-MM", or null for whichever month it is now. */
 export const useEarnings = (month) =>
   usePagedQuery({
-    queryKey: [...EARNINGS, "month", month],
+    queryKey: queryKeys.monthEarnings(month),
     path: "/earnings",
     query: { month, tz: currentTimeZone() },
   });
 
-export const usePayouts = () => usePagedQuery({ queryKey: PAYOUTS, path: "/payouts" });
+export const usePayouts = () => usePagedQuery({ queryKey: queryKeys.payouts, path: "/payouts" });
 
 /** Opens the processor's page for bank details, and is pending until its outcome shows. */
 export function usePayoutSetup() {
@@ -26,7 +24,7 @@ export function usePayoutSetup() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async () => browser.open((await api.post("/payouts/setup")).url),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: PAYOUTS }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.payouts }),
   });
 }
 
@@ -41,7 +39,7 @@ export function useRefund(requestId) {
 export function useRefreshEarnings() {
   const queryClient = useQueryClient();
   return useCallback(
-    () => queryClient.invalidateQueries({ queryKey: EARNINGS }, { cancelRefetch: false }),
+    () => queryClient.invalidateQueries({ queryKey: queryKeys.earnings }, { cancelRefetch: false }),
     [queryClient],
   );
 }

@@ -1,32 +1,38 @@
 import { useQueryClient } from "@tanstack/react-query";
 
+import { queryKeys } from "#src/services/query-keys";
 import { refreshQueries } from "#src/services/refresh-queries";
+import { handleRequestEvent } from "#src/services/request-cache";
 
 import { useRealtimeEvents } from "./use-realtime.js";
 import { receiveMessage } from "./use-thread.js";
 
-const SIGNED_OUT = 4401;
+const SIGNED_OUT_CODE = 4401;
 
-// What each event can change, besides the queries that have its request's id in their key.
-const LISTS = {
-  lead: ["leads", "notifications"],
-  quote: ["leads", "requests", "notifications"],
-  status: ["requests", "notifications", "earnings"],
-  notification: ["requests", "notifications", "earnings"],
+/** By type: the server's events in domain/src/events.js, and the realtime port's own two. */
+const EVENT_HANDLERS = {
+  quote: handleRequestEvent,
+  status: handleRequestEvent,
+  message: receiveMessage,
+  lead(queryClient, { request_id }) {
+    const keys = [queryKeys.leads, queryKeys.notifications, queryKeys.request(request_id)];
+    refreshQueries(queryClient, keys);
+  },
+  notification(queryClient, { request_id, notification }) {
+    refreshQueries(queryClient, [queryKeys.notifications]);
+    // No other event reports a change to the request's count of unread messages.
+    if (notification.type === "message")
+      refreshQueries(queryClient, [queryKeys.request(request_id)]);
+  },
+  connected: (queryClient) => refreshQueries(queryClient),
+  disconnected(queryClient, { code }) {
+    // After a sign-out on another phone, the resulting 401 leads back to Welcome.
+    if (code === SIGNED_OUT_CODE) refreshQueries(queryClient);
+  },
 };
 
-/** Events are hints: each one refetches what it may have changed, and any gap refetches it all. */
+/** Keeps the query cache in step with the socket's events. */
 export function useLiveQueries() {
   const queryClient = useQueryClient();
-
-  useRealtimeEvents(({ type, ...event }) => {
-    if (type === "message") return receiveMessage(queryClient, event);
-    // After a sign-out elsewhere, the 401 that this earns leads back to Welcome.
-    if (type === "connected" || event.code === SIGNED_OUT) return refreshQueries(queryClient);
-
-    const isAside = ["new_lead", "message"].includes(event.notification?.type);
-    const lists = isAside ? ["notifications"] : LISTS[type];
-    if (!lists) return;
-    refreshQueries(queryClient, (key) => lists.includes(key[0]) || key.includes(event.request_id));
-  });
+  useRealtimeEvents(({ type, ...event }) => EVENT_HANDLERS[type]?.(queryClient, event));
 }

@@ -1,9 +1,11 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
+import { queryKeys } from "#src/services/query-keys";
+
 import { usePagedQuery } from "./use-paged-query.js";
 import { usePorts } from "./use-ports.js";
 
-const queryKey = ["notifications"];
+const queryKey = queryKeys.notifications;
 
 /** The screen that a notification opens. */
 export const screenOf = ({ type, request_id }) =>

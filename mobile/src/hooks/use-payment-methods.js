@@ -2,10 +2,11 @@ import { useIsMutating, useMutation, useQuery, useQueryClient } from "@tanstack/
 import { useRef } from "react";
 
 import { postCard } from "#src/services/post-card";
+import { queryKeys } from "#src/services/query-keys";
 
 import { usePorts } from "./use-ports.js";
 
-const KEY = ["payment-methods"];
+const KEY = queryKeys.paymentMethods;
 
 /** The saved cards. `selected` is the one that a charge goes to, and is absent while that changes. */
 export function usePaymentMethods() {

@@ -1,6 +1,8 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
+import { queryKeys } from "#src/services/query-keys";
+
 import { usePorts } from "./use-ports.js";
 
 const TYPING_PAUSE_MS = 200;
@@ -17,7 +19,7 @@ export function usePlaceSuggestions(typed, near) {
   }, [text]);
 
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ["geocode", query],
+    queryKey: queryKeys.geocode(query),
     queryFn: async () => {
       if (query.length < SHORTEST_QUERY) return [];
       const body = { query, near: near ? { lat: near.lat, lng: near.lng } : undefined };
@@ -40,7 +42,7 @@ export function useAddressOf(point) {
   const { api } = usePorts();
   const { lat, lng } = point ?? {};
   return useQuery({
-    queryKey: ["reverse", lat, lng],
+    queryKey: queryKeys.reverse(lat, lng),
     queryFn: () => api.get("/reverse", { lat, lng }),
     enabled: Boolean(point),
     gcTime: 0,

@@ -1,15 +1,15 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { queryKeys } from "#src/services/query-keys";
+
 import { usePorts } from "./use-ports.js";
 import { useRequestMutation } from "./use-requests.js";
-
-const DEFAULTS_KEY = ["quote-defaults"];
 
 /** The provider's last quote and last-used rates for each service. */
 export function useQuoteDefaults() {
   const { api } = usePorts();
   return useQuery({
-    queryKey: DEFAULTS_KEY,
+    queryKey: queryKeys.quoteDefaults,
     queryFn: async () => (await api.get("/quote-defaults")).items,
   });
 }
@@ -19,7 +19,7 @@ export function useSendQuote(requestId) {
   const queryClient = useQueryClient();
   return useRequestMutation(requestId, async (offer) => {
     await api.post(`/requests/${requestId}/quotes`, offer);
-    queryClient.invalidateQueries({ queryKey: DEFAULTS_KEY });
+    queryClient.invalidateQueries({ queryKey: queryKeys.quoteDefaults });
   });
 }
 

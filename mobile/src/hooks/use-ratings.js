@@ -1,10 +1,12 @@
+import { queryKeys } from "#src/services/query-keys";
+
 import { usePagedQuery } from "./use-paged-query.js";
 import { usePorts } from "./use-ports.js";
 import { useRequestMutation } from "./use-requests.js";
 
 export const useProviderComments = (providerId) =>
   usePagedQuery({
-    queryKey: ["comments", providerId],
+    queryKey: queryKeys.comments(providerId),
     path: `/providers/${providerId}/comments`,
     query: { limit: 5 },
   });

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { queryKeys } from "#src/services/query-keys";
 import { currentTimeZone } from "#src/services/time-zone";
 
 import { usePorts } from "./use-ports.js";
@@ -9,7 +10,7 @@ export const receiptPath = (requestId) => `/requests/${encodeURIComponent(reques
 export function useReceipt(requestId) {
   const { api } = usePorts();
   return useQuery({
-    queryKey: ["receipt", requestId],
+    queryKey: queryKeys.receipt(requestId),
     queryFn: () => api.get(`${receiptPath(requestId)}.json`, { tz: currentTimeZone() }),
   });
 }

@@ -1,26 +1,21 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { refreshQueries } from "#src/services/refresh-queries";
+import { queryKeys } from "#src/services/query-keys";
+import { fetchRequest, refetchRequest, storeRequest } from "#src/services/request-cache";
 
 import { usePagedQuery } from "./use-paged-query.js";
 import { usePorts } from "./use-ports.js";
 
-export const requestKeys = {
-  lists: ["requests"],
-  leads: ["leads"],
-  detail: (id) => ["request", id],
-};
-
 export function useRequest(id) {
   const { api } = usePorts();
   return useQuery({
-    queryKey: requestKeys.detail(id),
-    queryFn: () => api.get(`/requests/${encodeURIComponent(id)}`),
+    queryKey: queryKeys.request(id),
+    queryFn: ({ client }) => fetchRequest({ api, queryClient: client }, id),
   });
 }
 
 const useGroup = (group) =>
-  usePagedQuery({ queryKey: [...requestKeys.lists, group], path: "/requests", query: { group } });
+  usePagedQuery({ queryKey: queryKeys.requestList(group), path: "/requests", query: { group } });
 
 /** A trucker's requests or a provider's jobs, as one query whose data is `{ active, past }`. */
 export function useOwnRequests() {
@@ -44,20 +39,7 @@ export function useOwnRequests() {
   };
 }
 
-export const useLeads = () => usePagedQuery({ queryKey: requestKeys.leads, path: "/leads" });
-
-/** Refetches a request and its lists. A `response` that holds the request is shown meanwhile. */
-export async function refreshRequest(queryClient, id, response) {
-  const queryKey = requestKeys.detail(id);
-  queryClient.invalidateQueries({ queryKey: requestKeys.lists });
-  queryClient.invalidateQueries({ queryKey: requestKeys.leads });
-  await queryClient.cancelQueries({ queryKey });
-  if (!response) return queryClient.invalidateQueries({ queryKey });
-
-  queryClient.setQueryData(queryKey, response);
-  // A delayed response can be older than the data that it replaces.
-  refreshQueries(queryClient, (key) => key[0] === queryKey[0] && key[1] === id);
-}
+export const useLeads = () => usePagedQuery({ queryKey: queryKeys.leads, path: "/leads" });
 
 /**
  * A write that changes request `id`, pending until the screen shows the change. A failure refreshes
@@ -66,8 +48,10 @@ export async function refreshRequest(queryClient, id, response) {
 export function useRequestMutation(id, mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: queryKeys.request(id),
     mutationFn,
-    onSuccess: (response) => refreshRequest(queryClient, id, response?.id === id && response),
-    onError: () => void refreshRequest(queryClient, id),
+    onSuccess: (response) =>
+      response?.version ? storeRequest(queryClient, response) : refetchRequest(queryClient, id),
+    onError: () => void refetchRequest(queryClient, id),
   });
 }

@@ -2,6 +2,8 @@ import { STARTING_TYPES } from "@fourways/domain/service-types/starting-types";
 import { SECOND } from "@fourways/domain/time";
 import { useQuery } from "@tanstack/react-query";
 
+import { queryKeys } from "#src/services/query-keys";
+
 import { usePorts } from "./use-ports.js";
 
 // Long enough that the steps of one form share a call.
@@ -14,7 +16,7 @@ const FRESH_FOR = 30 * SECOND;
 export function useServiceTypes({ refresh } = {}) {
   const { api } = usePorts();
   const { data } = useQuery({
-    queryKey: ["service-types"],
+    queryKey: queryKeys.serviceTypes,
     queryFn: () => api.get("/service-types", { include: "form" }),
     staleTime: refresh ? 0 : FRESH_FOR,
   });

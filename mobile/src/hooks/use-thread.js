@@ -3,17 +3,16 @@ import { SECOND } from "@fourways/domain/time";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { queryKeys } from "#src/services/query-keys";
 import { refreshQueries } from "#src/services/refresh-queries";
 
 import { usePorts } from "./use-ports.js";
 import { useLink } from "./use-realtime.js";
-import { requestKeys } from "./use-requests.js";
 
 const THREAD_PAGE_SIZE = 40;
 // A server that dies between its commit and its broadcast leaves a message that nothing announces.
 const REFETCH_INTERVAL_MS = 30 * SECOND;
 
-const threadKey = (requestId) => ["messages", requestId];
 const threadPath = (requestId) => `/requests/${encodeURIComponent(requestId)}/messages`;
 
 function merge(thread = [], messages) {
@@ -30,13 +29,10 @@ function findLastContiguous(thread) {
 
 /** Adds a message from the socket to its thread, and fetches any that it shows to be missing. */
 export function receiveMessage(queryClient, message) {
-  const [root, requestId] = threadKey(message.request_id);
-  const thread = queryClient.setQueryData(
-    [root, requestId],
-    (cached) => cached && merge(cached, [message]),
-  );
+  const queryKey = queryKeys.messages(message.request_id);
+  const thread = queryClient.setQueryData(queryKey, (cached) => cached && merge(cached, [message]));
   if (!thread || findLastContiguous(thread) !== thread.at(-1)) {
-    refreshQueries(queryClient, (key) => key[0] === root && key[1] === requestId);
+    refreshQueries(queryClient, [queryKey]);
   }
 }
 
@@ -45,7 +41,7 @@ export function useThread(requestId) {
   const { api, realtime } = usePorts();
   const queryClient = useQueryClient();
   const link = useLink();
-  const queryKey = threadKey(requestId);
+  const queryKey = queryKeys.messages(requestId);
   const getCachedThread = () => queryClient.getQueryData(queryKey);
   const fetchPage = (query) => api.get(threadPath(requestId), query);
   const fetchBefore = async (before) =>
@@ -91,9 +87,9 @@ export function useReadMark(requestId, seq) {
 
   useEffect(() => {
     if (!seq || !link) return;
-    const counts = [requestKeys.detail(requestId)[0], "notifications"];
+    const unreadCountKeys = [queryKeys.request(requestId), queryKeys.notifications];
     api.post(`${threadPath(requestId)}/read`, { seq }).then(
-      () => refreshQueries(queryClient, ([root]) => counts.includes(root)),
+      () => refreshQueries(queryClient, unreadCountKeys),
       // The next message, or the next connection, tries again.
       () => {},
     );

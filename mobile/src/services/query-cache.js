@@ -9,6 +9,8 @@ import {
 import { useConnection } from "#src/state/connection";
 
 import { packCache, unpackCache } from "./cache-format.js";
+import { queryKeys } from "./query-keys.js";
+import { keepNewerRequest } from "./request-cache.js";
 
 // Raise this when a screen starts to rely on something that earlier responses lacked.
 const FORMAT = "1";
@@ -20,8 +22,8 @@ const isWorthRetrying = (failures, { status }) =>
 // Data whose refresh failed is kept: that is just when it is needed.
 const isWorthSaving = ({ state, options }) => state.data !== undefined && options.gcTime !== 0;
 
-export const createQueryClient = () =>
-  new QueryClient({
+export function createQueryClient() {
+  const queryClient = new QueryClient({
     defaultOptions: {
       // Every call is tried, even offline: it may be the first to get through.
       queries: {
@@ -35,6 +37,9 @@ export const createQueryClient = () =>
       mutations: { networkMode: "always" },
     },
   });
+  queryClient.setQueryDefaults(queryKeys.requests, { structuralSharing: keepNewerRequest });
+  return queryClient;
+}
 
 /** One account's cache of server data. It survives a restart, and `close` leaves nothing of it. */
 export async function openQueryCache(storage, userId) {

@@ -1,22 +1,23 @@
-const GATHER_FOR = 50;
+const BATCH_WINDOW_MS = 50;
 
-const waiting = new WeakSet();
+const scheduledQueries = new WeakSet();
 
 /**
- * Refetches each query whose key passes `isAffected`, once for a whole burst of calls. A fetch that
- * is under way may predate the news, so it is followed by another; cancelling it instead would
- * starve a slow link.
+ * Refetches the queries under each of `keys`, or all of them, once for a whole burst of calls. A
+ * fetch in flight may predate the change, so another follows it; cancelling it instead would starve
+ * a slow link.
  */
-export function refreshQueries(queryClient, isAffected = () => true) {
-  async function refresh(query) {
-    waiting.add(query);
-    await new Promise((resolve) => setTimeout(resolve, GATHER_FOR));
+export function refreshQueries(queryClient, keys = [[]]) {
+  async function refreshQuery(query) {
+    scheduledQueries.add(query);
+    await new Promise((resolve) => setTimeout(resolve, BATCH_WINDOW_MS));
     await query.promise?.catch(() => {});
-    waiting.delete(query);
+    scheduledQueries.delete(query);
     queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
   }
 
-  for (const query of queryClient.getQueryCache().getAll()) {
-    if (!waiting.has(query) && isAffected(query.queryKey)) refresh(query);
+  const queries = keys.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }));
+  for (const query of queries) {
+    if (!scheduledQueries.has(query)) refreshQuery(query);
   }
 }

@@ -17,7 +17,13 @@ for (const key of routes.keys()) routes(key);
 
 const POSITION = { lat: 41.6165, lng: -90.783, accuracy: 5 };
 
-export const apiAs = (role) => createClient(process.env.API_URL, TEST_LOGINS[role].token);
+let accounts;
+beforeEach(async () => {
+  accounts = await createClient(process.env.ACCOUNTS_URL).post("/");
+});
+
+/** An API client for the current test's own account of `role`. */
+export const getApi = (role) => createClient(process.env.API_URL, accounts[role].token);
 
 export const tapOn = async (label) =>
   fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
@@ -32,9 +38,8 @@ afterEach(async () => {
   await AsyncStorage.clear();
 });
 
-/** Creates stand-in ports over the real API, for the fixed user of `role`. */
-async function createTestPorts(role, overrides) {
-  const auth = createFixedAuth(role);
+/** Creates stand-in ports over the real API, for the account of `role`. */
+function createTestPorts(role, overrides) {
   const resolveGranted = async () => "granted";
   return {
     ...createPorts(process.env.API_URL, {
@@ -51,24 +56,24 @@ async function createTestPorts(role, overrides) {
       files,
       MapView: PlainMap,
     }),
-    auth,
-    realtime: createLocalRealtime({ senderId: (await auth.signIn()).user.id }),
+    auth: createFixedAuth(role),
+    realtime: createLocalRealtime({ senderId: accounts[role].user.id }),
     push: createLocalPush(),
     ...overrides,
   };
 }
 
-/** Renders the app with the fixed user of `role` already signed in, as after a cold start. */
+/** Renders the app with the account of `role` already signed in, as after a cold start. */
 export async function openApp(role, overrides) {
-  ports = await createTestPorts(role, overrides);
-  await ports.session.begin(await ports.auth.signIn());
+  ports = createTestPorts(role, overrides);
+  await ports.session.begin(accounts[role]);
   render(<App ports={ports} />);
   return ports;
 }
 
-/** Renders the app signed out, and signs in through its screens. */
+/** Renders the app signed out, and signs the fixed user of `role` in through its screens. */
 export async function openAppAndSignIn(role) {
-  ports = await createTestPorts(role);
+  ports = createTestPorts(role);
   await ports.session.restore();
   render(<App ports={ports} />);
 

@@ -1,10 +1,7 @@
-import { apiAs } from "./phone.js";
-
-export const truckerApi = apiAs("trucker");
-export const providerApi = apiAs("provider");
+import { getApi } from "./phone.js";
 
 export const createTowRequest = () =>
-  truckerApi.post("/requests", {
+  getApi("trucker").post("/requests", {
     service_type: "towing",
     description: "Engine quit on the shoulder.",
     urgency: "emergency",
@@ -13,4 +10,4 @@ export const createTowRequest = () =>
   });
 
 export const createQuote = (request, price_cents) =>
-  providerApi.post(`/requests/${request.id}/quotes`, { price_cents, eta_minutes: 45 });
+  getApi("provider").post(`/requests/${request.id}/quotes`, { price_cents, eta_minutes: 45 });

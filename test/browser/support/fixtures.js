@@ -7,8 +7,10 @@ import { asPhone, PHONE } from "./phone.js";
 
 export { expect };
 
-// Chromium reports every refused or dropped call, which tests cause on purpose.
-const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+// Chromium reports every refused or dropped call, which tests cause on purpose, and any vibration
+// before the first tap, which a phone allows.
+const EXPECTED_ERRORS =
+  /^Failed to load resource|^WebSocket connection to|^Blocked call to navigator\.vibrate/;
 
 export const test = base.extend({
   world: [
@@ -35,7 +37,7 @@ export const test = base.extend({
       const page = asPhone(await context.newPage());
       page.on("pageerror", (error) => errors.push(error.stack));
       page.on("console", (message) => {
-        if (message.type() === "error" && !NETWORK_NOISE.test(message.text()))
+        if (message.type() === "error" && !EXPECTED_ERRORS.test(message.text()))
           errors.push(message.text());
       });
       await prepare?.(page);

@@ -1,6 +1,5 @@
-import { HOUR, MINUTE } from "@fourways/domain/time";
+import { HOUR } from "@fourways/domain/time";
 
-import { repeatErasures } from "./delete-account.js";
 import { routes } from "./routes.js";
 import { deleteLapsedSessions } from "./session-sql.js";
 import { deleteLapsedCodes, deleteLapsedQuotas } from "./sign-in-sql.js";
@@ -13,8 +12,5 @@ async function clearLapsedSignIns({ db, clock }) {
 
 export const accounts = {
   routes,
-  sweeps: [
-    { name: "clear lapsed sign-ins", every: HOUR, run: clearLapsedSignIns },
-    { name: "erase deleted accounts again", every: MINUTE, run: repeatErasures },
-  ],
+  sweeps: [{ name: "clear lapsed sign-ins", every: HOUR, run: clearLapsedSignIns }],
 };

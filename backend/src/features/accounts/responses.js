@@ -43,11 +43,3 @@ export const configResponse = z.strictObject({
   sign_in_channels: z.array(channel),
   support_contact: z.string().nullable().describe("A phone number or an email address"),
 });
-
-export const deletionResponse = z.strictObject({
-  running_jobs: z.int().describe("Deletion is refused while there are any"),
-  open_requests: z.int(),
-  pending_quotes: z.int(),
-  due_cents: z.int().describe("What a trucker still owes"),
-  unpayable_cents: z.int().describe("What a provider is owed, with no payout account to take it"),
-});

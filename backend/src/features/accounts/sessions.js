@@ -21,19 +21,19 @@ export async function startSession(
   return token;
 }
 
-/** The `{ id, role, session_id }` behind a token, if it is still good. Use keeps it good. */
+/** The actor of a valid `token`, with its `session_id`. Each use extends the session. */
 export async function authenticate({ db, clock }, token) {
   const now = clock.now();
   const session = await findSession(db, hashToken(token), now);
   if (!session) return null;
 
-  const { expires_at, ...user } = session;
+  const { expires_at, ...actor } = session;
   const renewed = after(now, SESSION_LIFE);
-  if (renewed - expires_at >= RENEW_AFTER) await extendSession(db, user.session_id, renewed);
-  return user;
+  if (renewed - expires_at >= RENEW_AFTER) await extendSession(db, actor.session_id, renewed);
+  return actor;
 }
 
-export async function signOut(context, user) {
-  await deleteSession(context.db, user.session_id);
-  closeSockets(context, { userId: user.id, sessionId: user.session_id });
+export async function signOut(context, actor) {
+  await deleteSession(context.db, actor.session_id);
+  closeSockets(context, { userId: actor.id, sessionId: actor.session_id });
 }

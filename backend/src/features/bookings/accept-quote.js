@@ -1,60 +1,65 @@
 import { canTake, promisedArrival } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 
-import { findQuote } from "#src/features/quotes/quote-sql";
-import { closePendingQuotes, closeQuote } from "#src/features/quotes/quote-state";
-import { transitionRequest, notInThisState } from "#src/features/requests/request-state";
+import { notifyUsers } from "#src/features/notifications/notify-users";
+import { findQuote, updatePendingQuote } from "#src/features/quotes/quote-sql";
+import { closePendingQuotes, publishQuote } from "#src/features/quotes/quote-state";
+import { createStatusError, transitionRequest } from "#src/features/requests/request-state";
 import { conflict, notFound } from "#src/platform/errors";
 
-import { authorsOf, nameOfJob, tell } from "./announce.js";
+import { describeJob } from "./describe-job.js";
 import { placeHold } from "./place-hold.js";
 
-const quoteWithdrawn = () => conflict("quote_closed", "That quote was withdrawn. Pick another.");
+const createWithdrawnError = () =>
+  conflict("quote_closed", "That quote was withdrawn. Pick another.");
 
 /** Holds a quote's price, and assigns the job in the same transaction that records the hold. */
-export const acceptQuote = (context, trucker, requestId, quoteId) =>
-  placeHold(context, trucker, {
+export const acceptQuote = (context, actor, requestId, quoteId) =>
+  placeHold(context, actor, {
+    permission: "book",
     item: { kind: "job", request_id: requestId, quote_id: quoteId, extra_id: null },
-    price: (tx, request) => priceOfQuote(tx, request, quoteId),
-    grant: (tx, request) => assignJob(tx, request, quoteId),
+    getPrice: (tx, request) => getQuotePrice(tx, request, quoteId),
+    fulfill: (tx, request) => assignJob(tx, actor, request, quoteId),
   });
 
-async function priceOfQuote(tx, request, quoteId) {
+async function getQuotePrice(tx, request, quoteId) {
   if (request.accepted_quote_id === quoteId && request.status !== "cancelled") return null;
 
   const quote = await findQuote(tx.db, quoteId);
   if (quote?.request_id !== request.id) throw notFound("quote");
   assertOpen(tx, request);
-  if (quote.status !== "pending") throw quoteWithdrawn();
+  if (quote.status !== "pending") throw createWithdrawnError();
   return quote.price_cents;
 }
 
-async function assignJob(tx, request, quoteId) {
+async function assignJob(tx, actor, request, quoteId) {
   assertOpen(tx, request);
-  const quote = await closeQuote(tx, request, quoteId, "accepted");
-  const declinedQuotes = await closePendingQuotes(tx, request, "declined");
-  if (!quote) throw quoteWithdrawn();
+  const quote = await updatePendingQuote(tx.db, quoteId, "accepted");
+  if (!quote) throw createWithdrawnError();
 
   const now = tx.clock.now();
-  await transitionRequest(tx, request, "accept", {
+  await transitionRequest(tx, actor, request, "accept", {
     provider_id: quote.provider_id,
+    payer_id: actor.id,
     accepted_quote_id: quote.id,
     promised_at: promisedArrival(request, quote, now),
     updated_at: now,
   });
+  publishQuote(tx, request, quote);
+  const declinedProviderIds = await closePendingQuotes(tx, request, "declined");
 
-  await tell(tx, request, [quote.provider_id], {
+  await notifyUsers(tx, request, [quote.provider_id], {
     type: "quote_accepted",
     title: `You got the job: ${formatMoney(quote.price_cents)}`,
-    body: nameOfJob(request),
+    body: describeJob(request),
     urgent: true,
   });
-  await tell(tx, request, authorsOf(declinedQuotes), {
+  await notifyUsers(tx, request, declinedProviderIds, {
     title: "The driver chose another quote",
-    body: nameOfJob(request),
+    body: describeJob(request),
   });
 }
 
 function assertOpen({ clock }, request) {
-  if (!canTake("accept", request, clock.now())) throw notInThisState(request);
+  if (!canTake("accept", request, clock.now())) throw createStatusError(request);
 }

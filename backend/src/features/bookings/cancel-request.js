@@ -4,9 +4,10 @@ import { formatMoney } from "@fourways/domain/money";
 import { MINUTE } from "@fourways/domain/time";
 
 import { findQuote } from "#src/features/quotes/quote-sql";
-import { lockOwnRequest, notInThisState } from "#src/features/requests/request-state";
+import { lockRequestAs } from "#src/features/requests/request-access";
+import { createStatusError } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
-import { conflict, wrongRole } from "#src/platform/errors";
+import { conflict } from "#src/platform/errors";
 
 import { endRequest } from "./end-request.js";
 import { settlePayments } from "./settle-payments.js";
@@ -15,50 +16,49 @@ const ENDINGS_BY_REASON = { no_show: ["no_show"], backed_out: ["back_out"] };
 const ENDINGS_WITHOUT_REASON = ["cancel", "call_off"];
 
 /** Ends a request for either party. Repeating the call changes nothing. */
-export async function cancelRequest(context, user, requestId, form) {
+export async function cancelRequest(context, actor, requestId, form) {
   const endings = ENDINGS_BY_REASON[form.reason] ?? ENDINGS_WITHOUT_REASON;
-  const { by } = TRANSITIONS[endings[0]];
+  const { permission } = TRANSITIONS[endings[0]];
 
   const unsettled = await transact(context, async (tx) => {
-    const request = await lockOwnRequest(tx, user, requestId);
-    if (user.role !== by) throw wrongRole(`Only the ${by} can end a job this way.`);
+    const request = await lockRequestAs(tx, actor, requestId, permission);
     if (endings.includes(request.ending)) return [];
 
     const action = endings.find((ending) => canTake(ending, request, tx.clock.now()));
-    if (!action) throw whyNot(form.reason, request);
+    if (!action) throw createEndingError(form.reason, request);
 
-    const feeCents = await feeFor(tx, request, action);
-    if (feeCents !== (form.expected_fee_cents ?? feeCents)) throw feeChanged(feeCents);
-    return endRequest(tx, request, action, { feeCents, note: form.note });
+    const feeCents = await getEndingFee(tx, request, action);
+    if (feeCents !== (form.expected_fee_cents ?? feeCents)) throw createFeeChangedError(feeCents);
+    return endRequest(tx, actor, request, action, { feeCents, note: form.note });
   });
   await settlePayments(context, unsettled);
 }
 
 /** The trucker's free Cancel of an assigned job. Unlike `cancelRequest`, it never charges a fee. */
-export async function voidBooking(context, trucker, requestId) {
+export async function voidBooking(context, actor, requestId) {
   const unsettled = await transact(context, async (tx) => {
-    const request = await lockOwnRequest(tx, trucker, requestId);
-    if (!request.provider_id) throw notInThisState(request);
-    return request.ending === "cancel" ? [] : endRequest(tx, request, "cancel");
+    const request = await lockRequestAs(tx, actor, requestId, "cancel");
+    if (!request.provider_id) throw createStatusError(request);
+    return request.ending === "cancel" ? [] : endRequest(tx, actor, request, "cancel");
   });
   await settlePayments(context, unsettled);
 }
 
-async function feeFor({ db }, request, action) {
+async function getEndingFee({ db }, request, action) {
   if (!request.accepted_quote_id) return 0;
   return endingFee(action, await findQuote(db, request.accepted_quote_id));
 }
 
-function whyNot(reason, request) {
+function createEndingError(reason, request) {
   const isEarly = reason === "no_show" && TRANSITIONS.no_show.from.includes(request.status);
-  if (!isEarly) return notInThisState(request);
+  if (!isEarly) return createStatusError(request);
   return conflict(
     "not_late_yet",
     `You can report a no-show ${NO_SHOW_GRACE / MINUTE} minutes after the promised arrival.`,
   );
 }
 
-const feeChanged = (feeCents) =>
+const createFeeChangedError = (feeCents) =>
   conflict("fee_changed", `Ending this job now costs ${formatMoney(feeCents)}.`, {
     fee_cents: feeCents,
   });

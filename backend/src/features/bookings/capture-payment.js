@@ -1,19 +1,28 @@
+import { sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 
-import { recordEarning } from "#src/features/earnings/record-earning";
+import { creditCapture } from "#src/features/earnings/entry-sql";
+import { notifyUsers } from "#src/features/notifications/notify-users";
 import { findCharged } from "#src/features/payments/payment-sql";
 import {
   checkLater,
   isCollected,
-  transitionPayment,
   stopChecking,
-  totalOf,
+  transitionPayment,
 } from "#src/features/payments/payment-state";
 import { askAboutCharge, isReleased } from "#src/features/payments/processor";
-import { lockRequest, transitionRequest } from "#src/features/requests/request-state";
+import { issueReceipt } from "#src/features/receipts/receipt-sql";
+import { lockRequest } from "#src/features/requests/request-access";
+import {
+  incrementVersion,
+  publishChange,
+  recordEvent,
+  transitionRequest,
+} from "#src/features/requests/request-state";
+import { SYSTEM_ACTOR } from "#src/platform/actors";
 import { transact } from "#src/platform/context";
 
-import { announceChange, nameOfJob, tell } from "./announce.js";
+import { describeJob } from "./describe-job.js";
 
 /** Collects a payment that was committed as `capturing`. */
 export async function capturePayment(context, payment) {
@@ -45,25 +54,25 @@ const recordCapture = (context, payment, charge) =>
     const captured = await transitionPayment(tx, payment, "captured", charge);
     if (!captured) return;
 
-    await recordEarning(tx, {
-      payment_id: payment.id,
-      request_id: request.id,
-      provider_id: request.provider_id,
-      kind: payment.kind,
-      gross_cents: payment.amount_cents,
-    });
+    const now = tx.clock.now();
+    await creditCapture(tx.db, request, payment, now);
+    await issueReceipt(tx.db, request.id, now);
 
     const charged = await findCharged(tx.db, request.id);
     const isJobPaid = request.status === "completed" && charged.every(isCollected);
-    if (isJobPaid) await transitionRequest(tx, request, "settle");
-    else announceChange(tx, request);
+    if (isJobPaid) {
+      await transitionRequest(tx, SYSTEM_ACTOR, request, "settle");
+    } else {
+      await incrementVersion(tx, request);
+      publishChange(tx, request, "money");
+    }
 
     // A callout fee that is collected at once is already in the news of the cancellation.
     const isFeePaidLate = request.status === "cancelled" && payment.created_at > request.ended_at;
     if (isJobPaid || isFeePaidLate) {
-      await tell(tx, request, [request.provider_id], {
-        title: `Paid: ${formatMoney(totalOf(charged))}`,
-        body: nameOfJob(request),
+      await notifyUsers(tx, request, [request.provider_id], {
+        title: `Paid: ${formatMoney(sumOf(charged, "amount_cents"))}`,
+        body: describeJob(request),
       });
     }
   });
@@ -74,13 +83,16 @@ const recordFailure = (context, payment, charge) =>
     const uncollected = await transitionPayment(tx, payment, "uncollected", charge);
     if (!uncollected) return null;
 
+    const details = { payment_id: payment.id, amount_cents: payment.amount_cents };
+    await recordEvent(tx, SYSTEM_ACTOR, request, "fail_capture", details);
+    publishChange(tx, request, "money");
+
     const amount = formatMoney(payment.amount_cents);
-    announceChange(tx, request);
-    await tell(tx, request, [request.trucker_id], {
+    await notifyUsers(tx, request, [payment.payer_id], {
       title: "Your payment didn't go through",
       body: `${amount} is still due. Pick a card and pay again.`,
     });
-    await tell(tx, request, [request.provider_id], {
+    await notifyUsers(tx, request, [request.provider_id], {
       title: "The driver's payment didn't go through",
       body: `We've asked them to pay ${amount} again.`,
     });

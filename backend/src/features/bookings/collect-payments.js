@@ -1,43 +1,49 @@
+import { getPermissions } from "@fourways/domain/permissions";
+
 import { findCharged, findPayment, findUncollected } from "#src/features/payments/payment-sql";
 import { isCollected, transitionPayment } from "#src/features/payments/payment-state";
 import { declined, notCharged } from "#src/features/payments/errors";
-import { notInThisState, readOwnRequest } from "#src/features/requests/request-state";
+import { readRequestAs } from "#src/features/requests/request-access";
+import { createStatusError, recordEvent } from "#src/features/requests/request-state";
 
 import { placeHold } from "./place-hold.js";
 import { settlePayments } from "./settle-payments.js";
 
 /**
- * Tries again to collect what a request has come to. For the trucker, it also charges the selected
- * card for whatever had failed. Resolves to a payment that is still open, or else to the job's own.
+ * Retries a request's captures. If `actor` may pay, it also charges their selected card for each
+ * one that failed. Resolves to a payment that is still uncollected, or else to the job's own.
  */
-export async function collectPayments(context, user, requestId) {
-  const request = await readOwnRequest(context, user, requestId);
+export async function collectPayments(context, actor, requestId) {
+  const request = await readRequestAs(context, actor, requestId, "view");
   const charged = await findCharged(context.db, request.id);
-  if (charged.length === 0) throw notInThisState(request);
+  if (charged.length === 0) throw createStatusError(request);
 
   const unfinished = charged.filter((payment) => payment.check_at);
   await settlePayments(context, unfinished);
 
-  if (user.id === request.trucker_id) {
+  if (getPermissions(actor, request).has("pay")) {
     const failed = charged.filter(({ state }) => state === "uncollected");
-    for (const payment of failed) await payAgain(context, user, payment);
+    for (const payment of failed) await payAgain(context, actor, payment);
   }
 
   const payments = await findCharged(context.db, request.id);
   return payments.find((payment) => !isCollected(payment)) ?? payments[0];
 }
 
-async function payAgain(context, trucker, { kind, request_id, quote_id, extra_id }) {
+async function payAgain(context, actor, { kind, request_id, quote_id, extra_id }) {
   const item = { kind, request_id, quote_id, extra_id };
-  const replacement = await placeHold(context, trucker, {
+  const replacement = await placeHold(context, actor, {
+    permission: "pay",
     item,
-    async price(tx) {
+    async getPrice(tx) {
       const failed = await findUncollected(tx.db, item);
       const mayStillBeHeld = failed?.check_at;
       if (mayStillBeHeld) throw notCharged();
       return failed?.amount_cents ?? null;
     },
-    async grant(tx, _request, hold) {
+    async fulfill(tx, request, hold) {
+      const details = { payment_id: hold.id, amount_cents: hold.amount_cents };
+      await recordEvent(tx, actor, request, "pay_again", details);
       await transitionPayment(tx, await findUncollected(tx.db, item), "replaced");
       return transitionPayment(tx, hold, "capturing");
     },

@@ -1,22 +1,20 @@
 import { formatMoney } from "@fourways/domain/money";
 
+import { updateRequestExtras } from "#src/features/extras/extra-sql";
+import { notifyUsers } from "#src/features/notifications/notify-users";
 import { lowerToCalloutFee } from "#src/features/payments/payment-sql";
 import { transitionPayment, transitionRequestPayments } from "#src/features/payments/payment-state";
 import { closePendingQuotes } from "#src/features/quotes/quote-state";
-import { transitionRequest, getPartyIds } from "#src/features/requests/request-state";
+import { getPartyIds, transitionRequest } from "#src/features/requests/request-state";
 
-import { authorsOf, nameOfJob, tell } from "./announce.js";
-import { updateExtrasOf } from "./extra-sql.js";
+import { describeJob } from "./describe-job.js";
 
-const theProvider = (request) => [request.provider_id];
-const theTrucker = (request) => [request.trucker_id];
-
-const NEWS_OF_ENDING = {
-  cancel: { audience: theProvider, title: "The driver cancelled" },
-  call_off: { audience: theProvider, title: "The driver called off the job" },
-  no_show: { audience: theProvider, title: "The driver reported a no-show" },
-  back_out: { audience: theTrucker, title: "Your provider backed out" },
-  operator_cancel: { audience: getPartyIds, title: "Support cancelled the job" },
+const TITLES_BY_ENDING = {
+  cancel: "The driver cancelled",
+  call_off: "The driver called off the job",
+  no_show: "The driver reported a no-show",
+  back_out: "Your provider backed out",
+  operator_cancel: "Support cancelled the job",
 };
 
 /**
@@ -24,34 +22,34 @@ const NEWS_OF_ENDING = {
  * `feeCents` of the quote's. Returns the payments to settle once the transaction has committed;
  * the sweep settles any that the caller does not.
  */
-export async function endRequest(tx, request, action, { feeCents = 0, note } = {}) {
-  await transitionRequest(tx, request, action, { ending_note: note });
+export async function endRequest(tx, actor, request, action, { feeCents = 0, note } = {}) {
+  await transitionRequest(tx, actor, request, action, { ending_note: note });
   const attempts = await transitionRequestPayments(tx, request, "abandoned");
   if (!request.provider_id) {
     await declineQuotes(tx, request);
     return attempts;
   }
 
-  await updateExtrasOf(tx.db, request.id, "pending", "lapsed");
-  await updateExtrasOf(tx.db, request.id, "approved", "voided");
+  await updateRequestExtras(tx.db, request.id, "pending", "lapsed");
+  await updateRequestExtras(tx.db, request.id, "approved", "voided");
   const fees = feeCents > 0 ? [await chargeCalloutFee(tx, request, feeCents)] : [];
   const holds = await transitionRequestPayments(tx, request, "voiding");
 
-  const { audience, title } = NEWS_OF_ENDING[action];
+  const otherPartyIds = getPartyIds(request).filter((id) => id !== actor.id);
   const cost = feeCents > 0 ? `The ${formatMoney(feeCents)} callout fee applies.` : "No charge.";
-  await tell(tx, request, audience(request), {
-    title,
-    body: `${nameOfJob(request)}. ${cost}`,
+  await notifyUsers(tx, request, otherPartyIds, {
+    title: TITLES_BY_ENDING[action],
+    body: `${describeJob(request)}. ${cost}`,
     urgent: true,
   });
   return [...attempts, ...fees, ...holds];
 }
 
 async function declineQuotes(tx, request) {
-  const declined = await closePendingQuotes(tx, request, "declined");
-  await tell(tx, request, authorsOf(declined), {
+  const providerIds = await closePendingQuotes(tx, request, "declined");
+  await notifyUsers(tx, request, providerIds, {
     title: "A request you quoted was cancelled",
-    body: nameOfJob(request),
+    body: describeJob(request),
   });
 }
 

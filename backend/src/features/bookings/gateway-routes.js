@@ -1,7 +1,7 @@
 import { authorizeSchema, requestPaymentSchema } from "@fourways/domain/schemas/payments";
 
 import { paymentOutcomeResponse } from "#src/features/payments/responses";
-import { showRequest } from "#src/features/requests/views";
+import { showRequest } from "#src/features/request-views/views";
 
 import { acceptQuote } from "./accept-quote.js";
 import { voidBooking } from "./cancel-request.js";
@@ -15,34 +15,34 @@ export const gatewayRoutes = [
     method: "post",
     path: "/payments/authorize",
     summary: "The same as accepting the quote",
-    access: "trucker",
+    actors: ["trucker"],
     body: authorizeSchema,
     response: paymentOutcomeResponse,
-    async handle(context, { user, body }) {
-      await acceptQuote(context, user, body.request_id, body.quote_id);
-      return outcomeOf((await showRequest(context, user, body.request_id)).payment);
+    async handle(context, { actor, body }) {
+      await acceptQuote(context, actor, body.request_id, body.quote_id);
+      return outcomeOf((await showRequest(context, actor, body.request_id)).payment);
     },
   },
   {
     method: "post",
     path: "/payments/capture",
     summary: "Retry a capture. From the trucker, pay again for one that failed",
-    access: "either_role",
+    actors: ["trucker", "provider"],
     body: requestPaymentSchema,
     response: paymentOutcomeResponse,
-    handle: async (context, { user, body }) =>
-      outcomeOf(await collectPayments(context, user, body.request_id)),
+    handle: async (context, { actor, body }) =>
+      outcomeOf(await collectPayments(context, actor, body.request_id)),
   },
   {
     method: "post",
     path: "/payments/void",
     summary: "Cancel an assigned job at no charge",
-    access: "trucker",
+    actors: ["trucker"],
     body: requestPaymentSchema,
     response: paymentOutcomeResponse,
-    async handle(context, { user, body }) {
-      await voidBooking(context, user, body.request_id);
-      return outcomeOf((await showRequest(context, user, body.request_id)).payment);
+    async handle(context, { actor, body }) {
+      await voidBooking(context, actor, body.request_id);
+      return outcomeOf((await showRequest(context, actor, body.request_id)).payment);
     },
   },
 ];

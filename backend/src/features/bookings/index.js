@@ -1,6 +1,5 @@
 import { MINUTE, SECOND } from "@fourways/domain/time";
 
-import { commands } from "./commands.js";
 import { expireRequests } from "./expire-requests.js";
 import { gatewayRoutes } from "./gateway-routes.js";
 import { remindOverdueJobs } from "./remind-overdue.js";
@@ -9,7 +8,6 @@ import { sweepPayments } from "./settle-payments.js";
 
 export const bookings = {
   routes: [...routes, ...gatewayRoutes],
-  commands,
   sweeps: [
     { name: "expire requests", every: 10 * SECOND, run: expireRequests },
     { name: "settle payments", every: 5 * SECOND, run: sweepPayments },

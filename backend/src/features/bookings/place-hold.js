@@ -1,80 +1,84 @@
 import { hasPassed } from "@fourways/domain/time";
 
-import { findPayment, selectPayerStanding } from "#src/features/payments/payment-sql";
-import { transitionPayment, startPayment } from "#src/features/payments/payment-state";
-import { askAboutCharge, UNKNOWN } from "#src/features/payments/processor";
 import {
   balanceDue,
+  createAttemptError,
   noPaymentMethod,
   paymentInProgress,
-  refusalFor,
 } from "#src/features/payments/errors";
-import { lockOwnRequest, lockRequest } from "#src/features/requests/request-state";
+import { findPayment, selectPayerStanding } from "#src/features/payments/payment-sql";
+import { startPayment, transitionPayment } from "#src/features/payments/payment-state";
+import { askAboutCharge } from "#src/features/payments/processor";
+import { lockRequest, lockRequestAs } from "#src/features/requests/request-access";
+import { incrementVersion } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 
-import { voidPayment } from "./void-payment.js";
+import { abandonAttempt } from "./void-payment.js";
 
-// No other answer decides anything, and nor does silence.
-const STATE_FOR_ANSWER = {
+// No other charge state decides an attempt, and nor does a timeout.
+const PAYMENT_STATE_BY_CHARGE_STATE = {
   authorized: "authorized",
   requires_action: "awaiting_bank",
   declined: "declined",
 };
 
 /**
- * Holds the price of a purchase on the trucker's selected card, in three steps: commit the attempt,
- * ask the processor with no transaction open, and commit its answer. A purchase is
+ * Holds the price of a purchase on the actor's selected card, in three steps: commit the attempt,
+ * call the processor with no transaction open, and commit its response. A purchase is
  *
- *   item                      { kind, request_id, quote_id, extra_id }
- *   price(tx, request)        its cents, or null if it is paid for; throws if it can't be had
- *   grant(tx, request, hold)  gives the trucker what the hold is for; throws if it can't be had
+ *   permission                  what the actor needs on the request
+ *   item                        { kind, request_id, quote_id, extra_id }
+ *   getPrice(tx, request)       its cents, or null if it is paid for; throws if it is unavailable
+ *   fulfill(tx, request, hold)  applies what the hold pays for; throws if it is unavailable
  *
- * Resolves to what `grant` does, or to nothing if the purchase was already made.
+ * Resolves to the result of `fulfill`, or to nothing if the purchase was already made.
  */
-export async function placeHold(context, trucker, purchase) {
-  const { attempt, isShared } = await transact(context, (tx) => openAttempt(tx, trucker, purchase));
+export async function placeHold(context, actor, purchase) {
+  const { attempt, isShared } = await transact(context, async (tx) => {
+    const request = await lockRequestAs(tx, actor, purchase.item.request_id, purchase.permission);
+    const opened = await openAttempt(tx, actor, request, purchase);
+    if (opened.attempt && !opened.isShared) await incrementVersion(tx, request);
+    return opened;
+  });
   if (!attempt) return;
 
-  const charge = await askForHold(context, attempt);
-  // The call that began the attempt may yet be answered, so it is not this one's to abandon.
-  if (isShared && !STATE_FOR_ANSWER[charge.state]) throw paymentInProgress();
+  const charge = await requestHold(context, attempt);
+  // The call that began the attempt may yet get its response, so this one must not abandon it.
+  if (isShared && !PAYMENT_STATE_BY_CHARGE_STATE[charge.state]) throw paymentInProgress();
 
-  const { granted, refusal } = await transact(context, (tx) =>
-    recordAnswer(tx, purchase, attempt, charge),
-  ).catch(async (error) => {
-    await giveUp(context, attempt, charge);
-    throw error;
+  const { result, error } = await transact(context, (tx) =>
+    recordCharge(tx, purchase, attempt, charge),
+  ).catch(async (thrown) => {
+    await abandonAttempt(context, attempt, charge);
+    throw thrown;
   });
-  if (refusal) throw refusal;
-  return granted;
+  if (error) throw error;
+  return result;
 }
 
-async function openAttempt(tx, trucker, { item, price }) {
-  const request = await lockOwnRequest(tx, trucker, item.request_id);
-  const { card, earlier, unpaid_request_id } = await selectPayerStanding(tx.db, trucker.id, item);
+async function openAttempt(tx, actor, request, { item, getPrice }) {
+  const { card, earlier, unpaid_request_id } = await selectPayerStanding(tx.db, actor.id, item);
   const isLive = earlier && !hasPassed(earlier.check_at, tx.clock.now());
   const isInFlight = isLive && earlier.state === "authorizing";
 
-  // A repeated call carries on under the same ref, so it can't place a second hold.
+  // A repeated call continues under the same ref, so it cannot place a second hold.
   if (isLive && earlier.quote_id === item.quote_id && earlier.method_ref === card?.method_ref) {
     if (isInFlight) return { attempt: earlier, isShared: true };
     const resumed = await transitionPayment(tx, earlier, "authorizing");
     if (resumed) return { attempt: resumed };
   }
 
-  const amount_cents = await price(tx, request);
+  const amount_cents = await getPrice(tx, request);
   if (amount_cents === null) return {};
   if (isInFlight) throw paymentInProgress();
   if (unpaid_request_id && request.status === "open") throw balanceDue(unpaid_request_id);
   if (!card) throw noPaymentMethod();
 
   if (earlier) await transitionPayment(tx, earlier, "abandoned");
-  return {
-    attempt: await startPayment(tx, { ...item, trucker_id: trucker.id, amount_cents }, card),
-  };
+  return { attempt: await startPayment(tx, { ...item, payer_id: actor.id, amount_cents }, card) };
 }
 
-function askForHold(context, attempt) {
+function requestHold(context, attempt) {
   const isBackFromBank = attempt.action_url !== null;
   if (isBackFromBank) return askAboutCharge(context, "lookup", attempt);
   return askAboutCharge(context, "authorize", attempt, {
@@ -84,21 +88,16 @@ function askForHold(context, attempt) {
   });
 }
 
-// A refusal that is returned keeps what was written. One that is thrown gives the attempt up.
-async function recordAnswer(tx, { price, grant }, attempt, charge) {
-  const state = STATE_FOR_ANSWER[charge.state] ?? "abandoned";
+// A returned `error` commits what was written. A thrown one abandons the attempt.
+async function recordCharge(tx, { getPrice, fulfill }, attempt, charge) {
+  const state = PAYMENT_STATE_BY_CHARGE_STATE[charge.state] ?? "abandoned";
   const request = await lockRequest(tx, attempt.request_id);
   const payment = await transitionPayment(tx, attempt, state, charge);
-  if (payment?.state === "authorized") return { granted: await grant(tx, request, payment) };
+  if (payment?.state === "authorized") return { result: await fulfill(tx, request, payment) };
+  if (payment) await incrementVersion(tx, request);
 
-  const wasGrantedToRepeat = (await price(tx, request)) === null;
-  if (wasGrantedToRepeat) return {};
-  if (payment) return { refusal: refusalFor(payment) };
-  throw refusalFor(await findPayment(tx.db, attempt.id));
-}
-
-async function giveUp(context, attempt, charge) {
-  const abandoned = await transitionPayment(context, attempt, "abandoned", charge);
-  // The trucker does not wait twice on a silent processor. The sweep will void the hold.
-  if (abandoned && charge !== UNKNOWN) await voidPayment(context, abandoned);
+  const wasFulfilledByRetry = (await getPrice(tx, request)) === null;
+  if (wasFulfilledByRetry) return {};
+  if (payment) return { error: createAttemptError(payment) };
+  throw createAttemptError(await findPayment(tx.db, attempt.id));
 }

@@ -3,43 +3,40 @@ import { randomUUID } from "node:crypto";
 import { formatMoney } from "@fourways/domain/money";
 import { MAX_EXTRAS } from "@fourways/domain/schemas/bookings";
 
-import { lockOwnRequest } from "#src/features/requests/request-state";
+import { countExtras, findExistingExtra, insertExtra } from "#src/features/extras/extra-sql";
+import { notifyUsers } from "#src/features/notifications/notify-users";
+import { lockRequestAs } from "#src/features/requests/request-access";
+import { publishChange, recordEvent } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
-import { conflict, notFound } from "#src/platform/errors";
-import { assertReplay, hashBody } from "#src/platform/replay";
+import { conflict } from "#src/platform/errors";
+import { insertOnce } from "#src/platform/idempotency";
 
-import { announceChange, tell } from "./announce.js";
-import { countExtras, findExtra, findExtraOrigin, insertExtra } from "./extra-sql.js";
-
-export function proposeExtra(context, provider, requestId, { id = randomUUID(), ...work }) {
-  const body_hash = hashBody({ requestId, ...work });
-
-  return transact(context, async (tx) => {
-    const request = await lockOwnRequest(tx, provider, requestId);
-    const earlier = await findExtraOrigin(tx.db, id);
-    if (earlier) {
-      assertReplay("extra", earlier, provider, body_hash);
-      return findExtra(tx.db, id);
-    }
-
-    await assertRoomForExtra(tx, request);
-    const extra = await insertExtra(tx.db, {
-      ...work,
-      id,
-      body_hash,
-      request_id: request.id,
-      created_at: tx.clock.now(),
+export const proposeExtra = (context, actor, requestId, { id = randomUUID(), ...work }) =>
+  transact(context, async (tx) => {
+    const request = await lockRequestAs(tx, actor, requestId, "work");
+    return insertOnce(actor, {
+      name: "extra",
+      body: { requestId, ...work },
+      findExisting: () => findExistingExtra(tx.db, id),
+      insert: (body_hash) => createExtra(tx, actor, request, { ...work, id, body_hash }),
     });
-    if (!extra) throw notFound("extra");
-
-    announceChange(tx, request);
-    await tell(tx, request, [request.trucker_id], {
-      title: `Approve ${formatMoney(extra.amount_cents)} of extra work?`,
-      body: extra.description,
-      urgent: true,
-    });
-    return extra;
   });
+
+async function createExtra(tx, actor, request, work) {
+  await assertRoomForExtra(tx, request);
+  const row = { ...work, request_id: request.id, created_at: tx.clock.now() };
+  const extra = await insertExtra(tx.db, row);
+  if (!extra) return null;
+
+  const details = { extra_id: extra.id, amount_cents: extra.amount_cents };
+  await recordEvent(tx, actor, request, "propose_extra", details);
+  publishChange(tx, request, "money");
+  await notifyUsers(tx, request, [request.trucker_id], {
+    title: `Approve ${formatMoney(extra.amount_cents)} of extra work?`,
+    body: extra.description,
+    urgent: true,
+  });
+  return extra;
 }
 
 async function assertRoomForExtra({ db }, request) {

@@ -1,10 +1,10 @@
 import { findPaymentsToCheck } from "#src/features/payments/payment-sql";
-import { checkLater, transitionPayment } from "#src/features/payments/payment-state";
+import { checkLater } from "#src/features/payments/payment-state";
 import { UNKNOWN } from "#src/features/payments/processor";
 import { drainInBatches } from "#src/platform/batches";
 
 import { capturePayment, releaseUncollected } from "./capture-payment.js";
-import { voidPayment } from "./void-payment.js";
+import { abandonAttempt, voidPayment } from "./void-payment.js";
 
 const BATCH_SIZE = 50;
 
@@ -17,13 +17,6 @@ const NEXT_STEP = {
   capturing: capturePayment,
   uncollected: releaseUncollected,
 };
-
-// Abandoning and assigning both move the same row, and only one of them can. So the hold that is
-// voided here is never one that another server is about to assign a job on.
-async function abandonAttempt(context, attempt) {
-  const abandoned = await transitionPayment(context, attempt, "abandoned");
-  if (abandoned) await voidPayment(context, abandoned);
-}
 
 /**
  * Carries out the intents that were committed for `payments`. It does not reject when one fails:

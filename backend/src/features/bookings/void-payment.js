@@ -1,17 +1,34 @@
 import { checkLater, transitionPayment } from "#src/features/payments/payment-state";
-import { askAboutCharge, isReleased } from "#src/features/payments/processor";
-import { lockRequest } from "#src/features/requests/request-state";
+import { askAboutCharge, isReleased, UNKNOWN } from "#src/features/payments/processor";
+import { lockRequest } from "#src/features/requests/request-access";
+import { incrementVersion, publishChange } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 
-import { announceChange } from "./announce.js";
+/** As `transitionPayment`, in a transaction of its own that publishes the change. */
+const commitPaymentState = (context, payment, state, charge) =>
+  transact(context, async (tx) => {
+    const request = await lockRequest(tx, payment.request_id);
+    const updated = await transitionPayment(tx, payment, state, charge);
+    if (!updated) return null;
+
+    await incrementVersion(tx, request);
+    publishChange(tx, request, "money");
+    return updated;
+  });
 
 /** Releases the hold of a payment that was committed as `voiding` or `abandoned`. */
 export async function voidPayment(context, payment) {
   const charge = await askAboutCharge(context, "void", payment);
-  if (!isReleased(charge)) return checkLater(context, payment, charge);
+  if (isReleased(charge)) await commitPaymentState(context, payment, "voided", charge);
+  else await checkLater(context, payment, charge);
+}
 
-  await transact(context, async (tx) => {
-    const request = await lockRequest(tx, payment.request_id);
-    if (await transitionPayment(tx, payment, "voided", charge)) announceChange(tx, request);
-  });
+/**
+ * Abandoning and assigning both update the same row, and only one of them can. So the hold that is
+ * voided here is never one that another server is about to assign a job on.
+ */
+export async function abandonAttempt(context, attempt, charge) {
+  const abandoned = await commitPaymentState(context, attempt, "abandoned", charge);
+  // The payer does not wait for a second timeout. The sweep will void the hold.
+  if (abandoned && charge !== UNKNOWN) await voidPayment(context, abandoned);
 }

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from "@fourways/domain/limits";
 
-import { readOwnRequest } from "#src/features/requests/request-state";
+import { readRequestAs } from "#src/features/requests/request-access";
 import { RECONNECT } from "#src/platform/socket-connection";
 
 import { findLastSeq, selectMessages } from "./message-sql.js";
@@ -19,7 +19,7 @@ export async function joinThread(context, connection, requestId) {
   const feeds = feedsOf(connection);
   if (feeds.has(requestId)) return feeds.get(requestId);
 
-  const start = readOwnRequest(context, connection.user, requestId).then(() =>
+  const start = readRequestAs(context, connection.actor, requestId, "chat").then(() =>
     findLastSeq(context.db, requestId),
   );
   function refuse() {

@@ -1,13 +1,15 @@
+import { isParty } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
 const messageColumns = sql`id, request_id, seq, sender_id, text, image_key, created_at`;
 
-/** For a query that has a request `r`: how many of the other party's messages are unread. */
-export const unreadMessagesOf = (viewerId) => sql`(
+/** How many of the other party's messages the viewer has not read. */
+export const buildUnreadCount = (request, viewerId) => sql`(
   select count(*) from chat_channels c join messages m using (request_id)
-  where c.request_id = r.id and m.sender_id <> ${viewerId}
+  where c.request_id = ${request}.id and m.sender_id <> ${viewerId}
     and m.seq > case ${viewerId}::uuid
-      when r.trucker_id then c.trucker_read_seq when r.provider_id then c.provider_read_seq end
+      when ${request}.trucker_id then c.trucker_read_seq
+      when ${request}.provider_id then c.provider_read_seq end
 )`;
 
 /** Gives the message its thread's next number. Resolves to nothing if its id is taken. */
@@ -29,8 +31,10 @@ export const insertMessage = (db, message) =>
 export const findMessage = (db, id) =>
   db.first(sql`select ${messageColumns} from messages where id = ${id}`);
 
-export const findMessageOrigin = (db, id) =>
-  db.first(sql`select sender_id as owner_id, body_hash from messages where id = ${id}`);
+export const findExistingMessage = (db, id) =>
+  db.first(
+    sql`select ${messageColumns}, sender_id as owner_id, body_hash from messages where id = ${id}`,
+  );
 
 export async function findLastSeq(db, requestId) {
   const channel = await db.first(
@@ -47,19 +51,19 @@ export const selectMessages = (db, requestId, { side, seq, limit }) =>
       ${side === "after" ? sql`and seq > ${seq} order by seq` : sql`and seq < ${seq} order by seq desc`}
     limit ${limit}`);
 
-/** Moves a party's read mark forward, and resolves to the thread's `last_seq` if it has begun. */
+/** Moves a party's read mark forward, and resolves to the thread's `last_seq` if the mark moved. */
 export function advanceReadMark(db, requestId, role, seq) {
   const mark = role === "trucker" ? sql`trucker_read_seq` : sql`provider_read_seq`;
   return db.first(sql`
-    update chat_channels set ${mark} = greatest(${mark}, least(${seq}, last_seq))
-    where request_id = ${requestId}
+    update chat_channels set ${mark} = least(${seq}, last_seq)
+    where request_id = ${requestId} and ${mark} < least(${seq}, last_seq)
     returning last_seq`);
 }
 
 /** Empties what a deleted account said. The rows stay, so that the numbering has no holes. */
-export const forgetMessages = ({ db }, userId) =>
+export const eraseMessages = (db, userId) =>
   db.run(sql`
     update messages m set text = null, image_key = null, body_hash = null
     from service_requests r
-    where (r.trucker_id = ${userId} or r.provider_id = ${userId})
+    where ${isParty(sql`r`, userId)}
       and m.request_id = r.id and m.sender_id = ${userId}`);

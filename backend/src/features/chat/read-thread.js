@@ -1,5 +1,7 @@
 import { markChatNotificationRead } from "#src/features/notifications/notification-sql";
-import { readOwnRequest } from "#src/features/requests/request-state";
+import { lockRequestAs, readRequestAs } from "#src/features/requests/request-access";
+import { incrementVersion } from "#src/features/requests/request-state";
+import { transact } from "#src/platform/context";
 import { invalid } from "#src/platform/errors";
 import { toPage } from "#src/platform/paging";
 
@@ -8,8 +10,8 @@ import { advanceReadMark, findMessage, selectMessages } from "./message-sql.js";
 export const SEQ = { min: 0, max: 2 ** 31 - 1 };
 
 /** A page of messages, oldest first. Its `next` leads further in the same direction. */
-export async function listMessages(context, user, requestId, { limit, ...from }) {
-  await readOwnRequest(context, user, requestId);
+export async function listMessages(context, actor, requestId, { limit, ...from }) {
+  await readRequestAs(context, actor, requestId, "chat");
   const [side, seq] = await startingPoint(context.db, requestId, from);
   const rows = await selectMessages(context.db, requestId, { side, seq, limit: limit + 1 });
   const page = toPage(rows, limit, (message) => [side, message.seq]);
@@ -29,8 +31,12 @@ async function startingPoint(db, requestId, { cursor, after, before }) {
   return [side, message.seq];
 }
 
-export async function markThreadRead(context, user, requestId, { seq }) {
-  await readOwnRequest(context, user, requestId);
-  const channel = await advanceReadMark(context.db, requestId, user.role, seq);
-  if (seq >= channel?.last_seq) await markChatNotificationRead(context.db, user.id, requestId);
-}
+export const markThreadRead = (context, actor, requestId, { seq }) =>
+  transact(context, async (tx) => {
+    const request = await lockRequestAs(tx, actor, requestId, "chat");
+    const channel = await advanceReadMark(tx.db, requestId, actor.kind, seq);
+    if (!channel) return;
+
+    await incrementVersion(tx, request);
+    if (seq >= channel.last_seq) await markChatNotificationRead(tx.db, actor.id, requestId);
+  });

@@ -3,34 +3,35 @@ import { randomUUID } from "node:crypto";
 import { chatState, WHY_NO_CHAT } from "@fourways/domain/chat";
 
 import { deleteChatNotification } from "#src/features/notifications/notification-sql";
-import { notify } from "#src/features/notifications/notify";
+import { notifyUsers } from "#src/features/notifications/notify-users";
 import { assertChatImage } from "#src/features/photos/assert-chat-image";
-import { lockOwnRequest, getPartyIds } from "#src/features/requests/request-state";
+import { lockRequestAs } from "#src/features/requests/request-access";
+import { incrementVersion } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
-import { conflict, notFound } from "#src/platform/errors";
-import { assertReplay, hashBody } from "#src/platform/replay";
+import { conflict } from "#src/platform/errors";
+import { insertOnce } from "#src/platform/idempotency";
 
-import { findMessage, findMessageOrigin, insertMessage } from "./message-sql.js";
+import { findExistingMessage, insertMessage } from "./message-sql.js";
 
 const PREVIEW_LENGTH = 140;
 
-/** The request's lock makes messages commit in `seq` order. */
-export function sendMessage(context, sender, { id = randomUUID(), ...content }) {
-  const body_hash = hashBody(content);
+const getMemberIds = (request) => [request.trucker_id, request.provider_id];
 
-  return transact(context, async (tx) => {
-    const request = await lockOwnRequest(tx, sender, content.request_id);
-    const earlier = await findMessageOrigin(tx.db, id);
-    if (earlier) assertReplay("message", earlier, sender, body_hash);
-    const message = earlier
-      ? await findMessage(tx.db, id)
-      : await addMessage(tx, sender, request, { ...content, id, body_hash });
+/** The request's lock makes messages commit in `seq` order. */
+export const sendMessage = (context, actor, { id = randomUUID(), ...content }) =>
+  transact(context, async (tx) => {
+    const request = await lockRequestAs(tx, actor, content.request_id, "chat");
+    const message = await insertOnce(actor, {
+      name: "message",
+      body: content,
+      findExisting: () => findExistingMessage(tx.db, id),
+      insert: (body_hash) => addMessage(tx, actor, request, { ...content, id, body_hash }),
+    });
 
     // A repeat is published too: the server that took the first may have died before it could.
-    tx.events.publish(getPartyIds(request), { type: "message", ...message });
+    tx.events.publish(getMemberIds(request), { type: "message", ...message });
     return message;
   });
-}
 
 async function addMessage(tx, sender, request, draft) {
   const created_at = tx.clock.now();
@@ -39,23 +40,22 @@ async function addMessage(tx, sender, request, draft) {
   if (draft.image_key) await assertChatImage(tx.db, sender, request.id, draft.image_key);
 
   const added = await insertMessage(tx.db, { ...draft, sender_id: sender.id, created_at });
-  if (!added) throw notFound("message");
+  if (!added) return null;
   const { sender_name, ...message } = added;
+  await incrementVersion(tx, request);
 
   // A thread keeps one notification, for its latest message, so that it buries nothing else.
-  const recipientId = getPartyIds(request).find((party) => party !== sender.id);
+  const recipientId = getMemberIds(request).find((id) => id !== sender.id);
   await deleteChatNotification(tx.db, recipientId, request.id);
-  await notify(tx, {
-    to: [recipientId],
+  await notifyUsers(tx, request, [recipientId], {
     type: "message",
-    requestId: request.id,
     title: sender_name,
-    body: previewOf(message),
+    body: formatPreview(message),
   });
   return message;
 }
 
-function previewOf({ text }) {
+function formatPreview({ text }) {
   if (!text) return "Sent a photo";
   const start = [...text].slice(0, PREVIEW_LENGTH).join("");
   return start === text ? text : `${start}…`;

@@ -8,15 +8,17 @@ import { sendMessage } from "./send-message.js";
 export const socketEvents = [
   {
     type: "join",
+    actors: ["newcomer", "trucker", "provider"],
     body: z.object({ request_id: id }),
     handle: (context, { body, connection }) => joinThread(context, connection, body.request_id),
   },
   {
     type: "message",
+    actors: ["newcomer", "trucker", "provider"],
     body: messageSchema,
-    async handle(context, { user, body, connection }) {
+    async handle(context, { actor, body, connection }) {
       const lastSent = await joinThread(context, connection, body.request_id);
-      const message = await sendMessage(context, user, body);
+      const message = await sendMessage(context, actor, body);
       // The feed is already past a message that is sent again, and its sender still needs the echo.
       if (message.seq <= lastSent) connection.send({ type: "message", ...message });
     },

@@ -1,22 +1,22 @@
 import { sql } from "#src/platform/database";
 
-/** For a query that has a provider `p`: their entries that no payout has taken. */
-export const balanceOfProvider = sql`(
+/** The sum of the entries that no payout has taken, for the provider aliased `profile`. */
+export const buildBalance = (profile) => sql`(
   select coalesce(sum(net_cents), 0) from earning_entries
-  where provider_id = p.user_id and payout_id is null
+  where provider_id = ${profile}.user_id and payout_id is null
 )`;
 
-/** For the same: their payout account is not ready, or their bank refused the last payout. */
-export const providerIsUnpayable = sql`(not p.payouts_ready or exists (
+/** Whether the payout account is not ready, or its bank rejected the last payout. */
+export const isUnpayable = (profile) => sql`(not ${profile}.payouts_ready or exists (
   select from earning_entries
-  where provider_id = p.user_id and payout_id is null and payout_status = 'failed'
+  where provider_id = ${profile}.user_id and payout_id is null and payout_status = 'failed'
 ))`;
 
 /** What a user is owed that no payout can bring them. */
-export async function unpayableBalance(db, userId) {
+export async function getUnpayableBalance(db, userId) {
   const owed = await db.first(sql`
-    select ${balanceOfProvider} as cents from provider_profiles p
-    where p.user_id = ${userId} and ${providerIsUnpayable}`);
+    select ${buildBalance(sql`p`)} as cents from provider_profiles p
+    where p.user_id = ${userId} and ${isUnpayable(sql`p`)}`);
   return Math.max(owed?.cents ?? 0, 0);
 }
 
@@ -24,6 +24,6 @@ export async function unpayableBalance(db, userId) {
 export async function lockBalance(db, providerId) {
   await db.run(sql`select pg_advisory_xact_lock(hashtextextended(${`balance ${providerId}`}, 0))`);
   const { cents } = await db.first(sql`
-    select ${balanceOfProvider} as cents from provider_profiles p where p.user_id = ${providerId}`);
+    select ${buildBalance(sql`p`)} as cents from provider_profiles p where p.user_id = ${providerId}`);
   return cents;
 }

@@ -4,14 +4,14 @@ import { monthOf, PAYOUT_STATUS_LABELS } from "@fourways/domain/earnings";
 import { stringify } from "csv-stringify";
 
 import { batchesOf } from "#src/platform/batches";
+import { formatDate, getMonthRange, getYearRange } from "#src/platform/calendar";
 
-import { getDateFormatter, getDaysOfMonth, spanOfDays, spanOfYear } from "./calendar.js";
 import { selectJobsForExport } from "./job-earnings-sql.js";
 
 const dollars = (cents) => (cents / 100).toFixed(2);
 
 const COLUMNS = {
-  Date: (job, formatDate) => formatDate(job.earned_at),
+  Date: (job, zone) => formatDate(job.earned_at, zone),
   Receipt: (job) => job.number,
   Service: (job) => job.service_label + (job.is_callout_fee ? " (callout fee)" : ""),
   Customer: (job) => job.trucker?.name,
@@ -34,15 +34,14 @@ const FOR_SPREADSHEETS = {
 
 /** Streams a year's or a month's jobs to `res`, oldest first, as fast as the reader takes them. */
 export async function exportEarnings({ db, clock }, provider, { year, month, tz }, res) {
-  const formatDate = getDateFormatter(tz);
-  const period = year ?? month ?? monthOf(formatDate(clock.now()));
-  const span = year ? spanOfYear(formatDate, Number(year)) : spanOfDays(getDaysOfMonth(tz, period));
+  const period = year ?? month ?? monthOf(formatDate(clock.now(), tz));
+  const span = year ? getYearRange(tz, year) : getMonthRange(tz, period);
 
   async function* records() {
     for await (const jobs of batchesOf((page) =>
       selectJobsForExport(db, provider.id, span, page),
     )) {
-      yield* jobs.map((job) => Object.values(COLUMNS).map((cell) => cell(job, formatDate)));
+      yield* jobs.map((job) => Object.values(COLUMNS).map((cell) => cell(job, tz)));
     }
   }
 

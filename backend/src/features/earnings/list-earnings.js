@@ -1,19 +1,18 @@
 import { monthOf, sumOf } from "@fourways/domain/earnings";
 
+import { formatDate, getDaysOfMonth, getMonthRange } from "#src/platform/calendar";
 import { toPage } from "#src/platform/paging";
 
-import { getDateFormatter, getDaysOfMonth, spanOfDays } from "./calendar.js";
 import { selectFirstJob, selectNewestJobs, sumJobsByDay } from "./job-earnings-sql.js";
 
 /** A job belongs to the day of its first capture, and so does whatever is later added or refunded. */
 export async function listEarnings({ db, clock }, provider, { cursor, limit, tz, ...query }) {
-  const formatDate = getDateFormatter(tz);
-  const today = formatDate(clock.now());
+  const today = formatDate(clock.now(), tz);
   const month = query.month ?? monthOf(today);
   const days = getDaysOfMonth(tz, month);
 
   const [jobs, sums, firstJob] = await Promise.all([
-    selectNewestJobs(db, provider.id, spanOfDays(days), { cursor, limit: limit + 1 }),
+    selectNewestJobs(db, provider.id, getMonthRange(tz, month), { cursor, limit: limit + 1 }),
     sumJobsByDay(db, provider.id, days),
     selectFirstJob(db, provider.id),
   ]);
@@ -28,6 +27,6 @@ export async function listEarnings({ db, clock }, provider, { cursor, limit, tz,
     job_count: total("job_count"),
     days: sums.map((day) => ({ date: day.date, net_cents: day.gross_cents - day.fee_cents })),
     today,
-    first_month: monthOf(firstJob ? formatDate(firstJob.earned_at) : today),
+    first_month: monthOf(firstJob ? formatDate(firstJob.earned_at, tz) : today),
   };
 }

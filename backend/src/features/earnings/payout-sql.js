@@ -1,10 +1,10 @@
 import { empty, sql } from "#src/platform/database";
 
-import { balanceOfProvider } from "./balance-sql.js";
+import { buildBalance } from "./balance-sql.js";
 
 const accountColumns = sql`
   p.user_id as provider_id, p.payout_account_ref as account_ref, p.payouts_ready as is_ready,
-  p.payout_due_at as due_at, ${balanceOfProvider} as balance_cents`;
+  p.payout_due_at as due_at, ${buildBalance(sql`p`)} as balance_cents`;
 
 export const selectPayoutAccount = (db, providerId) =>
   db.first(sql`select ${accountColumns} from provider_profiles p where p.user_id = ${providerId}`);
@@ -39,7 +39,7 @@ export const insertPayoutOfBalance = (db, { provider_id, account_ref }, now) =>
     with payout as (
       insert into payouts (provider_id, account_ref, amount_cents, created_at)
       select p.user_id, ${account_ref}, balance.cents, ${now}
-      from provider_profiles p, lateral (select ${balanceOfProvider} as cents) balance
+      from provider_profiles p, lateral (select ${buildBalance(sql`p`)} as cents) balance
       where p.user_id = ${provider_id} and balance.cents > 0
       returning *
     ), taken as (

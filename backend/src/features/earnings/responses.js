@@ -5,16 +5,6 @@ import { pageOf } from "#src/platform/paging";
 
 const time = z.iso.datetime();
 
-export const refundResponse = z
-  .strictObject({
-    id: z.guid(),
-    amount_cents: z.int(),
-    reason: z.string(),
-    status: z.enum(["pending", "refunded"]),
-    created_at: time,
-  })
-  .meta({ id: "Refund" });
-
 const payoutStatus = z.enum(Object.keys(PAYOUT_STATUS_LABELS));
 
 const entryResponse = z.strictObject({

@@ -2,11 +2,9 @@ import { SECOND } from "@fourways/domain/time";
 
 import { PRUNE_EVERY, pruneNotifications } from "./prune-notifications.js";
 import { pushNotification } from "./push-notification.js";
-import { routes } from "./routes.js";
 import { sendAlerts } from "./send-alerts.js";
 
 export const notifications = {
-  routes,
   socketEvents: [{ type: "notification", deliver: pushNotification }],
   sweeps: [
     { name: "send alerts", every: 2 * SECOND, run: sendAlerts },

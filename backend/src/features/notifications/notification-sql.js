@@ -58,7 +58,7 @@ export const deleteChatNotification = (db, userId, requestId) =>
   db.run(sql`delete from notifications where ${aboutChat(userId, requestId)}`);
 
 /** Deletes a user's notifications, and other users' that can contain its name, text or location. */
-export async function deleteUserNotifications({ db }, userId) {
+export async function deleteUserNotifications(db, userId) {
   await db.run(sql`delete from notifications where user_id = ${userId}`);
   await db.run(sql`
     delete from notifications n using service_requests r

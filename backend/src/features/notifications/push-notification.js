@@ -15,7 +15,7 @@ function takenAt(context) {
 }
 
 export function pushNotification(context, { connection, event }) {
-  const user_id = connection.user.id;
+  const user_id = connection.actor.id;
   const notification = { id: event.idsByUser[user_id], user_id, read: false, ...event.shared };
   connection.send({ type: "notification", request_id: notification.request_id, notification });
   // A locked phone can leave its socket open, so only an answer shows that an app took the news.

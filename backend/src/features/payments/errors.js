@@ -19,8 +19,8 @@ export function declined({ decline_code }) {
   return paymentRefused(code, DECLINE_REASONS[code]);
 }
 
-/** What to tell the trucker about an attempt that has not become a hold. */
-export function refusalFor(attempt) {
+/** The error for an attempt that has not become a hold. */
+export function createAttemptError(attempt) {
   if (attempt.state === "declined") return declined(attempt);
   if (attempt.state !== "awaiting_bank") return notCharged();
   return paymentRefused("action_required", "Your bank wants to confirm this payment.", {

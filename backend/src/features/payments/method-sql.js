@@ -1,5 +1,7 @@
 import { sql } from "#src/platform/database";
 
+import { isStateIn } from "./state-groups.js";
+
 const savedBy = (userId) => sql`user_id = ${userId} and removed_at is null`;
 
 export const selectedMethodOf = (userId) => sql`(
@@ -39,9 +41,9 @@ export const markMethodsRemoved = (db, userId, now) =>
 const unusedRemovedMethods = sql`
   select id, method_ref from payment_methods m
   where removed_at is not null and not exists (
-    select from service_requests r join payments p on p.request_id = r.id
-    where r.trucker_id = m.user_id and p.method_ref = m.method_ref
-      and p.state in ('authorizing', 'authorized', 'capturing'))`;
+    select from payments p
+    where p.payer_id = m.user_id and p.method_ref = m.method_ref
+      and ${isStateIn(sql`p.state`, "usingCard")})`;
 
 export const findUnusedRemovedMethod = (db, id) =>
   db.first(sql`${unusedRemovedMethods} and id = ${id}`);
@@ -56,5 +58,4 @@ export const deleteRemovedMethod = (db, id) =>
       returning user_id, method_ref
     )
     update payments p set method_ref = null
-    from m join service_requests r on r.trucker_id = m.user_id
-    where p.request_id = r.id and p.method_ref = m.method_ref`);
+    from m where p.payer_id = m.user_id and p.method_ref = m.method_ref`);

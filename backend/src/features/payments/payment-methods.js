@@ -8,11 +8,9 @@ import {
   findUnusedRemovedMethods,
   markMethodRemoved,
   markMethodSelected,
-  markMethodsRemoved,
   selectMethods,
   upsertMethod,
 } from "./method-sql.js";
-import { clearCardsFromPayments } from "./payment-sql.js";
 import { askProcessor, needProcessor, UNKNOWN } from "./processor.js";
 
 const REMOVALS_PER_SWEEP = 50;
@@ -46,12 +44,6 @@ export async function removePaymentMethod(context, user, id) {
 
   const unused = await findUnusedRemovedMethod(db, id);
   if (unused) await removeFromProcessor(context, unused);
-}
-
-/** For the deletion of an account. The sweep then removes the cards from the processor. */
-export async function forgetPaymentMethods({ db, clock }, userId) {
-  await markMethodsRemoved(db, userId, clock.now());
-  await clearCardsFromPayments(db, userId);
 }
 
 export async function sweepRemovedMethods(context) {

@@ -3,9 +3,10 @@ import { CURRENCY, platformFee } from "@fourways/domain/money";
 import { sql } from "#src/platform/database";
 
 import { selectedMethodOf } from "./method-sql.js";
+import { isStateIn } from "./state-groups.js";
 
 export const paymentColumns = sql`
-  id, request_id, trucker_id, kind, quote_id, extra_id, amount_cents, currency, method_ref, state,
+  id, request_id, payer_id, kind, quote_id, extra_id, amount_cents, currency, method_ref, state,
   status, processor_txn_id, decline_code, action_url, check_at, created_at, updated_at`;
 
 /** An item is what one payment pays for: a request's job, or one of its extras. */
@@ -14,7 +15,7 @@ const isFor = (item) =>
 
 const undecidedAttemptFor = (item) => sql`
   select ${paymentColumns} from payments
-  where ${isFor(item)} and state in ('authorizing', 'awaiting_bank')`;
+  where ${isFor(item)} and ${isStateIn(sql`state`, "undecided")}`;
 
 export const findPayment = (db, id) =>
   db.first(sql`select ${paymentColumns} from payments where id = ${id}`);
@@ -29,27 +30,27 @@ export const findUncollected = (db, item) =>
 export const findCharged = (db, requestId) =>
   db.all(sql`
     select ${paymentColumns} from payments
-    where request_id = ${requestId} and state in ('capturing', 'uncollected', 'captured', 'refunded')
+    where request_id = ${requestId} and ${isStateIn(sql`state`, "charged")}
     order by extra_id is not null, position`);
 
 export const findPaymentsToCheck = (db, now, limit) =>
   db.all(sql`
     select ${paymentColumns} from payments where check_at <= ${now} order by check_at limit ${limit}`);
 
-/** All that decides whether a trucker can try to pay for an item, in one round trip. */
-export const selectPayerStanding = (db, truckerId, item) =>
+/** All that decides whether a payer can try to pay for an item, in one round trip. */
+export const selectPayerStanding = (db, payerId, item) =>
   db.first(sql`
-    select ${selectedMethodOf(truckerId)} as card,
+    select ${selectedMethodOf(payerId)} as card,
       (select to_json(attempt) from (${undecidedAttemptFor(item)}) attempt) as earlier,
-      (select request_id from payments where trucker_id = ${truckerId} and state = 'uncollected'
+      (select request_id from payments where payer_id = ${payerId} and state = 'uncollected'
         limit 1) as unpaid_request_id`);
 
 export const insertPayment = (db, payment, card) =>
   db.first(sql`
-    insert into payments (request_id, trucker_id, kind, quote_id, extra_id, held_cents,
+    insert into payments (request_id, payer_id, kind, quote_id, extra_id, held_cents,
       amount_cents, platform_fee_cents, currency, method_ref, card_brand, card_last4, state,
       check_at, created_at, updated_at)
-    values (${payment.request_id}, ${payment.trucker_id}, ${payment.kind}, ${payment.quote_id},
+    values (${payment.request_id}, ${payment.payer_id}, ${payment.kind}, ${payment.quote_id},
       ${payment.extra_id}, ${payment.amount_cents}, ${payment.amount_cents},
       ${platformFee(payment.amount_cents)}, ${CURRENCY}, ${card.method_ref}, ${card.brand},
       ${card.last4}, ${payment.state}, ${payment.check_at}, ${payment.updated_at},
@@ -87,7 +88,7 @@ export const lowerToCalloutFee = (db, requestId, feeCents) =>
     where request_id = ${requestId} and kind = 'job' and state = 'authorized'
     returning ${paymentColumns}`);
 
-export const clearCardsFromPayments = (db, truckerId) =>
+export const clearCardsFromPayments = (db, payerId) =>
   db.run(sql`
     update payments set card_brand = null, card_last4 = null, action_url = null
-    where request_id in (select id from service_requests where trucker_id = ${truckerId})`);
+    where payer_id = ${payerId}`);

@@ -1,8 +1,8 @@
 import { after, DAY, MINUTE, SECOND } from "@fourways/domain/time";
 
 import { insertPayment, updateCheckTime, updatePayment, updatePaymentsOf } from "./payment-sql.js";
+import { STATE_GROUPS } from "./state-groups.js";
 
-const UNDECIDED = ["authorizing", "awaiting_bank"];
 const BANK_CHECK_WINDOW = 15 * MINUTE;
 
 const within = (delay) => (now) => after(now, delay);
@@ -18,15 +18,15 @@ const STATES = {
   authorizing: { from: ["awaiting_bank"], checkAt: within(30 * SECOND) },
   // The bank wants to hear from the cardholder first.
   awaiting_bank: {
-    from: UNDECIDED,
+    from: STATE_GROUPS.undecided,
     checkAt: (_now, payment) => after(payment.created_at, BANK_CHECK_WINDOW),
   },
-  declined: { from: UNDECIDED },
+  declined: { from: STATE_GROUPS.undecided },
   // We gave up on the attempt. It can never be captured, and any hold that turns up is voided.
-  abandoned: { from: [...UNDECIDED, "abandoned"], checkAt: within(0) },
+  abandoned: { from: [...STATE_GROUPS.undecided, "abandoned"], checkAt: within(0) },
 
   // The hold stands behind a running job.
-  authorized: { from: UNDECIDED },
+  authorized: { from: STATE_GROUPS.undecided },
   voiding: { from: ["authorized"], checkAt: shortly },
   voided: { from: ["voiding", "abandoned"] },
 
@@ -40,10 +40,7 @@ const STATES = {
   refunded: { from: ["captured"] },
 };
 
-export const isCollected = (payment) => ["captured", "refunded"].includes(payment.state);
-
-export const totalOf = (payments) =>
-  payments.reduce((sum, { amount_cents }) => sum + amount_cents, 0);
+export const isCollected = (payment) => STATE_GROUPS.collected.includes(payment.state);
 
 /** The columns that change when `payment` enters `state`, on the word of the processor's `charge`. */
 const changesFor = (state, now, payment, charge = {}) => ({

@@ -3,48 +3,58 @@ import { hash, randomUUID } from "node:crypto";
 import { after, HOUR } from "@fourways/domain/time";
 
 import { lockUser } from "#src/features/accounts/account-sql";
+import { incrementVersion, publishChange } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
-import { notFound, unauthenticated } from "#src/platform/errors";
-import { assertReplay, hashBody } from "#src/platform/replay";
+import { unauthenticated } from "#src/platform/errors";
+import { insertOnce } from "#src/platform/idempotency";
 
 import { admitPhoto } from "./admit-photo.js";
 import { cleanJpeg } from "./jpeg.js";
 import { deleteLooseFiles, insertLooseFile } from "./loose-file-sql.js";
-import { findPhoto, insertPhoto } from "./photo-sql.js";
+import { findExistingPhoto, insertPhoto } from "./photo-sql.js";
 import { readPhoto } from "./read-photo.js";
 import { newStorageKey } from "./storage-keys.js";
 
 const DEFAULT_KINDS = { trucker: "request", provider: "completion" };
 
-export async function addPhoto(context, user, requestId, upload) {
-  const { id = randomUUID(), kind = DEFAULT_KINDS[user.role], copy_of, draft_photo_ids } = upload;
-  const sent = upload.photo ?? (await readPhoto(context, user, copy_of, "full"));
+export async function addPhoto(context, actor, requestId, upload) {
+  const { id = randomUUID(), kind = DEFAULT_KINDS[actor.kind], copy_of, draft_photo_ids } = upload;
+  const sent = upload.photo ?? (await readPhoto(context, actor, copy_of, "full"));
   const { bytes, width, height } = await cleanJpeg(sent);
   const photo = {
     id,
     request_id: requestId,
     storage_key: newStorageKey(),
-    uploaded_by: user.id,
+    uploaded_by: actor.id,
     kind,
     width,
     height,
     created_at: context.clock.now(),
   };
-  const body_hash = hashBody({ requestId, kind, content: hash("sha256", sent) });
 
   return withFile(context, photo.storage_key, bytes, async (tx) => {
-    if (!(await lockUser(tx.db, user.id))) throw unauthenticated();
-    const earlier = await findPhoto(tx.db, id);
-    if (earlier) {
-      assertReplay("photo", earlier, user, body_hash);
-      return earlier.photo;
-    }
-
-    const { staged } = await admitPhoto(tx, user, photo, draft_photo_ids);
-    if (!(await insertPhoto(tx.db, { ...photo, staged, body_hash }))) throw notFound("photo");
-    await deleteLooseFiles(tx.db, [photo.storage_key]);
-    return photo;
+    if (!(await lockUser(tx.db, actor.id))) throw unauthenticated();
+    return insertOnce(actor, {
+      name: "photo",
+      body: { requestId, kind, content: hash("sha256", sent) },
+      findExisting: () => findExistingPhoto(tx.db, id),
+      insert: (bodyHash) =>
+        createPhoto(tx, actor, photo, { bodyHash, draftPhotoIds: draft_photo_ids }),
+    });
   });
+}
+
+async function createPhoto(tx, actor, photo, { bodyHash, draftPhotoIds }) {
+  const request = await admitPhoto(tx, actor, photo, draftPhotoIds);
+  const row = { ...photo, staged: !request, body_hash: bodyHash };
+  if (!(await insertPhoto(tx.db, row))) return null;
+
+  await deleteLooseFiles(tx.db, [photo.storage_key]);
+  if (request && photo.kind !== "chat") {
+    await incrementVersion(tx, request);
+    publishChange(tx, request, "photos");
+  }
+  return photo;
 }
 
 /**

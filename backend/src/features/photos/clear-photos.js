@@ -4,13 +4,9 @@ import { drainInBatches } from "#src/platform/batches";
 
 import { STAGED_FOR } from "./admit-photo.js";
 import { deleteLooseFiles, selectDueFiles } from "./loose-file-sql.js";
-import { deletePhotosOfUploader } from "./photo-sql.js";
 import { deleteStagedBefore } from "./staging-sql.js";
 
 const BATCH_SIZE = 200;
-
-/** For a deleted account. Nobody can see its photos from now on; the next sweep takes the files. */
-export const forgetPhotos = ({ db }, userId) => deletePhotosOfUploader(db, userId);
 
 /** Drops staged photos that were abandoned, then every file that no photo owns. */
 export const clearPhotos = ({ db, clock, photoStore }) =>

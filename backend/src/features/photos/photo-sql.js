@@ -1,4 +1,5 @@
-import { providerMatches } from "#src/features/requests/matching-sql";
+import { isMatch } from "#src/features/requests/matching-sql";
+import { buildRequestColumns } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
 
 const photoJson = sql`json_build_object(
@@ -6,15 +7,15 @@ const photoJson = sql`json_build_object(
   'uploaded_by', f.uploaded_by, 'kind', f.kind, 'width', f.width, 'height', f.height,
   'created_at', iso_time(f.created_at))`;
 
-/** For a query that has a request `r`: its photos, as JSON. */
-export const photosOfRequest = sql`(
+export const buildPhotoList = (request) => sql`(
   select coalesce(json_agg(${photoJson} order by f.kind, f.position, f.created_at, f.id), '[]')
-  from request_photos f where f.request_id = r.id and f.kind <> 'chat' and not f.staged)`;
+  from request_photos f where f.request_id = ${request}.id and f.kind <> 'chat' and not f.staged)`;
 
-export const findPhoto = (db, id) =>
+export const findExistingPhoto = (db, id) =>
   db.first(sql`
-    select f.uploaded_by as owner_id, f.body_hash, ${photoJson} as photo
-    from request_photos f where f.id = ${id}`);
+    select id, request_id, storage_key, uploaded_by, kind, width, height, created_at,
+      uploaded_by as owner_id, body_hash
+    from request_photos where id = ${id}`);
 
 export const insertPhoto = (db, photo) =>
   db.run(sql`
@@ -31,14 +32,14 @@ export const countPhotos = (db, { request_id, kind, uploaded_by, staged }) =>
     where request_id = ${request_id} and kind = ${kind} and uploaded_by = ${uploaded_by}
       and staged = ${staged}`);
 
-export const findVisiblePhoto = (db, key, viewerId, now) =>
+/** The request's columns are null for a staged photo. */
+export const findPhotoWithRequest = (db, key, viewerId) =>
   db.first(sql`
-    select f.id from request_photos f
+    select f.kind, f.uploaded_by, ${isMatch(sql`p`, sql`r`)} as is_match, ${buildRequestColumns(sql`r`)}
+    from request_photos f
     left join service_requests r on r.id = f.request_id and not f.staged
     left join provider_profiles p on p.user_id = ${viewerId}
-    where f.storage_key = ${key} and (
-      ${viewerId}::uuid in (f.uploaded_by, r.trucker_id, r.provider_id)
-      or f.kind = 'request' and r.status = 'open' and r.expires_at > ${now} and ${providerMatches})`);
+    where f.storage_key = ${key}`);
 
 export const findChatImage = (db, key, requestId, userId) =>
   db.first(sql`

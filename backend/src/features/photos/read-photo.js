@@ -1,9 +1,11 @@
+import { asOf } from "@fourways/domain/lifecycle";
+import { getPermissions } from "@fourways/domain/permissions";
 import { LRUCache } from "lru-cache";
 
 import { notFound } from "#src/platform/errors";
 
 import { thumbnailOf } from "./jpeg.js";
-import { findVisiblePhoto } from "./photo-sql.js";
+import { findPhotoWithRequest } from "./photo-sql.js";
 import { isStorageKey } from "./storage-keys.js";
 
 async function readFile(photoStore, key) {
@@ -20,9 +22,19 @@ const thumbnails = new LRUCache({
   fetchMethod: async (key, _stale, { context }) => thumbnailOf(await readFile(context, key)),
 });
 
-export async function readPhoto({ db, clock, photoStore }, viewer, key, size) {
-  const isVisible = isStorageKey(key) && (await findVisiblePhoto(db, key, viewer.id, clock.now()));
-  if (!isVisible) throw notFound("photo");
+// For each kind of photo, any one of these permissions is enough.
+const VIEW_PERMISSIONS = { request: ["view", "view_lead"], completion: ["view"], chat: ["chat"] };
+
+function canViewPhoto(actor, { kind, uploaded_by, is_match, ...request }, now) {
+  if (uploaded_by === actor.id) return true;
+  if (!request.id) return false;
+  const permissions = getPermissions(actor, asOf(request, now), { isMatch: is_match });
+  return VIEW_PERMISSIONS[kind].some((permission) => permissions.has(permission));
+}
+
+export async function readPhoto({ db, clock, photoStore }, actor, key, size) {
+  const photo = isStorageKey(key) && (await findPhotoWithRequest(db, key, actor.id));
+  if (!photo || !canViewPhoto(actor, photo, clock.now())) throw notFound("photo");
   return size === "thumb"
     ? thumbnails.fetch(key, { context: photoStore })
     : readFile(photoStore, key);

@@ -1,14 +1,22 @@
 import { isRunning } from "@fourways/domain/lifecycle";
 
-import { lockOwnRequest, notInThisState } from "#src/features/requests/request-state";
+import { lockRequestAs } from "#src/features/requests/request-access";
+import {
+  createStatusError,
+  incrementVersion,
+  publishChange,
+} from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 
 import { deleteFinalPhoto } from "./photo-sql.js";
 
-/** A provider can take another shot until Complete, which makes the photo part of the record. */
-export const removeFinalPhoto = (context, provider, requestId) =>
+/** A provider can replace the photo until Complete, which makes it part of the record. */
+export const removeFinalPhoto = (context, actor, requestId) =>
   transact(context, async (tx) => {
-    const request = await lockOwnRequest(tx, provider, requestId);
-    if (!isRunning(request.status)) throw notInThisState(request);
-    await deleteFinalPhoto(tx.db, requestId);
+    const request = await lockRequestAs(tx, actor, requestId, "work");
+    if (!isRunning(request.status)) throw createStatusError(request);
+    if (!(await deleteFinalPhoto(tx.db, requestId))) return;
+
+    await incrementVersion(tx, request);
+    publishChange(tx, request, "photos");
   });

@@ -12,31 +12,31 @@ export const routes = [
     method: "post",
     path: "/requests/:id/photos",
     summary: "Add a JPEG to a request, or stage it for one that is about to be posted",
-    access: "either_role",
+    actors: ["trucker", "provider"],
     limit: { points: 120, seconds: 60 },
     multipart: uploadForm,
     status: 201,
     response: photoResponse,
-    handle: async (context, { user, params, req, res }) =>
-      addPhoto(context, user, params.id, await readUpload(req, res)),
+    handle: async (context, { actor, params, req, res }) =>
+      addPhoto(context, actor, params.id, await readUpload(req, res)),
   },
   {
     method: "delete",
     path: "/requests/:id/photos/completion",
     summary: "Take back the final photo of a job that is still running",
-    access: "provider",
+    actors: ["provider"],
     status: 204,
-    handle: (context, { user, params }) => removeFinalPhoto(context, user, params.id),
+    handle: (context, { actor, params }) => removeFinalPhoto(context, actor, params.id),
   },
   {
     method: "get",
     path: "/photos/:key",
     summary: "A photo or its thumbnail, as a JPEG",
-    access: "either_role",
+    actors: ["trucker", "provider"],
     query: z.object({ size: z.enum(["full", "thumb"], "Choose full or thumb.").default("full") }),
     responseType: "image/jpeg",
-    async handle(context, { user, params, query, res }) {
-      const jpeg = await readPhoto(context, user, params.key, query.size);
+    async handle(context, { actor, params, query, res }) {
+      const jpeg = await readPhoto(context, actor, params.key, query.size);
       res.set("Cache-Control", `private, max-age=${DAY / SECOND}, immutable`);
       res.vary("Authorization").type("jpeg").send(jpeg);
     },

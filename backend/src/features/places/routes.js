@@ -24,7 +24,7 @@ export const routes = [
     method: "post",
     path: "/geocode",
     summary: "The places that typed text may mean, best first",
-    access: "signed_in",
+    actors: ["newcomer", "trucker", "provider"],
     body: geocodeSchema,
     response: pageOf(matchResponse),
     handle: async (context, { body }) => ({ items: await geocode(context, body), next: null }),
@@ -33,7 +33,7 @@ export const routes = [
     method: "get",
     path: "/reverse",
     summary: "A point in a trucker's words",
-    access: "signed_in",
+    actors: ["newcomer", "trucker", "provider"],
     query: z.object({ lat: numberInQuery(latitude), lng: numberInQuery(longitude) }),
     response: placeResponse,
     async handle(context, { query }) {

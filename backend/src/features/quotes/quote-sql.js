@@ -1,4 +1,5 @@
-import { providerMatches } from "#src/features/requests/matching-sql";
+import { isMatch } from "#src/features/requests/matching-sql";
+import { isOpen } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
 const quoteColumns = sql`
@@ -8,45 +9,41 @@ const quoteColumns = sql`
       'business_name', business_name, 'rating_avg', rating_avg, 'rating_count', rating_count)
     from provider_profiles where user_id = q.provider_id) as provider`;
 
-// These three are for a query that has a request `r`.
-
-/** The trucker sees every quote, and a provider only its own. */
-export const quotesOfRequest = (viewerId) => sql`(
-  select coalesce(json_agg(quote order by created_at, id), '[]') from (
-    select ${quoteColumns} from quotes q
-    where q.request_id = r.id and ${viewerId} in (r.trucker_id, q.provider_id)
-  ) quote
+export const buildQuoteList = (request) => sql`(
+  select coalesce(json_agg(quote order by created_at, id), '[]')
+  from (select ${quoteColumns} from quotes q where q.request_id = ${request}.id) quote
 )`;
 
-export const pendingQuoteCount = (now) => sql`case when r.status = 'open' and r.expires_at > ${now}
-  then (select count(*) filter (where status = 'pending') from quotes where request_id = r.id)
+export const buildPendingQuoteCount = (request, now) => sql`case when ${isOpen(request, now)}
+  then (select count(*) filter (where status = 'pending') from quotes where request_id = ${request}.id)
   else 0 end`;
 
-export const pendingQuoteOfProvider = (providerId) => sql`(
+export const buildPendingQuote = (request, providerId) => sql`(
   select json_build_object('id', id, 'price_cents', price_cents, 'eta_minutes', eta_minutes)
-  from quotes where provider_id = ${providerId} and request_id = r.id and status = 'pending'
+  from quotes where provider_id = ${providerId} and request_id = ${request}.id and status = 'pending'
 )`;
 
 export const findQuote = (db, id) =>
   db.first(sql`select ${quoteColumns} from quotes q where id = ${id}`);
 
-export const findQuoteOrigin = (db, id) =>
-  db.first(sql`select provider_id as owner_id, body_hash from quotes where id = ${id}`);
+export const findExistingQuote = (db, id) =>
+  db.first(sql`
+    select ${quoteColumns}, q.provider_id as owner_id, q.body_hash from quotes q where id = ${id}`);
 
 const quoteCount = ({ request_id, provider_id }) =>
   sql`select count(*) from quotes where request_id = ${request_id} and provider_id = ${provider_id}`;
 
 export const countQuotes = (db, bidder) => db.first(quoteCount(bidder));
 
-/** Resolves to nothing if the id is taken, or the provider has a pending quote here, or `most`. */
-export const insertQuote = (db, quote, most) =>
+/** Resolves to nothing if the id is taken, or the provider has a pending quote here, or `maxCount`. */
+export const insertQuote = (db, quote, maxCount) =>
   db.first(sql`
     insert into quotes as q (id, request_id, provider_id, price_cents, callout_fee_cents,
       eta_minutes, note, line_items, body_hash, created_at)
     select ${quote.id}, ${quote.request_id}, ${quote.provider_id}, ${quote.price_cents},
       ${quote.callout_fee_cents}, ${quote.eta_minutes}, ${quote.note},
       ${JSON.stringify(quote.line_items)}, ${quote.body_hash}, ${quote.created_at}
-    where (${quoteCount(quote)}) < ${most}
+    where (${quoteCount(quote)}) < ${maxCount}
     on conflict do nothing
     returning ${quoteColumns}`);
 
@@ -60,11 +57,11 @@ export const updatePendingQuotesOf = (db, requestId, status) =>
     update quotes set status = ${status} where request_id = ${requestId} and status = 'pending'
     returning id, request_id, provider_id, status`);
 
-export const markUnmatchedQuotesWithdrawn = (db, providerId, now) =>
+export const selectUnmatchedQuotes = (db, providerId, now) =>
   db.all(sql`
-    update quotes q set status = 'withdrawn'
-    from service_requests r, provider_profiles p
+    select q.id, q.request_id
+    from quotes q join service_requests r on r.id = q.request_id
+      join provider_profiles p on p.user_id = q.provider_id
     where q.provider_id = ${providerId} and q.status = 'pending'
-      and r.id = q.request_id and r.expires_at > ${now}
-      and p.user_id = q.provider_id and not ${providerMatches}
-    returning q.id, q.request_id, q.provider_id, q.status, r.trucker_id`);
+      and ${isOpen(sql`r`, now)} and not ${isMatch(sql`p`, sql`r`)}
+    order by q.request_id`);

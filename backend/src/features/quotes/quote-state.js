@@ -1,24 +1,22 @@
-import { updatePendingQuote, updatePendingQuotesOf } from "./quote-sql.js";
+import { updatePendingQuotesOf } from "./quote-sql.js";
 
-export function announceQuote({ events }, truckerId, quote) {
-  events.publish([truckerId, quote.provider_id], {
+/** Call it once `request.version` includes the change to `quote`. */
+export function publishQuote({ events }, request, quote) {
+  events.publish([request.trucker_id, quote.provider_id], {
     type: "quote",
-    request_id: quote.request_id,
+    request_id: request.id,
+    version: request.version,
     quote_id: quote.id,
     status: quote.status,
   });
 }
 
-/** Gives one quote of a locked request its final status. Resolves to nothing if it had one. */
-export async function closeQuote(tx, request, quoteId, status) {
-  const quote = await updatePendingQuote(tx.db, quoteId, status);
-  if (quote) announceQuote(tx, request.trucker_id, quote);
-  return quote;
-}
-
-/** Gives every quote still pending on a locked request its final status, and returns them. */
+/**
+ * Gives `status` to the pending quotes of a request that has just left `open`. Resolves to the ids
+ * of their providers.
+ */
 export async function closePendingQuotes(tx, request, status) {
   const quotes = await updatePendingQuotesOf(tx.db, request.id, status);
-  for (const quote of quotes) announceQuote(tx, request.trucker_id, quote);
-  return quotes;
+  for (const quote of quotes) publishQuote(tx, request, quote);
+  return quotes.map((quote) => quote.provider_id);
 }

@@ -1,3 +1,4 @@
+import { QUOTE_STATUSES } from "@fourways/domain/schemas/quotes";
 import * as z from "zod";
 
 export const providerSummary = z.strictObject({
@@ -25,7 +26,7 @@ export const quoteResponse = z
     eta_minutes: z.int(),
     note: z.string().nullable(),
     line_items: z.array(lineItem),
-    status: z.enum(["pending", "accepted", "declined", "withdrawn", "expired"]),
+    status: z.enum(QUOTE_STATUSES),
     created_at: z.iso.datetime(),
     provider: providerSummary,
   })

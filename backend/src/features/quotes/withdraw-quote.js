@@ -1,26 +1,38 @@
-import { lockRequest } from "#src/features/requests/request-state";
+import { lockRequest } from "#src/features/requests/request-access";
+import { recordEvent } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 import { conflict, notFound } from "#src/platform/errors";
 
-import { findQuote, markUnmatchedQuotesWithdrawn } from "./quote-sql.js";
-import { announceQuote, closeQuote } from "./quote-state.js";
+import { findQuote, selectUnmatchedQuotes, updatePendingQuote } from "./quote-sql.js";
+import { publishQuote } from "./quote-state.js";
 
-export const withdrawQuote = (context, provider, quoteId) =>
+/** Resolves to whether the quote was still pending. */
+async function withdrawIfPending(tx, actor, { id, request_id }) {
+  const request = await lockRequest(tx, request_id);
+  const quote = request.status === "open" && (await updatePendingQuote(tx.db, id, "withdrawn"));
+  if (!quote) return false;
+
+  await recordEvent(tx, actor, request, "withdraw_quote", { quote_id: id });
+  publishQuote(tx, request, quote);
+  return true;
+}
+
+export const withdrawQuote = (context, actor, quoteId) =>
   transact(context, async (tx) => {
     const sent = await findQuote(tx.db, quoteId);
-    if (sent?.provider_id !== provider.id) throw notFound("quote");
-
-    const request = await lockRequest(tx, sent.request_id);
-    if (request.status === "open") await closeQuote(tx, request, quoteId, "withdrawn");
+    if (sent?.provider_id !== actor.id) throw notFound("quote");
+    await withdrawIfPending(tx, actor, sent);
 
     const quote = await findQuote(tx.db, quoteId);
     if (quote.status === "withdrawn") return quote;
     throw conflict("quote_closed", "This quote can no longer be withdrawn.");
   });
 
-/** After a profile changes: a provider's quotes stand only on requests that they still match. */
-export async function withdrawUnmatchedQuotes(tx, providerId) {
-  const quotes = await markUnmatchedQuotesWithdrawn(tx.db, providerId, tx.clock.now());
-  for (const quote of quotes) announceQuote(tx, quote.trucker_id, quote);
-  return quotes;
+/** Withdraws a provider's quotes on requests that it no longer matches. Resolves to their count. */
+export async function withdrawUnmatchedQuotes(tx, actor, providerId) {
+  let withdrawnCount = 0;
+  for (const quote of await selectUnmatchedQuotes(tx.db, providerId, tx.clock.now())) {
+    if (await withdrawIfPending(tx, actor, quote)) withdrawnCount += 1;
+  }
+  return withdrawnCount;
 }

@@ -1,21 +1,21 @@
-import { getPartyIds, readOwnRequest } from "#src/features/requests/request-state";
+import { lockRequestAs } from "#src/features/requests/request-access";
+import { publishChange, recordEvent } from "#src/features/requests/request-state";
+import { transact } from "#src/platform/context";
 import { conflict } from "#src/platform/errors";
 
 import { insertRating } from "./rating-sql.js";
 
-export async function rateProvider(context, trucker, requestId, review) {
-  // Nothing follows `paid`, so the request needs no lock.
-  const request = await readOwnRequest(context, trucker, requestId);
-  if (request.status !== "paid")
-    throw conflict("wrong_status", "You can rate a job once it is paid.");
+export const rateProvider = (context, actor, requestId, review) =>
+  transact(context, async (tx) => {
+    const request = await lockRequestAs(tx, actor, requestId, "rate");
+    if (request.status !== "paid") {
+      throw conflict("wrong_status", "You can rate a job once it is paid.");
+    }
 
-  const rating = await insertRating(context.db, request, review, context.clock.now());
-  if (!rating) throw conflict("already_rated", "You have already rated this job.");
+    const rating = await insertRating(tx.db, request, review, tx.clock.now());
+    if (!rating) throw conflict("already_rated", "You have already rated this job.");
 
-  context.events.publish(getPartyIds(request), {
-    type: "status",
-    request_id: request.id,
-    status: request.status,
+    await recordEvent(tx, actor, request, "rate", { stars: rating.stars });
+    publishChange(tx, request, "rating");
+    return rating;
   });
-  return rating;
-}

@@ -3,9 +3,8 @@ import { empty, sql } from "#src/platform/database";
 const ratingColumns = sql`
   id, request_id, provider_id, stars, comment, iso_time(created_at) as created_at`;
 
-/** For a query that has a request `r`. */
-export const ratingOfRequest = sql`(
-  select to_json(rating) from (select ${ratingColumns} from ratings where request_id = r.id) rating
+export const buildRating = (request) => sql`(
+  select to_json(rating) from (select ${ratingColumns} from ratings where request_id = ${request}.id) rating
 )`;
 
 /** Resolves to nothing if the request has a rating. The average follows from the running total. */

@@ -1,4 +1,7 @@
-import { refundsOfRequest } from "#src/features/earnings/refund-sql";
+import { isStateIn } from "#src/features/payments/state-groups";
+import { buildRefundList } from "#src/features/refunds/refund-sql";
+import { isParty } from "#src/features/requests/predicates-sql";
+import { buildRequestColumns, buildTimeline } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
 
 /** Numbers a job's receipt at its first capture, and notes who the two parties were. */
@@ -20,25 +23,25 @@ export const eraseReceiptParty = (db, userId) =>
     set trucker = case when r.trucker_id = ${userId} then '{}' else trucker end,
       provider = case when r.provider_id = ${userId} then '{}' else provider end
     from service_requests r
-    where r.id = request_id and (r.trucker_id = ${userId} or r.provider_id = ${userId})`);
+    where r.id = request_id and ${isParty(sql`r`, userId)}`);
 
 export const findReceiptByNumber = (db, number) =>
   db.first(sql`select request_id from receipts where number = ${number}`);
 
-/** All that goes on a receipt, for one of its parties. `number` is null until a capture. */
-export const selectReceiptRecord = (db, requestId, userId) =>
+/** All that goes on a receipt. `number` is null until a capture. */
+export const selectReceiptRecord = (db, requestId) =>
   db.first(sql`
     select receipt.number, receipt.issued_at, receipt.trucker, receipt.provider,
-      r.status, r.service_label, r.description, r.address, r.facts, r.timeline,
+      ${buildRequestColumns(sql`r`)}, r.facts, ${buildTimeline(sql`r`)} as timeline,
       (select line_items from quotes where id = r.accepted_quote_id),
       (
         select json_agg(capture order by kind, approved_at) from (
           select p.kind, p.amount_cents, p.card_brand, p.card_last4,
             extra.description, extra.answered_at as approved_at
           from payments p left join extras extra on extra.id = p.extra_id
-          where p.request_id = r.id and p.state in ('captured', 'refunded')
+          where p.request_id = r.id and ${isStateIn(sql`p.state`, "collected")}
         ) capture
       ) as captures,
-      ${refundsOfRequest} as refunds
+      ${buildRefundList(sql`r`)} as refunds
     from service_requests r left join receipts receipt on receipt.request_id = r.id
-    where r.id = ${requestId} and ${userId} in (r.trucker_id, r.provider_id)`);
+    where r.id = ${requestId}`);

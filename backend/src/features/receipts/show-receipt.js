@@ -1,6 +1,7 @@
 import { MINUTE } from "@fourways/domain/time";
 import { Piscina } from "piscina";
 
+import { assertPermission } from "#src/features/requests/request-access";
 import { conflict, notFound, tooMany } from "#src/platform/errors";
 
 import { describeReceipt } from "./describe-receipt.js";
@@ -17,9 +18,10 @@ const printer = new Piscina({
   idleTimeout: 5 * MINUTE,
 });
 
-export async function showReceipt({ db }, user, requestId, timeZone) {
-  const record = await selectReceiptRecord(db, requestId, user.id);
+export async function showReceipt({ db }, actor, requestId, timeZone) {
+  const record = await selectReceiptRecord(db, requestId);
   if (!record) throw notFound("request");
+  assertPermission(actor, record, "view");
   if (!record.number) throw conflict("no_receipt", "There is a receipt once the job is charged.");
   return describeReceipt(record, timeZone);
 }

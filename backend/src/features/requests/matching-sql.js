@@ -2,12 +2,19 @@ import { MAX_COVERAGE_COUNT } from "@fourways/domain/limits";
 
 import { sql } from "#src/platform/database";
 
-/** For a query that has a provider profile `p` and a request `r`. */
-export const milesFromBase = sql`miles_between(p.base_lat, p.base_lng, r.lat, r.lng)`;
-const providerCovers = sql`p.available and p.coverage @> r.spot and ${milesFromBase} <= p.radius_miles`;
-export const providerMatches = sql`(${providerCovers} and r.service_type = any (p.service_types))`;
+// `profile` and `request` are the SQL aliases of a provider_profiles and a service_requests row.
 
-const requestAt = ({ lat, lng, service_type }) => sql`(
+export const buildDistance = (profile, request) =>
+  sql`miles_between(${profile}.base_lat, ${profile}.base_lng, ${request}.lat, ${request}.lng)`;
+
+const isCovered = (profile, request) => sql`
+  ${profile}.available and ${profile}.coverage @> ${request}.spot
+  and ${buildDistance(profile, request)} <= ${profile}.radius_miles`;
+
+export const isMatch = (profile, request) =>
+  sql`(${isCovered(profile, request)} and ${request}.service_type = any (${profile}.service_types))`;
+
+const buildRequestRow = ({ lat, lng, service_type }) => sql`(
   select ${lat}::float8 as lat, ${lng}::float8 as lng, box(point(${lng}, ${lat})) as spot,
     ${service_type}::text as service_type
 )`;
@@ -15,21 +22,20 @@ const requestAt = ({ lat, lng, service_type }) => sql`(
 export async function findMatchingProviderIds(db, request) {
   const { ids } = await db.first(sql`
     select coalesce(json_agg(p.user_id), '[]') as ids
-    from provider_profiles p, ${requestAt(request)} r where ${providerMatches}`);
+    from provider_profiles p, ${buildRequestRow(request)} r where ${isMatch(sql`p`, sql`r`)}`);
   return ids;
 }
 
 export const countCoveringProviders = (db, point) =>
   db.first(sql`
     select count(*) as providers from (
-      select from provider_profiles p, ${requestAt(point)} r where ${providerCovers}
+      select from provider_profiles p, ${buildRequestRow(point)} r where ${isCovered(sql`p`, sql`r`)}
       limit ${MAX_COVERAGE_COUNT}
     ) counted`);
 
 /** The provider's profile if it matches the request, locked so that it goes on matching. */
 export const lockMatchingProvider = (db, providerId, request) =>
   db.first(sql`
-    select p.business_name, p.callout_fee_cents, p.rating_avg, p.rating_count
-    from provider_profiles p, ${requestAt(request)} r
-    where p.user_id = ${providerId} and ${providerMatches} is true
+    select p.callout_fee_cents from provider_profiles p, ${buildRequestRow(request)} r
+    where p.user_id = ${providerId} and ${isMatch(sql`p`, sql`r`)} is true
     for share of p`);

@@ -1,61 +1,106 @@
-import { sql } from "#src/platform/database";
+import { raw, sql } from "#src/platform/database";
 
-const nonTimeColumns = sql`
-  r.id, r.trucker_id, r.service_type, r.service_label, r.service_icon, r.summary, r.description,
-  r.urgency, r.lat, r.lng, r.address, r.status, r.provider_id, r.accepted_quote_id, r.ending`;
+import { isOpenRequestOf, isParty, isPastExpiry } from "./predicates-sql.js";
 
-/** For a query that has a request `r`: the fields that every response has, with times as Dates. */
-export const requestColumns = sql`${nonTimeColumns},
-  r.scheduled_for, r.promised_at, r.ended_at, r.created_at, r.updated_at, r.expires_at`;
+const PLAIN_COLUMNS = [
+  ...["id", "version", "trucker_id", "service_type", "service_label", "service_icon", "summary"],
+  ...["description", "urgency", "lat", "lng", "address", "status", "provider_id"],
+  ...["accepted_quote_id", "ending"],
+];
+const TIME_COLUMNS = [
+  ...["scheduled_for", "promised_at", "ended_at"],
+  ...["created_at", "updated_at", "expires_at"],
+];
 
-/** The same with times as ISO strings. A view then has no Dates to parse and serialize. */
-export const requestViewColumns = sql`${nonTimeColumns},
-  iso_time(r.scheduled_for) as scheduled_for, iso_time(r.promised_at) as promised_at,
-  iso_time(r.ended_at) as ended_at, iso_time(r.created_at) as created_at,
-  iso_time(r.updated_at) as updated_at, iso_time(r.expires_at) as expires_at`;
+/** The columns that operations read from the row aliased `request`, with times as Dates. */
+export function buildRequestColumns(request) {
+  const columns = [...PLAIN_COLUMNS, ...TIME_COLUMNS, "payer_id"];
+  return raw(columns.map((column) => `${request.text}.${column}`).join());
+}
 
-export const insertRequest = (db, request) =>
-  db.run(sql`
-    insert into service_requests (id, trucker_id, service_type, service_label, service_icon,
-      description, urgency, scheduled_for, lat, lng, address, answers, facts, summary, status,
-      timeline, providers_notified, body_hash, created_at, updated_at, expires_at)
-    values (${request.id}, ${request.trucker_id}, ${request.service_type}, ${request.service_label},
-      ${request.service_icon}, ${request.description}, ${request.urgency}, ${request.scheduled_for},
-      ${request.lat}, ${request.lng}, ${request.address}, ${JSON.stringify(request.answers)},
-      ${JSON.stringify(request.facts)}, ${request.summary}, ${request.status},
-      ${JSON.stringify(request.timeline)}, ${request.providers_notified}, ${request.body_hash},
-      ${request.created_at}, ${request.created_at}, ${request.expires_at})
-    on conflict (id) do nothing`);
+/** The columns that every response has, with times as ISO strings, which need no serializing. */
+export function buildRequestViewColumns({ text: alias }) {
+  const plainColumns = PLAIN_COLUMNS.map((column) => `${alias}.${column}`);
+  const timeColumns = TIME_COLUMNS.map((column) => `iso_time(${alias}.${column}) as ${column}`);
+  return raw([...plainColumns, ...timeColumns].join());
+}
 
-export const findRequestOrigin = (db, id) =>
+export const buildTimeline = (request) => sql`(
+  select json_agg(json_build_object('status', status, 'at', iso_time(created_at)) order by id)
+  from request_events where request_id = ${request}.id and status is not null
+)`;
+
+const selectRequests = sql`select ${buildRequestColumns(sql`r`)} from service_requests r`;
+
+export const selectRequest = (db, id) => db.first(sql`${selectRequests} where r.id = ${id}`);
+
+export const selectRequestForUpdate = (db, id) =>
+  db.first(sql`${selectRequests} where r.id = ${id} for no key update`);
+
+export const lockExpiredRequests = (db, now, limit) =>
+  db.all(sql`
+    ${selectRequests} where ${isPastExpiry(sql`r`, now)} limit ${limit} for no key update skip locked`);
+
+export const findExistingRequest = (db, id) =>
   db.first(sql`select trucker_id as owner_id, body_hash from service_requests where id = ${id}`);
 
 export const countOpenRequests = (db, truckerId, now) =>
   db.first(sql`
-    select count(*), min(expires_at) as first_expiry from service_requests
-    where trucker_id = ${truckerId} and ended_at is null
-      and provider_id is null and expires_at > ${now}`);
+    select count(*), min(expires_at) as first_expiry from service_requests r
+    where ${isOpenRequestOf(sql`r`, truckerId, now)}`);
 
-export const selectRequest = (db, id) =>
-  db.first(sql`select ${requestColumns} from service_requests r where r.id = ${id}`);
+/** Runs `write`, which returns the request's `id`, and appends `event` in the same statement. */
+const writeWithEvent = (db, write, event) =>
+  db.run(sql`
+    with request as (${write})
+    insert into request_events (request_id, type, status, actor_kind, actor_id, details, created_at)
+    select id, ${event.type}, ${event.status}, ${event.actor.kind}, ${event.actor.id},
+      ${JSON.stringify(event.details ?? {})}, ${event.created_at}
+    from request`);
 
-export const selectRequestForUpdate = (db, id) =>
-  db.first(
-    sql`select ${requestColumns} from service_requests r where r.id = ${id} for no key update`,
+/** Resolves to 0 if the id is taken. */
+export const insertRequest = (db, request, event) =>
+  writeWithEvent(
+    db,
+    sql`
+      insert into service_requests (id, trucker_id, service_type, service_label, service_icon,
+        description, urgency, scheduled_for, lat, lng, address, answers, facts, summary, status,
+        providers_notified, body_hash, created_at, updated_at, expires_at)
+      values (${request.id}, ${request.trucker_id}, ${request.service_type}, ${request.service_label},
+        ${request.service_icon}, ${request.description}, ${request.urgency}, ${request.scheduled_for},
+        ${request.lat}, ${request.lng}, ${request.address}, ${JSON.stringify(request.answers)},
+        ${JSON.stringify(request.facts)}, ${request.summary}, ${request.status},
+        ${request.providers_notified}, ${request.body_hash}, ${request.created_at},
+        ${request.created_at}, ${request.expires_at})
+      on conflict (id) do nothing returning id`,
+    event,
   );
 
-export const lockLapsedRequests = (db, now, limit) =>
-  db.all(sql`
-    select ${requestColumns} from service_requests r
-    where r.status = 'open' and r.expires_at <= ${now}
-    limit ${limit} for no key update skip locked`);
+export const updateRequestState = (db, request, event) =>
+  writeWithEvent(
+    db,
+    sql`
+      update service_requests
+      set version = version + 1, status = ${request.status}, updated_at = ${request.updated_at},
+        provider_id = ${request.provider_id}, payer_id = ${request.payer_id},
+        accepted_quote_id = ${request.accepted_quote_id}, promised_at = ${request.promised_at},
+        ending = ${request.ending}, ending_note = ${request.ending_note}, ended_at = ${request.ended_at}
+      where id = ${request.id} returning id`,
+    event,
+  );
 
-export const updateRequestState = (db, request) =>
+const buildVersionUpdate = (id) =>
+  sql`update service_requests set version = version + 1 where id = ${id} returning id`;
+
+export const updateVersion = (db, id) => db.run(buildVersionUpdate(id));
+
+export const insertRequestEvent = (db, id, event) =>
+  writeWithEvent(db, buildVersionUpdate(id), event);
+
+/** For each request whose view names the user, as a party or on a quote. */
+export const incrementVersionsOfUser = (db, userId) =>
   db.run(sql`
-    update service_requests
-    set status = ${request.status}, updated_at = ${request.updated_at},
-      timeline = timeline || ${JSON.stringify({ status: request.status, at: request.updated_at })}::jsonb,
-      provider_id = ${request.provider_id}, accepted_quote_id = ${request.accepted_quote_id},
-      promised_at = ${request.promised_at}, ending = ${request.ending},
-      ending_note = ${request.ending_note}, ended_at = ${request.ended_at}
-    where id = ${request.id}`);
+    update service_requests set version = version + 1
+    where id in (
+      select id from service_requests r where ${isParty(sql`r`, userId)}
+      union select request_id from quotes where provider_id = ${userId})`);

@@ -1,55 +1,60 @@
-import { asOf, canTake, isEnded, STATUS_LABELS, TRANSITIONS } from "@fourways/domain/lifecycle";
+import { canTake, isEnded, STATUS_LABELS, TRANSITIONS } from "@fourways/domain/lifecycle";
 
-import { conflict, notFound } from "#src/platform/errors";
+import { conflict } from "#src/platform/errors";
 
 import { findMatchingProviderIds } from "./matching-sql.js";
-import { selectRequest, selectRequestForUpdate, updateRequestState } from "./request-sql.js";
+import { assertPermission } from "./request-access.js";
+import { insertRequestEvent, updateRequestState, updateVersion } from "./request-sql.js";
 
-export const getPartyIds = (request) => [request.trucker_id, request.provider_id].filter(Boolean);
+// Each write here takes a locked request, and keeps that object equal to its row.
 
-export const notInThisState = ({ status }) =>
+export const getPartyIds = ({ trucker_id, payer_id, provider_id }) => [
+  ...new Set([trucker_id, payer_id, provider_id].filter(Boolean)),
+];
+
+export const createStatusError = ({ status }) =>
   conflict(
     "wrong_status",
     `That can't be done while the request is ${STATUS_LABELS[status].toLowerCase()}.`,
   );
 
-function current(row, clock) {
-  if (!row) throw notFound("request");
-  return asOf(row, clock.now());
+/** For a change to the request's view that has no place in its history. */
+export async function incrementVersion({ db }, request) {
+  await updateVersion(db, request.id);
+  request.version += 1;
 }
 
-function ownedBy(user, request) {
-  if (!getPartyIds(request).includes(user.id)) throw notFound("request");
-  return request;
+/** Appends what `actor` did to the request's history. `details` holds ids and amounts only. */
+export async function recordEvent({ db, clock }, actor, request, type, details) {
+  await insertRequestEvent(db, request.id, { type, actor, details, created_at: clock.now() });
+  request.version += 1;
 }
 
-/** Every change to a request, its quotes or its money takes this lock first. */
-export const lockRequest = async ({ db, clock }, id) =>
-  current(await selectRequestForUpdate(db, id), clock);
-
-/** As `lockRequest`, for the request's trucker or its assigned provider; 404 to anyone else. */
-export const lockOwnRequest = async (tx, user, id) => ownedBy(user, await lockRequest(tx, id));
-
-/** As `lockOwnRequest`, without the lock. */
-export const readOwnRequest = async ({ db, clock }, user, id) =>
-  ownedBy(user, current(await selectRequest(db, id), clock));
+/** Sends the parties the request's new version. `change` is one of the `status` event's values. */
+export function publishChange({ events }, request, change) {
+  const { id: request_id, status, version } = request;
+  events.publish(getPartyIds(request), { type: "status", request_id, status, version, change });
+}
 
 /**
- * The only writer of a request's status. Takes a locked request through one transition of the
- * lifecycle table, along with any `changes` that belong to that step, and returns it as moved.
+ * The only writer of a request's status. Applies the transition `action` of the lifecycle table,
+ * with any column `changes` that belong to it, and records the event.
  */
-export async function transitionRequest({ db, clock, events }, request, action, changes = {}) {
-  const now = clock.now();
-  if (!canTake(action, request, now)) throw notInThisState(request);
+export async function transitionRequest(tx, actor, request, action, changes = {}) {
+  const now = tx.clock.now();
+  const { permission, to: status } = TRANSITIONS[action];
+  assertPermission(actor, request, permission);
+  if (!canTake(action, request, now)) throw createStatusError(request);
 
-  const moved = { ...request, updated_at: now, ...changes, status: TRANSITIONS[action].to };
-  if (isEnded(moved.status)) Object.assign(moved, { ending: action, ended_at: moved.updated_at });
-  await updateRequestState(db, moved);
+  const wasOpen = request.status === "open";
+  Object.assign(request, { updated_at: now, ...changes, status, version: request.version + 1 });
+  if (isEnded(status)) Object.assign(request, { ending: action, ended_at: request.updated_at });
+  const event = { type: action, status, actor, created_at: request.updated_at };
+  await updateRequestState(tx.db, request, event);
 
-  const news = { request_id: moved.id, status: moved.status };
-  events.publish(getPartyIds(moved), { type: "status", ...news });
-  if (request.status === "open") {
-    events.publish(await findMatchingProviderIds(db, request), { type: "lead", ...news });
+  publishChange(tx, request, "status");
+  if (wasOpen) {
+    const providerIds = await findMatchingProviderIds(tx.db, request);
+    tx.events.publish(providerIds, { type: "lead", request_id: request.id, status });
   }
-  return moved;
 }

@@ -18,7 +18,7 @@ export const routes = [
     method: "get",
     path: "/service-types",
     summary: "Every service type, retired ones too; include=form adds questions and quote presets",
-    access: "anyone",
+    isPublic: true,
     query: z.object({
       include: z.literal("form", "Use include=form, or leave it out.").optional(),
     }),

@@ -1,1 +1,1 @@
-export { RequestScreen as default } from "#src/screens/request/request-screen";
+export { RequestScreen as default } from "#src/screens/request-detail/request-screen";

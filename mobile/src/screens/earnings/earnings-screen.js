@@ -6,7 +6,7 @@ import { QueryList } from "#src/components/query-list";
 import { Screen } from "#src/components/screen";
 import { EmptyState } from "#src/components/states";
 import { useEarnings, usePayouts, useRefreshEarnings } from "#src/hooks/use-earnings";
-import { SeeLeadsButton } from "#src/screens/leads/see-leads-button";
+import { SeeLeadsButton } from "#src/screens/request/see-leads-button";
 
 import { ExportButton } from "./export-button.js";
 import { JobEarningsRow, JobEarningsSheet } from "./job-earnings.js";

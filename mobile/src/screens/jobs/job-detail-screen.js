@@ -11,20 +11,20 @@ import { Timeline } from "#src/components/timeline";
 import { useIsNarrow } from "#src/design/breakpoints";
 import { dotted, formatMoment } from "#src/design/format";
 import { useUser } from "#src/hooks/use-account";
+import { ContactButtons } from "#src/screens/chat/contact-buttons";
 import { EndJobButtons } from "#src/screens/endings/end-job-buttons";
 import { EndedCard } from "#src/screens/endings/ended-card";
 import { ExtraWork } from "#src/screens/extras/extra-work";
 import { PaymentStanding } from "#src/screens/payment/payment-standing";
 import { MapCard } from "#src/screens/places/map-card";
 import { AcceptedQuote } from "#src/screens/quotes/accepted-quote";
-import { ContactButtons } from "#src/screens/request/contact-buttons";
-import { JobRecords } from "#src/screens/request/job-records";
 import { baseMarker, truckMarker } from "#src/screens/request/markers";
 import { RequestFacts } from "#src/screens/request/request-facts";
 import { RequestPage } from "#src/screens/request/request-page";
-import { SupportRow } from "#src/screens/settings/support-row";
+import { SupportRow } from "#src/screens/support/support-row";
 import { openDirections } from "#src/services/directions";
 
+import { JobRecords } from "./job-records.js";
 import { NextStepButton } from "./next-step-button.js";
 
 export function JobDetailScreen({ query }) {

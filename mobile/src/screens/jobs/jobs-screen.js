@@ -1,8 +1,8 @@
 import { TabHeader } from "#src/components/header";
 import { Screen } from "#src/components/screen";
 import { EmptyState } from "#src/components/states";
-import { SeeLeadsButton } from "#src/screens/leads/see-leads-button";
 import { RequestList } from "#src/screens/request/request-list";
+import { SeeLeadsButton } from "#src/screens/request/see-leads-button";
 
 export const JobsScreen = () => (
   <Screen scroll={false} header={<TabHeader title="Jobs" />}>

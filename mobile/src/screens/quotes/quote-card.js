@@ -11,9 +11,9 @@ import { Sheet } from "#src/components/sheet";
 import { Tap } from "#src/components/tap";
 import { Text } from "#src/components/text";
 import { touch } from "#src/design/tokens";
+import { ProviderComments } from "#src/screens/reviews/provider-comments";
 
 import { formatArrival } from "./format-arrival.js";
-import { ProviderComments } from "./provider-comments.js";
 import { calloutTerms, QuoteTerms } from "./quote-terms.js";
 
 export function QuoteCard({ request, quote, marks }) {

@@ -25,8 +25,7 @@ import { useRequest } from "#src/hooks/use-requests";
 import { formatCards } from "#src/screens/payment/card-text";
 import { ReceiptRow } from "#src/screens/receipt/receipt-row";
 import { isGone, RequestFallback } from "#src/screens/request/request-fallback";
-
-import { Review } from "./review.js";
+import { Review } from "#src/screens/reviews/review";
 
 const TITLE = "Rate provider";
 

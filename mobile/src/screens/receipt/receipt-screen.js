@@ -15,7 +15,7 @@ import { dotted } from "#src/design/format";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { receiptPath, useReceipt } from "#src/hooks/use-receipt";
 import { useShareFile } from "#src/hooks/use-share-file";
-import { SupportRow } from "#src/screens/settings/support-row";
+import { SupportRow } from "#src/screens/support/support-row";
 
 export function ReceiptScreen() {
   const { id } = useLocalSearchParams();

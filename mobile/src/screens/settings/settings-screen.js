@@ -7,6 +7,7 @@ import { Screen } from "#src/components/screen";
 import { useUser } from "#src/hooks/use-account";
 import { PayoutAccountRow } from "#src/screens/earnings/payout-account-row";
 import { PushPermissionRow } from "#src/screens/notifications/push-permission-row";
+import { SupportRow } from "#src/screens/support/support-row";
 
 import { AlertsRow } from "./alerts-row.js";
 import { AvailabilityRow } from "./availability-button.js";
@@ -14,7 +15,6 @@ import { DeleteAccountRow } from "./delete-account-row.js";
 import { NotSavedSheet } from "./not-saved-sheet.js";
 import { ProfileCard } from "./profile-card.js";
 import { SignOutRow } from "./sign-out-row.js";
-import { SupportRow } from "./support-row.js";
 import { useAccountSwitch } from "./use-account-switch.js";
 
 const TruckerRows = () => (

@@ -6,8 +6,9 @@ import { Button } from "#src/components/button";
 import { Sheet } from "#src/components/sheet";
 import { Text } from "#src/components/text";
 import { usePorts } from "#src/hooks/use-ports";
-import { requestKeys } from "#src/hooks/use-requests";
 import { buzz } from "#src/services/haptics";
+import { queryKeys } from "#src/services/query-keys";
+import { storeRequest } from "#src/services/request-cache";
 import { startSending } from "#src/services/send-draft";
 import { clearDraft } from "#src/state/request-draft";
 
@@ -19,10 +20,9 @@ export function DraftSender() {
   const [wasSentEarlier, setSentEarlier] = useState(false);
 
   const onSaved = useEffectEvent((request, { isEarlier }) => {
-    queryClient.setQueryData(requestKeys.detail(request.id), request);
+    storeRequest(queryClient, request);
     // A quote's event can arrive before a delayed response, while there is no query to refetch.
-    queryClient.invalidateQueries({ queryKey: requestKeys.detail(request.id) });
-    queryClient.invalidateQueries({ queryKey: requestKeys.lists });
+    queryClient.invalidateQueries({ queryKey: queryKeys.request(request.id) });
     clearDraft(ports.camera);
     buzz();
     setSentEarlier(isEarlier);

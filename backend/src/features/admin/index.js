@@ -1,0 +1,5 @@
+import { auditCommand } from "./audit-command.js";
+import { moneyCommands } from "./money-commands.js";
+import { requestCommands } from "./request-commands.js";
+
+export const admin = { commands: [auditCommand, ...moneyCommands, ...requestCommands] };

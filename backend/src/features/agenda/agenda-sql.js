@@ -1,0 +1,62 @@
+import { PAGE_SIZE } from "@fourways/domain/limits";
+
+import { buildUnreadCount } from "#src/features/chat/message-sql";
+import { buildDistance, isMatch } from "#src/features/requests/matching-sql";
+import { isListedFor, isOpen, isOpenRequestOf } from "#src/features/requests/predicates-sql";
+import { buildRequestViewColumns } from "#src/features/requests/request-sql";
+import { sql } from "#src/platform/database";
+
+const r = sql`r`;
+const p = sql`p`;
+const viewColumns = buildRequestViewColumns(r);
+
+// Each source gives (request_id, reason, count, amount_cents, distance_miles, since).
+
+const buildTruckerItems = (truckerId, now) => sql`
+  select r.id, 'quotes', count(*), min(q.price_cents), null::float8, max(q.created_at)
+  from service_requests r join quotes q on q.request_id = r.id and q.status = 'pending'
+  where ${isOpenRequestOf(r, truckerId, now)}
+  group by r.id
+  union all
+  select r.id, 'extras', count(*), sum(e.amount_cents), null, max(e.created_at)
+  from service_requests r join extras e on e.request_id = r.id and e.status = 'pending'
+  where r.trucker_id = ${truckerId} and r.ended_at is null
+  group by r.id
+  union all
+  select request_id, 'payment_failed', count(*), sum(amount_cents), null, max(updated_at)
+  from payments where payer_id = ${truckerId} and state = 'uncollected'
+  group by request_id`;
+
+const buildProviderItems = (providerId, now) => sql`
+  (
+    select r.id, case when q.id is null then 'lead' else 'quoted' end, 1, q.price_cents,
+      ${buildDistance(p, r)}, coalesce(q.created_at, r.created_at) as since
+    from provider_profiles p join service_requests r on ${isMatch(p, r)}
+      left join quotes q on q.request_id = r.id and q.provider_id = p.user_id and q.status = 'pending'
+    where p.user_id = ${providerId} and ${isOpen(r, now)}
+    order by since desc limit ${PAGE_SIZE.default}
+  )
+  union all
+  select r.id, 'payment_failed', count(*), sum(y.amount_cents), null, max(y.updated_at)
+  from service_requests r join payments y on y.request_id = r.id and y.state = 'uncollected'
+  where r.provider_id = ${providerId} and r.ended_at is null
+  group by r.id`;
+
+export function selectPending(db, actor, now) {
+  const buildItems = { trucker: buildTruckerItems, provider: buildProviderItems }[actor.kind];
+  return db.all(sql`
+    select ${viewColumns}, waiting.*
+    from (${buildItems(actor.id, now)})
+        waiting (request_id, reason, count, amount_cents, distance_miles, since)
+      join service_requests r on r.id = waiting.request_id
+    order by since desc`);
+}
+
+export const selectActiveJobs = (db, actor) =>
+  db.all(sql`
+    select ${viewColumns}, r.id as request_id, ${buildUnreadCount(r, actor.id)} as unread_messages,
+      (select display_name from users
+        where id in (r.trucker_id, r.provider_id) and id <> ${actor.id}) as other_party
+    from service_requests r
+    where ${isListedFor(r, actor)} and r.ended_at is null and r.provider_id is not null
+    order by r.updated_at desc limit ${PAGE_SIZE.max}`);

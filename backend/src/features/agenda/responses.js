@@ -1,0 +1,27 @@
+import { notification } from "@fourways/domain/events";
+import * as z from "zod";
+
+import { requestRowResponse } from "#src/features/request-views/responses";
+import { pageOf } from "#src/platform/paging";
+
+const notificationResponse = notification
+  .extend({ service_label: z.string(), service_icon: z.string() })
+  .meta({ id: "Notification" });
+
+const request = requestRowResponse
+  .omit({ quote_count: true, total_cents: true })
+  .extend({ request_id: z.guid() });
+
+const pendingResponse = request.extend({
+  reason: z.enum(["quotes", "extras", "payment_failed", "lead", "quoted"]),
+  count: z.int(),
+  amount_cents: z.int().nullable().describe("The lowest quote, or the sum to approve or to pay"),
+  distance_miles: z.number().nullable(),
+  since: z.iso.datetime(),
+});
+
+export const notificationsResponse = pageOf(notificationResponse).extend({
+  unread: z.int().describe("Counted up to 1,000"),
+  pending: z.array(pendingResponse),
+  active: z.array(request.extend({ other_party: z.string().nullable(), unread_messages: z.int() })),
+});

@@ -1,0 +1,61 @@
+import { after, MINUTE } from "@fourways/domain/time";
+
+import { lockUser } from "#src/features/accounts/account-sql";
+import { endRequest } from "#src/features/bookings/end-request";
+import { getUnpayableBalance } from "#src/features/earnings/balance-sql";
+import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
+import { drainInBatches } from "#src/platform/batches";
+import { transact } from "#src/platform/context";
+import { conflict } from "#src/platform/errors";
+import { closeSockets } from "#src/platform/socket";
+
+import {
+  claimUserToErase,
+  lockRequestsOfUser,
+  markDeleted,
+  selectOpenRequests,
+  selectUnfinished,
+} from "./deletion-sql.js";
+import { eraseAccount } from "./erase-account.js";
+
+const MAX_CALL_DURATION = MINUTE;
+
+/** What deleting the account would end, and the money that it would leave unsettled. */
+export const previewDeletion = async ({ db, clock }, actor) => ({
+  ...(await selectUnfinished(db, actor.id, clock.now())),
+  unpayable_cents: await getUnpayableBalance(db, actor.id),
+});
+
+export const deleteAccount = (context, actor) =>
+  transact(context, async (tx) => {
+    const now = tx.clock.now();
+    if (!(await lockUser(tx.db, actor.id))) return;
+
+    // An accept needs both the request and the quote. Once these are held, it has either committed
+    // and is counted below, or it will be refused and its hold voided.
+    await lockRequestsOfUser(tx.db, actor.id);
+    await markDeleted(tx.db, actor.id, now, after(now, MAX_CALL_DURATION));
+    await withdrawUnmatchedQuotes(tx, actor, actor.id);
+
+    const { running_jobs } = await selectUnfinished(tx.db, actor.id, now);
+    if (running_jobs > 0) {
+      throw conflict("job_running", "You can't delete your account while a job is under way.");
+    }
+
+    for (const request of await selectOpenRequests(tx.db, actor.id, now)) {
+      await endRequest(tx, actor, request, "cancel");
+    }
+    await eraseAccount(tx, actor.id);
+    closeSockets(tx, { userId: actor.id });
+  });
+
+/** Erases what in-flight requests wrote after an account's deletion, one account per transaction. */
+export const repeatErasures = (context) =>
+  drainInBatches(1, () =>
+    transact(context, async (tx) => {
+      const user = await claimUserToErase(tx.db, tx.clock.now());
+      if (!user) return 0;
+      await eraseAccount(tx, user.id);
+      return 1;
+    }),
+  );

@@ -1,0 +1,33 @@
+import { eraseMessages } from "#src/features/chat/message-sql";
+import { deleteUserNotifications } from "#src/features/notifications/notification-sql";
+import { markMethodsRemoved } from "#src/features/payments/method-sql";
+import { clearCardsFromPayments } from "#src/features/payments/payment-sql";
+import { deletePhotosOfUploader } from "#src/features/photos/photo-sql";
+import { eraseReceiptParty } from "#src/features/receipts/receipt-sql";
+import { eraseRefundReasons } from "#src/features/refunds/refund-sql";
+import { incrementVersionsOfUser } from "#src/features/requests/request-sql";
+
+import {
+  anonymizeExtras,
+  anonymizeProfile,
+  anonymizeQuotes,
+  anonymizeRequests,
+  eraseComments,
+} from "./erase-sql.js";
+
+/** Idempotent. Sweeps then remove the photo files, and the cards at the processor. */
+export async function eraseAccount({ db, clock }, userId) {
+  await incrementVersionsOfUser(db, userId);
+  await anonymizeRequests(db, userId);
+  await anonymizeQuotes(db, userId);
+  await anonymizeExtras(db, userId);
+  await eraseComments(db, userId);
+  await deletePhotosOfUploader(db, userId);
+  await eraseMessages(db, userId);
+  await deleteUserNotifications(db, userId);
+  await markMethodsRemoved(db, userId, clock.now());
+  await clearCardsFromPayments(db, userId);
+  await eraseReceiptParty(db, userId);
+  await eraseRefundReasons(db, userId);
+  await anonymizeProfile(db, userId);
+}

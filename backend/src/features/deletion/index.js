@@ -1,0 +1,9 @@
+import { MINUTE } from "@fourways/domain/time";
+
+import { repeatErasures } from "./delete-account.js";
+import { routes } from "./routes.js";
+
+export const deletion = {
+  routes,
+  sweeps: [{ name: "erase deleted accounts again", every: MINUTE, run: repeatErasures }],
+};

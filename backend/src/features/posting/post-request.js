@@ -1,0 +1,87 @@
+import { randomUUID } from "node:crypto";
+
+import { expiryOf } from "@fourways/domain/lifecycle";
+import { MAX_OPEN_REQUESTS } from "@fourways/domain/limits";
+import { scheduleProblem } from "@fourways/domain/schemas/requests";
+import { SECOND } from "@fourways/domain/time";
+
+import { lockUser } from "#src/features/accounts/account-sql";
+import { notifyUsers } from "#src/features/notifications/notify-users";
+import { attachPhotos } from "#src/features/photos/attach-photos";
+import { addressOf } from "#src/features/places/address-of";
+import { findMatchingProviderIds } from "#src/features/requests/matching-sql";
+import {
+  countOpenRequests,
+  findExistingRequest,
+  insertRequest,
+} from "#src/features/requests/request-sql";
+import { resolveService } from "#src/features/service-types/resolve-service";
+import { transact } from "#src/platform/context";
+import { invalid, tooMany, unauthenticated } from "#src/platform/errors";
+import { insertOnce } from "#src/platform/idempotency";
+
+/** Opens a request and notifies the providers who match it. Resolves to its id. */
+export async function postRequest(context, actor, { id = randomUUID(), ...form }) {
+  await transact(context, async (tx) => {
+    if (!(await lockUser(tx.db, actor.id))) throw unauthenticated();
+    await insertOnce(actor, {
+      name: "request",
+      body: form,
+      findExisting: () => findExistingRequest(tx.db, id),
+      insert: (body_hash) => createRequest(tx, actor, { ...form, id, body_hash }),
+    });
+  });
+  return id;
+}
+
+async function createRequest(tx, actor, form) {
+  assertBelowOpenRequestLimit(tx, await countOpenRequests(tx.db, actor.id, tx.clock.now()));
+  const providerIds = await findMatchingProviderIds(tx.db, form);
+  const request = {
+    ...(await completeForm(tx, form)),
+    trucker_id: actor.id,
+    providers_notified: providerIds.length,
+  };
+  const event = { type: "post", status: request.status, actor, created_at: request.created_at };
+  if (!(await insertRequest(tx.db, request, event))) return null;
+
+  await attachPhotos(tx, request, form.photo_ids);
+  await publishLead(tx, request, providerIds);
+  return request;
+}
+
+function assertBelowOpenRequestLimit({ clock, config }, { count, first_expiry }) {
+  if (count < MAX_OPEN_REQUESTS * config.rateLimitFactor) return;
+  throw tooMany(
+    (first_expiry - clock.now()) / SECOND,
+    `You have ${count} open requests. Cancel one to post another.`,
+  );
+}
+
+async function completeForm(tx, form) {
+  const now = tx.clock.now();
+  const scheduled_for = form.urgency === "scheduled" ? form.scheduled_for : null;
+  const problem = scheduleProblem(scheduled_for, now);
+  if (problem) throw invalid({ scheduled_for: problem });
+
+  return {
+    ...form,
+    ...(await resolveService(tx, form)),
+    address: form.address ?? (await addressOf(tx, form)),
+    scheduled_for: scheduled_for && new Date(scheduled_for),
+    status: "open",
+    created_at: now,
+    expires_at: expiryOf(form.urgency, now),
+  };
+}
+
+async function publishLead(tx, request, providerIds) {
+  const isEmergency = request.urgency === "emergency";
+  tx.events.publish(providerIds, { type: "lead", request_id: request.id, status: request.status });
+  await notifyUsers(tx, request, providerIds, {
+    type: "new_lead",
+    title: `${isEmergency ? "Emergency" : "New"} lead: ${request.service_label}`,
+    body: request.address,
+    urgent: isEmergency,
+  });
+}

@@ -1,0 +1,46 @@
+import { NEW_PROVIDER } from "@fourways/domain/schemas/accounts";
+
+import {
+  findAccount,
+  lockUser,
+  updateUser,
+  upsertProviderProfile,
+} from "#src/features/accounts/account-sql";
+import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
+import { incrementVersionsOfUser } from "#src/features/requests/request-sql";
+import { assertServicesOffered } from "#src/features/service-types/offered-services";
+import { transact } from "#src/platform/context";
+import { conflict, unauthenticated } from "#src/platform/errors";
+
+const FIELDS_IN_REQUEST_VIEW = ["display_name", "business_name", "phone", "truck_unit"];
+
+/** Merges `changes` into the stored profile, so an omitted field keeps its value. */
+export const saveProfile = (context, actor, changes) =>
+  transact(context, async (tx) => {
+    if (!(await lockUser(tx.db, actor.id))) throw unauthenticated();
+    const account = await findAccount(tx.db, actor.id);
+    const stored = { ...account, ...account.provider };
+    const profile = { ...stored, ...changes };
+    if (account.role && account.role !== profile.role) {
+      throw conflict("role_fixed", "An account's role cannot be changed.");
+    }
+
+    await updateUser(tx.db, actor.id, profile);
+    if (profile.role === "provider") await saveBusiness(tx, actor, account, profile);
+    if (FIELDS_IN_REQUEST_VIEW.some((field) => profile[field] !== stored[field])) {
+      await incrementVersionsOfUser(tx.db, actor.id);
+    }
+    return findAccount(tx.db, actor.id);
+  });
+
+async function saveBusiness(tx, actor, account, profile) {
+  await assertServicesOffered(tx.db, profile.service_types, account.provider?.service_types);
+  await upsertProviderProfile(tx.db, account.id, { ...NEW_PROVIDER, ...profile });
+
+  const withdrawnCount = await withdrawUnmatchedQuotes(tx, actor, account.id);
+  if (profile.keep_quotes && withdrawnCount > 0) {
+    throw conflict("quotes_at_stake", "This change would withdraw quotes that are still pending.", {
+      quotes: withdrawnCount,
+    });
+  }
+}

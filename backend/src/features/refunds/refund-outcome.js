@@ -1,0 +1,46 @@
+import { sumOf } from "@fourways/domain/earnings";
+import { formatMoney } from "@fourways/domain/money";
+
+import { notifyUsers } from "#src/features/notifications/notify-users";
+import { getPartyIds } from "#src/features/requests/request-state";
+
+function sumParts(refund, status) {
+  const parts = refund.parts.filter((part) => part.status === status);
+  return sumOf(parts, "amount_cents");
+}
+
+/** A sentence about the parts of `refund` that failed, or null if none did. */
+export function describeRefundFailure(refund) {
+  const failedCents = sumParts(refund, "failed");
+  if (failedCents === 0) return null;
+  const otherCents = sumOf(refund.parts, "amount_cents") - failedCents;
+  const outcome =
+    otherCents > 0 ? `The other ${formatMoney(otherCents)} was sent.` : "No money moved.";
+  return `The card's bank refused a refund of ${formatMoney(failedCents)}. ${outcome}`;
+}
+
+/** Notifies the parties, once every part of `refund` has an outcome. */
+export async function notifyOfRefund(tx, request, refund) {
+  const refundedCents = sumParts(refund, "refunded");
+  const title = `${formatMoney(refundedCents)} refunded`;
+  if (refundedCents > 0) {
+    await notifyUsers(tx, request, [request.payer_id], {
+      title,
+      body: `${request.service_label}. It can take a few days to reach your card.`,
+    });
+  }
+  if (refundedCents > 0 && refund.issued_by !== request.provider_id) {
+    await notifyUsers(tx, request, [request.provider_id], {
+      title: `${title} by support`,
+      body: `${request.service_label}. It comes off your balance.`,
+    });
+  }
+
+  const failure = describeRefundFailure(refund);
+  if (failure) {
+    await notifyUsers(tx, request, getPartyIds(request), {
+      title: "A refund didn't go through",
+      body: failure,
+    });
+  }
+}

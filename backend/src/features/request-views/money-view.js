@@ -1,0 +1,65 @@
+import { buildExtraList } from "#src/features/extras/extra-sql";
+import { isStateIn } from "#src/features/payments/state-groups";
+import { buildRefundedTotal, buildRefundList } from "#src/features/refunds/refund-sql";
+import { sql } from "#src/platform/database";
+
+const buildSum = (condition) => sql`coalesce(sum(amount_cents) filter (where ${condition}), 0)`;
+
+const isApproved = isStateIn(sql`state`, "approved");
+const approvedCents = buildSum(isApproved);
+
+const buildNetCents = (request) => sql`
+  coalesce(sum(amount_cents - platform_fee_cents) filter (where ${isApproved}), 0)
+  + (select coalesce(sum(net_cents), 0) from earning_entries
+     where request_id = ${request}.id and kind = 'refund')`;
+
+const chargedCards = sql`coalesce(
+  jsonb_agg(distinct jsonb_build_object('brand', card_brand, 'last4', card_last4))
+    filter (where ${isApproved} and state <> 'uncollected' and card_last4 is not null),
+  '[]')`;
+
+/** What the job costs as it stands, before refunds. Null until a quote is accepted. */
+export const buildTotal = (request) => sql`case when ${request}.provider_id is not null
+  then (select ${approvedCents} from payments where request_id = ${request}.id) end`;
+
+const buildQuotePayment = (request) => sql`(
+  select to_json(payment) from (
+    select id, request_id, amount_cents, platform_fee_cents, currency, processor_txn_id, status,
+      iso_time(updated_at) as updated_at,
+      case when card_last4 is not null
+        then json_build_object('brand', card_brand, 'last4', card_last4) end as card
+    from payments where request_id = ${request}.id and extra_id is null and status is not null
+    order by position desc limit 1
+  ) payment
+)`;
+
+/** The money fields of a request, or null if it has no payment. */
+export const buildMoney = (request) => sql`(
+  select json_build_object(
+    'payment', ${buildQuotePayment(request)},
+    'payment_pending', bool_or(${isStateIn(sql`state`, "processing")}),
+    'extras', ${buildExtraList(request)},
+    'total_cents', case when ${request}.provider_id is not null then ${approvedCents} end,
+    'held_cents', ${buildSum(sql`status = 'authorized'`)},
+    'captured_cents', ${buildSum(isStateIn(sql`state`, "collected"))},
+    'due_cents', ${buildSum(sql`state = 'uncollected'`)},
+    'refunds', ${buildRefundList(request)},
+    'refunded_cents', ${buildRefundedTotal(request)},
+    'net_cents', ${buildNetCents(request)},
+    'cards', ${chargedCards})
+  from payments where request_id = ${request}.id having count(*) > 0
+)`;
+
+export const NO_MONEY = {
+  payment: null,
+  payment_pending: false,
+  extras: [],
+  total_cents: null,
+  held_cents: 0,
+  captured_cents: 0,
+  due_cents: 0,
+  refunds: [],
+  refunded_cents: 0,
+  net_cents: 0,
+  cards: [],
+};

@@ -1,0 +1,89 @@
+import { isEnded, STATUSES, TRANSITIONS } from "@fourways/domain/lifecycle";
+import { urgency } from "@fourways/domain/schemas/requests";
+import * as z from "zod";
+
+import { extraResponse } from "#src/features/extras/responses";
+import { cardResponse, paymentResponse } from "#src/features/payments/responses";
+import { photoResponse } from "#src/features/photos/responses";
+import { providerSummary, quoteResponse } from "#src/features/quotes/responses";
+import { ratingResponse } from "#src/features/ratings/responses";
+import { refundResponse } from "#src/features/refunds/responses";
+
+const time = z.iso.datetime();
+const status = z.enum(STATUSES);
+const ending = z.enum(Object.keys(TRANSITIONS).filter((name) => isEnded(TRANSITIONS[name].to)));
+
+const moneyFields = {
+  payment: paymentResponse.nullable().describe("The latest payment for the quote"),
+  payment_pending: z.boolean().describe("A hold or a capture is waiting on the processor"),
+  extras: z.array(extraResponse),
+  total_cents: z.int().nullable().describe("What the job costs as it stands, before refunds"),
+  held_cents: z.int(),
+  captured_cents: z.int(),
+  due_cents: z.int().describe("What failed to capture, for the trucker to pay again"),
+  refunds: z.array(refundResponse),
+  refunded_cents: z.int(),
+  net_cents: z.int().describe("The provider's share of the total, after fees and refunds"),
+  cards: z.array(cardResponse).describe("Each card that holds or paid part of the total"),
+};
+
+const requestCore = z.strictObject({
+  id: z.guid(),
+  version: z.int().describe("Rises with every change. Of two copies, keep the higher"),
+  trucker_id: z.guid(),
+  service_type: z.string(),
+  service_label: z.string(),
+  service_icon: z.string(),
+  summary: z.string().describe("The answers that set the price, in one line"),
+  description: z.string(),
+  urgency,
+  scheduled_for: time.nullable(),
+  lat: z.number(),
+  lng: z.number(),
+  address: z.string(),
+  status,
+  provider_id: z.guid().nullable(),
+  accepted_quote_id: z.guid().nullable(),
+  promised_at: time.nullable(),
+  ending: ending.nullable(),
+  ended_at: time.nullable(),
+  created_at: time,
+  updated_at: time,
+  expires_at: time,
+});
+
+export const requestRowResponse = requestCore
+  .extend({ quote_count: z.int(), total_cents: z.int().nullable() })
+  .meta({ id: "RequestRow" });
+
+export const leadResponse = requestCore
+  .extend({
+    distance_miles: z.number(),
+    photos: z.array(photoResponse),
+    own_quote: quoteResponse.pick({ id: true, price_cents: true, eta_minutes: true }).nullable(),
+  })
+  .meta({ id: "Lead" });
+
+export const requestResponse = requestCore
+  .extend({
+    answers: z.record(z.string(), z.unknown()),
+    facts: z.array(z.looseObject({ key: z.string(), label: z.string(), value: z.string() })),
+    timeline: z.array(z.strictObject({ status, at: time })),
+    providers_notified: z.int(),
+    ending_note: z.string().nullable(),
+    distance_miles: z.number().nullable().describe("From the base of the provider who asks"),
+    trucker: z
+      .strictObject({
+        display_name: z.string(),
+        phone: z.string().nullable(),
+        truck_unit: z.string().nullable(),
+      })
+      .nullable(),
+    provider: providerSummary.extend({ phone: z.string().nullable() }).nullable(),
+    photos: z.array(photoResponse),
+    quotes: z.array(quoteResponse),
+    rating: ratingResponse.or(z.null()),
+    unread_messages: z.int(),
+    ...moneyFields,
+  })
+  .meta({ id: "Request" });

@@ -1,0 +1,77 @@
+import { buildUnreadCount } from "#src/features/chat/message-sql";
+import { buildPhotoList } from "#src/features/photos/photo-sql";
+import {
+  buildPendingQuote,
+  buildPendingQuoteCount,
+  buildQuoteList,
+} from "#src/features/quotes/quote-sql";
+import { buildRating } from "#src/features/ratings/rating-sql";
+import { buildDistance, isMatch } from "#src/features/requests/matching-sql";
+import { isActive, isListedFor, isOpen } from "#src/features/requests/predicates-sql";
+import { buildRequestViewColumns, buildTimeline } from "#src/features/requests/request-sql";
+import { empty, sql } from "#src/platform/database";
+
+import { buildMoney, buildTotal } from "./money-view.js";
+
+// Each view is one statement, to which the other features contribute their own part.
+
+const r = sql`r`;
+const p = sql`p`;
+const viewColumns = buildRequestViewColumns(r);
+
+const detailColumns = sql`
+  ${viewColumns}, r.payer_id, r.answers, r.facts, r.providers_notified, r.ending_note,
+  ${buildTimeline(r)} as timeline,
+  case when p.user_id is not null then ${buildDistance(p, r)} end as distance_miles,
+  (select json_build_object('display_name', display_name, 'phone', phone, 'truck_unit', truck_unit)
+    from users where id = r.trucker_id) as trucker,
+  (select json_build_object('business_name', business_name, 'phone', phone,
+      'rating_avg', rating_avg, 'rating_count', rating_count)
+    from provider_profiles join users on id = user_id where user_id = r.provider_id) as provider,
+  ${buildPhotoList(r)} as photos,
+  ${buildQuoteList(r)} as quotes,
+  ${buildRating(r)} as rating`;
+const moneyAndMatchColumns = sql`${buildMoney(r)} as money, ${isMatch(p, r)} as is_match`;
+
+// pg decodes one JSON column faster than it does thirty-odd separate ones.
+export const selectRequestDetail = (db, id, viewerId) =>
+  db.first(sql`
+    select ${moneyAndMatchColumns}, (
+      select to_json(detail)
+      from (select ${detailColumns}, ${buildUnreadCount(r, viewerId)} as unread_messages) detail
+    ) as request
+    from service_requests r left join provider_profiles p on p.user_id = ${viewerId}
+    where r.id = ${id}`);
+
+export function selectOwnRequests(db, actor, { group, cursor, limit, now }) {
+  const groupFilters = {
+    active: sql`and ${isActive(r, now)}`,
+    past: sql`and not ${isActive(r, now)}`,
+  };
+  return db.all(sql`
+    select ${viewColumns}, ${buildPendingQuoteCount(r, now)} as quote_count,
+      ${buildTotal(r)} as total_cents
+    from service_requests r
+    where ${isListedFor(r, actor)}
+      ${groupFilters[group] ?? empty}
+      ${cursor ? sql`and (r.created_at, r.id) < (${cursor[0]}, ${cursor[1]})` : empty}
+    order by r.created_at desc, r.id desc
+    limit ${limit}`);
+}
+
+// Every match is counted and sorted, so only the sort keys are read until the page is known.
+export const selectLeads = (db, providerId, { cursor, limit, now }) =>
+  db.all(sql`
+    with matches as (
+      select r.id, r.urgency, ${buildDistance(p, r)} as distance_miles, count(*) over () as total
+      from provider_profiles p join service_requests r on ${isMatch(p, r)}
+      where p.user_id = ${providerId} and ${isOpen(r, now)}
+    ), page as (
+      select * from matches
+      ${cursor ? sql`where (urgency, distance_miles, id) > (${cursor[0]}, ${cursor[1]}, ${cursor[2]})` : empty}
+      order by urgency, distance_miles, id limit ${limit}
+    )
+    select ${viewColumns}, distance_miles, total, ${buildPhotoList(r)} as photos,
+      ${buildPendingQuote(r, providerId)} as own_quote
+    from page join service_requests r using (id)
+    order by page.urgency, distance_miles, page.id`);

@@ -1,0 +1,48 @@
+import { asOf } from "@fourways/domain/lifecycle";
+import { getPermissions } from "@fourways/domain/permissions";
+
+import { notFound } from "#src/platform/errors";
+import { toPage } from "#src/platform/paging";
+
+import { NO_MONEY } from "./money-view.js";
+import { selectLeads, selectOwnRequests, selectRequestDetail } from "./view-sql.js";
+
+/** One request, with as much of it as `actor` may see. */
+export async function showRequest({ db, clock }, actor, id) {
+  const row = await selectRequestDetail(db, id, actor.id);
+  if (!row) throw notFound("request");
+
+  const request = asOf(row.request, clock.now());
+  const permissions = getPermissions(actor, request, { isMatch: row.is_match });
+  const { payer_id: _payerId, ...view } = request;
+  if (!permissions.has("view_all_quotes")) {
+    view.quotes = view.quotes.filter((quote) => quote.provider_id === actor.id);
+  }
+
+  if (permissions.has("view")) return Object.assign(view, row.money ?? NO_MONEY);
+  if (permissions.has("view_lead")) return toLeadView(view);
+  throw notFound("request");
+}
+
+/** A provider who has not won the job learns nothing about the trucker, their carrier or money. */
+function toLeadView(request) {
+  const facts = request.facts.filter((fact) => !fact.private);
+  const answers = Object.fromEntries(facts.map(({ key }) => [key, request.answers[key]]));
+  return { ...request, facts, answers, trucker: null, ...NO_MONEY };
+}
+
+export async function listOwnRequests({ db, clock }, actor, { group, cursor, limit }) {
+  const now = clock.now();
+  const rows = await selectOwnRequests(db, actor, { group, cursor, limit: limit + 1, now });
+  const requests = rows.map((row) => asOf(row, now));
+  return toPage(requests, limit, (request) => [request.created_at, request.id]);
+}
+
+export async function listLeads({ db, clock }, actor, { cursor, limit }) {
+  const rows = await selectLeads(db, actor.id, { cursor, limit: limit + 1, now: clock.now() });
+  const leads = rows.map(({ total: _total, ...lead }) => lead);
+  return {
+    ...toPage(leads, limit, (lead) => [lead.urgency, lead.distance_miles, lead.id]),
+    total: rows[0]?.total ?? 0,
+  };
+}

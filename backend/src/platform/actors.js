@@ -1,0 +1,18 @@
+import { wrongRole } from "./errors.js";
+
+/*
+ * An actor is whoever causes an operation, as `{ kind, id }`. An account's kind is its role, or
+ * "newcomer" until it has chosen one.
+ */
+
+/** For sweeps, and for outcomes that the payment processor decides. */
+export const SYSTEM_ACTOR = Object.freeze({ kind: "system", id: null });
+
+export const COMMAND_LINE_ACTOR = Object.freeze({ kind: "operator", id: null });
+
+/** Throws a 403 unless `kinds` lists the kind of `actor`. */
+export function assertActorKind(actor, kinds) {
+  if (kinds.includes(actor.kind)) return;
+  if (actor.kind === "newcomer") throw wrongRole("Finish setting up your profile first.");
+  throw wrongRole(`Only a ${kinds.join(" or ")} can do this.`);
+}

@@ -1,0 +1,34 @@
+/**
+ * What each role on a request allows. A role belongs to one request, not to an account, and an
+ * actor can hold several.
+ */
+const PERMISSIONS_BY_ROLE = {
+  requester: [
+    ...["view", "view_all_quotes", "edit", "book", "cancel"],
+    ...["answer_extra", "pay", "chat", "rate"],
+  ],
+  payer: ["view", "view_all_quotes", "answer_extra", "pay"],
+  provider: ["view", "work", "refund", "chat"],
+  bidder: ["view_lead", "quote"],
+  operator: ["view", "view_all_quotes", "override", "refund"],
+  system: ["automate"],
+};
+
+function getRoles({ kind, id }, request, isMatch) {
+  const isHeldByRole = {
+    requester: kind === "trucker" && id === request.trucker_id,
+    payer: kind === "trucker" && id === request.payer_id,
+    provider: kind === "provider" && id === request.provider_id,
+    bidder: kind === "provider" && isMatch && request.status === "open",
+    operator: kind === "operator",
+    system: kind === "system",
+  };
+  return Object.keys(isHeldByRole).filter((role) => isHeldByRole[role]);
+}
+
+/**
+ * The set of permissions that `actor`, a `{ kind, id }`, has on `request`. `isMatch` is whether the
+ * actor is a provider that matches the request's service and place.
+ */
+export const getPermissions = (actor, request, { isMatch = false } = {}) =>
+  new Set(getRoles(actor, request, isMatch).flatMap((role) => PERMISSIONS_BY_ROLE[role]));

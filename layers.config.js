@@ -1,0 +1,20 @@
+// A directory can import only from the layers listed before its own. ESLint enforces this.
+export const LAYERS = {
+  "backend/src/features": [
+    ["accounts", "places", "service-types", "requests"],
+    ["notifications", "payments", "extras"],
+    ["photos", "quotes", "ratings", "earnings"],
+    ["chat", "refunds"],
+    ["receipts", "request-views", "audit"],
+    ["posting", "bookings", "agenda", "profiles"],
+    ["deletion", "admin"],
+  ],
+  "mobile/src/screens": [
+    ["photos", "places", "endings", "notifications", "support", "reviews"],
+    ["request", "questions", "profile", "receipt", "quotes"],
+    ["chat", "new-request", "earnings", "payment"],
+    ["settings", "home", "extras", "rating"],
+    ["leads", "jobs", "onboarding"],
+    ["request-detail", "shell"],
+  ],
+};

@@ -1,0 +1,28 @@
+/** Every react-query key. One that is a prefix of others matches them all. */
+export const queryKeys = {
+  account: ["account"],
+  config: ["config"],
+  deletion: ["deletion"],
+  serviceTypes: ["service-types"],
+  notifications: ["notifications"],
+  paymentMethods: ["payment-methods"],
+  quoteDefaults: ["quote-defaults"],
+  comments: (providerId) => ["comments", providerId],
+
+  coverage: (point) => ["coverage", point],
+  geocode: (query) => ["geocode", query],
+  reverse: (lat, lng) => ["reverse", lat, lng],
+
+  leads: ["leads"],
+  requestLists: ["requests"],
+  requestList: (group) => ["requests", group],
+  requests: ["request"],
+  request: (id) => ["request", id],
+  receipt: (requestId) => ["receipt", requestId],
+  messages: (requestId) => ["messages", requestId],
+  paymentCheck: (requestId, attemptedAt) => ["payment-check", requestId, attemptedAt],
+
+  earnings: ["earnings"],
+  monthEarnings: (month) => ["earnings", "month", month],
+  payouts: ["earnings", "payouts"],
+};
