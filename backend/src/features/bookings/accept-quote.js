@@ -2,8 +2,8 @@ import { canTake, promisedArrival } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 
 import { notifyUsers } from "#src/features/notifications/notify-users";
-import { findQuote, updatePendingQuote } from "#src/features/quotes/quote-sql";
-import { closePendingQuotes, publishQuote } from "#src/features/quotes/quote-state";
+import { decidePendingQuotes, findQuote } from "#src/features/quotes/quote-sql";
+import { publishQuote } from "#src/features/quotes/quote-state";
 import { createStatusError, transitionRequest } from "#src/features/requests/request-state";
 import { conflict, notFound } from "#src/platform/errors";
 
@@ -34,7 +34,8 @@ async function getQuotePrice(tx, request, quoteId) {
 
 async function assignJob(tx, actor, request, quoteId) {
   assertOpen(tx, request);
-  const quote = await updatePendingQuote(tx.db, quoteId, "accepted");
+  const quotes = await decidePendingQuotes(tx.db, request.id, quoteId);
+  const quote = quotes.find(({ id }) => id === quoteId);
   if (!quote) throw createWithdrawnError();
 
   const now = tx.clock.now();
@@ -45,8 +46,7 @@ async function assignJob(tx, actor, request, quoteId) {
     promised_at: promisedArrival(request, quote, now),
     updated_at: now,
   });
-  publishQuote(tx, request, quote);
-  const declinedProviderIds = await closePendingQuotes(tx, request, "declined");
+  for (const decided of quotes) publishQuote(tx, request, decided);
 
   await notifyUsers(tx, request, [quote.provider_id], {
     type: "quote_accepted",
@@ -54,6 +54,9 @@ async function assignJob(tx, actor, request, quoteId) {
     body: describeJob(request),
     urgent: true,
   });
+  const declinedProviderIds = quotes
+    .filter(({ id }) => id !== quoteId)
+    .map(({ provider_id }) => provider_id);
   await notifyUsers(tx, request, declinedProviderIds, {
     title: "The driver chose another quote",
     body: describeJob(request),

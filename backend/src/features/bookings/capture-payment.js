@@ -1,9 +1,7 @@
 import { sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 
-import { creditCapture } from "#src/features/earnings/entry-sql";
 import { notifyUsers } from "#src/features/notifications/notify-users";
-import { findCharged } from "#src/features/payments/payment-sql";
 import {
   checkLater,
   isCollected,
@@ -11,7 +9,6 @@ import {
   transitionPayment,
 } from "#src/features/payments/payment-state";
 import { askAboutCharge, isReleased } from "#src/features/payments/processor";
-import { issueReceipt } from "#src/features/receipts/receipt-sql";
 import { lockRequest } from "#src/features/requests/request-access";
 import {
   incrementVersion,
@@ -22,6 +19,7 @@ import {
 import { SYSTEM_ACTOR } from "#src/platform/actors";
 import { transact } from "#src/platform/context";
 
+import { creditCapture } from "./capture-sql.js";
 import { describeJob } from "./describe-job.js";
 
 /** Collects a payment that was committed as `capturing`. */
@@ -54,11 +52,7 @@ const recordCapture = (context, payment, charge) =>
     const captured = await transitionPayment(tx, payment, "captured", charge);
     if (!captured) return;
 
-    const now = tx.clock.now();
-    await creditCapture(tx.db, request, payment, now);
-    await issueReceipt(tx.db, request.id, now);
-
-    const charged = await findCharged(tx.db, request.id);
+    const charged = await creditCapture(tx.db, request, payment, tx.clock.now());
     const isJobPaid = request.status === "completed" && charged.every(isCollected);
     if (isJobPaid) {
       await transitionRequest(tx, SYSTEM_ACTOR, request, "settle");
@@ -68,7 +62,8 @@ const recordCapture = (context, payment, charge) =>
     }
 
     // A callout fee that is collected at once is already in the news of the cancellation.
-    const isFeePaidLate = request.status === "cancelled" && payment.created_at > request.ended_at;
+    const isFeePaidLate =
+      request.status === "cancelled" && payment.created_at > new Date(request.ended_at);
     if (isJobPaid || isFeePaidLate) {
       await notifyUsers(tx, request, [request.provider_id], {
         title: `Paid: ${formatMoney(sumOf(charged, "amount_cents"))}`,

@@ -1,6 +1,6 @@
 import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
 
-import { buildRequestColumns } from "#src/features/requests/request-sql";
+import { buildRequestJson } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
 
 // The first two conditions are those of the index of active jobs.
@@ -12,4 +12,4 @@ export const markOverdueJobsReminded = (db, promisedBy, now, limit) =>
       where ended_at is null and provider_id is not null
         and status = any (${RUNNING_STATUSES}) and promised_at <= ${promisedBy} and reminded_at is null
       limit ${limit} for no key update skip locked))
-    returning ${buildRequestColumns(sql`r`)}`);
+    returning ${buildRequestJson(sql`r`)} as request`);

@@ -34,12 +34,7 @@ const PAYMENT_STATE_BY_CHARGE_STATE = {
  * Resolves to the result of `fulfill`, or to nothing if the purchase was already made.
  */
 export async function placeHold(context, actor, purchase) {
-  const { attempt, isShared } = await transact(context, async (tx) => {
-    const request = await lockRequestAs(tx, actor, purchase.item.request_id, purchase.permission);
-    const opened = await openAttempt(tx, actor, request, purchase);
-    if (opened.attempt && !opened.isShared) await incrementVersion(tx, request);
-    return opened;
-  });
+  const { attempt, isShared } = await transact(context, (tx) => openAttempt(tx, actor, purchase));
   if (!attempt) return;
 
   const charge = await requestHold(context, attempt);
@@ -56,7 +51,8 @@ export async function placeHold(context, actor, purchase) {
   return result;
 }
 
-async function openAttempt(tx, actor, request, { item, getPrice }) {
+async function openAttempt(tx, actor, { permission, item, getPrice }) {
+  const request = await lockRequestAs(tx, actor, item.request_id, permission);
   const { card, earlier, unpaid_request_id } = await selectPayerStanding(tx.db, actor.id, item);
   const isLive = earlier && !hasPassed(earlier.check_at, tx.clock.now());
   const isInFlight = isLive && earlier.state === "authorizing";
@@ -64,8 +60,8 @@ async function openAttempt(tx, actor, request, { item, getPrice }) {
   // A repeated call continues under the same ref, so it cannot place a second hold.
   if (isLive && earlier.quote_id === item.quote_id && earlier.method_ref === card?.method_ref) {
     if (isInFlight) return { attempt: earlier, isShared: true };
-    const resumed = await transitionPayment(tx, earlier, "authorizing");
-    if (resumed) return { attempt: resumed };
+    await incrementVersion(tx, request);
+    return { attempt: await transitionPayment(tx, earlier, "authorizing") };
   }
 
   const amount_cents = await getPrice(tx, request);

@@ -16,7 +16,7 @@ export const remindOverdueJobs = (context) =>
     transact(context, async (tx) => {
       const now = tx.clock.now();
       const overdue = await markOverdueJobsReminded(tx.db, after(now, -OVERDUE_AFTER), now, limit);
-      for (const request of overdue) await remindParties(tx, request);
+      for (const { request } of overdue) await remindParties(tx, request);
       return overdue.length;
     }),
   );

@@ -4,6 +4,7 @@ import { lockUser } from "#src/features/accounts/account-sql";
 import { endRequest } from "#src/features/bookings/end-request";
 import { getUnpayableBalance } from "#src/features/earnings/balance-sql";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
+import { selectOpenRequests } from "#src/features/requests/request-sql";
 import { drainInBatches } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
 import { conflict } from "#src/platform/errors";
@@ -13,7 +14,6 @@ import {
   claimUserToErase,
   lockRequestsOfUser,
   markDeleted,
-  selectOpenRequests,
   selectUnfinished,
 } from "./deletion-sql.js";
 import { eraseAccount } from "./erase-account.js";

@@ -1,13 +1,7 @@
 import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
 
 import { isOpen, isOpenRequestOf, isParty } from "#src/features/requests/predicates-sql";
-import { buildRequestColumns } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
-
-export const selectOpenRequests = (db, userId, now) =>
-  db.all(sql`
-    select ${buildRequestColumns(sql`r`)} from service_requests r
-    where ${isOpenRequestOf(sql`r`, userId, now)}`);
 
 export const lockRequestsOfUser = (db, userId) =>
   db.run(sql`

@@ -1,5 +1,6 @@
 import { CURRENCY, platformFee } from "@fourways/domain/money";
 
+import { buildVersionUpdate } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
 
 import { selectedMethodOf } from "./method-sql.js";
@@ -27,11 +28,12 @@ export const findUncollected = (db, item) =>
     select ${paymentColumns} from payments where ${isFor(item)} and state = 'uncollected'`);
 
 /** The payments of a request that have come due, collected or not. The job's own is first. */
-export const findCharged = (db, requestId) =>
-  db.all(sql`
+export const buildChargedQuery = (requestId) => sql`
     select ${paymentColumns} from payments
     where request_id = ${requestId} and ${isStateIn(sql`state`, "charged")}
-    order by extra_id is not null, position`);
+    order by extra_id is not null, position`;
+
+export const findCharged = (db, requestId) => db.all(buildChargedQuery(requestId));
 
 export const findPaymentsToCheck = (db, now, limit) =>
   db.all(sql`
@@ -45,8 +47,10 @@ export const selectPayerStanding = (db, payerId, item) =>
       (select request_id from payments where payer_id = ${payerId} and state = 'uncollected'
         limit 1) as unpaid_request_id`);
 
+/** Also increments the request's version. */
 export const insertPayment = (db, payment, card) =>
   db.first(sql`
+    with request as (${buildVersionUpdate(payment.request_id)})
     insert into payments (request_id, payer_id, kind, quote_id, extra_id, held_cents,
       amount_cents, platform_fee_cents, currency, method_ref, card_brand, card_last4, state,
       check_at, created_at, updated_at)

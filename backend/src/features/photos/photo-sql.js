@@ -1,5 +1,5 @@
 import { isMatch } from "#src/features/requests/matching-sql";
-import { buildRequestColumns } from "#src/features/requests/request-sql";
+import { buildRequestJson } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
 
 const photoJson = sql`json_build_object(
@@ -32,10 +32,11 @@ export const countPhotos = (db, { request_id, kind, uploaded_by, staged }) =>
     where request_id = ${request_id} and kind = ${kind} and uploaded_by = ${uploaded_by}
       and staged = ${staged}`);
 
-/** The request's columns are null for a staged photo. */
+/** The request's fields are null for a staged photo. */
 export const findPhotoWithRequest = (db, key, viewerId) =>
   db.first(sql`
-    select f.kind, f.uploaded_by, ${isMatch(sql`p`, sql`r`)} as is_match, ${buildRequestColumns(sql`r`)}
+    select f.kind, f.uploaded_by, ${isMatch(sql`p`, sql`r`)} as is_match,
+      ${buildRequestJson(sql`r`)} as request
     from request_photos f
     left join service_requests r on r.id = f.request_id and not f.staged
     left join provider_profiles p on p.user_id = ${viewerId}

@@ -25,7 +25,7 @@ const thumbnails = new LRUCache({
 // For each kind of photo, any one of these permissions is enough.
 const VIEW_PERMISSIONS = { request: ["view", "view_lead"], completion: ["view"], chat: ["chat"] };
 
-function canViewPhoto(actor, { kind, uploaded_by, is_match, ...request }, now) {
+function canViewPhoto(actor, { kind, uploaded_by, is_match, request }, now) {
   if (uploaded_by === actor.id) return true;
   if (!request.id) return false;
   const permissions = getPermissions(actor, asOf(request, now), { isMatch: is_match });

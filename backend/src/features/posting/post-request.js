@@ -9,34 +9,33 @@ import { lockUser } from "#src/features/accounts/account-sql";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { attachPhotos } from "#src/features/photos/attach-photos";
 import { addressOf } from "#src/features/places/address-of";
-import { findMatchingProviderIds } from "#src/features/requests/matching-sql";
-import {
-  countOpenRequests,
-  findExistingRequest,
-  insertRequest,
-} from "#src/features/requests/request-sql";
+import { insertRequest } from "#src/features/requests/request-sql";
 import { resolveService } from "#src/features/service-types/resolve-service";
 import { transact } from "#src/platform/context";
 import { invalid, tooMany, unauthenticated } from "#src/platform/errors";
 import { insertOnce } from "#src/platform/idempotency";
 
+import { selectPostingState } from "./posting-sql.js";
+
 /** Opens a request and notifies the providers who match it. Resolves to its id. */
 export async function postRequest(context, actor, { id = randomUUID(), ...form }) {
   await transact(context, async (tx) => {
     if (!(await lockUser(tx.db, actor.id))) throw unauthenticated();
+    const state = await selectPostingState(tx.db, actor.id, id, form, tx.clock.now());
     await insertOnce(actor, {
       name: "request",
       body: form,
-      findExisting: () => findExistingRequest(tx.db, id),
-      insert: (body_hash) => createRequest(tx, actor, { ...form, id, body_hash }),
+      findExisting: () => (state.owner_id ? state : null),
+      insert(body_hash) {
+        assertBelowOpenRequestLimit(tx, state);
+        return createRequest(tx, actor, { ...form, id, body_hash }, state.provider_ids);
+      },
     });
   });
   return id;
 }
 
-async function createRequest(tx, actor, form) {
-  assertBelowOpenRequestLimit(tx, await countOpenRequests(tx.db, actor.id, tx.clock.now()));
-  const providerIds = await findMatchingProviderIds(tx.db, form);
+async function createRequest(tx, actor, form, providerIds) {
   const request = {
     ...(await completeForm(tx, form)),
     trucker_id: actor.id,
@@ -50,11 +49,11 @@ async function createRequest(tx, actor, form) {
   return request;
 }
 
-function assertBelowOpenRequestLimit({ clock, config }, { count, first_expiry }) {
-  if (count < MAX_OPEN_REQUESTS * config.rateLimitFactor) return;
+function assertBelowOpenRequestLimit({ clock, config }, { open_count, first_expiry }) {
+  if (open_count < MAX_OPEN_REQUESTS * config.rateLimitFactor) return;
   throw tooMany(
     (first_expiry - clock.now()) / SECOND,
-    `You have ${count} open requests. Cancel one to post another.`,
+    `You have ${open_count} open requests. Cancel one to post another.`,
   );
 }
 

@@ -1,14 +1,16 @@
 import { sql } from "#src/platform/database";
 
-export const upsertQuoteDefaults = (db, serviceType, quote, rates) =>
-  db.run(sql`
+/** Makes the row of the relation `quote`, if it has one, its provider's last of `serviceType`. */
+export const buildDefaultsUpsert = (quote, serviceType) => sql`
     insert into quote_defaults as d
       (provider_id, service_type, price_cents, eta_minutes, line_items, rates)
-    values (${quote.provider_id}, ${serviceType}, ${quote.price_cents}, ${quote.eta_minutes},
-      ${JSON.stringify(quote.line_items)}, ${JSON.stringify(rates)})
+    select provider_id, ${serviceType}, price_cents, eta_minutes, line_items, (
+      select coalesce(jsonb_object_agg(line ->> 'preset', line -> 'rate_cents'), '{}')
+      from jsonb_array_elements(line_items) line where line ->> 'preset' is not null)
+    from ${quote}
     on conflict (provider_id, service_type) do update
     set price_cents = excluded.price_cents, eta_minutes = excluded.eta_minutes,
-      line_items = excluded.line_items, rates = d.rates || excluded.rates`);
+      line_items = excluded.line_items, rates = d.rates || excluded.rates`;
 
 export const selectQuoteDefaults = (db, providerId) =>
   db.all(sql`

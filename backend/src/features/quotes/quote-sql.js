@@ -2,6 +2,8 @@ import { isMatch } from "#src/features/requests/matching-sql";
 import { isOpen } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
+import { buildDefaultsUpsert } from "./defaults-sql.js";
+
 const quoteColumns = sql`
   q.id, q.request_id, q.provider_id, q.price_cents, q.callout_fee_cents, q.eta_minutes, q.note,
   q.line_items, q.status, iso_time(q.created_at) as created_at,
@@ -38,14 +40,17 @@ export const countQuotes = (db, bidder) => db.first(quoteCount(bidder));
 /** Resolves to nothing if the id is taken, or the provider has a pending quote here, or `maxCount`. */
 export const insertQuote = (db, quote, maxCount) =>
   db.first(sql`
-    insert into quotes as q (id, request_id, provider_id, price_cents, callout_fee_cents,
-      eta_minutes, note, line_items, body_hash, created_at)
-    select ${quote.id}, ${quote.request_id}, ${quote.provider_id}, ${quote.price_cents},
-      ${quote.callout_fee_cents}, ${quote.eta_minutes}, ${quote.note},
-      ${JSON.stringify(quote.line_items)}, ${quote.body_hash}, ${quote.created_at}
-    where (${quoteCount(quote)}) < ${maxCount}
-    on conflict do nothing
-    returning ${quoteColumns}`);
+    with quote as (
+      insert into quotes as q (id, request_id, provider_id, price_cents, callout_fee_cents,
+        eta_minutes, note, line_items, body_hash, created_at)
+      select ${quote.id}, ${quote.request_id}, ${quote.provider_id}, ${quote.price_cents},
+        ${quote.callout_fee_cents}, ${quote.eta_minutes}, ${quote.note},
+        ${JSON.stringify(quote.line_items)}, ${quote.body_hash}, ${quote.created_at}
+      where (${quoteCount(quote)}) < ${maxCount}
+      on conflict do nothing
+      returning ${quoteColumns}
+    ), defaults as (${buildDefaultsUpsert(sql`quote`, quote.service_type)})
+    select * from quote`);
 
 export const updatePendingQuote = (db, id, status) =>
   db.first(sql`
@@ -56,6 +61,13 @@ export const updatePendingQuotesOf = (db, requestId, status) =>
   db.all(sql`
     update quotes set status = ${status} where request_id = ${requestId} and status = 'pending'
     returning id, request_id, provider_id, status`);
+
+/** Accepts `quoteId` and declines the request's other pending quotes. Resolves to them all. */
+export const decidePendingQuotes = (db, requestId, quoteId) =>
+  db.all(sql`
+    update quotes set status = case id when ${quoteId} then 'accepted' else 'declined' end::quote_status
+    where request_id = ${requestId} and status = 'pending'
+    returning id, provider_id, status, price_cents, eta_minutes`);
 
 export const selectUnmatchedQuotes = (db, providerId, now) =>
   db.all(sql`

@@ -13,7 +13,6 @@ import { transact } from "#src/platform/context";
 import { conflict, notFound } from "#src/platform/errors";
 import { insertOnce } from "#src/platform/idempotency";
 
-import { upsertQuoteDefaults } from "./defaults-sql.js";
 import { countQuotes, findExistingQuote, insertQuote } from "./quote-sql.js";
 import { publishQuote } from "./quote-state.js";
 
@@ -38,12 +37,12 @@ async function createQuote(tx, actor, request, offer) {
   const quote = await insertWithinLimits(tx, {
     ...offer,
     request_id: request.id,
+    service_type: request.service_type,
     provider_id: actor.id,
     callout_fee_cents: calloutWithin(offer.price_cents, profile.callout_fee_cents),
     line_items: offer.line_items.map((line) => ({ ...line, amount_cents: lineAmount(line) })),
     created_at: tx.clock.now(),
   });
-  await upsertQuoteDefaults(tx.db, request.service_type, quote, getPresetRates(quote));
 
   const { id: quote_id, price_cents, eta_minutes } = quote;
   await recordEvent(tx, actor, request, "send_quote", { quote_id, price_cents, eta_minutes });
@@ -68,8 +67,3 @@ async function insertWithinLimits({ db, config }, row) {
   }
   throw conflict("already_quoted", "You already have a quote here. Withdraw it to send another.");
 }
-
-const getPresetRates = ({ line_items }) =>
-  Object.fromEntries(
-    line_items.filter((line) => line.preset).map((line) => [line.preset, line.rate_cents]),
-  );

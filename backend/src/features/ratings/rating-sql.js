@@ -1,3 +1,4 @@
+import { buildEventInsert, buildVersionUpdate } from "#src/features/requests/request-sql";
 import { empty, sql } from "#src/platform/database";
 
 const ratingColumns = sql`
@@ -7,20 +8,26 @@ export const buildRating = (request) => sql`(
   select to_json(rating) from (select ${ratingColumns} from ratings where request_id = ${request}.id) rating
 )`;
 
-/** Resolves to nothing if the request has a rating. The average follows from the running total. */
-export const insertRating = (db, request, { stars, comment }, now) =>
+/**
+ * Also appends `event`, and resolves to the rating with the request's new `version`, or to nothing
+ * if the request has a rating. The average follows from the running total.
+ */
+export const insertRating = (db, request, { stars, comment }, event) =>
   db.first(sql`
     with rating as (
       insert into ratings (request_id, provider_id, stars, comment, created_at)
-      values (${request.id}, ${request.provider_id}, ${stars}, ${comment}, ${now})
+      values (${request.id}, ${request.provider_id}, ${stars}, ${comment}, ${event.created_at})
       on conflict (request_id) do nothing
       returning ${ratingColumns}
-    ), tallied as (
+    ),
+    request as (${buildVersionUpdate(sql`(select request_id from rating)`)}),
+    event as (${buildEventInsert(sql`request`, event)}),
+    profile as (
       update provider_profiles
       set rating_count = rating_count + 1, rating_total = rating_total + rating.stars
       from rating where user_id = rating.provider_id
     )
-    select * from rating`);
+    select rating.*, request.version from rating, request`);
 
 export const findProvider = (db, id) =>
   db.first(sql`select user_id from provider_profiles where user_id = ${id}`);

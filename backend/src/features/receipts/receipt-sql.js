@@ -1,12 +1,11 @@
 import { isStateIn } from "#src/features/payments/state-groups";
 import { buildRefundList } from "#src/features/refunds/refund-sql";
 import { isParty } from "#src/features/requests/predicates-sql";
-import { buildRequestColumns, buildTimeline } from "#src/features/requests/request-sql";
+import { buildRequestViewColumns, buildTimeline } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
 
 /** Numbers a job's receipt at its first capture, and notes who the two parties were. */
-export const issueReceipt = (db, requestId, now) =>
-  db.run(sql`
+export const buildReceiptInsert = (requestId, now) => sql`
     insert into receipts (request_id, issued_at, trucker, provider)
     select r.id, ${now},
       jsonb_build_object('name', t.display_name, 'phone', t.phone, 'unit', t.truck_unit),
@@ -15,7 +14,7 @@ export const issueReceipt = (db, requestId, now) =>
       left join users t on t.id = r.trucker_id and t.deleted_at is null
       left join users u on u.id = r.provider_id and u.deleted_at is null
       left join provider_profiles p on p.user_id = u.id
-    where r.id = ${requestId} and not exists (select from receipts where request_id = r.id)`);
+    where r.id = ${requestId} and not exists (select from receipts where request_id = r.id)`;
 
 export const eraseReceiptParty = (db, userId) =>
   db.run(sql`
@@ -32,7 +31,7 @@ export const findReceiptByNumber = (db, number) =>
 export const selectReceiptRecord = (db, requestId) =>
   db.first(sql`
     select receipt.number, receipt.issued_at, receipt.trucker, receipt.provider,
-      ${buildRequestColumns(sql`r`)}, r.facts, ${buildTimeline(sql`r`)} as timeline,
+      ${buildRequestViewColumns(sql`r`)}, r.payer_id, r.facts, ${buildTimeline(sql`r`)} as timeline,
       (select line_items from quotes where id = r.accepted_quote_id),
       (
         select json_agg(capture order by kind, approved_at) from (

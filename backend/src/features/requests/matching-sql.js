@@ -19,12 +19,11 @@ const buildRequestRow = ({ lat, lng, service_type }) => sql`(
     ${service_type}::text as service_type
 )`;
 
-export async function findMatchingProviderIds(db, request) {
-  const { ids } = await db.first(sql`
-    select coalesce(json_agg(p.user_id), '[]') as ids
-    from provider_profiles p, ${buildRequestRow(request)} r where ${isMatch(sql`p`, sql`r`)}`);
-  return ids;
-}
+/** `request` is an object with `lat`, `lng` and `service_type`. */
+export const buildMatchingProviderIds = (request) => sql`(
+  select coalesce(json_agg(p.user_id), '[]')
+  from provider_profiles p, ${buildRequestRow(request)} r where ${isMatch(sql`p`, sql`r`)}
+)`;
 
 export const countCoveringProviders = (db, point) =>
   db.first(sql`

@@ -1,5 +1,6 @@
 import { raw, sql } from "#src/platform/database";
 
+import { buildMatchingProviderIds } from "./matching-sql.js";
 import { isOpenRequestOf, isParty, isPastExpiry } from "./predicates-sql.js";
 
 const PLAIN_COLUMNS = [
@@ -12,51 +13,55 @@ const TIME_COLUMNS = [
   ...["created_at", "updated_at", "expires_at"],
 ];
 
-/** The columns that operations read from the row aliased `request`, with times as Dates. */
-export function buildRequestColumns(request) {
-  const columns = [...PLAIN_COLUMNS, ...TIME_COLUMNS, "payer_id"];
-  return raw(columns.map((column) => `${request.text}.${column}`).join());
-}
-
-/** The columns that every response has, with times as ISO strings, which need no serializing. */
+/** The columns that every response has, of the row with the given SQL alias. Times are ISO strings. */
 export function buildRequestViewColumns({ text: alias }) {
   const plainColumns = PLAIN_COLUMNS.map((column) => `${alias}.${column}`);
   const timeColumns = TIME_COLUMNS.map((column) => `iso_time(${alias}.${column}) as ${column}`);
   return raw([...plainColumns, ...timeColumns].join());
 }
 
+/** The request as operations read it. pg decodes one JSON column faster than twenty plain ones. */
+export const buildRequestJson = (request) => sql`(
+  select to_json(fields) from (select ${buildRequestViewColumns(request)}, ${request}.payer_id) fields
+)`;
+
 export const buildTimeline = (request) => sql`(
   select json_agg(json_build_object('status', status, 'at', iso_time(created_at)) order by id)
   from request_events where request_id = ${request}.id and status is not null
 )`;
 
-const selectRequests = sql`select ${buildRequestColumns(sql`r`)} from service_requests r`;
+const requestJson = buildRequestJson(sql`r`);
 
-export const selectRequest = (db, id) => db.first(sql`${selectRequests} where r.id = ${id}`);
+async function selectRequests(db, clauses) {
+  const rows = await db.all(
+    sql`select ${requestJson} as request from service_requests r ${clauses}`,
+  );
+  return rows.map((row) => row.request);
+}
 
-export const selectRequestForUpdate = (db, id) =>
-  db.first(sql`${selectRequests} where r.id = ${id} for no key update`);
+export const selectRequest = async (db, id) => (await selectRequests(db, sql`where id = ${id}`))[0];
+
+export const selectRequestForUpdate = async (db, id) =>
+  (await selectRequests(db, sql`where id = ${id} for no key update`))[0];
 
 export const lockExpiredRequests = (db, now, limit) =>
-  db.all(sql`
-    ${selectRequests} where ${isPastExpiry(sql`r`, now)} limit ${limit} for no key update skip locked`);
+  selectRequests(
+    db,
+    sql`where ${isPastExpiry(sql`r`, now)} limit ${limit} for no key update skip locked`,
+  );
 
-export const findExistingRequest = (db, id) =>
-  db.first(sql`select trucker_id as owner_id, body_hash from service_requests where id = ${id}`);
+export const selectOpenRequests = (db, truckerId, now) =>
+  selectRequests(db, sql`where ${isOpenRequestOf(sql`r`, truckerId, now)}`);
 
-export const countOpenRequests = (db, truckerId, now) =>
-  db.first(sql`
-    select count(*), min(expires_at) as first_expiry from service_requests r
-    where ${isOpenRequestOf(sql`r`, truckerId, now)}`);
+/** Appends `event` for the request `id` that the relation `source` holds, if it has a row. */
+export const buildEventInsert = (source, event) => sql`
+  insert into request_events (request_id, type, status, actor_kind, actor_id, details, created_at)
+  select id, ${event.type}, ${event.status}, ${event.actor.kind}, ${event.actor.id},
+    ${JSON.stringify(event.details ?? {})}, ${event.created_at}
+  from ${source}`;
 
-/** Runs `write`, which returns the request's `id`, and appends `event` in the same statement. */
 const writeWithEvent = (db, write, event) =>
-  db.run(sql`
-    with request as (${write})
-    insert into request_events (request_id, type, status, actor_kind, actor_id, details, created_at)
-    select id, ${event.type}, ${event.status}, ${event.actor.kind}, ${event.actor.id},
-      ${JSON.stringify(event.details ?? {})}, ${event.created_at}
-    from request`);
+  db.run(sql`with request as (${write}) ${buildEventInsert(sql`request`, event)}`);
 
 /** Resolves to 0 if the id is taken. */
 export const insertRequest = (db, request, event) =>
@@ -76,21 +81,23 @@ export const insertRequest = (db, request, event) =>
     event,
   );
 
-export const updateRequestState = (db, request, event) =>
-  writeWithEvent(
-    db,
-    sql`
+/** Resolves to the ids of the providers that had the request as a lead, if it `wasOpen`. */
+export async function updateRequestState(db, request, event, { wasOpen }) {
+  const { provider_ids } = await db.first(sql`
+    with request as (
       update service_requests
       set version = version + 1, status = ${request.status}, updated_at = ${request.updated_at},
         provider_id = ${request.provider_id}, payer_id = ${request.payer_id},
         accepted_quote_id = ${request.accepted_quote_id}, promised_at = ${request.promised_at},
         ending = ${request.ending}, ending_note = ${request.ending_note}, ended_at = ${request.ended_at}
-      where id = ${request.id} returning id`,
-    event,
-  );
+      where id = ${request.id} returning id
+    ), event as (${buildEventInsert(sql`request`, event)})
+    select ${wasOpen ? buildMatchingProviderIds(request) : sql`'[]'::json`} as provider_ids`);
+  return provider_ids;
+}
 
-const buildVersionUpdate = (id) =>
-  sql`update service_requests set version = version + 1 where id = ${id} returning id`;
+export const buildVersionUpdate = (id) =>
+  sql`update service_requests set version = version + 1 where id = ${id} returning id, version`;
 
 export const updateVersion = (db, id) => db.run(buildVersionUpdate(id));
 

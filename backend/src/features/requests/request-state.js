@@ -2,7 +2,6 @@ import { canTake, isEnded, STATUS_LABELS, TRANSITIONS } from "@fourways/domain/l
 
 import { conflict } from "#src/platform/errors";
 
-import { findMatchingProviderIds } from "./matching-sql.js";
 import { assertPermission } from "./request-access.js";
 import { insertRequestEvent, updateRequestState, updateVersion } from "./request-sql.js";
 
@@ -50,11 +49,8 @@ export async function transitionRequest(tx, actor, request, action, changes = {}
   Object.assign(request, { updated_at: now, ...changes, status, version: request.version + 1 });
   if (isEnded(status)) Object.assign(request, { ending: action, ended_at: request.updated_at });
   const event = { type: action, status, actor, created_at: request.updated_at };
-  await updateRequestState(tx.db, request, event);
+  const leadProviderIds = await updateRequestState(tx.db, request, event, { wasOpen });
 
   publishChange(tx, request, "status");
-  if (wasOpen) {
-    const providerIds = await findMatchingProviderIds(tx.db, request);
-    tx.events.publish(providerIds, { type: "lead", request_id: request.id, status });
-  }
+  tx.events.publish(leadProviderIds, { type: "lead", request_id: request.id, status });
 }
