@@ -13,7 +13,7 @@ import { queryKeys } from "./query-keys.js";
 import { keepNewerRequest } from "./request-cache.js";
 
 // Raise this when a screen starts to rely on something that earlier responses lacked.
-const FORMAT = "1";
+const FORMAT = "2";
 const KEPT_FOR = 7 * DAY;
 
 const isWorthRetrying = (failures, { status }) =>
