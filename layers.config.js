@@ -2,6 +2,7 @@
 export const LAYERS = {
   "backend/src/features": [
     ["accounts", "places", "service-types", "requests"],
+    ["operators"],
     ["notifications", "payments", "extras"],
     ["photos", "quotes", "ratings", "earnings"],
     ["chat", "refunds"],

@@ -10,7 +10,7 @@ import { loadOperatorModule } from "./platform/operator-module.js";
 /**
  * The operator's command line. Each feature lists its commands as plain data:
  *
- *   group, usage, summary   as in `payments refund <request-id>`
+ *   group, usage, summary   as in `payments refund <job>`
  *   options   pairs of flags and their meaning, where it has any
  *   needsProcessor   true if it moves or checks money
  *   run(context, { args, options, print })   resolves to an exit code, or to nothing for success

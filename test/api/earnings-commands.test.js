@@ -67,7 +67,7 @@ test("a refund that is mistyped says why, and moves nothing", async () => {
   const mistakes = [
     [[request.id], /Give a reason/],
     [[request.id, "--reason", "Late", "--amount", ""], /Enter dollars and cents/],
-    [["999", "--reason", "Late"], /receipt number was not found/],
+    [["999", "--reason", "Late"], /job was not found/],
   ];
 
   await Promise.all(

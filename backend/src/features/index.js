@@ -8,6 +8,7 @@ import { chat } from "./chat/index.js";
 import { deletion } from "./deletion/index.js";
 import { earnings } from "./earnings/index.js";
 import { notifications } from "./notifications/index.js";
+import { operators } from "./operators/index.js";
 import { payments } from "./payments/index.js";
 import { photos } from "./photos/index.js";
 import { places } from "./places/index.js";
@@ -40,6 +41,7 @@ const features = [
   photos,
   places,
   admin,
+  operators,
 ];
 
 const collectParts = (part) => features.flatMap((feature) => feature[part] ?? []);

@@ -1,33 +1,23 @@
 import { PAYOUT_STATUS_LABELS, sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
-import { id, typedMoney } from "@fourways/domain/schemas/fields";
+import { typedMoney } from "@fourways/domain/schemas/fields";
 import { newRefundSchema, REFUND_CENTS } from "@fourways/domain/schemas/refunds";
 
 import { runPayouts } from "#src/features/earnings/run-payouts";
-import { findReceiptByNumber } from "#src/features/receipts/receipt-sql";
+import { logOperatorAction } from "#src/features/operators/activity-log";
 import { issueRefund } from "#src/features/refunds/issue-refund";
+import { resolveRequestId } from "#src/features/requests/resolve-request";
 import { COMMAND_LINE_ACTOR } from "#src/platform/actors";
-import { notFound } from "#src/platform/errors";
 import { validate } from "#src/platform/validate";
 
 const refundOptions = newRefundSchema
   .omit({ amount_cents: true })
   .extend({ amount: typedMoney(REFUND_CENTS).optional() });
 
-/** People quote a receipt's number to support, since the app never shows them an id. */
-async function resolveRequestId(db, job) {
-  const number = job.match(/^#?(\d{1,15})$/)?.[1];
-  const requestId = number
-    ? (await findReceiptByNumber(db, number))?.request_id
-    : id.safeParse(job).data;
-  if (!requestId) throw notFound("request id or receipt number");
-  return requestId;
-}
-
 export const moneyCommands = [
   {
     group: "payments",
-    usage: "refund <request-id-or-receipt-number>",
+    usage: "refund <job>",
     summary: "return all or part of what a job's trucker paid",
     options: [
       ["--reason <text>", "why, as both parties will read it (required)"],
@@ -53,6 +43,7 @@ export const moneyCommands = [
     summary: "pay providers their balances now, without waiting for the daily payout",
     needsProcessor: true,
     async run(context, { print }) {
+      await logOperatorAction(context, COMMAND_LINE_ACTOR, "run_payouts");
       const payouts = await runPayouts(context);
       for (const { provider_id, amount_cents, status } of payouts) {
         print(`${formatMoney(amount_cents)} to ${provider_id}: ${PAYOUT_STATUS_LABELS[status]}`);

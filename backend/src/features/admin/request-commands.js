@@ -1,6 +1,5 @@
 import { formatMoney } from "@fourways/domain/money";
 import { cancelSchema } from "@fourways/domain/schemas/bookings";
-import { id } from "@fourways/domain/schemas/fields";
 
 import { completeJob } from "#src/features/bookings/advance-job";
 import { endRequest } from "#src/features/bookings/end-request";
@@ -8,6 +7,7 @@ import { settlePayments } from "#src/features/bookings/settle-payments";
 import { findPayment } from "#src/features/payments/payment-sql";
 import { lockRequestAs } from "#src/features/requests/request-access";
 import { selectRequest } from "#src/features/requests/request-sql";
+import { resolveRequestId } from "#src/features/requests/resolve-request";
 import { COMMAND_LINE_ACTOR } from "#src/platform/actors";
 import { transact } from "#src/platform/context";
 import { validate } from "#src/platform/validate";
@@ -15,7 +15,7 @@ import { validate } from "#src/platform/validate";
 export const requestCommands = [
   {
     group: "requests",
-    usage: "cancel <request-id>",
+    usage: "cancel <job>",
     summary: "cancel a running job, and void its holds",
     options: [["--note <text>", "what both parties are told"]],
     needsProcessor: true,
@@ -27,7 +27,7 @@ export const requestCommands = [
   },
   {
     group: "requests",
-    usage: "complete <request-id>",
+    usage: "complete <job>",
     summary: "complete a running job, and capture what the trucker approved",
     needsProcessor: true,
     run: createOverride((tx, request) =>
@@ -39,7 +39,7 @@ export const requestCommands = [
 /** A command that applies `operation` to a locked request, and then prints its payments. */
 function createOverride(operation) {
   return async (context, { args, options, print }) => {
-    const requestId = validate(id, args[0]);
+    const requestId = await resolveRequestId(context.db, args[0]);
     const unsettled = await transact(context, async (tx) => {
       const request = await lockRequestAs(tx, COMMAND_LINE_ACTOR, requestId, "override");
       return operation(tx, request, options);

@@ -31,7 +31,7 @@ export const selectNewestJobs = (db, providerId, span, { cursor, limit }) =>
 
 export const selectJobsForExport = (db, providerId, span, { after, limit }) =>
   db.all(sql`
-    select ${jobColumns}, r.address, receipt.number, receipt.trucker, e.*
+    select ${jobColumns}, r.address, r.number, receipt.trucker, e.*
     from (
       ${jobsWithin(providerId, span)}
         ${after ? sql`and (earned_at, request_id) > (${after.earned_at}, ${after.request_id})` : empty}

@@ -4,7 +4,7 @@ import { isParty } from "#src/features/requests/predicates-sql";
 import { buildRequestViewColumns, buildTimeline } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
 
-/** Numbers a job's receipt at its first capture, and notes who the two parties were. */
+/** Issues a job's receipt at its first capture, and notes who the two parties were. */
 export const buildReceiptInsert = (requestId, now) => sql`
     insert into receipts (request_id, issued_at, trucker, provider)
     select r.id, ${now},
@@ -24,13 +24,10 @@ export const eraseReceiptParty = (db, userId) =>
     from service_requests r
     where r.id = request_id and ${isParty(sql`r`, userId)}`);
 
-export const findReceiptByNumber = (db, number) =>
-  db.first(sql`select request_id from receipts where number = ${number}`);
-
-/** All that goes on a receipt. `number` is null until a capture. */
+/** All that goes on a receipt. `issued_at` is null until a capture. */
 export const selectReceiptRecord = (db, requestId) =>
   db.first(sql`
-    select receipt.number, receipt.issued_at, receipt.trucker, receipt.provider,
+    select receipt.issued_at, receipt.trucker, receipt.provider,
       ${buildRequestViewColumns(sql`r`)}, r.payer_id, r.facts, ${buildTimeline(sql`r`)} as timeline,
       (select line_items from quotes where id = r.accepted_quote_id),
       (

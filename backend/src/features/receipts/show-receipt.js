@@ -22,7 +22,8 @@ export async function showReceipt({ db }, actor, requestId, timeZone) {
   const record = await selectReceiptRecord(db, requestId);
   if (!record) throw notFound("request");
   assertPermission(actor, record, "view");
-  if (!record.number) throw conflict("no_receipt", "There is a receipt once the job is charged.");
+  if (!record.issued_at)
+    throw conflict("no_receipt", "There is a receipt once the job is charged.");
   return describeReceipt(record, timeZone);
 }
 

@@ -29,6 +29,7 @@ const moneyFields = {
 
 const requestCore = z.strictObject({
   id: z.guid(),
+  number: z.int().describe("The job number, which support asks for. The receipt has the same"),
   version: z.int().describe("Rises with every change. Of two copies, keep the higher"),
   trucker_id: z.guid(),
   service_type: z.string(),

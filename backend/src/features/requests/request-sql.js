@@ -6,7 +6,7 @@ import { isOpenRequestOf, isParty, isPastExpiry } from "./predicates-sql.js";
 const PLAIN_COLUMNS = [
   ...["id", "version", "trucker_id", "service_type", "service_label", "service_icon", "summary"],
   ...["description", "urgency", "lat", "lng", "address", "status", "provider_id"],
-  ...["accepted_quote_id", "ending"],
+  ...["number", "accepted_quote_id", "ending"],
 ];
 const TIME_COLUMNS = [
   ...["scheduled_for", "promised_at", "ended_at"],

@@ -1,0 +1,48 @@
+-- Operators are not app accounts. A removed one keeps its row, which the activity log names.
+create table operators (
+  id uuid primary key default gen_random_uuid(),
+  address text not null unique,
+  channel text not null check (channel in ('phone', 'email')),
+  name text,
+  created_at timestamptz(3) not null,
+  removed_at timestamptz(3)
+);
+
+create table operator_sessions (
+  token_hash bytea primary key,
+  operator_id uuid not null references operators,
+  expires_at timestamptz(3) not null
+);
+
+create table operator_actions (
+  id bigint primary key generated always as identity,
+  -- Null for the command line.
+  operator_id uuid references operators,
+  action text not null,
+  reason text,
+  -- No foreign keys, each of which would lock a row. Users and requests are never deleted.
+  request_id uuid,
+  user_id uuid,
+  -- Ids and amounts only.
+  details jsonb not null default '{}',
+  created_at timestamptz(3) not null
+);
+create index operator_actions_by_request on operator_actions (request_id, id)
+  where request_id is not null;
+create index operator_actions_by_user on operator_actions (user_id, id) where user_id is not null;
+create trigger operator_actions_are_append_only
+  before delete or update on operator_actions execute function reject_event_change();
+
+-- A row stays once it is sent, so that its `key` is not sent again.
+create table operator_alerts (
+  key text not null,
+  operator_id uuid not null references operators,
+  text text not null,
+  attempt_count integer not null default 0,
+  -- The next attempt. Null once the alert is sent or abandoned.
+  due_at timestamptz(3),
+  created_at timestamptz(3) not null,
+  primary key (key, operator_id)
+);
+create index due_operator_alerts on operator_alerts (due_at) where due_at is not null;
+create index operator_alerts_by_age on operator_alerts (created_at);
