@@ -65,7 +65,7 @@ test("an extra reaches the trucker wherever they are in the job", async ({ world
   const phone = await openLivePhone(openPhone, job.trucker, `/request/${job.request.id}`);
 
   await test.step("a scrolled page returns to the top", async () => {
-    await phone.text("Last updated").scrollIntoViewIfNeeded();
+    await phone.text(job.request.description).evaluate((text) => text.scrollIntoView());
     await proposeExtra(job);
     await expect(phone.text("Extra work needs your OK")).toBeInViewport();
   });

@@ -6,6 +6,7 @@ import { gutter, space } from "#src/design/tokens";
 import { SectionTitle } from "./header.js";
 import { LastUpdated } from "./last-updated.js";
 import { Column } from "./layout.js";
+import { NextPageButton } from "./next-page-button.js";
 import { useFootClearance, usePullToRefresh } from "./screen.js";
 import { Skeleton } from "./skeleton.js";
 import { QueryFallback } from "./states.js";
@@ -24,6 +25,8 @@ export const section = (title, items) =>
 export function QueryList({ query, items, renderItem, header, empty }) {
   const paddingBottom = useFootClearance();
   const refreshControl = usePullToRefresh(query.refetch);
+  // A failure resizes the footer, which reports the end of the list again.
+  const canLoadNextPage = query.hasNextPage && !query.isFetchingNextPage && !query.isError;
 
   return (
     <FlashList
@@ -37,15 +40,13 @@ export function QueryList({ query, items, renderItem, header, empty }) {
       )}
       ListHeaderComponent={
         <Column style={header ? styles.row : styles.bareHeader}>
-          <LastUpdated query={query} at="head" />
+          <LastUpdated query={query} />
           {header}
         </Column>
       }
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} />}
-      ListFooterComponent={
-        query.isFetchingNextPage ? <Skeleton rows={1} /> : <LastUpdated query={query} at="foot" />
-      }
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={() => canLoadNextPage && query.fetchNextPage()}
       onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y <= 0 && query.dropLaterPages()}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
@@ -53,6 +54,11 @@ export function QueryList({ query, items, renderItem, header, empty }) {
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter, paddingBottom }}
     />
   );
+}
+
+function NextPageStatus({ query }) {
+  if (query.isFetchingNextPage) return <Skeleton rows={1} />;
+  return query.isError && <NextPageButton query={query} label="Load more" />;
 }
 
 const styles = StyleSheet.create({

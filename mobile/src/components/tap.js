@@ -1,9 +1,25 @@
 import { Pressable, StyleSheet } from "react-native";
 
 import { recordTap } from "./double-tap-guard.js";
+import { useTapGuard } from "./use-tap-guard.js";
 
-/** The base of every pressable control. A double tap counts once, unless it `isRepeatable`. */
-export function Tap({ label, role = "button", disabled, isRepeatable, onPress, style, ...rest }) {
+/**
+ * The base of every pressable control. A double tap counts once, unless it `isRepeatable`. With a
+ * `guardKey`, which names what a press agrees to, it takes no press just after it mounts or that
+ * key changes: the press was aimed at whatever was there before.
+ */
+export function Tap({
+  label,
+  role = "button",
+  disabled,
+  guardKey,
+  isRepeatable,
+  onPress,
+  style,
+  ...rest
+}) {
+  const isGuarded = useTapGuard(guardKey);
+
   function handlePress(event) {
     if (!isRepeatable) recordTap(event);
     onPress(event);
@@ -13,7 +29,7 @@ export function Tap({ label, role = "button", disabled, isRepeatable, onPress, s
     <Pressable
       role={role}
       aria-label={label}
-      disabled={disabled}
+      disabled={Boolean(disabled) || isGuarded}
       onPress={handlePress}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...rest}

@@ -119,6 +119,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }) {
     get: (path, query, options) => call("GET", path, { query, ...options }),
     post: (path, body, options) => call("POST", path, { body, ...options }),
     put: (path, body, options) => call("PUT", path, { body, ...options }),
+    patch: (path, body, options) => call("PATCH", path, { body, ...options }),
     delete: (path, options) => call("DELETE", path, options),
   };
 }

@@ -9,7 +9,7 @@ import { camera } from "@fourways/mobile/device/camera";
 import { files } from "@fourways/mobile/device/files";
 import { createPorts } from "@fourways/mobile/services/ports";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 // Compiles every route now, so that Babel does not block a test while its timeouts are running.
 const routes = require.context("../../../mobile/app");
@@ -25,8 +25,13 @@ beforeEach(async () => {
 /** An API client for the current test's own account of `role`. */
 export const getApi = (role) => createClient(process.env.API_URL, accounts[role].token);
 
-export const tapOn = async (label) =>
-  fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+/** Presses the last control with `label`, once it is enabled. */
+export async function tapOn(label) {
+  const getControl = () => screen.getAllByLabelText(label).at(-1);
+  await waitFor(() => expect(getControl()).toBeEnabled());
+  fireEvent.press(getControl());
+}
+
 export const enter = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 export const sees = async (words) =>

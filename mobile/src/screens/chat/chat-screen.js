@@ -61,7 +61,7 @@ function Chat({ request, query, older }) {
       >
         {other?.phone && <IconButton icon="phone" label="Call" onPress={() => dial(other.phone)} />}
       </Header>
-      <LastUpdated query={query} at="head" />
+      <LastUpdated query={query} />
     </>
   );
   const footer =

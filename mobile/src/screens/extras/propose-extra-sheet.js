@@ -22,7 +22,7 @@ export function ProposeExtraSheet({ request, onClose }) {
     // The id is kept with the draft, so sending it again after a lost response adds no second extra.
     defaultValues: { id: randomUUID(), description: "", amount_cents: "" },
   });
-  const forgetDraft = useFormDraft(`extra/${request.id}`, form);
+  const forgetDraft = useFormDraft(`extra/${request.id}`, form, { alwaysSaved: ["id"] });
   const propose = useProposeExtra(request);
   const isOffline = useIsOffline();
 

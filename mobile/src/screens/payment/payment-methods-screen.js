@@ -55,7 +55,7 @@ export function PaymentMethodsScreen() {
       footer={<AddCardButton />}
       onRefresh={query.refetch}
     >
-      <LastUpdated query={query} at="head" />
+      <LastUpdated query={query} />
       <CardList
         beside={(method) => <RemoveCardButton method={method} />}
         empty={

@@ -42,7 +42,7 @@ export function ReceiptScreen() {
       footer={<SharePdf requestId={id} number={receipt.number} />}
       onRefresh={query.refetch}
     >
-      <LastUpdated query={query} at="head" />
+      <LastUpdated query={query} />
       <Panel leading>
         <Column gap="none">
           <Text variant="caption">{receipt.total.label}</Text>

@@ -48,9 +48,8 @@ export function RequestPage({ query, subtitle, badge, onStatusChange, children, 
       {...screen}
       scrollRef={scrollRef}
     >
-      <LastUpdated query={query} at="head" />
+      <LastUpdated query={query} />
       {children}
-      <LastUpdated query={query} at="foot" />
     </Screen>
   );
 }
