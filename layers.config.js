@@ -5,7 +5,7 @@ export const LAYERS = {
     ["operators"],
     ["notifications", "payments", "extras"],
     ["photos", "quotes", "ratings", "earnings"],
-    ["chat", "refunds"],
+    ["chat", "suspension", "verification", "reports", "refunds"],
     ["receipts", "request-views", "audit"],
     ["posting", "bookings", "agenda", "profiles"],
     ["deletion", "admin"],

@@ -64,6 +64,9 @@ export const SHOPS = {
   ),
 };
 
+// Exit 284 has just joined.
+export const VERIFIED_SHOPS = Object.keys(SHOPS).filter((name) => name !== "exit284");
+
 const driver = (display_name, phone, truck_unit) => ({
   role: "trucker",
   display_name,

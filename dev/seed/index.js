@@ -1,11 +1,13 @@
 import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
+import { approveVerification } from "@fourways/backend/features/verification/decide-verification";
+import { COMMAND_LINE_ACTOR } from "@fourways/backend/platform/actors";
 import { openDatabase, sql } from "@fourways/backend/platform/database";
 import { HOUR } from "@fourways/domain/time";
 
 import { createClient } from "../client.js";
 import { signInWithoutCode } from "../sign-in-without-code.js";
 import { TEST_CARDS } from "../test-cards.js";
-import { DRIVERS, SHOPS } from "./cast.js";
+import { DRIVERS, SHOPS, VERIFIED_SHOPS } from "./cast.js";
 import { playOpenRequest, playPastJob } from "./play.js";
 import { seedSamplePlaces } from "./sample-places.js";
 import { OPEN_REQUESTS, PAST_JOBS } from "./stories.js";
@@ -45,6 +47,10 @@ async function join({ context, apiUrl }, profile) {
 }
 
 async function playHistory({ context, clock }, people) {
+  for (const name of VERIFIED_SHOPS) {
+    const { id } = await people[name].get("/me");
+    await approveVerification(context, COMMAND_LINE_ACTOR, id, {});
+  }
   const { url } = await people.quadCities.post("/payouts/setup");
   await fetch(url, { method: "POST", body: new URLSearchParams({ answer: "finish" }) });
   for (const story of PAST_JOBS) {

@@ -22,7 +22,7 @@ test("anyone can list the types, whose forms are the ones that the app bundles",
 });
 
 test("a request keeps its answers as facts, and a lead sees all but the carrier's", async () => {
-  const provider = await world.provider();
+  const provider = await world.verifiedProvider();
   const request = await postRequest(await world.trucker(), {
     answers: {
       problem: "wont_move",

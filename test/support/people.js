@@ -1,6 +1,8 @@
 import { findOrCreateUser } from "@fourways/backend/features/accounts/account-sql";
 import { startSession } from "@fourways/backend/features/accounts/sessions";
 
+import { verify } from "./trust.js";
+
 /** The shoulder of I-80 at Walcott, Iowa. */
 export const WALCOTT = { lat: 41.6165, lng: -90.783 };
 
@@ -29,6 +31,17 @@ export function peopleOf({ context, client }) {
     return { ...person, kind: profile.role, profile };
   }
 
+  const provider = ({ base = northOf(WALCOTT, 11), ...fields } = {}) =>
+    member({
+      role: "provider",
+      business_name: "Quad Cities Tire",
+      service_types: ["towing", "mechanical", "tire", "wash", "hose", "other"],
+      base_lat: base.lat,
+      base_lng: base.lng,
+      base_address: "Dixon, IA",
+      ...fields,
+    });
+
   return {
     newcomer,
     trucker: (fields) =>
@@ -38,15 +51,11 @@ export function peopleOf({ context, client }) {
         truck_unit: "Unit 4471 · Cascadia",
         ...fields,
       }),
-    provider: ({ base = northOf(WALCOTT, 11), ...fields } = {}) =>
-      member({
-        role: "provider",
-        business_name: "Quad Cities Tire",
-        service_types: ["towing", "mechanical", "tire", "wash", "hose", "other"],
-        base_lat: base.lat,
-        base_lng: base.lng,
-        base_address: "Dixon, IA",
-        ...fields,
-      }),
+    provider,
+    async verifiedProvider(fields) {
+      const person = await provider(fields);
+      await verify({ context }, person);
+      return person;
+    },
   };
 }

@@ -27,7 +27,9 @@ export function createResponseChecker() {
   function checkVersion(request) {
     const [previous, view] = [viewsById.get(request.id), omitUnversionedFields(request)];
     viewsById.set(request.id, view);
-    if (previous?.version === view.version) assert.deepEqual(view, previous);
+    // Verification changes what a provider sees of a lead, and not the request.
+    if (previous?.location_approximate !== view.location_approximate) return;
+    if (previous.version === view.version) assert.deepEqual(view, previous);
   }
 
   return (method, path, { status, body }) => {

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { sql } from "@fourways/backend/platform/database";
+
 import { readThread } from "#test/support/chat";
 import { isUpright } from "#test/support/photos";
 import { listEvents } from "#test/support/request-events";
@@ -15,6 +17,23 @@ const responses = readFixture("responses.jsonl")
   .trim()
   .split("\n")
   .map((line) => JSON.parse(line));
+
+// Only a verified provider sees a lead's exact place, and no lead identifies its trucker.
+await world.db.run(sql`update provider_profiles set verified_until = '2100-01-01'`);
+for (const { path, body } of responses) {
+  const pendingLeads = body.pending?.filter(({ reason }) => ["lead", "quoted"].includes(reason));
+  for (const lead of path === "/leads" ? body.items : (pendingLeads ?? [])) {
+    delete lead.trucker_id;
+    for (const photo of lead.photos ?? []) delete photo.uploaded_by;
+  }
+  // A notification about someone else's unfinished request has lost its address.
+  for (const item of body.pending ? body.items : []) {
+    const request = await world.db.first(sql`
+      select service_label from service_requests where id = ${item.request_id} and ended_at is null
+        and trucker_id <> ${item.user_id} and provider_id is distinct from ${item.user_id}`);
+    if (request) item.body = request.service_label;
+  }
+}
 
 /** `actual` without the object fields that `expected` lacks, since a release may add fields. */
 function omitNewFields(actual, expected) {

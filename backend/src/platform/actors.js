@@ -1,4 +1,4 @@
-import { wrongRole } from "./errors.js";
+import { ApiError, wrongRole } from "./errors.js";
 
 /*
  * An actor is whoever causes an operation, as `{ kind, id }`. An account's kind is its role, or
@@ -15,4 +15,10 @@ export function assertActorKind(actor, kinds) {
   if (kinds.includes(actor.kind)) return;
   if (actor.kind === "newcomer") throw wrongRole("Finish setting up your profile first.");
   throw wrongRole(`Only a ${kinds.join(" or ")} can do this.`);
+}
+
+/** Throws a 403 that gives the reason, if `actor` is a suspended account. */
+export function assertNotSuspended({ suspension_reason }) {
+  if (!suspension_reason) return;
+  throw new ApiError(403, "suspended", `Your account is suspended: ${suspension_reason}`);
 }

@@ -16,9 +16,13 @@ export const findAccount = (db, userId) =>
     select id, role, display_name, phone, truck_unit, push_token, alerts_enabled, created_at,
       (select json_build_object('channel', channel, 'address', address)
         from identities where user_id = u.id) as identity,
+      case when suspended_at is not null
+        then json_build_object('reason', suspension_reason, 'since', iso_time(suspended_at))
+      end as suspension,
       (select to_json(profile) from (
         select user_id, business_name, service_types, base_lat, base_lng, base_address, radius_miles,
-          callout_fee_cents, available, rating_avg, rating_count, payout_account_ref
+          callout_fee_cents, available, rating_avg, rating_count, payout_account_ref,
+          iso_time(verified_until) as verified_until
         from provider_profiles where user_id = u.id
       ) profile) as provider
     from users u where id = ${userId}`);

@@ -15,6 +15,7 @@ const providerProfile = z.strictObject({
   rating_avg: z.number(),
   rating_count: z.int(),
   payout_account_ref: z.string().nullable(),
+  verified_until: z.iso.datetime().nullable().describe("Verified while this is in the future"),
 });
 
 export const accountResponse = z
@@ -30,6 +31,7 @@ export const accountResponse = z
     identity: z
       .strictObject({ channel, address: z.string() })
       .describe("Where sign-in codes and alerts go"),
+    suspension: z.strictObject({ reason: z.string(), since: z.iso.datetime() }).nullable(),
     provider: providerProfile.nullable(),
   })
   .meta({ id: "User" });

@@ -7,7 +7,8 @@ export const insertSession = (db, userId, tokenHash, expiresAt) =>
 
 export const findSession = (db, tokenHash, now) =>
   db.first(sql`
-    select u.id, coalesce(u.role, 'newcomer') as kind, s.id as session_id, s.expires_at
+    select u.id, coalesce(u.role, 'newcomer') as kind, u.suspension_reason,
+      s.id as session_id, s.expires_at
     from sessions s join users u on u.id = s.user_id
     where s.token_hash = ${tokenHash} and s.expires_at > ${now} and u.deleted_at is null`);
 

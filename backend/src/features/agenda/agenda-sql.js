@@ -1,7 +1,8 @@
 import { PAGE_SIZE } from "@fourways/domain/limits";
 
 import { buildUnreadCount } from "#src/features/chat/message-sql";
-import { buildDistance, isMatch } from "#src/features/requests/matching-sql";
+import { buildLeadContext } from "#src/features/request-views/lead-view";
+import { buildLeadDistance, isMatch } from "#src/features/requests/matching-sql";
 import { isListedFor, isOpen, isOpenRequestOf } from "#src/features/requests/predicates-sql";
 import { buildRequestViewColumns } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
@@ -30,7 +31,7 @@ const buildTruckerItems = (truckerId, now) => sql`
 const buildProviderItems = (providerId, now) => sql`
   (
     select r.id, case when q.id is null then 'lead' else 'quoted' end, 1, q.price_cents,
-      ${buildDistance(p, r)}, coalesce(q.created_at, r.created_at) as since
+      ${buildLeadDistance(p, r, now)}, coalesce(q.created_at, r.created_at) as since
     from provider_profiles p join service_requests r on ${isMatch(p, r)}
       left join quotes q on q.request_id = r.id and q.provider_id = p.user_id and q.status = 'pending'
     where p.user_id = ${providerId} and ${isOpen(r, now)}
@@ -45,10 +46,12 @@ const buildProviderItems = (providerId, now) => sql`
 export function selectPending(db, actor, now) {
   const buildItems = { trucker: buildTruckerItems, provider: buildProviderItems }[actor.kind];
   return db.all(sql`
-    select ${viewColumns}, waiting.*
+    select ${viewColumns}, waiting.*,
+      case when reason in ('lead', 'quoted') then ${buildLeadContext(p, r, now)} end as lead_context
     from (${buildItems(actor.id, now)})
         waiting (request_id, reason, count, amount_cents, distance_miles, since)
       join service_requests r on r.id = waiting.request_id
+      left join provider_profiles p on p.user_id = ${actor.id}
     order by since desc`);
 }
 

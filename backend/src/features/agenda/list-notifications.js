@@ -1,4 +1,5 @@
 import { selectNotifications } from "#src/features/notifications/notification-sql";
+import { toLeadRow } from "#src/features/request-views/lead-view";
 import { toPage } from "#src/platform/paging";
 
 import { selectActiveJobs, selectPending } from "./agenda-sql.js";
@@ -13,7 +14,9 @@ export async function listNotifications({ db, clock }, actor, { cursor, limit })
   return {
     ...toPage(notifications, limit, ({ created_at, id }) => [created_at, id]),
     unread: rows[0]?.unread ?? 0,
-    pending,
+    pending: pending.map(({ lead_context, ...row }) =>
+      lead_context ? toLeadRow(row, lead_context) : row,
+    ),
     active,
   };
 }

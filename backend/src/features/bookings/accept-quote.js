@@ -5,9 +5,10 @@ import { notifyUsers } from "#src/features/notifications/notify-users";
 import { decidePendingQuotes, findQuote } from "#src/features/quotes/quote-sql";
 import { publishQuote } from "#src/features/quotes/quote-state";
 import { createStatusError, transitionRequest } from "#src/features/requests/request-state";
+import { assertNotSuspended } from "#src/platform/actors";
 import { conflict, notFound } from "#src/platform/errors";
 
-import { describeJob } from "./describe-job.js";
+import { describeJob, describeLead } from "./describe-job.js";
 import { placeHold } from "./place-hold.js";
 
 const createWithdrawnError = () =>
@@ -18,13 +19,14 @@ export const acceptQuote = (context, actor, requestId, quoteId) =>
   placeHold(context, actor, {
     permission: "book",
     item: { kind: "job", request_id: requestId, quote_id: quoteId, extra_id: null },
-    getPrice: (tx, request) => getQuotePrice(tx, request, quoteId),
+    getPrice: (tx, request) => getQuotePrice(tx, actor, request, quoteId),
     fulfill: (tx, request) => assignJob(tx, actor, request, quoteId),
   });
 
-async function getQuotePrice(tx, request, quoteId) {
+async function getQuotePrice(tx, actor, request, quoteId) {
   if (request.accepted_quote_id === quoteId && request.status !== "cancelled") return null;
 
+  assertNotSuspended(actor);
   const quote = await findQuote(tx.db, quoteId);
   if (quote?.request_id !== request.id) throw notFound("quote");
   assertOpen(tx, request);
@@ -59,7 +61,7 @@ async function assignJob(tx, actor, request, quoteId) {
     .map(({ provider_id }) => provider_id);
   await notifyUsers(tx, request, declinedProviderIds, {
     title: "The driver chose another quote",
-    body: describeJob(request),
+    body: describeLead(request),
   });
 }
 

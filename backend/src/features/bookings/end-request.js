@@ -7,7 +7,7 @@ import { transitionPayment, transitionRequestPayments } from "#src/features/paym
 import { closePendingQuotes } from "#src/features/quotes/quote-state";
 import { getPartyIds, transitionRequest } from "#src/features/requests/request-state";
 
-import { describeJob } from "./describe-job.js";
+import { describeJob, describeLead } from "./describe-job.js";
 
 const TITLES_BY_ENDING = {
   cancel: "The driver cancelled",
@@ -49,7 +49,7 @@ async function declineQuotes(tx, request) {
   const providerIds = await closePendingQuotes(tx, request, "declined");
   await notifyUsers(tx, request, providerIds, {
     title: "A request you quoted was cancelled",
-    body: describeJob(request),
+    body: describeLead(request),
   });
 }
 

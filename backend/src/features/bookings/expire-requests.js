@@ -7,7 +7,7 @@ import { SYSTEM_ACTOR } from "#src/platform/actors";
 import { drainInBatches } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
 
-import { describeJob } from "./describe-job.js";
+import { describeLead } from "./describe-job.js";
 
 const BATCH_SIZE = 50;
 
@@ -31,6 +31,6 @@ async function expireRequest(tx, request) {
   });
   await notifyUsers(tx, request, providerIds, {
     title: "A request you quoted expired",
-    body: describeJob(request),
+    body: describeLead(request),
   });
 }

@@ -10,7 +10,7 @@ export const photoResponse = z
     id: z.guid(),
     request_id: z.guid(),
     storage_key: z.string(),
-    uploaded_by: z.guid(),
+    uploaded_by: z.guid().optional().describe("Absent from a lead"),
     kind: photoKind,
     width: z.int(),
     height: z.int(),

@@ -1,4 +1,5 @@
 import { loadDefaultPlaces } from "./defaults/load-default-places.js";
+import { fillMissingTowns } from "./fill-towns-sql.js";
 import { routes } from "./routes.js";
 
 const importCommand = {
@@ -13,4 +14,8 @@ const importCommand = {
   },
 };
 
-export const places = { routes, commands: [importCommand], referenceData: [loadDefaultPlaces] };
+export const places = {
+  routes,
+  commands: [importCommand],
+  referenceData: [loadDefaultPlaces, fillMissingTowns],
+};

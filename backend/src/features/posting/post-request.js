@@ -11,6 +11,7 @@ import { attachPhotos } from "#src/features/photos/attach-photos";
 import { addressOf } from "#src/features/places/address-of";
 import { insertRequest } from "#src/features/requests/request-sql";
 import { resolveService } from "#src/features/service-types/resolve-service";
+import { assertNotSuspended } from "#src/platform/actors";
 import { transact } from "#src/platform/context";
 import { invalid, tooMany, unauthenticated } from "#src/platform/errors";
 import { insertOnce } from "#src/platform/idempotency";
@@ -27,6 +28,7 @@ export async function postRequest(context, actor, { id = randomUUID(), ...form }
       body: form,
       findExisting: () => (state.owner_id ? state : null),
       insert(body_hash) {
+        assertNotSuspended(actor);
         assertBelowOpenRequestLimit(tx, state);
         return createRequest(tx, actor, { ...form, id, body_hash }, state.provider_ids);
       },

@@ -6,7 +6,7 @@ import { sql } from "#src/platform/database";
 export const selectPostingState = (db, truckerId, id, form, now) =>
   db.first(sql`
     select existing.trucker_id as owner_id, existing.body_hash, open_requests.*,
-      ${buildMatchingProviderIds(form)} as provider_ids
+      ${buildMatchingProviderIds({ ...form, trucker_id: truckerId })} as provider_ids
     from (
       select count(*) as open_count, min(expires_at) as first_expiry
       from service_requests r where ${isOpenRequestOf(sql`r`, truckerId, now)}

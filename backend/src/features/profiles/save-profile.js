@@ -1,4 +1,5 @@
 import { NEW_PROVIDER } from "@fourways/domain/schemas/accounts";
+import { isIdentityChange } from "@fourways/domain/verification";
 
 import {
   findAccount,
@@ -9,10 +10,15 @@ import {
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
 import { incrementVersionsOfUser } from "#src/features/requests/request-sql";
 import { assertServicesOffered } from "#src/features/service-types/offered-services";
+import { clearVerifiedUntil, replacePendingId } from "#src/features/verification/verification-sql";
 import { transact } from "#src/platform/context";
 import { conflict, unauthenticated } from "#src/platform/errors";
 
+import { countAreaChange } from "./area-limit.js";
+import { updateDerivedColumns } from "./profile-sql.js";
+
 const FIELDS_IN_REQUEST_VIEW = ["display_name", "business_name", "phone", "truck_unit"];
+const AREA_FIELDS = ["base_lat", "base_lng", "radius_miles"];
 
 /** Merges `changes` into the stored profile, so an omitted field keeps its value. */
 export const saveProfile = (context, actor, changes) =>
@@ -36,11 +42,24 @@ export const saveProfile = (context, actor, changes) =>
 async function saveBusiness(tx, actor, account, profile) {
   await assertServicesOffered(tx.db, profile.service_types, account.provider?.service_types);
   await upsertProviderProfile(tx.db, account.id, { ...NEW_PROVIDER, ...profile });
+  await updateDerivedColumns(tx.db, account.id);
+  if (account.provider) await applyChangeRules(tx, account.provider, profile);
 
   const withdrawnCount = await withdrawUnmatchedQuotes(tx, actor, account.id);
   if (profile.keep_quotes && withdrawnCount > 0) {
     throw conflict("quotes_at_stake", "This change would withdraw quotes that are still pending.", {
       quotes: withdrawnCount,
     });
+  }
+}
+
+async function applyChangeRules(tx, storedProfile, profile) {
+  const providerId = storedProfile.user_id;
+  if (AREA_FIELDS.some((field) => profile[field] !== storedProfile[field])) {
+    await countAreaChange(tx, providerId);
+  }
+  if (isIdentityChange(storedProfile, profile)) {
+    await clearVerifiedUntil(tx.db, providerId);
+    await replacePendingId(tx.db, providerId);
   }
 }

@@ -9,6 +9,7 @@ import { notifyUsers } from "#src/features/notifications/notify-users";
 import { lockMatchingProvider } from "#src/features/requests/matching-sql";
 import { lockRequest } from "#src/features/requests/request-access";
 import { recordEvent } from "#src/features/requests/request-state";
+import { assertNotSuspended } from "#src/platform/actors";
 import { transact } from "#src/platform/context";
 import { conflict, notFound } from "#src/platform/errors";
 import { insertOnce } from "#src/platform/idempotency";
@@ -28,6 +29,7 @@ export const sendQuote = (context, actor, requestId, { id = randomUUID(), ...off
   });
 
 async function createQuote(tx, actor, request, offer) {
+  assertNotSuspended(actor);
   const profile = await lockMatchingProvider(tx.db, actor.id, request);
   if (!profile) throw notFound("request");
   if (!getPermissions(actor, request, { isMatch: true }).has("quote")) {

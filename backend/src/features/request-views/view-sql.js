@@ -6,11 +6,12 @@ import {
   buildQuoteList,
 } from "#src/features/quotes/quote-sql";
 import { buildRating } from "#src/features/ratings/rating-sql";
-import { buildDistance, isMatch } from "#src/features/requests/matching-sql";
+import { buildDistance, buildLeadDistance, isMatch } from "#src/features/requests/matching-sql";
 import { isActive, isListedFor, isOpen } from "#src/features/requests/predicates-sql";
 import { buildRequestViewColumns, buildTimeline } from "#src/features/requests/request-sql";
 import { empty, sql } from "#src/platform/database";
 
+import { buildLeadContext } from "./lead-view.js";
 import { buildMoney, buildTotal } from "./money-view.js";
 
 // Each view is one statement, to which the other features contribute their own part.
@@ -22,7 +23,6 @@ const viewColumns = buildRequestViewColumns(r);
 const detailColumns = sql`
   ${viewColumns}, r.payer_id, r.answers, r.facts, r.providers_notified, r.ending_note,
   ${buildTimeline(r)} as timeline,
-  case when p.user_id is not null then ${buildDistance(p, r)} end as distance_miles,
   (select json_build_object('display_name', display_name, 'phone', phone, 'truck_unit', truck_unit)
     from users where id = r.trucker_id) as trucker,
   (select json_build_object('business_name', business_name, 'phone', phone,
@@ -33,12 +33,17 @@ const detailColumns = sql`
   ${buildRating(r)} as rating`;
 const moneyAndMatchColumns = sql`${buildMoney(r)} as money, ${isMatch(p, r)} as is_match`;
 
+const buildViewerDistance = (now) => sql`case
+  when p.user_id = r.provider_id then ${buildDistance(p, r)}
+  when p.user_id is not null then ${buildLeadDistance(p, r, now)} end`;
+
 // pg decodes one JSON column faster than it does thirty-odd separate ones.
-export const selectRequestDetail = (db, id, viewerId) =>
+export const selectRequestDetail = (db, id, viewerId, now) =>
   db.first(sql`
-    select ${moneyAndMatchColumns}, (
+    select ${moneyAndMatchColumns}, ${buildLeadContext(p, r, now)} as lead_context, (
       select to_json(detail)
-      from (select ${detailColumns}, ${buildUnreadCount(r, viewerId)} as unread_messages) detail
+      from (select ${detailColumns}, ${buildViewerDistance(now)} as distance_miles,
+        ${buildUnreadCount(r, viewerId)} as unread_messages) detail
     ) as request
     from service_requests r left join provider_profiles p on p.user_id = ${viewerId}
     where r.id = ${id}`);
@@ -63,7 +68,8 @@ export function selectOwnRequests(db, actor, { group, cursor, limit, now }) {
 export const selectLeads = (db, providerId, { cursor, limit, now }) =>
   db.all(sql`
     with matches as (
-      select r.id, r.urgency, ${buildDistance(p, r)} as distance_miles, count(*) over () as total
+      select r.id, r.urgency, ${buildLeadDistance(p, r, now)} as distance_miles,
+        count(*) over () as total
       from provider_profiles p join service_requests r on ${isMatch(p, r)}
       where p.user_id = ${providerId} and ${isOpen(r, now)}
     ), page as (
@@ -72,6 +78,6 @@ export const selectLeads = (db, providerId, { cursor, limit, now }) =>
       order by urgency, distance_miles, id limit ${limit}
     )
     select ${viewColumns}, distance_miles, total, ${buildPhotoList(r)} as photos,
-      ${buildPendingQuote(r, providerId)} as own_quote
-    from page join service_requests r using (id)
+      ${buildPendingQuote(r, providerId)} as own_quote, ${buildLeadContext(p, r, now)} as lead_context
+    from page join service_requests r using (id) join provider_profiles p on p.user_id = ${providerId}
     order by page.urgency, distance_miles, page.id`);

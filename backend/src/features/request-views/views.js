@@ -4,12 +4,13 @@ import { getPermissions } from "@fourways/domain/permissions";
 import { notFound } from "#src/platform/errors";
 import { toPage } from "#src/platform/paging";
 
+import { toLead, toLeadRow } from "./lead-view.js";
 import { NO_MONEY } from "./money-view.js";
 import { selectLeads, selectOwnRequests, selectRequestDetail } from "./view-sql.js";
 
 /** One request, with as much of it as `actor` may see. */
 export async function showRequest({ db, clock }, actor, id) {
-  const row = await selectRequestDetail(db, id, actor.id);
+  const row = await selectRequestDetail(db, id, actor.id, clock.now());
   if (!row) throw notFound("request");
 
   const request = asOf(row.request, clock.now());
@@ -20,15 +21,10 @@ export async function showRequest({ db, clock }, actor, id) {
   }
 
   if (permissions.has("view")) return Object.assign(view, row.money ?? NO_MONEY);
-  if (permissions.has("view_lead")) return toLeadView(view);
+  if (permissions.has("view_lead")) {
+    return { ...toLead(view, row.lead_context), trucker: null, ...NO_MONEY };
+  }
   throw notFound("request");
-}
-
-/** A provider who has not won the job learns nothing about the trucker, their carrier or money. */
-function toLeadView(request) {
-  const facts = request.facts.filter((fact) => !fact.private);
-  const answers = Object.fromEntries(facts.map(({ key }) => [key, request.answers[key]]));
-  return { ...request, facts, answers, trucker: null, ...NO_MONEY };
 }
 
 export async function listOwnRequests({ db, clock }, actor, { group, cursor, limit }) {
@@ -40,7 +36,7 @@ export async function listOwnRequests({ db, clock }, actor, { group, cursor, lim
 
 export async function listLeads({ db, clock }, actor, { cursor, limit }) {
   const rows = await selectLeads(db, actor.id, { cursor, limit: limit + 1, now: clock.now() });
-  const leads = rows.map(({ total: _total, ...lead }) => lead);
+  const leads = rows.map(({ total: _total, lead_context, ...row }) => toLeadRow(row, lead_context));
   return {
     ...toPage(leads, limit, (lead) => [lead.urgency, lead.distance_miles, lead.id]),
     total: rows[0]?.total ?? 0,

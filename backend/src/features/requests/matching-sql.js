@@ -1,25 +1,48 @@
 import { MAX_COVERAGE_COUNT } from "@fourways/domain/limits";
+import { ROUGH_STEPS_PER_DEGREE } from "@fourways/domain/rough-place";
 
-import { sql } from "#src/platform/database";
+import { raw, sql } from "#src/platform/database";
 
 // `profile` and `request` are the SQL aliases of a provider_profiles and a service_requests row.
 
 export const buildDistance = (profile, request) =>
   sql`miles_between(${profile}.base_lat, ${profile}.base_lng, ${request}.lat, ${request}.lng)`;
 
+export const isVerified = (profile, now) =>
+  sql`coalesce(${profile}.verified_until > ${now}, false)`;
+
+const stepsPerDegree = raw(String(ROUGH_STEPS_PER_DEGREE));
+const buildRoughDegrees = (degrees) =>
+  sql`floor(${degrees} * ${stepsPerDegree} + 0.5) / ${stepsPerDegree}`;
+
+/** The distance that a provider may know before it wins the job. Leads also sort by it. */
+export const buildLeadDistance = (profile, request, now) => sql`
+  case when ${isVerified(profile, now)} then ${buildDistance(profile, request)}
+  else least(${profile}.radius_miles, round(miles_between(${profile}.base_lat, ${profile}.base_lng,
+    ${buildRoughDegrees(sql`${request}.lat`)}, ${buildRoughDegrees(sql`${request}.lng`)}))) end`;
+
+/** `blockerId` and `blockedId` are values or SQL expressions. */
+export const hasBlocked = (blockerId, blockedId) =>
+  sql`exists (select from blocks where blocker_id = ${blockerId} and blocked_id = ${blockedId})`;
+
+const canServeTrucker = (providerId, truckerId) => sql`
+  not ${hasBlocked(providerId, truckerId)} and not ${hasBlocked(truckerId, providerId)}
+  and not exists (select from users where users.id = ${truckerId} and suspended_at is not null)`;
+
 const isCovered = (profile, request) => sql`
-  ${profile}.available and ${profile}.coverage @> ${request}.spot
+  ${profile}.available and not ${profile}.suspended and ${profile}.coverage @> ${request}.spot
   and ${buildDistance(profile, request)} <= ${profile}.radius_miles`;
 
-export const isMatch = (profile, request) =>
-  sql`(${isCovered(profile, request)} and ${request}.service_type = any (${profile}.service_types))`;
+export const isMatch = (profile, request) => sql`(
+  ${isCovered(profile, request)} and ${request}.service_type = any (${profile}.service_types)
+  and ${canServeTrucker(sql`${profile}.user_id`, sql`${request}.trucker_id`)})`;
 
-const buildRequestRow = ({ lat, lng, service_type }) => sql`(
+const buildRequestRow = ({ lat, lng, service_type, trucker_id }) => sql`(
   select ${lat}::float8 as lat, ${lng}::float8 as lng, box(point(${lng}, ${lat})) as spot,
-    ${service_type}::text as service_type
+    ${service_type}::text as service_type, ${trucker_id}::uuid as trucker_id
 )`;
 
-/** `request` is an object with `lat`, `lng` and `service_type`. */
+/** `request` is an object with `lat`, `lng`, `service_type` and `trucker_id`. */
 export const buildMatchingProviderIds = (request) => sql`(
   select coalesce(json_agg(p.user_id), '[]')
   from provider_profiles p, ${buildRequestRow(request)} r where ${isMatch(sql`p`, sql`r`)}

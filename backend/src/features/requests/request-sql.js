@@ -5,7 +5,7 @@ import { isOpenRequestOf, isParty, isPastExpiry } from "./predicates-sql.js";
 
 const PLAIN_COLUMNS = [
   ...["id", "version", "trucker_id", "service_type", "service_label", "service_icon", "summary"],
-  ...["description", "urgency", "lat", "lng", "address", "status", "provider_id"],
+  ...["description", "urgency", "lat", "lng", "address", "town", "status", "provider_id"],
   ...["number", "accepted_quote_id", "ending"],
 ];
 const TIME_COLUMNS = [
@@ -17,7 +17,7 @@ const TIME_COLUMNS = [
 export function buildRequestViewColumns({ text: alias }) {
   const plainColumns = PLAIN_COLUMNS.map((column) => `${alias}.${column}`);
   const timeColumns = TIME_COLUMNS.map((column) => `iso_time(${alias}.${column}) as ${column}`);
-  return raw([...plainColumns, ...timeColumns].join());
+  return raw([...plainColumns, ...timeColumns, "false as location_approximate"].join());
 }
 
 /** The request as operations read it. pg decodes one JSON column faster than twenty plain ones. */

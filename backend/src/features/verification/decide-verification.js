@@ -1,0 +1,57 @@
+import { toCalendarDate } from "@fourways/domain/calendar-date";
+import { after, DAY } from "@fourways/domain/time";
+import { getExpiryProblem, getLapseTime, RENEWAL_WINDOW } from "@fourways/domain/verification";
+
+import { lockUser } from "#src/features/accounts/account-sql";
+import { logOperatorAction } from "#src/features/operators/activity-log";
+import { transact } from "#src/platform/context";
+import { conflict, invalid, notFound } from "#src/platform/errors";
+
+import {
+  clearVerifiedUntil,
+  selectVerification,
+  updateDecision,
+  updateVerifiedUntil,
+} from "./verification-sql.js";
+
+// For a provider whose papers the operator saw outside the app.
+const DEFAULT_TERM = 365 * DAY;
+
+async function lockVerification({ db }, providerId, expectedId) {
+  const verification =
+    (await lockUser(db, providerId)) && (await selectVerification(db, providerId));
+  if (!verification) throw notFound("provider");
+  if (expectedId && expectedId !== verification.submission?.id) {
+    throw conflict("verification_changed", "The shop has changed its details. Check them again.");
+  }
+  return verification;
+}
+
+export const approveVerification = (context, actor, providerId, decision) =>
+  transact(context, async (tx) => {
+    const now = tx.clock.now();
+    const { submission } = await lockVerification(tx, providerId, decision.verification_id);
+    const expiresOn =
+      decision.expires_on ??
+      submission?.insurance_expires_on ??
+      toCalendarDate(after(now, DEFAULT_TERM));
+    const problem = getExpiryProblem(expiresOn, now);
+    if (problem) throw invalid({ expires_on: problem });
+
+    const lapseTime = getLapseTime(expiresOn);
+    await updateDecision(tx.db, providerId, { status: "approved" }, now);
+    await updateVerifiedUntil(tx.db, providerId, lapseTime, after(lapseTime, -RENEWAL_WINDOW));
+    await logOperatorAction(tx, actor, "approve_verification", {
+      userId: providerId,
+      reason: decision.reason,
+    });
+  });
+
+/** Also ends a current verification. The provider reads `reason`. */
+export const rejectVerification = (context, actor, providerId, { verification_id, reason }) =>
+  transact(context, async (tx) => {
+    await lockVerification(tx, providerId, verification_id);
+    await updateDecision(tx.db, providerId, { status: "rejected", reason }, tx.clock.now());
+    await clearVerifiedUntil(tx.db, providerId);
+    await logOperatorAction(tx, actor, "reject_verification", { userId: providerId, reason });
+  });
