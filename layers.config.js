@@ -3,7 +3,7 @@ export const LAYERS = {
   "backend/src/features": [
     ["accounts", "places", "service-types", "requests"],
     ["operators"],
-    ["notifications", "payments", "extras"],
+    ["notifications", "payments", "extras", "tracking"],
     ["photos", "quotes", "ratings", "earnings"],
     ["chat", "suspension", "verification", "reports", "refunds"],
     ["receipts", "request-views", "audit"],

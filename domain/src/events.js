@@ -30,6 +30,13 @@ export const notification = z.strictObject({
   created_at: z.iso.datetime(),
 });
 
+export const providerPosition = z.strictObject({
+  lat: z.number(),
+  lng: z.number(),
+  accuracy_m: z.number().nullable(),
+  recorded_at: z.iso.datetime(),
+});
+
 const defineEvent = (type, fields) => z.strictObject({ type: z.literal(type), ...fields });
 
 export const serverEvent = z.discriminatedUnion("type", [
@@ -40,8 +47,9 @@ export const serverEvent = z.discriminatedUnion("type", [
     request_id,
     version,
     status,
-    change: z.enum(["status", "money", "rating", "photos"]),
+    change: z.enum(["status", "money", "rating", "photos", "arrival"]),
   }),
+  defineEvent("position", { request_id, ...providerPosition.shape }),
   defineEvent("notification", { request_id, notification }),
   defineEvent("message", chatMessage.shape),
   defineEvent("pong"),

@@ -1,4 +1,4 @@
-import { NO_SHOW_GRACE, QUOTING_WINDOW } from "./limits.js";
+import { QUOTING_WINDOW } from "./limits.js";
 import { after, hasPassed, MINUTE } from "./time.js";
 
 export const MAIN_PATH = ["open", "assigned", "en_route", "on_site", "completed", "paid"];
@@ -17,7 +17,10 @@ export const STATUS_LABELS = {
   expired: "Expired",
 };
 
-/** Every way in which a request's status can change, and the permission that it takes. */
+/**
+ * Every way in which a request's status can change, and the permission that it takes. endings.js
+ * adds the conditions and the cost of those by which a party ends it.
+ */
 export const TRANSITIONS = {
   accept: { permission: "book", from: ["open"], to: "assigned" },
   depart: { permission: "work", from: ["assigned"], to: "en_route" },
@@ -26,13 +29,10 @@ export const TRANSITIONS = {
   settle: { permission: "automate", from: ["completed"], to: "paid" },
   expire: { permission: "automate", from: ["open"], to: "expired" },
   cancel: { permission: "cancel", from: ["open", "assigned"], to: "cancelled" },
-  call_off: {
-    permission: "cancel",
-    from: ["en_route", "on_site"],
-    to: "cancelled",
-    chargesCallout: true,
-  },
-  no_show: { permission: "cancel", from: ["en_route"], to: "cancelled", onlyWhen: isProviderLate },
+  call_off: { permission: "cancel", from: ["en_route", "on_site"], to: "cancelled" },
+  no_show: { permission: "cancel", from: RUNNING_STATUSES, to: "cancelled" },
+  truck_gone: { permission: "work", from: ["on_site"], to: "cancelled" },
+  cannot_repair: { permission: "work", from: ["on_site"], to: "cancelled" },
   back_out: { permission: "work", from: RUNNING_STATUSES, to: "cancelled" },
   operator_cancel: { permission: "override", from: RUNNING_STATUSES, to: "cancelled" },
   operator_complete: { permission: "override", from: RUNNING_STATUSES, to: "completed" },
@@ -45,10 +45,7 @@ export const isRunning = (status) => RUNNING_STATUSES.includes(status);
 export const isAwaitingArrival = (status) => ["assigned", "en_route"].includes(status);
 export const isEnded = (status) => FINAL_STATUSES.includes(status);
 
-export function canTake(action, request, now) {
-  const { from, onlyWhen } = TRANSITIONS[action];
-  return from.includes(request.status) && (onlyWhen?.(request, now) ?? true);
-}
+export const canTake = (action, request) => TRANSITIONS[action].from.includes(request.status);
 
 /** The provider's step that leads to `status`. */
 export const stepTo = (status) => PROVIDER_STEPS.find((step) => TRANSITIONS[step].to === status);
@@ -60,10 +57,6 @@ export const stepFrom = (status) =>
 export const getAcceptedQuote = ({ quotes, accepted_quote_id }) =>
   quotes.find((quote) => quote.id === accepted_quote_id);
 
-/** What the trucker pays when `action` ends a job that was booked on `quote`. */
-export const endingFee = (action, quote) =>
-  TRANSITIONS[action].chargesCallout ? quote.callout_fee_cents : 0;
-
 export const expiryOf = (urgency, createdAt) => after(createdAt, QUOTING_WINDOW[urgency]);
 
 export function promisedArrival(request, quote, assignedAt) {
@@ -74,7 +67,7 @@ export function promisedArrival(request, quote, assignedAt) {
 
 /** The request as it stands at `now`: expiry holds from its instant, not from the next sweep. */
 export function asOf(request, now) {
-  if (!canTake("expire", request, now) || !hasPassed(request.expires_at, now)) return request;
+  if (!canTake("expire", request) || !hasPassed(request.expires_at, now)) return request;
   const status = TRANSITIONS.expire.to;
   return {
     ...request,
@@ -88,8 +81,4 @@ export function asOf(request, now) {
       quote.status === "pending" ? { ...quote, status: "expired" } : quote,
     ),
   };
-}
-
-function isProviderLate(request, now) {
-  return hasPassed(after(request.promised_at, NO_SHOW_GRACE), now);
 }

@@ -30,5 +30,13 @@ export const QUOTING_WINDOW = { emergency: 2 * HOUR, scheduled: 48 * HOUR };
 // Card holds lapse after about seven days.
 export const MAX_SCHEDULE_AHEAD = 5 * DAY;
 export const NO_SHOW_GRACE = 30 * MINUTE;
+export const VERIFIED_ARRIVAL_MILES = 1;
+// How long after On site the trucker can call off, and how long "Nobody's here" must stand.
+export const ON_SITE_WINDOW = 15 * MINUTE;
+// Added to the quote's minutes: a scheduled job that is further off than that is called off free.
+export const FREE_CALL_OFF_NOTICE = 12 * HOUR;
+// A provider who ends the job on site earns a callout fee only within these two.
+export const MAX_EARLY_ARRIVAL = HOUR;
+export const MAX_PROVIDER_ENDING_FEE_CENTS = 25_000;
 export const OVERDUE_AFTER = DAY;
 export const CHAT_STAYS_OPEN = DAY;

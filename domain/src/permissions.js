@@ -6,11 +6,12 @@ const PERMISSIONS_BY_ROLE = {
   requester: [
     ...["view", "view_all_quotes", "edit", "book", "cancel"],
     ...["answer_extra", "pay", "chat", "rate"],
+    ...["authorize_work", "view_position"],
   ],
-  payer: ["view", "view_all_quotes", "answer_extra", "pay"],
+  payer: ["view", "view_all_quotes", "answer_extra", "pay", "view_position"],
   provider: ["view", "work", "refund", "chat"],
   bidder: ["view_lead", "quote"],
-  operator: ["view", "view_all_quotes", "override", "refund"],
+  operator: ["view", "view_all_quotes", "override", "refund", "view_position"],
   system: ["automate"],
 };
 

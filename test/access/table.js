@@ -58,6 +58,10 @@ POST /requests/:id/status              assigned 401    403      403   403   200 
 POST /requests/:id/cancel              quoted   401    403      200   404   404    404   404 401
 POST /requests/:id/cancel              en_route 401    403      200   404   403    404   404 401
 POST /requests/:id/cancel (back out)   en_route 401    403      403   404   200    404   404 401
+POST /requests/:id/cancel (truck gone) on_site  401    403      403   404   200    404   404 401
+POST /requests/:id/position            en_route 401    403      403   403   204    404   404 401
+POST /requests/:id/eta                 en_route 401    403      403   403   200    404   404 401
+POST /requests/:id/arrival             on_site  401    403      200   404   403    403   403 401
 POST /requests/:id/extras              on_site  401    403      403   403   201    404   404 401
 POST /extras/:id/approve               on_site  401    403      200   404   403    403   403 401
 POST /extras/:id/decline               on_site  401    403      200   404   403    403   403 401

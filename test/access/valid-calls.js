@@ -8,6 +8,7 @@ import { SMALL_JPEG } from "#test/support/photos";
 import { requestBody } from "#test/support/requests";
 
 const photo = new File([SMALL_JPEG], "photo.jpg", { type: "image/jpeg" });
+const position = { ...WALCOTT, accuracy_m: 12 };
 const tz = "America/Chicago";
 
 const withId = (fields) => ({ id: randomUUID(), ...fields });
@@ -80,9 +81,15 @@ const INPUTS = {
   "GET /providers/:id/comments": (job) => at(job.provider),
 
   "POST /requests/:id/accept": (job) => ({ body: { quote_id: job.quote.id } }),
-  "POST /requests/:id/status": () => ({ body: { status: "en_route" } }),
+  "POST /requests/:id/status": () => ({ body: { status: "en_route", position } }),
   "POST /requests/:id/cancel": () => ({ body: {} }),
   "POST /requests/:id/cancel (back out)": () => ({ body: { reason: "backed_out", note: "Ice" } }),
+  "POST /requests/:id/cancel (truck gone)": () => ({ body: { reason: "truck_gone" } }),
+  "POST /requests/:id/position": () => ({
+    body: { ...position, recorded_at: new Date().toISOString() },
+  }),
+  "POST /requests/:id/eta": () => ({ body: { eta_minutes: 20 } }),
+  "POST /requests/:id/arrival": () => ({ body: { present: true } }),
   "POST /requests/:id/extras": () => ({ body: withId({ description: "Rim", amount_cents: 900 }) }),
   "POST /extras/:id/approve": (job) => at(job.extra),
   "POST /extras/:id/decline": (job) => at(job.extra),

@@ -25,10 +25,10 @@ const copyJob = ({ request }, count) =>
     ), requests as (
       insert into service_requests (id, accepted_quote_id, trucker_id, provider_id, service_type,
         service_label, service_icon, description, urgency, lat, lng, address, status, payer_id,
-        created_at, updated_at, expires_at, ended_at)
+        created_at, updated_at, expires_at, ended_at, time_zone)
       select job, quote, trucker_id, provider_id, service_type, service_label, service_icon,
         description, urgency, lat, lng, address, status, payer_id, created_at, updated_at,
-        expires_at, ended_at
+        expires_at, ended_at, time_zone
       from copy, service_requests where id = ${request.id}
     ), quotes as (
       insert into quotes (id, request_id, provider_id, price_cents, eta_minutes, status, created_at)

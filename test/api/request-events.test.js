@@ -24,6 +24,7 @@ test("a job's history names the actor of each event", async () => {
     ["depart", "provider", provider.id],
     ["arrive", "provider", provider.id],
     ["propose_extra", "provider", provider.id],
+    ["authorize_work", "trucker", trucker.id],
     ["approve_extra", "trucker", trucker.id],
     ["complete", "provider", provider.id],
     ["settle", "system", null],

@@ -159,7 +159,7 @@ test("any other ending voids every extra", async () => {
   const job = await jobOnSite();
   await addExtra(job);
   await proposeExtra(job);
-  const request = await cancel(job.trucker, job.request);
+  const request = await cancel(job.provider, job.request, { reason: "cannot_repair" });
 
   assert.deepEqual([statusesOf(request), request.total_cents], [["voided", "lapsed"], 7500]);
   assert.deepEqual(await chargesOf(world, request), ["captured 7500", "voided 4500"]);

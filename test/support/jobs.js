@@ -29,8 +29,12 @@ export async function bookJob(world, given) {
   return { ...job, request: await accept(job) };
 }
 
-export const takeStep = ({ provider, request }, status) =>
-  provider.post(`/requests/${request.id}/status`, { status });
+export const takeStep = ({ provider, request }, status, fields) =>
+  provider.post(`/requests/${request.id}/status`, { status, ...fields });
+
+/** The trucker's answer to On site: true authorizes the work, and false is "Nobody's here". */
+export const answerArrival = ({ trucker, request }, present) =>
+  trucker.post(`/requests/${request.id}/arrival`, { present });
 
 /** Takes the provider's steps up to `status`. Updates `job.request`, and resolves to it. */
 export async function advanceTo(job, status) {

@@ -9,8 +9,8 @@ const patterns = routes.map((route) => ({
   pattern: new RegExp(`^${route.method} ${route.path.replace(/:\w+/g, "[^/?]+")}(\\?|$)`, "i"),
 }));
 
-// These belong to a provider's profile, and change without the request's version.
-const UNVERSIONED_FIELDS = ["rating_avg", "rating_count", "distance_miles"];
+// These belong to a provider's profile or phone, and change without the request's version.
+const UNVERSIONED_FIELDS = ["rating_avg", "rating_count", "distance_miles", "provider_position"];
 
 const omitUnversionedFields = (request) =>
   JSON.parse(JSON.stringify(request), (key, value) =>

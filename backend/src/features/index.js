@@ -20,12 +20,14 @@ import { receipts } from "./receipts/index.js";
 import { refunds } from "./refunds/index.js";
 import { requestViews } from "./request-views/index.js";
 import { serviceTypes } from "./service-types/index.js";
+import { tracking } from "./tracking/index.js";
 
 const features = [
   posting,
   requestViews,
   quotes,
   bookings,
+  tracking,
   ratings,
   notifications,
   agenda,

@@ -84,6 +84,7 @@ export const RULES = {
     if (model.status !== previous) return CONFLICT;
     if (status === "completed") return finish(model, status, model.holds);
     model.status = status;
+    if (status === "on_site") model.arrivedAtMinute = model.minute;
     return OK;
   },
 
@@ -97,8 +98,10 @@ export const RULES = {
   approve(model, action) {
     if (model.proposals.length === 0) return OK;
     const outcome = placeHold(model, model.proposals[0], action);
-    if (outcome === OK) model.proposals.shift();
-    return outcome;
+    if (outcome !== OK) return outcome;
+    model.proposals.shift();
+    model.isAuthorized = true;
+    return OK;
   },
 
   decline(model) {
@@ -111,13 +114,14 @@ export const RULES = {
     if (model.status === "cancelled") return model.reason === reason ? OK : CONFLICT;
 
     const isLate = model.minute >= model.assignedAtMinute + NO_SHOW_AFTER_MINUTES;
-    const isAllowed =
-      reason === "no_show"
-        ? model.status === "en_route" && isLate
-        : ["open", ...RUNNING].includes(model.status);
-    if (!isAllowed) return CONFLICT;
+    const isNoShow = ["assigned", "en_route"].includes(model.status) && isLate;
+    const hasWorkStarted =
+      model.status === "on_site" &&
+      (model.isAuthorized || model.minute >= model.arrivedAtMinute + 15);
+    const isAllowed = reason === "no_show" ? isNoShow : ["open", ...RUNNING].includes(model.status);
+    if (!isAllowed || (!reason && hasWorkStarted)) return CONFLICT;
 
-    const owesCallout = !reason && ["en_route", "on_site"].includes(model.status);
+    const owesCallout = !reason && !isNoShow && ["en_route", "on_site"].includes(model.status);
     const fees = owesCallout ? [{ ...model.holds[0], cents: model.winner.callout }] : [];
     model.reason = reason;
     return finish(model, "cancelled", fees);

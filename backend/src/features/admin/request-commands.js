@@ -1,7 +1,7 @@
 import { formatMoney } from "@fourways/domain/money";
 import { cancelSchema } from "@fourways/domain/schemas/bookings";
 
-import { completeJob } from "#src/features/bookings/advance-job";
+import { completeJob } from "#src/features/bookings/complete-job";
 import { endRequest } from "#src/features/bookings/end-request";
 import { settlePayments } from "#src/features/bookings/settle-payments";
 import { findPayment } from "#src/features/payments/payment-sql";

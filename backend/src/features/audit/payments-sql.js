@@ -1,8 +1,11 @@
+import { ENDINGS } from "@fourways/domain/endings";
 import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
 
 import { paymentColumns } from "#src/features/payments/payment-sql";
 import { isStateIn } from "#src/features/payments/state-groups";
 import { empty, sql } from "#src/platform/database";
+
+const ENDINGS_WITH_FEE = Object.keys(ENDINGS).filter((action) => ENDINGS[action].getFee);
 
 // A pending refund may or may not have reached the processor, hence the range.
 const auditedPayments = sql`
@@ -29,9 +32,10 @@ export const selectUnbalancedRequests = (db, since) =>
     select r.id, r.status, approved, held, charged, collected
     from service_requests r left join quotes q on q.id = r.accepted_quote_id,
       lateral (
-        select case when r.status <> 'cancelled' then coalesce(q.price_cents, 0)
-            when r.ending = 'call_off' then q.callout_fee_cents else 0 end
-          + coalesce(sum(amount_cents), 0) as approved
+        select least(r.final_amount_cents,
+          case when r.status <> 'cancelled' then coalesce(q.price_cents, 0)
+            when r.ending = any (${ENDINGS_WITH_FEE}) then q.callout_fee_cents else 0 end
+          + coalesce(sum(amount_cents), 0)) as approved
         from extras where request_id = r.id and status = 'approved') approvals,
       lateral (
         select coalesce(sum(amount_cents) filter (where state = 'authorized'), 0) as held,

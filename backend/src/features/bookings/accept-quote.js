@@ -29,13 +29,13 @@ async function getQuotePrice(tx, actor, request, quoteId) {
   assertNotSuspended(actor);
   const quote = await findQuote(tx.db, quoteId);
   if (quote?.request_id !== request.id) throw notFound("quote");
-  assertOpen(tx, request);
+  assertOpen(request);
   if (quote.status !== "pending") throw createWithdrawnError();
   return quote.price_cents;
 }
 
 async function assignJob(tx, actor, request, quoteId) {
-  assertOpen(tx, request);
+  assertOpen(request);
   const quotes = await decidePendingQuotes(tx.db, request.id, quoteId);
   const quote = quotes.find(({ id }) => id === quoteId);
   if (!quote) throw createWithdrawnError();
@@ -65,6 +65,6 @@ async function assignJob(tx, actor, request, quoteId) {
   });
 }
 
-function assertOpen({ clock }, request) {
-  if (!canTake("accept", request, clock.now())) throw createStatusError(request);
+function assertOpen(request) {
+  if (!canTake("accept", request)) throw createStatusError(request);
 }

@@ -1,31 +1,36 @@
-import { sumOf } from "@fourways/domain/earnings";
+import { isAtPin } from "@fourways/domain/endings";
 import { stepTo } from "@fourways/domain/lifecycle";
-import { formatMoney } from "@fourways/domain/money";
 
-import { updateRequestExtras } from "#src/features/extras/extra-sql";
 import { notifyUsers } from "#src/features/notifications/notify-users";
-import { findCharged } from "#src/features/payments/payment-sql";
-import { transitionRequestPayments } from "#src/features/payments/payment-state";
 import { lockRequestAs } from "#src/features/requests/request-access";
 import { transitionRequest } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 
+import { completeJob } from "./complete-job.js";
 import { settlePayments } from "./settle-payments.js";
 
 const NOTIFICATIONS_BY_STEP = {
   depart: { title: "Help is on the way", body: "Your provider has left and is heading to you." },
-  arrive: { title: "Help has arrived", body: "Your provider is on site.", urgent: true },
+  arrive: {
+    title: "Help has arrived",
+    body: "Your provider marked On site. Tell us if they're with you.",
+    urgent: true,
+  },
 };
 
-/** Takes the provider's job to `status`. Repeating the current step changes nothing. */
-export async function advanceJob(context, actor, requestId, status) {
+/** Takes the provider's job to `form.status`. Repeating the current step changes nothing. */
+export async function advanceJob(context, actor, requestId, form) {
+  const { status, position, final_amount_cents: finalAmountCents } = form;
   const step = stepTo(status);
   const unsettled = await transact(context, async (tx) => {
     const request = await lockRequestAs(tx, actor, requestId, "work");
-    if (step === "complete") return completeJob(tx, actor, request, step);
+    if (step === "complete") {
+      return completeJob(tx, actor, request, step, { finalAmountCents, position });
+    }
 
     if (request.status !== status) {
-      await transitionRequest(tx, actor, request, step);
+      const arrival = step === "arrive" && getArrival(request, position, tx.clock.now());
+      await transitionRequest(tx, actor, request, step, { position, ...arrival });
       await notifyUsers(tx, request, [request.trucker_id], NOTIFICATIONS_BY_STEP[step]);
     }
     return [];
@@ -33,22 +38,8 @@ export async function advanceJob(context, actor, requestId, status) {
   await settlePayments(context, unsettled);
 }
 
-/** Completes a locked job. Returns the payments to settle once the transaction has committed. */
-export async function completeJob(tx, actor, request, action) {
-  if (["completed", "paid"].includes(request.status)) {
-    return (await findCharged(tx.db, request.id)).filter(({ state }) => state === "capturing");
-  }
-
-  await transitionRequest(tx, actor, request, action);
-  const lapsedExtraCount = await updateRequestExtras(tx.db, request.id, "pending", "lapsed");
-  const capturing = await transitionRequestPayments(tx, request, "capturing");
-  const abandoned =
-    lapsedExtraCount > 0 ? await transitionRequestPayments(tx, request, "abandoned") : [];
-
-  const total = formatMoney(sumOf(capturing, "amount_cents"));
-  await notifyUsers(tx, request, [request.trucker_id], {
-    title: "Job complete",
-    body: `${request.service_label} came to ${total}, as you approved.`,
-  });
-  return [...capturing, ...abandoned];
-}
+const getArrival = (request, position, now) => ({
+  updated_at: now,
+  arrived_at: now,
+  arrival_verified: position !== undefined && isAtPin(request, position),
+});

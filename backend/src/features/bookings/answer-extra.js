@@ -1,4 +1,5 @@
 import { formatMoney } from "@fourways/domain/money";
+import { getPermissions } from "@fourways/domain/permissions";
 
 import { answerPendingExtra, findExtra } from "#src/features/extras/extra-sql";
 import { notifyUsers } from "#src/features/notifications/notify-users";
@@ -9,6 +10,7 @@ import { publishChange, recordEvent } from "#src/features/requests/request-state
 import { transact } from "#src/platform/context";
 import { conflict, notFound } from "#src/platform/errors";
 
+import { authorizeWork } from "./answer-arrival.js";
 import { placeHold } from "./place-hold.js";
 import { settlePayments } from "./settle-payments.js";
 
@@ -57,6 +59,11 @@ async function getExtraItem({ db }, extraId) {
 async function recordAnswer(tx, actor, request, extraId, status) {
   const extra = await answerPendingExtra(tx.db, extraId, status, tx.clock.now());
   if (!extra) throw createClosedError();
+
+  // A payer is not at the truck, so their approval says nothing about who is.
+  if (status === "approved" && getPermissions(actor, request).has("authorize_work")) {
+    await authorizeWork(tx, actor, request);
+  }
 
   const details = { extra_id: extra.id, amount_cents: extra.amount_cents };
   await recordEvent(tx, actor, request, EVENT_TYPES[status], details);

@@ -1,5 +1,6 @@
-import { canTake, endingFee, TRANSITIONS } from "@fourways/domain/lifecycle";
-import { NO_SHOW_GRACE } from "@fourways/domain/limits";
+import { ENDINGS, getEndingFee, getEndingRefusal } from "@fourways/domain/endings";
+import { canTake, TRANSITIONS } from "@fourways/domain/lifecycle";
+import { NO_SHOW_GRACE, ON_SITE_WINDOW } from "@fourways/domain/limits";
 import { formatMoney } from "@fourways/domain/money";
 import { MINUTE } from "@fourways/domain/time";
 
@@ -12,24 +13,26 @@ import { conflict } from "#src/platform/errors";
 import { endRequest } from "./end-request.js";
 import { settlePayments } from "./settle-payments.js";
 
-const ENDINGS_BY_REASON = { no_show: ["no_show"], backed_out: ["back_out"] };
-const ENDINGS_WITHOUT_REASON = ["cancel", "call_off"];
-
 /** Ends a request for either party. Repeating the call changes nothing. */
 export async function cancelRequest(context, actor, requestId, form) {
-  const endings = ENDINGS_BY_REASON[form.reason] ?? ENDINGS_WITHOUT_REASON;
-  const { permission } = TRANSITIONS[endings[0]];
+  const { reason = null, note, expected_fee_cents } = form;
+  const actions = Object.keys(ENDINGS).filter((action) => ENDINGS[action].reason === reason);
+  const { permission } = TRANSITIONS[actions[0]];
 
   const unsettled = await transact(context, async (tx) => {
     const request = await lockRequestAs(tx, actor, requestId, permission);
-    if (endings.includes(request.ending)) return [];
+    if (actions.includes(request.ending)) return [];
 
-    const action = endings.find((ending) => canTake(ending, request, tx.clock.now()));
-    if (!action) throw createEndingError(form.reason, request);
+    const now = tx.clock.now();
+    const action = actions.find((candidate) => canTake(candidate, request));
+    if (!action) throw createStatusError(request);
+    const refusal = getEndingRefusal(action, request, now);
+    if (refusal) throw conflict(refusal, describeRefusal(refusal, action, request));
 
-    const feeCents = await getEndingFee(tx, request, action);
-    if (feeCents !== (form.expected_fee_cents ?? feeCents)) throw createFeeChangedError(feeCents);
-    return endRequest(tx, actor, request, action, { feeCents, note: form.note });
+    const quote = request.accepted_quote_id && (await findQuote(tx.db, request.accepted_quote_id));
+    const feeCents = getEndingFee(action, request, quote, now);
+    assertExpectedFee(action, feeCents, expected_fee_cents ?? feeCents);
+    return endRequest(tx, actor, request, action, { feeCents, note });
   });
   await settlePayments(context, unsettled);
 }
@@ -44,21 +47,24 @@ export async function voidBooking(context, actor, requestId) {
   await settlePayments(context, unsettled);
 }
 
-async function getEndingFee({ db }, request, action) {
-  if (!request.accepted_quote_id) return 0;
-  return endingFee(action, await findQuote(db, request.accepted_quote_id));
+function describeRefusal(refusal, action, request) {
+  if (refusal === "not_late_yet") {
+    return `You can report a no-show ${NO_SHOW_GRACE / MINUTE} minutes after the promised arrival.`;
+  }
+  if (request.work_authorized_at) {
+    return "You authorized the work, so the job can't be called off. If something is wrong, report a problem.";
+  }
+  if (action === "no_show" && request.arrival_verified) {
+    return "The provider marked On site from your location. If something is wrong, report a problem.";
+  }
+  return `The provider is marked On site. You can end the job ${ON_SITE_WINDOW / MINUTE} minutes after you answer "Nobody's here", or report a problem.`;
 }
 
-function createEndingError(reason, request) {
-  const isEarly = reason === "no_show" && TRANSITIONS.no_show.from.includes(request.status);
-  if (!isEarly) return createStatusError(request);
-  return conflict(
-    "not_late_yet",
-    `You can report a no-show ${NO_SHOW_GRACE / MINUTE} minutes after the promised arrival.`,
-  );
-}
-
-const createFeeChangedError = (feeCents) =>
-  conflict("fee_changed", `Ending this job now costs ${formatMoney(feeCents)}.`, {
+function assertExpectedFee(action, feeCents, expectedCents) {
+  // A 1.0 client expects the quote's fee for every call-off, and could never accept a waived one.
+  const isWaived = action === "call_off" && feeCents === 0;
+  if (feeCents === expectedCents || isWaived) return;
+  throw conflict("fee_changed", `Ending this job now costs ${formatMoney(feeCents)}.`, {
     fee_cents: feeCents,
   });
+}

@@ -13,6 +13,8 @@ const TITLES_BY_ENDING = {
   cancel: "The driver cancelled",
   call_off: "The driver called off the job",
   no_show: "The driver reported a no-show",
+  truck_gone: "Your provider couldn't find the truck",
+  cannot_repair: "Your provider couldn't do the repair",
   back_out: "Your provider backed out",
   operator_cancel: "Support cancelled the job",
 };
@@ -23,7 +25,10 @@ const TITLES_BY_ENDING = {
  * the sweep settles any that the caller does not.
  */
 export async function endRequest(tx, actor, request, action, { feeCents = 0, note } = {}) {
-  await transitionRequest(tx, actor, request, action, { ending_note: note });
+  await transitionRequest(tx, actor, request, action, {
+    ending_note: note,
+    final_amount_cents: request.provider_id ? feeCents : null,
+  });
   const attempts = await transitionRequestPayments(tx, request, "abandoned");
   if (!request.provider_id) {
     await declineQuotes(tx, request);

@@ -1,6 +1,8 @@
 import {
   acceptSchema,
+  arrivalSchema,
   cancelSchema,
+  etaSchema,
   newExtraSchema,
   stepSchema,
 } from "@fourways/domain/schemas/bookings";
@@ -11,9 +13,11 @@ import { showRequest } from "#src/features/request-views/views";
 
 import { acceptQuote } from "./accept-quote.js";
 import { advanceJob } from "./advance-job.js";
+import { answerArrival } from "./answer-arrival.js";
 import { approveExtra, declineExtra } from "./answer-extra.js";
 import { cancelRequest } from "./cancel-request.js";
 import { proposeExtra } from "./propose-extra.js";
+import { updateEta } from "./update-eta.js";
 
 export const routes = [
   {
@@ -36,14 +40,39 @@ export const routes = [
     body: stepSchema,
     response: requestResponse,
     async handle(context, { actor, params, body }) {
-      await advanceJob(context, actor, params.id, body.status);
+      await advanceJob(context, actor, params.id, body);
+      return showRequest(context, actor, params.id);
+    },
+  },
+  {
+    method: "post",
+    path: "/requests/:id/eta",
+    summary: "Update the expected arrival. The promised one stays",
+    actors: ["provider"],
+    limit: { points: 30, seconds: 60 },
+    body: etaSchema,
+    response: requestResponse,
+    async handle(context, { actor, params, body }) {
+      await updateEta(context, actor, params.id, body.eta_minutes);
+      return showRequest(context, actor, params.id);
+    },
+  },
+  {
+    method: "post",
+    path: "/requests/:id/arrival",
+    summary: "Say whether the provider who marked On site is there. Yes authorizes the work",
+    actors: ["trucker"],
+    body: arrivalSchema,
+    response: requestResponse,
+    async handle(context, { actor, params, body }) {
+      await answerArrival(context, actor, params.id, body.present);
       return showRequest(context, actor, params.id);
     },
   },
   {
     method: "post",
     path: "/requests/:id/cancel",
-    summary: "Cancel, call off, report a no-show or back out",
+    summary: "End a request without completing it",
     actors: ["trucker", "provider"],
     body: cancelSchema,
     response: requestResponse,

@@ -6,6 +6,7 @@ import { deletePhotosOfUploader } from "#src/features/photos/photo-sql";
 import { eraseReceiptParty } from "#src/features/receipts/receipt-sql";
 import { eraseRefundReasons } from "#src/features/refunds/refund-sql";
 import { incrementVersionsOfUser } from "#src/features/requests/request-sql";
+import { erasePositions } from "#src/features/tracking/position-sql";
 
 import {
   anonymizeExtras,
@@ -21,6 +22,7 @@ export async function eraseAccount({ db, clock }, userId) {
   await anonymizeRequests(db, userId);
   await anonymizeQuotes(db, userId);
   await anonymizeExtras(db, userId);
+  await erasePositions(db, userId);
   await eraseComments(db, userId);
   await deletePhotosOfUploader(db, userId);
   await eraseMessages(db, userId);

@@ -10,9 +10,9 @@ const NO_PLACE = "Location removed";
 // A place is rounded to whole degrees, which is some 60 miles.
 export const anonymizeRequests = (db, userId) =>
   db.run(sql`
-    with backed_out as (
+    with ended_by_provider as (
       update service_requests set ending_note = null
-      where provider_id = ${userId} and ending = 'back_out'
+      where provider_id = ${userId} and ending in ('back_out', 'truck_gone', 'cannot_repair')
     )
     update service_requests
     set description = 'The driver has deleted their account.', address = ${NO_PLACE},

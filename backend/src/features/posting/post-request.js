@@ -10,6 +10,7 @@ import { notifyUsers } from "#src/features/notifications/notify-users";
 import { attachPhotos } from "#src/features/photos/attach-photos";
 import { addressOf } from "#src/features/places/address-of";
 import { insertRequest } from "#src/features/requests/request-sql";
+import { findTimeZone } from "#src/features/requests/time-zone";
 import { resolveService } from "#src/features/service-types/resolve-service";
 import { assertNotSuspended } from "#src/platform/actors";
 import { transact } from "#src/platform/context";
@@ -70,6 +71,7 @@ async function completeForm(tx, form) {
     ...(await resolveService(tx, form)),
     address: form.address ?? (await addressOf(tx, form)),
     scheduled_for: scheduled_for && new Date(scheduled_for),
+    time_zone: findTimeZone(form),
     status: "open",
     created_at: now,
     expires_at: expiryOf(form.urgency, now),

@@ -1,11 +1,15 @@
 import { sumOf } from "@fourways/domain/earnings";
+import { formatInZone } from "@fourways/domain/job-time";
 import { STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { describeRate, formatMoney, lineAmount } from "@fourways/domain/money";
 import { formatPhone } from "@fourways/domain/phone";
 
 const STEP_LABELS = { ...STATUS_LABELS, open: "Posted", cancelled: "Called off" };
-const CLOCK = { hour: "numeric", minute: "2-digit", timeZoneName: "short" };
-const DAY = { month: "short", day: "numeric", year: "numeric" };
+const CALLOUT_CAPTIONS = {
+  call_off: "Called off after the provider had left",
+  truck_gone: "The provider arrived, and the truck was gone",
+  cannot_repair: "The provider arrived, and could not do the repair",
+};
 
 const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 const row = (label, value, caption = null) => ({ label, value, caption });
@@ -14,24 +18,24 @@ const section = (title, rows) => ({ title, rows: rows.filter(({ value }) => valu
 const factRows = (facts) => facts.map(({ label, value }) => row(label, value));
 
 /** Every word and figure of a receipt. The screen and the PDF only lay this out. */
-export function describeReceipt(record, timeZone) {
-  const writer = (options) => {
-    const { format } = new Intl.DateTimeFormat("en-US", { ...options, timeZone });
-    return (time) => format(new Date(time)).replace(/\s/g, " ");
-  };
-  const moment = writer({ ...DAY, ...CLOCK });
+export function describeReceipt(record) {
+  const format = (time, style) => formatInZone(time, record.time_zone, style);
+  const moment = (time) => `${format(time, "date")}, ${format(time, "clockWithZone")}`;
   const { provider, trucker, facts, captures, refunds } = record;
   const charged = sumOf(captures, "amount_cents");
   const refunded = sumOf(refunds, "amount_cents");
+  const approvals = [...captures, ...record.waived_extras];
+  const loweredBy = sumOf(approvals, "approved_cents") - charged;
 
   return {
     number: String(record.number),
-    date: writer(DAY)(record.issued_at),
+    date: format(record.issued_at, "date"),
     service: record.service_label,
     business_name: nameOf(provider),
     mark: markOf(record.status, charged, refunded),
     lines: [
-      ...captures.flatMap((capture) => chargeRows(capture, record, moment)),
+      ...approvals.flatMap((approval) => chargeRows(approval, record, moment)),
+      ...(loweredBy > 0 ? [moneyRow("Price lowered", -loweredBy, "By the provider")] : []),
       ...refunds.map((refund) => refundRow(refund, moment)),
     ],
     total: moneyRow(
@@ -85,15 +89,15 @@ function markOf(status, charged, refunded) {
   return { label: "Paid", tone: "success" };
 }
 
-function chargeRows({ kind, amount_cents, description, approved_at }, record, moment) {
+function chargeRows({ kind, approved_cents, description, approved_at }, record, moment) {
   if (kind === "extra") {
-    return moneyRow(description, amount_cents, `Extra, approved ${moment(approved_at)}`);
+    return moneyRow(description, approved_cents, `Extra, approved ${moment(approved_at)}`);
   }
   if (kind === "callout_fee") {
-    return moneyRow("Callout fee", amount_cents, "Called off after the provider had left");
+    return moneyRow("Callout fee", approved_cents, CALLOUT_CAPTIONS[record.ending]);
   }
   if (record.line_items.length === 0)
-    return moneyRow(record.service_label, amount_cents, "As quoted");
+    return moneyRow(record.service_label, approved_cents, "As quoted");
   return record.line_items.map((line) =>
     moneyRow(line.label, lineAmount(line), describeRate(line)),
   );

@@ -31,10 +31,21 @@ export const selectReceiptRecord = (db, requestId) =>
       ${buildRequestViewColumns(sql`r`)}, r.payer_id, r.facts, ${buildTimeline(sql`r`)} as timeline,
       (select line_items from quotes where id = r.accepted_quote_id),
       (
+        select coalesce(json_agg(waived order by approved_at), '[]') from (
+          select 'extra' as kind, amount_cents as approved_cents, description, answered_at as approved_at
+          from extras extra
+          where request_id = r.id and status = 'approved' and not exists (
+            select from payments p
+            where p.request_id = r.id and p.extra_id = extra.id and ${isStateIn(sql`p.state`, "charged")})
+        ) waived
+      ) as waived_extras,
+      (
         select json_agg(capture order by kind, approved_at) from (
           select p.kind, p.amount_cents, p.card_brand, p.card_last4,
+            coalesce(extra.amount_cents, quote.price_cents, p.amount_cents) as approved_cents,
             extra.description, extra.answered_at as approved_at
           from payments p left join extras extra on extra.id = p.extra_id
+            left join quotes quote on quote.id = p.quote_id and p.kind = 'job'
           where p.request_id = r.id and ${isStateIn(sql`p.state`, "collected")}
         ) capture
       ) as captures,

@@ -5,7 +5,9 @@ import { zoneInQuery } from "#src/platform/calendar";
 import { receiptResponse } from "./responses.js";
 import { printReceipt, showReceipt } from "./show-receipt.js";
 
-const query = z.object({ tz: zoneInQuery });
+const query = z.object({
+  tz: zoneInQuery.describe("Accepted from 1.0 clients. Times are in the job's own zone"),
+});
 
 export const routes = [
   {
@@ -16,8 +18,8 @@ export const routes = [
     limit: { points: 60, seconds: 60 },
     query,
     responseType: "application/pdf",
-    async handle(context, { actor, params, query, res }) {
-      const receipt = await showReceipt(context, actor, params.id, query.tz);
+    async handle(context, { actor, params, res }) {
+      const receipt = await showReceipt(context, actor, params.id);
       const pdf = await printReceipt(receipt);
       res.attachment(`fourways-receipt-${receipt.number}.pdf`).send(pdf);
     },
@@ -29,6 +31,6 @@ export const routes = [
     actors: ["trucker", "provider"],
     query,
     response: receiptResponse,
-    handle: (context, { actor, params, query }) => showReceipt(context, actor, params.id, query.tz),
+    handle: (context, { actor, params }) => showReceipt(context, actor, params.id),
   },
 ];

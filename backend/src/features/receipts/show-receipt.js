@@ -18,13 +18,13 @@ const printer = new Piscina({
   idleTimeout: 5 * MINUTE,
 });
 
-export async function showReceipt({ db }, actor, requestId, timeZone) {
+export async function showReceipt({ db }, actor, requestId) {
   const record = await selectReceiptRecord(db, requestId);
   if (!record) throw notFound("request");
   assertPermission(actor, record, "view");
   if (!record.issued_at)
     throw conflict("no_receipt", "There is a receipt once the job is charged.");
-  return describeReceipt(record, timeZone);
+  return describeReceipt(record);
 }
 
 /** Resolves to the bytes of a PDF. */

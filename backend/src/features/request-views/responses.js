@@ -1,3 +1,4 @@
+import { providerPosition } from "@fourways/domain/events";
 import { isEnded, STATUSES, TRANSITIONS } from "@fourways/domain/lifecycle";
 import { urgency } from "@fourways/domain/schemas/requests";
 import * as z from "zod";
@@ -47,7 +48,17 @@ const requestCore = z.strictObject({
   status,
   provider_id: z.guid().nullable(),
   accepted_quote_id: z.guid().nullable(),
+  time_zone: z.string().describe("The IANA zone of the place, in which the job's times are shown"),
   promised_at: time.nullable(),
+  expected_at: time.nullable().describe("The provider's latest estimate, at first the promise"),
+  arrived_at: time.nullable().describe("The time of On site. Null for jobs that ended on 1.0"),
+  arrival_verified: z.boolean(),
+  work_authorized_at: time.nullable(),
+  absence_reported_at: time.nullable().describe("Since when the trucker has said nobody is there"),
+  final_amount_cents: z
+    .int()
+    .nullable()
+    .describe("What the ending charged in place of the approved total"),
   ending: ending.nullable(),
   ended_at: time.nullable(),
   created_at: time,
@@ -83,6 +94,9 @@ export const requestResponse = requestCore
       })
       .nullable(),
     provider: providerSummary.extend({ phone: z.string().nullable() }).nullable(),
+    provider_position: providerPosition
+      .nullable()
+      .describe("The service truck, while it is en route. It changes without the version"),
     photos: z.array(photoResponse),
     quotes: z.array(quoteResponse),
     rating: ratingResponse.or(z.null()),

@@ -9,6 +9,7 @@ import { buildRating } from "#src/features/ratings/rating-sql";
 import { buildDistance, buildLeadDistance, isMatch } from "#src/features/requests/matching-sql";
 import { isActive, isListedFor, isOpen } from "#src/features/requests/predicates-sql";
 import { buildRequestViewColumns, buildTimeline } from "#src/features/requests/request-sql";
+import { buildProviderPosition } from "#src/features/tracking/position-sql";
 import { empty, sql } from "#src/platform/database";
 
 import { buildLeadContext } from "./lead-view.js";
@@ -28,6 +29,7 @@ const detailColumns = sql`
   (select json_build_object('business_name', business_name, 'phone', phone,
       'rating_avg', rating_avg, 'rating_count', rating_count)
     from provider_profiles join users on id = user_id where user_id = r.provider_id) as provider,
+  ${buildProviderPosition(r)} as provider_position,
   ${buildPhotoList(r)} as photos,
   ${buildQuoteList(r)} as quotes,
   ${buildRating(r)} as rating`;

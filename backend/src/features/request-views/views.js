@@ -19,6 +19,7 @@ export async function showRequest({ db, clock }, actor, id) {
   if (!permissions.has("view_all_quotes")) {
     view.quotes = view.quotes.filter((quote) => quote.provider_id === actor.id);
   }
+  if (!permissions.has("view_position")) view.provider_position = null;
 
   if (permissions.has("view")) return Object.assign(view, row.money ?? NO_MONEY);
   if (permissions.has("view_lead")) {

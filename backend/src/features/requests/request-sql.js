@@ -7,17 +7,20 @@ const PLAIN_COLUMNS = [
   ...["id", "version", "trucker_id", "service_type", "service_label", "service_icon", "summary"],
   ...["description", "urgency", "lat", "lng", "address", "town", "status", "provider_id"],
   ...["number", "accepted_quote_id", "ending"],
+  ...["time_zone", "arrival_verified", "final_amount_cents"],
 ];
 const TIME_COLUMNS = [
   ...["scheduled_for", "promised_at", "ended_at"],
   ...["created_at", "updated_at", "expires_at"],
+  ...["arrived_at", "work_authorized_at", "absence_reported_at"],
 ];
 
 /** The columns that every response has, of the row with the given SQL alias. Times are ISO strings. */
 export function buildRequestViewColumns({ text: alias }) {
   const plainColumns = PLAIN_COLUMNS.map((column) => `${alias}.${column}`);
   const timeColumns = TIME_COLUMNS.map((column) => `iso_time(${alias}.${column}) as ${column}`);
-  return raw([...plainColumns, ...timeColumns, "false as location_approximate"].join());
+  const expectedAt = `iso_time(coalesce(${alias}.expected_at, ${alias}.promised_at)) as expected_at`;
+  return raw([...plainColumns, ...timeColumns, expectedAt, "false as location_approximate"].join());
 }
 
 /** The request as operations read it. pg decodes one JSON column faster than twenty plain ones. */
@@ -55,9 +58,10 @@ export const selectOpenRequests = (db, truckerId, now) =>
 
 /** Appends `event` for the request `id` that the relation `source` holds, if it has a row. */
 export const buildEventInsert = (source, event) => sql`
-  insert into request_events (request_id, type, status, actor_kind, actor_id, details, created_at)
+  insert into request_events (request_id, type, status, actor_kind, actor_id, details, position,
+    created_at)
   select id, ${event.type}, ${event.status}, ${event.actor.kind}, ${event.actor.id},
-    ${JSON.stringify(event.details ?? {})}, ${event.created_at}
+    ${JSON.stringify(event.details ?? {})}, ${JSON.stringify(event.position)}, ${event.created_at}
   from ${source}`;
 
 const writeWithEvent = (db, write, event) =>
@@ -70,13 +74,13 @@ export const insertRequest = (db, request, event) =>
     sql`
       insert into service_requests (id, trucker_id, service_type, service_label, service_icon,
         description, urgency, scheduled_for, lat, lng, address, answers, facts, summary, status,
-        providers_notified, body_hash, created_at, updated_at, expires_at)
+        providers_notified, body_hash, created_at, updated_at, expires_at, time_zone)
       values (${request.id}, ${request.trucker_id}, ${request.service_type}, ${request.service_label},
         ${request.service_icon}, ${request.description}, ${request.urgency}, ${request.scheduled_for},
         ${request.lat}, ${request.lng}, ${request.address}, ${JSON.stringify(request.answers)},
         ${JSON.stringify(request.facts)}, ${request.summary}, ${request.status},
         ${request.providers_notified}, ${request.body_hash}, ${request.created_at},
-        ${request.created_at}, ${request.expires_at})
+        ${request.created_at}, ${request.expires_at}, ${request.time_zone})
       on conflict (id) do nothing returning id`,
     event,
   );
@@ -89,7 +93,9 @@ export async function updateRequestState(db, request, event, { wasOpen }) {
       set version = version + 1, status = ${request.status}, updated_at = ${request.updated_at},
         provider_id = ${request.provider_id}, payer_id = ${request.payer_id},
         accepted_quote_id = ${request.accepted_quote_id}, promised_at = ${request.promised_at},
-        ending = ${request.ending}, ending_note = ${request.ending_note}, ended_at = ${request.ended_at}
+        ending = ${request.ending}, ending_note = ${request.ending_note}, ended_at = ${request.ended_at},
+        arrived_at = ${request.arrived_at}, arrival_verified = ${request.arrival_verified},
+        final_amount_cents = ${request.final_amount_cents}
       where id = ${request.id} returning id
     ), event as (${buildEventInsert(sql`request`, event)})
     select ${wasOpen ? buildMatchingProviderIds(request) : sql`'[]'::json`} as provider_ids`);
@@ -103,6 +109,19 @@ export const updateVersion = (db, id) => db.run(buildVersionUpdate(id));
 
 export const insertRequestEvent = (db, id, event) =>
   writeWithEvent(db, buildVersionUpdate(id), event);
+
+export const updateArrival = (db, request, event) =>
+  writeWithEvent(
+    db,
+    sql`
+      update service_requests
+      set version = version + 1, expected_at = ${request.expected_at},
+        arrival_verified = ${request.arrival_verified},
+        work_authorized_at = ${request.work_authorized_at},
+        absence_reported_at = ${request.absence_reported_at}
+      where id = ${request.id} returning id`,
+    event,
+  );
 
 /** For each request whose view names the user, as a party or on a quote. */
 export const incrementVersionsOfUser = (db, userId) =>

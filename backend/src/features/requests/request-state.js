@@ -3,7 +3,12 @@ import { canTake, isEnded, STATUS_LABELS, TRANSITIONS } from "@fourways/domain/l
 import { conflict } from "#src/platform/errors";
 
 import { assertPermission } from "./request-access.js";
-import { insertRequestEvent, updateRequestState, updateVersion } from "./request-sql.js";
+import {
+  insertRequestEvent,
+  updateArrival,
+  updateRequestState,
+  updateVersion,
+} from "./request-sql.js";
 
 // Each write here takes a locked request, and keeps that object equal to its row.
 
@@ -35,20 +40,27 @@ export function publishChange({ events }, request, change) {
   events.publish(getPartyIds(request), { type: "status", request_id, status, version, change });
 }
 
+/** Writes `changes` to the expected arrival or the trucker's answer to On site, as the event `type`. */
+export async function changeArrival(tx, actor, request, type, { details, ...changes }) {
+  Object.assign(request, changes, { version: request.version + 1 });
+  await updateArrival(tx.db, request, { type, actor, details, created_at: tx.clock.now() });
+  publishChange(tx, request, "arrival");
+}
+
 /**
  * The only writer of a request's status. Applies the transition `action` of the lifecycle table,
- * with any column `changes` that belong to it, and records the event.
+ * with any column `changes` that belong to it, and records the event at the actor's `position`.
  */
-export async function transitionRequest(tx, actor, request, action, changes = {}) {
+export async function transitionRequest(tx, actor, request, action, { position, ...changes } = {}) {
   const now = tx.clock.now();
   const { permission, to: status } = TRANSITIONS[action];
   assertPermission(actor, request, permission);
-  if (!canTake(action, request, now)) throw createStatusError(request);
+  if (!canTake(action, request)) throw createStatusError(request);
 
   const wasOpen = request.status === "open";
   Object.assign(request, { updated_at: now, ...changes, status, version: request.version + 1 });
   if (isEnded(status)) Object.assign(request, { ending: action, ended_at: request.updated_at });
-  const event = { type: action, status, actor, created_at: request.updated_at };
+  const event = { type: action, status, actor, position, created_at: request.updated_at };
   const leadProviderIds = await updateRequestState(tx.db, request, event, { wasOpen });
 
   publishChange(tx, request, "status");

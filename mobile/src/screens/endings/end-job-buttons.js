@@ -1,3 +1,4 @@
+import { getEndingRefusal } from "@fourways/domain/endings";
 import { canTake } from "@fourways/domain/lifecycle";
 import { useState } from "react";
 
@@ -14,7 +15,7 @@ const TRUCKER_ENDINGS = ["cancel", "no_show", "call_off"];
 function TruckerEndings({ request }) {
   const [asked, setAsked] = useState(null);
   const now = useNow();
-  const offered = TRUCKER_ENDINGS.filter((action) => canTake(action, request, now));
+  const offered = TRUCKER_ENDINGS.filter((action) => !getEndingRefusal(action, request, now));
 
   return (
     <>

@@ -1,4 +1,5 @@
-import { endingFee, getAcceptedQuote } from "@fourways/domain/lifecycle";
+import { getEndingFee } from "@fourways/domain/endings";
+import { getAcceptedQuote } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 
 import { dotted, formatMoment } from "#src/design/format";
@@ -38,6 +39,6 @@ const WORDS = {
 
 /** What ending `request` by `action` costs, and the words that ask about it. */
 export function endingTerms(action, request) {
-  const feeCents = endingFee(action, getAcceptedQuote(request));
+  const feeCents = getEndingFee(action, request, getAcceptedQuote(request), Date.now());
   return { feeCents, ...WORDS[action](request, feeCents > 0 && formatMoney(feeCents)) };
 }

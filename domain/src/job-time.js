@@ -1,0 +1,45 @@
+// A job's times are written in the time zone of its place, wherever the reader is.
+
+const STYLES = {
+  clock: { hour: "numeric", minute: "2-digit" },
+  clockWithZone: { hour: "numeric", minute: "2-digit", timeZoneName: "short" },
+  weekday: { weekday: "short" },
+  day: { month: "short", day: "numeric" },
+  date: { month: "short", day: "numeric", year: "numeric" },
+};
+
+// Creating a formatter takes about a hundred times as long as using one.
+const formatters = new Map();
+
+/** `time` in `timeZone`, in one of STYLES. */
+export function formatInZone(time, timeZone, style) {
+  const key = `${timeZone} ${style}`;
+  if (!formatters.has(key)) {
+    formatters.set(key, new Intl.DateTimeFormat("en-US", { ...STYLES[style], timeZone }));
+  }
+  // The narrow space that some platforms put before AM and PM is in neither Barlow nor GSM-7.
+  return formatters.get(key).format(new Date(time)).replace(/\s/g, " ");
+}
+
+export const isSameDayInZone = (first, second, timeZone) =>
+  formatInZone(first, timeZone, "date") === formatInZone(second, timeZone, "date");
+
+/** "10:58 PM CST", or "10:58 PM" where a clock in `viewerZone` reads the same. */
+export function formatJobClock(time, timeZone, { viewerZone } = {}) {
+  const clock = formatInZone(time, timeZone, "clock");
+  const isViewersClock = viewerZone && formatInZone(time, viewerZone, "clock") === clock;
+  return isViewersClock ? clock : formatInZone(time, timeZone, "clockWithZone");
+}
+
+/**
+ * As `formatJobClock` on the day of `now`, "Fri 8:00 AM CST" on a later day, and
+ * "Jan 5, 2:41 AM CST" on an earlier one or when `now` is omitted.
+ */
+export function formatJobTime(time, timeZone, { now, viewerZone } = {}) {
+  const clock = formatJobClock(time, timeZone, { viewerZone });
+  if (now && isSameDayInZone(time, now, timeZone)) return clock;
+  if (now && new Date(time) > new Date(now)) {
+    return `${formatInZone(time, timeZone, "weekday")} ${clock}`;
+  }
+  return `${formatInZone(time, timeZone, "day")}, ${clock}`;
+}
