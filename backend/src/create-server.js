@@ -1,7 +1,13 @@
 import { once } from "node:events";
 
 import { authenticate } from "./features/accounts/sessions.js";
-import { sweeps as allSweeps, routes, socketActors, socketEvents } from "./features/index.js";
+import {
+  sweeps as allSweeps,
+  enclosures,
+  routes,
+  socketActors,
+  socketEvents,
+} from "./features/index.js";
 import { openContext } from "./platform/context.js";
 import { drain } from "./platform/drain.js";
 import { createHttpApp } from "./platform/http.js";
@@ -12,7 +18,7 @@ import { startSweeps } from "./platform/sweeps.js";
 
 /** Takes `{ config, log, clock, processor, sms, mail, photoStore }` and starts serving. */
 export async function createServer({ sweeps = allSweeps, ...parts }) {
-  const context = await openContext(parts);
+  const context = await openContext({ enclosures, ...parts });
   const app = createHttpApp(context, { routes, authenticate });
   const server = createHttpServer(app);
   const socket = attachSocket(server, context, { socketActors, socketEvents, authenticate });

@@ -19,11 +19,16 @@ export const chatMessage = z.strictObject({
   created_at: z.iso.datetime(),
 });
 
+/** The `request_id` of a notification about an account. A 1.0 client requires a UUID there. */
+export const NO_REQUEST_ID = "00000000-0000-0000-0000-000000000000";
+const NOTIFICATION_TOPICS = ["payouts", "verification", "suspension"];
+
 export const notification = z.strictObject({
   id: z.guid(),
   user_id: z.guid(),
   type: z.enum(["new_lead", "quote_received", "quote_accepted", "status_changed", "message"]),
-  request_id,
+  request_id: request_id.describe("The nil UUID if there is a topic"),
+  topic: z.enum(NOTIFICATION_TOPICS).nullable().describe("Set if it is about the account"),
   title: z.string(),
   body: z.string(),
   read: z.boolean(),

@@ -40,3 +40,6 @@ export const MAX_EARLY_ARRIVAL = HOUR;
 export const MAX_PROVIDER_ENDING_FEE_CENTS = 25_000;
 export const OVERDUE_AFTER = DAY;
 export const CHAT_STAYS_OPEN = DAY;
+export const MAX_DAILY_REQUESTS = 30;
+/** A trucker's later emergencies of the day notify providers in the app only. */
+export const MAX_DAILY_ALERTED_EMERGENCIES = 5;

@@ -53,6 +53,11 @@ export const routes = [...collectParts("routes"), ...healthRoutes];
 export const socketActors = ["newcomer", "trucker", "provider"];
 export const socketEvents = collectParts("socketEvents");
 export const sweeps = collectParts("sweeps");
+/**
+ * What an alert can carry, as `{ name, build(context, { channel, request_id, enclosure }) }`. At each
+ * try, `build` resolves to `{ link?, attachments? }`, or to null to drop the alert.
+ */
+export const enclosures = collectParts("enclosures");
 export const commands = collectParts("commands");
 /** Functions of a database transaction that load what a new installation starts with. */
 export const referenceData = collectParts("referenceData");

@@ -11,8 +11,6 @@ export class Connection {
   #socket;
   #stream;
   #turn = null;
-  #pings = 0;
-  #receipts = [];
   #isSilent = false;
 
   /** `onFrame(connection, data)` gets one frame at a time, in order, and must not reject. */
@@ -22,7 +20,7 @@ export class Connection {
     this.#socket = socket;
     this.#stream = stream;
     socket.on("message", (data) => this.#takeInTurn(() => onFrame(this, data)));
-    socket.on("pong", (data) => this.#notePong(Number(data)));
+    socket.on("pong", () => (this.#isSilent = false));
     // ws has already closed the socket with the code that names the peer's mistake.
     socket.on("error", () => {});
   }
@@ -44,27 +42,15 @@ export class Connection {
     setImmediate(uncork, this.#stream);
   }
 
-  /** Calls back once the peer has all that was sent so far. Any WebSocket client answers a ping. */
-  whenReceived(callback) {
-    if (!this.#isOpen) return;
-    this.#receipts.push({ ping: ++this.#pings, callback });
-    this.#socket.ping(String(this.#pings));
-  }
-
   /** Drops a peer that has said nothing since the last beat. */
   beat() {
     if (this.#isSilent || this.#isFarBehind) return this.#socket.terminate();
     this.#isSilent = true;
-    this.#socket.ping(String(this.#pings));
+    this.#socket.ping();
   }
 
   close({ code, reason }) {
     this.#socket.close(code, reason);
-  }
-
-  #notePong(answered) {
-    this.#isSilent = false;
-    while (this.#receipts[0]?.ping <= answered) this.#receipts.shift().callback();
   }
 
   // Reading stops while frames wait, so a fast sender fills its own buffers rather than ours.

@@ -1,6 +1,7 @@
 import { canTake, promisedArrival } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { decidePendingQuotes, findQuote } from "#src/features/quotes/quote-sql";
 import { publishQuote } from "#src/features/quotes/quote-state";
@@ -54,7 +55,8 @@ async function assignJob(tx, actor, request, quoteId) {
     type: "quote_accepted",
     title: `You got the job: ${formatMoney(quote.price_cents)}`,
     body: describeJob(request),
-    urgent: true,
+    alert: alertText`You got the job: ${{ cents: quote.price_cents }}.`,
+    alertStatuses: ["assigned"],
   });
   const declinedProviderIds = quotes
     .filter(({ id }) => id !== quoteId)

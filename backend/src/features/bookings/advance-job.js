@@ -1,6 +1,7 @@
 import { isAtPin } from "@fourways/domain/endings";
 import { stepTo } from "@fourways/domain/lifecycle";
 
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { lockRequestAs } from "#src/features/requests/request-access";
 import { transitionRequest } from "#src/features/requests/request-state";
@@ -14,7 +15,9 @@ const NOTIFICATIONS_BY_STEP = {
   arrive: {
     title: "Help has arrived",
     body: "Your provider marked On site. Tell us if they're with you.",
-    urgent: true,
+    alert: alertText`Help has arrived. Tell us if they're with you.`,
+    alertStatuses: ["on_site"],
+    alertKey: "arrival",
   },
 };
 

@@ -1,3 +1,5 @@
+import { cancelAlerts } from "#src/features/notifications/alert-sql";
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { lockRequestAs } from "#src/features/requests/request-access";
 import { changeArrival, createStatusError } from "#src/features/requests/request-state";
@@ -21,6 +23,7 @@ export const answerArrival = (context, actor, requestId, isPresent) =>
 /** Verifies the arrival at a locked job, and withdraws any "Nobody's here". It cannot be undone. */
 export async function authorizeWork(tx, actor, request) {
   if (request.work_authorized_at) return;
+  await cancelAlerts(tx.db, request.id, "arrival");
   await changeArrival(tx, actor, request, "authorize_work", {
     arrival_verified: true,
     work_authorized_at: tx.clock.now(),
@@ -43,12 +46,16 @@ async function reportAbsence(tx, actor, request) {
       "You already authorized the work. If something is wrong, report a problem.",
     );
   }
+  await cancelAlerts(tx.db, request.id, "arrival");
   await changeArrival(tx, actor, request, "report_absence", {
     absence_reported_at: tx.clock.now(),
   });
   await notifyUsers(tx, request, [request.provider_id], {
     title: "The driver says nobody's there",
     body: `${describeJob(request)}. Call them now.`,
-    urgent: true,
+    alert: alertText`The driver says nobody's there. Call them now.`,
+    alertStatuses: ["on_site"],
+    alertKey: "arrival",
+    isImmediate: true,
   });
 }

@@ -2,6 +2,8 @@ import { formatMoney } from "@fourways/domain/money";
 import { getPermissions } from "@fourways/domain/permissions";
 
 import { answerPendingExtra, findExtra } from "#src/features/extras/extra-sql";
+import { cancelAlerts } from "#src/features/notifications/alert-sql";
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { findUndecidedAttempt } from "#src/features/payments/payment-sql";
 import { transitionPayment } from "#src/features/payments/payment-state";
@@ -14,6 +16,7 @@ import { authorizeWork } from "./answer-arrival.js";
 import { placeHold } from "./place-hold.js";
 import { settlePayments } from "./settle-payments.js";
 
+const ALERT_WORDS = { approved: alertText`approved`, declined: alertText`declined` };
 const EVENT_TYPES = { approved: "approve_extra", declined: "decline_extra" };
 
 const createClosedError = () =>
@@ -68,9 +71,11 @@ async function recordAnswer(tx, actor, request, extraId, status) {
   const details = { extra_id: extra.id, amount_cents: extra.amount_cents };
   await recordEvent(tx, actor, request, EVENT_TYPES[status], details);
   publishChange(tx, request, "money");
+  await cancelAlerts(tx.db, request.id, extra.id);
   await notifyUsers(tx, request, [request.provider_id], {
     title: `Extra work ${status}: ${formatMoney(extra.amount_cents)}`,
     body: extra.description,
-    urgent: true,
+    alert: alertText`Extra work ${ALERT_WORDS[status]}: ${{ cents: extra.amount_cents }}.`,
+    alertStatuses: ["on_site"],
   });
 }

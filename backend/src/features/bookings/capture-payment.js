@@ -1,6 +1,7 @@
 import { sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import {
   checkLater,
@@ -65,9 +66,11 @@ const recordCapture = (context, payment, charge) =>
     const isFeePaidLate =
       request.status === "cancelled" && payment.created_at > new Date(request.ended_at);
     if (isJobPaid || isFeePaidLate) {
+      const cents = sumOf(charged, "amount_cents");
       await notifyUsers(tx, request, [request.provider_id], {
-        title: `Paid: ${formatMoney(sumOf(charged, "amount_cents"))}`,
+        title: `Paid: ${formatMoney(cents)}`,
         body: describeJob(request),
+        alert: alertText`Paid: ${{ cents }}.`,
       });
     }
   });
@@ -86,6 +89,7 @@ const recordFailure = (context, payment, charge) =>
     await notifyUsers(tx, request, [payment.payer_id], {
       title: "Your payment didn't go through",
       body: `${amount} is still due. Pick a card and pay again.`,
+      alert: alertText`Your payment of ${{ cents: payment.amount_cents }} didn't go through.`,
     });
     await notifyUsers(tx, request, [request.provider_id], {
       title: "The driver's payment didn't go through",

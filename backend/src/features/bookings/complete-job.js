@@ -2,6 +2,7 @@ import { sumOf } from "@fourways/domain/earnings";
 import { allocateFinalAmount } from "@fourways/domain/endings";
 import { formatMoney } from "@fourways/domain/money";
 
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { findCharged } from "#src/features/payments/payment-sql";
 import { transitionPayment, transitionRequestPayments } from "#src/features/payments/payment-state";
@@ -41,6 +42,7 @@ export async function completeJob(tx, actor, request, action, { finalAmountCents
   await notifyUsers(tx, request, [request.trucker_id], {
     title: "Job complete",
     body: `${request.service_label} came to ${formatMoney(totalCents)}, ${comparison}.`,
+    alert: alertText`Job complete. The charge is ${{ cents: totalCents }}. If something is wrong, report a problem.`,
   });
   return [...capturing, ...voiding, ...abandoned];
 }

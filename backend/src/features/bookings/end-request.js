@@ -1,6 +1,5 @@
-import { formatMoney } from "@fourways/domain/money";
-
 import { updateRequestExtras } from "#src/features/extras/extra-sql";
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { lowerToCalloutFee } from "#src/features/payments/payment-sql";
 import { transitionPayment, transitionRequestPayments } from "#src/features/payments/payment-state";
@@ -10,13 +9,13 @@ import { getPartyIds, transitionRequest } from "#src/features/requests/request-s
 import { describeJob, describeLead } from "./describe-job.js";
 
 const TITLES_BY_ENDING = {
-  cancel: "The driver cancelled",
-  call_off: "The driver called off the job",
-  no_show: "The driver reported a no-show",
-  truck_gone: "Your provider couldn't find the truck",
-  cannot_repair: "Your provider couldn't do the repair",
-  back_out: "Your provider backed out",
-  operator_cancel: "Support cancelled the job",
+  cancel: alertText`The driver cancelled`,
+  call_off: alertText`The driver called off the job`,
+  no_show: alertText`The driver reported a no-show`,
+  truck_gone: alertText`Your provider couldn't find the truck`,
+  cannot_repair: alertText`Your provider couldn't do the repair`,
+  back_out: alertText`Your provider backed out`,
+  operator_cancel: alertText`Support cancelled the job`,
 };
 
 /**
@@ -41,11 +40,15 @@ export async function endRequest(tx, actor, request, action, { feeCents = 0, not
   const holds = await transitionRequestPayments(tx, request, "voiding");
 
   const otherPartyIds = getPartyIds(request).filter((id) => id !== actor.id);
-  const cost = feeCents > 0 ? `The ${formatMoney(feeCents)} callout fee applies.` : "No charge.";
+  const title = TITLES_BY_ENDING[action];
+  const cost =
+    feeCents > 0
+      ? alertText`The ${{ cents: feeCents }} callout fee applies.`
+      : alertText`No charge.`;
   await notifyUsers(tx, request, otherPartyIds, {
-    title: TITLES_BY_ENDING[action],
-    body: `${describeJob(request)}. ${cost}`,
-    urgent: true,
+    title: title.text,
+    body: [note && `“${note}”`, `${describeJob(request)}.`, cost.text].filter(Boolean).join(" "),
+    alert: alertText`${title}. ${cost}`,
   });
   return [...attempts, ...fees, ...holds];
 }

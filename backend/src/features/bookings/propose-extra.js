@@ -4,6 +4,7 @@ import { formatMoney } from "@fourways/domain/money";
 import { MAX_EXTRAS } from "@fourways/domain/schemas/bookings";
 
 import { countExtras, findExistingExtra, insertExtra } from "#src/features/extras/extra-sql";
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { lockRequestAs } from "#src/features/requests/request-access";
 import { publishChange, recordEvent } from "#src/features/requests/request-state";
@@ -34,7 +35,9 @@ async function createExtra(tx, actor, request, work) {
   await notifyUsers(tx, request, [request.trucker_id], {
     title: `Approve ${formatMoney(extra.amount_cents)} of extra work?`,
     body: extra.description,
-    urgent: true,
+    alert: alertText`Approve ${{ cents: extra.amount_cents }} of extra work?`,
+    alertStatuses: ["on_site"],
+    alertKey: extra.id,
   });
   return extra;
 }

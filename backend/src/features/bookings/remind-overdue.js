@@ -2,26 +2,24 @@ import { OVERDUE_AFTER } from "@fourways/domain/limits";
 import { after } from "@fourways/domain/time";
 
 import { notifyUsers } from "#src/features/notifications/notify-users";
-import { drainInBatches } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
+import { sweepRows } from "#src/platform/sweeps";
 
 import { describeJob } from "./describe-job.js";
-import { markOverdueJobsReminded } from "./overdue-sql.js";
-
-const BATCH_SIZE = 50;
+import { markJobReminded, selectOverdueJobs } from "./overdue-sql.js";
 
 /** Reminds both parties, once, of a job that is still running a day after its promised arrival. */
 export const remindOverdueJobs = (context) =>
-  drainInBatches(BATCH_SIZE, (limit) =>
-    transact(context, async (tx) => {
-      const now = tx.clock.now();
-      const overdue = await markOverdueJobsReminded(tx.db, after(now, -OVERDUE_AFTER), now, limit);
-      for (const { request } of overdue) await remindParties(tx, request);
-      return overdue.length;
-    }),
+  sweepRows(
+    context,
+    (page) => selectOverdueJobs(context.db, after(context.clock.now(), -OVERDUE_AFTER), page),
+    ({ id }) => transact(context, (tx) => remindParties(tx, id)),
   );
 
-async function remindParties(tx, request) {
+async function remindParties(tx, id) {
+  const request = await markJobReminded(tx.db, id, tx.clock.now());
+  if (!request) return;
+
   await notifyUsers(tx, request, [request.trucker_id], {
     title: "Is this job still going?",
     body: `${request.service_label}. Your card stays on hold until it is completed or cancelled.`,

@@ -1,12 +1,12 @@
 import { findPaymentsToCheck } from "#src/features/payments/payment-sql";
 import { checkLater } from "#src/features/payments/payment-state";
 import { UNKNOWN } from "#src/features/payments/processor";
-import { drainInBatches } from "#src/platform/batches";
+import { sweepRows } from "#src/platform/sweeps";
 
 import { capturePayment, releaseUncollected } from "./capture-payment.js";
 import { abandonAttempt, voidPayment } from "./void-payment.js";
 
-const BATCH_SIZE = 50;
+const CONCURRENCY = 50;
 
 /** What finishes a payment in each unfinished state. Any of them can safely run twice at once. */
 const NEXT_STEP = {
@@ -33,11 +33,10 @@ export const settlePayments = (context, payments) =>
   );
 
 /** Finishes whatever a crash or a timeout left between the steps. */
-export async function sweepPayments(context) {
-  const startedAt = context.clock.now();
-  await drainInBatches(BATCH_SIZE, async (limit) => {
-    const due = await findPaymentsToCheck(context.db, startedAt, limit);
-    await settlePayments(context, due);
-    return due.length;
-  });
-}
+export const sweepPayments = (context) =>
+  sweepRows(
+    context,
+    (page) => findPaymentsToCheck(context.db, context.clock.now(), page),
+    (payment) => settlePayments(context, [payment]),
+    { concurrency: CONCURRENCY },
+  );

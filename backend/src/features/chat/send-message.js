@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import { chatState, WHY_NO_CHAT } from "@fourways/domain/chat";
+import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
 
+import { alertText } from "#src/features/notifications/alert-text";
 import { deleteChatNotification } from "#src/features/notifications/notification-sql";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { assertChatImage } from "#src/features/photos/assert-chat-image";
@@ -51,6 +53,12 @@ async function addMessage(tx, sender, request, draft) {
     type: "message",
     title: sender_name,
     body: formatPreview(message),
+    alert:
+      recipientId === request.provider_id
+        ? alertText`The driver sent you a message.`
+        : alertText`Your provider sent you a message.`,
+    alertStatuses: RUNNING_STATUSES,
+    alertKey: "message",
   });
   return message;
 }

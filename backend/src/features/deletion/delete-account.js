@@ -5,16 +5,17 @@ import { endRequest } from "#src/features/bookings/end-request";
 import { getUnpayableBalance } from "#src/features/earnings/balance-sql";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
 import { selectOpenRequests } from "#src/features/requests/request-sql";
-import { drainInBatches } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
 import { conflict } from "#src/platform/errors";
 import { closeSockets } from "#src/platform/socket";
+import { sweepRows } from "#src/platform/sweeps";
 
 import {
-  claimUserToErase,
+  claimErasure,
   lockRequestsOfUser,
   markDeleted,
   selectUnfinished,
+  selectUsersToErase,
 } from "./deletion-sql.js";
 import { eraseAccount } from "./erase-account.js";
 
@@ -51,11 +52,11 @@ export const deleteAccount = (context, actor) =>
 
 /** Erases what in-flight requests wrote after an account's deletion, one account per transaction. */
 export const repeatErasures = (context) =>
-  drainInBatches(1, () =>
-    transact(context, async (tx) => {
-      const user = await claimUserToErase(tx.db, tx.clock.now());
-      if (!user) return 0;
-      await eraseAccount(tx, user.id);
-      return 1;
-    }),
+  sweepRows(
+    context,
+    (page) => selectUsersToErase(context.db, context.clock.now(), page),
+    ({ id }) =>
+      transact(context, async (tx) => {
+        if (await claimErasure(tx.db, id, tx.clock.now())) await eraseAccount(tx, id);
+      }),
   );

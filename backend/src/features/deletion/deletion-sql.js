@@ -1,6 +1,7 @@
 import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
 
 import { isOpen, isOpenRequestOf, isParty } from "#src/features/requests/predicates-sql";
+import { selectBatch } from "#src/platform/batches";
 import { sql } from "#src/platform/database";
 
 export const lockRequestsOfUser = (db, userId) =>
@@ -26,10 +27,10 @@ export const markDeleted = (db, userId, now, eraseAgainAt) =>
     with unavailable as (update provider_profiles set available = false where user_id = ${userId})
     update users set deleted_at = ${now}, erase_again_at = ${eraseAgainAt} where id = ${userId}`);
 
-/** Claims one account whose second erasure is due. */
-export const claimUserToErase = (db, now) =>
-  db.first(sql`
-    update users set erase_again_at = null
-    where id = (
-      select id from users where erase_again_at <= ${now} limit 1 for no key update skip locked)
-    returning id`);
+export const selectUsersToErase = (db, now, page) =>
+  selectBatch(db, sql`select id from users where erase_again_at <= ${now}`, page);
+
+/** Resolves to 0 if another server has claimed the erasure. */
+export const claimErasure = (db, userId, now) =>
+  db.run(sql`
+    update users set erase_again_at = null where id = ${userId} and erase_again_at <= ${now}`);

@@ -1,7 +1,7 @@
 import { after, DAY } from "@fourways/domain/time";
 
 import { askProcessor, UNKNOWN } from "#src/features/payments/processor";
-import { forEachRow } from "#src/platform/batches";
+import { sweepRows } from "#src/platform/sweeps";
 
 import { selectPayoutsToRecheck, updatePayoutStatus, updateRecheckTime } from "./payout-sql.js";
 
@@ -14,7 +14,8 @@ export const getNextRecheckTime = (payout, now) =>
 
 /** Fails each paid payout that the bank has returned, so that its entries are paid out again. */
 export const recheckPaidPayouts = (context, dueBy = context.clock.now()) =>
-  forEachRow(
+  sweepRows(
+    context,
     (page) => selectPayoutsToRecheck(context.db, dueBy, page),
     (payout) => recheckPayout(context, payout),
   );

@@ -1,8 +1,8 @@
 import { nextPayoutAfter } from "@fourways/domain/earnings";
 
 import { askProcessor } from "#src/features/payments/processor";
-import { forEachRow } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
+import { sweepRows } from "#src/platform/sweeps";
 
 import { lockBalance } from "./balance-sql.js";
 import { checkReadiness } from "./payout-account.js";
@@ -33,14 +33,16 @@ export async function runPayouts(context) {
 
 /** Takes each payout that is not yet paid or failed as far as the processor will. */
 export const followPayouts = (context) =>
-  forEachRow(
+  sweepRows(
+    context,
     (page) => selectUnsettledPayouts(context.db, page),
     (payout) => advancePayout(context, payout),
   );
 
 async function payAccounts(context, dueBy, takeTurn) {
   const attempts = [];
-  await forEachRow(
+  await sweepRows(
+    context,
     (page) => selectDueAccounts(context.db, dueBy, page),
     async (account) => {
       const attempt = await payAccount(context, account, takeTurn);

@@ -1,41 +1,40 @@
+import { NO_REQUEST_ID } from "@fourways/domain/events";
+
 import { empty, sql } from "#src/platform/database";
+
+import { buildAlertInsert } from "./alert-sql.js";
 
 const COUNT_UP_TO = 1000;
 
-export function insertNotifications(db, { ids, userIds, quoteId, shared, alert }) {
+export function insertNotifications(db, { idsByUser, quoteId, shared, alert }) {
   const insert = sql`
-    insert into notifications (id, user_id, type, request_id, quote_id, title, body, created_at)
-    select unnest(${ids}::uuid[]), unnest(${userIds}::uuid[]), ${shared.type}, ${shared.request_id},
-      ${quoteId}, ${shared.title}, ${shared.body}, ${shared.created_at}`;
+    insert into notifications (id, user_id, type, request_id, topic, quote_id, title, body, created_at)
+    select unnest(${Object.values(idsByUser)}::uuid[]), unnest(${Object.keys(idsByUser)}::uuid[]),
+      ${shared.type}, ${shared.request_id}, ${shared.topic}, ${quoteId}, ${shared.title},
+      ${shared.body}, ${shared.created_at}`;
   if (!alert) return db.run(insert);
 
-  // The statement cannot see its own rows, so any notification that it finds is an earlier one.
   return db.run(sql`
-    with added as (${insert} returning id, user_id, request_id, type)
-    insert into alerts (notification_id, user_id, request_id, is_lead, due_at)
-    select id, user_id, request_id, type = 'new_lead', ${alert.dueAt} from added
-    ${
-      alert.always
-        ? empty
-        : sql`where not exists (
-            select from notifications n
-            where (n.request_id, n.user_id, n.type) = (added.request_id, added.user_id, added.type))`
-    }`);
+    with added as (${insert} returning id, user_id, request_id, type, created_at)
+    ${buildAlertInsert(sql`added`, alert)}`);
 }
 
 export const selectNotifications = (db, userId, { cursor, limit }) =>
   db.all(sql`
-    select n.*, r.service_label, r.service_icon,
+    select n.id, n.user_id, n.type, n.topic, n.title, n.body, n.read, n.created_at,
+      coalesce(r.id, ${NO_REQUEST_ID}) as request_id,
+      coalesce(r.service_label, 'Your account') as service_label,
+      coalesce(r.service_icon, 'bell') as service_icon,
       (select count(*) from (
         select from notifications where user_id = ${userId} and not read limit ${COUNT_UP_TO}
       ) counted) as unread
     from (
-      select id, user_id, type, request_id, title, body, read, created_at from notifications
+      select * from notifications
       where user_id = ${userId}
         ${cursor ? sql`and (created_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
       order by created_at desc, id desc
       limit ${limit}
-    ) n join service_requests r on r.id = n.request_id
+    ) n left join service_requests r on r.id = n.request_id
     order by n.created_at desc, n.id desc`);
 
 export const markRead = (db, userId, ids) =>

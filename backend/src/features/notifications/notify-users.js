@@ -1,35 +1,45 @@
 import { randomUUID } from "node:crypto";
 
-import { after, SECOND } from "@fourways/domain/time";
+import { ALERT_DELAY } from "@fourways/domain/alerts";
+import { after } from "@fourways/domain/time";
 
+import { unwrapAlertText } from "./alert-text.js";
 import { insertNotifications } from "./notification-sql.js";
-
-const ALERT_AFTER = 20 * SECOND;
+import { publishNotifications } from "./push-notification.js";
 
 /**
  * Records a notification about `request` for each of `userIds`, and pushes it after the commit.
- * An `urgent` one also goes out by text or email if no open app takes it. With "first", that holds
- * only for a user's first notification of this type on the request.
+ *
+ *   type, quoteId, title, body
+ *   alert           an `alertText`, which is texted or mailed unless a person reads the notification
+ *   alertStatuses   the alert is dropped once the request has none of these
+ *   alertKey        merges repeats into one alert each MIN_ALERT_INTERVAL; see also `cancelAlerts`
+ *   isImmediate     the alert does not wait for ALERT_DELAY
+ *   isFirstOnly     only the user's first notification of this type on the request has the alert
+ *
+ * Account deletion keeps a title, so only those of "message" and "quote_received" can name a user.
  */
-export async function notifyUsers(
-  { db, clock, events },
-  request,
-  userIds,
-  { type = "status_changed", quoteId, title, body, urgent },
-) {
-  if (userIds.length === 0) return;
-  const shared = {
-    type,
-    request_id: request.id,
-    title,
-    body,
-    created_at: clock.now().toISOString(),
-  };
-  const ids = userIds.map(() => randomUUID());
-  const alert = urgent && { dueAt: after(shared.created_at, ALERT_AFTER), always: urgent === true };
-  await insertNotifications(db, { ids, userIds, quoteId, shared, alert });
+export const notifyUsers = (tx, request, userIds, content) =>
+  recordNotifications(tx, { request_id: request.id }, userIds, content);
 
-  // One event for them all keeps a lead small on its way between servers.
-  const idsByUser = Object.fromEntries(userIds.map((userId, index) => [userId, ids[index]]));
-  events.publish(userIds, { type: "notification", shared, idsByUser, urgent });
+/** As `notifyUsers`, about one of the NOTIFICATION_TOPICS instead of a request. */
+export const notifyAccount = (tx, userId, { topic, ...content }) =>
+  recordNotifications(tx, { topic }, [userId], content);
+
+async function recordNotifications(tx, subject, userIds, content) {
+  if (userIds.length === 0) return;
+  const now = tx.clock.now();
+  const { type = "status_changed", quoteId, title, body } = content;
+  const shared = { ...subject, type, title, body, created_at: now.toISOString() };
+  const idsByUser = Object.fromEntries(userIds.map((userId) => [userId, randomUUID()]));
+  const alert = content.alert && {
+    text: unwrapAlertText(content.alert),
+    statuses: content.alertStatuses,
+    key: content.alertKey,
+    isFirstOnly: content.isFirstOnly,
+    due_at: content.isImmediate ? now : after(now, ALERT_DELAY),
+  };
+
+  await insertNotifications(tx.db, { idsByUser, quoteId, shared, alert });
+  publishNotifications(tx, shared, idsByUser);
 }

@@ -1,23 +1,18 @@
-import { createBatcher } from "#src/platform/batcher";
+import { NO_REQUEST_ID } from "@fourways/domain/events";
 
-import { deleteUntriedAlerts } from "./alert-sql.js";
+/** One event for all recipients keeps a lead small on its way between servers. */
+export const publishNotifications = ({ events }, shared, idsByUser) =>
+  events.publish(Object.keys(idsByUser), { type: "notification", shared, idsByUser });
 
-const takenByServer = new WeakMap();
-
-// Hundreds of apps take one lead within moments of each other.
-function takenAt(context) {
-  const callOffAlerts = (ids) =>
-    deleteUntriedAlerts(context.db, ids).catch((err) =>
-      context.log.warn({ err }, "alerts not called off"),
-    );
-  if (!takenByServer.has(context)) takenByServer.set(context, createBatcher(callOffAlerts));
-  return takenByServer.get(context);
-}
-
-export function pushNotification(context, { connection, event }) {
+export function pushNotification(_context, { connection, event: { shared, idsByUser } }) {
   const user_id = connection.actor.id;
-  const notification = { id: event.idsByUser[user_id], user_id, read: false, ...event.shared };
+  const notification = {
+    id: idsByUser[user_id],
+    user_id,
+    request_id: NO_REQUEST_ID,
+    topic: null,
+    read: false,
+    ...shared,
+  };
   connection.send({ type: "notification", request_id: notification.request_id, notification });
-  // A locked phone can leave its socket open, so only an answer shows that an app took the news.
-  if (event.urgent) connection.whenReceived(() => takenAt(context).add(notification.id));
 }

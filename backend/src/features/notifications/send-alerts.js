@@ -1,65 +1,56 @@
-import { asOf } from "@fourways/domain/lifecycle";
+import { MIN_ALERT_INTERVAL } from "@fourways/domain/alerts";
 import { after, HOUR, MINUTE } from "@fourways/domain/time";
 
-import { drainInBatches } from "#src/platform/batches";
-import { transact } from "#src/platform/context";
-import { openChannels, sendTo } from "#src/platform/messengers";
+import { sweepRows } from "#src/platform/sweeps";
 
-import { countTry, deleteAlerts, lockAlertQueue, lockDueAlerts, markSent } from "./alert-sql.js";
+import { claimDueAlerts, deleteAlert, finishKeyedAlert, recordFailedTry } from "./alert-sql.js";
+import { formatSubject } from "./compose-alert.js";
+import { canDeliver, deliverAlert, DELIVERY_BATCH } from "./deliver-alert.js";
 
-const BATCH_SIZE = 50;
-const MAX_TRIES = 10;
-const RETRY_AFTER = MINUTE;
-// Leads are counted apart, so that a busy night cannot crowd out word of a provider's own job.
-const HOURLY_CAP = 10;
-const ONLY_WHILE_OPEN = ["new_lead", "quote_received"];
+// A try each minute, then each hour for a day.
+const QUICK_TRY_COUNT = 10;
+const MAX_TRY_COUNT = QUICK_TRY_COUNT + 24;
 
-/** Texts or emails each urgent notification that no open app took in time. */
-export const sendAlerts = (context) =>
-  drainInBatches(BATCH_SIZE, async () => {
-    const { due, chosen } = await transact(context, (tx) => claimAlerts(tx, openChannels(context)));
-    await Promise.all(chosen.map((alert) => send(context, alert)));
-    return due.length;
-  });
-
-// The next try is booked before this one is made, so a failure or a crash needs no further write.
-async function claimAlerts({ db, clock, config }, channels) {
-  const now = clock.now();
-  await lockAlertQueue(db);
-  const due = await lockDueAlerts(db, now, BATCH_SIZE);
-  if (due.length === 0) return { due, chosen: [] };
-
-  const wanted = due.filter((alert) => channels.includes(alert.channel) && isStillNews(alert, now));
-  const chosen = withinCap(wanted, HOURLY_CAP * config.rateLimitFactor);
-  await countTry(db, idsOf(chosen), after(now, RETRY_AFTER));
-  await deleteAlerts(db, idsOf(due.filter((alert) => !chosen.includes(alert))));
-  return { due, chosen };
-}
-
-const idsOf = (alerts) => alerts.map(({ id }) => id);
-
-function isStillNews(alert, now) {
-  if (alert.sent || alert.tries >= MAX_TRIES) return false;
-  if (!alert.alerts_enabled || alert.read !== false) return false;
-  return !ONLY_WHILE_OPEN.includes(alert.type) || asOf(alert, now).status === "open";
-}
-
-function withinCap(alerts, cap) {
-  const counts = new Map();
-  return alerts.filter(({ user_id, is_lead, tries, recent }) => {
-    if (tries > 0) return true;
-    const key = `${user_id} ${is_lead}`;
-    counts.set(key, (counts.get(key) ?? recent) + 1);
-    return counts.get(key) <= cap;
-  });
-}
-
-async function send(context, alert) {
-  const text = `Fourways: ${alert.title}\n${alert.body}\nOpen the app for details.`;
-  try {
-    await sendTo(context, alert, { subject: alert.title, text });
-  } catch (err) {
-    return context.log.warn({ err, user_id: alert.user_id }, "alert not sent");
+/** Texts or mails each due alert, apart from those about leads. */
+export function sendAlerts(context) {
+  function claimPage({ limit }) {
+    const now = context.clock.now();
+    return claimDueAlerts(context.db, { now, retryAt: after(now, MINUTE), limit });
   }
-  await markSent(context.db, alert.id, after(context.clock.now(), HOUR));
+  return sweepRows(context, claimPage, (alert) => sendAlert(context, alert), DELIVERY_BATCH);
+}
+
+async function sendAlert(context, alert) {
+  const { db, clock } = context;
+  const isSendable =
+    alert.is_needed && alert.try_count <= MAX_TRY_COUNT && canDeliver(context, alert);
+  const content = isSendable && (await buildContent(context, alert));
+  if (!content) return deleteAlert(db, alert);
+
+  const outcome = await deliverAlert(context, alert.recipient, content);
+  if (outcome === "unconfirmed") return;
+  if (outcome === "failed") return scheduleRetry(context, alert);
+  if (!alert.key) return deleteAlert(db, alert);
+  return finishKeyedAlert(db, alert, after(clock.now(), MIN_ALERT_INTERVAL));
+}
+
+function scheduleRetry({ db, clock }, alert) {
+  const delay = alert.try_count < QUICK_TRY_COUNT ? MINUTE : HOUR;
+  return recordFailedTry(db, alert, after(clock.now(), delay));
+}
+
+/** Resolves to null if the alert's enclosure no longer exists. */
+async function buildContent(context, alert) {
+  const { recipient, request_id, enclosure } = alert;
+  const text = request_id ? `${alert.text} ${formatSubject(alert)}.` : alert.text;
+  if (!enclosure) return { text };
+
+  try {
+    const { build } = context.enclosures.find(({ name }) => name === enclosure.name);
+    const enclosed = await build(context, { channel: recipient.channel, request_id, enclosure });
+    return enclosed && { ...enclosed, text };
+  } catch (error) {
+    await scheduleRetry(context, alert);
+    throw error;
+  }
 }

@@ -1,7 +1,7 @@
 import { after, DAY, MINUTE } from "@fourways/domain/time";
 
-import { drainInBatches } from "#src/platform/batches";
 import { sendTo } from "#src/platform/messengers";
+import { sweepRows } from "#src/platform/sweeps";
 
 import { claimDueAlerts, deleteAlertsBefore, insertAlerts, markAlertSent } from "./alert-sql.js";
 
@@ -17,14 +17,15 @@ const RETENTION_PERIOD = 30 * DAY;
 export const alertOperators = ({ db, clock }, { key, text }) =>
   insertAlerts(db, { key, text }, clock.now());
 
-export const sendOperatorAlerts = (context) =>
-  drainInBatches(BATCH_SIZE, async (limit) => {
+export function sendOperatorAlerts(context) {
+  function claimPage({ limit }) {
     const now = context.clock.now();
     const schedule = { now, retryAt: after(now, RETRY_DELAY), maxAttempts: MAX_ATTEMPTS };
-    const alerts = await claimDueAlerts(context.db, { ...schedule, limit });
-    await Promise.all(alerts.map((alert) => sendAlert(context, alert)));
-    return alerts.length;
-  });
+    return claimDueAlerts(context.db, { ...schedule, limit });
+  }
+  const options = { concurrency: BATCH_SIZE, batchSize: BATCH_SIZE };
+  return sweepRows(context, claimPage, (alert) => sendAlert(context, alert), options);
+}
 
 async function sendAlert(context, alert) {
   const subject = `Fourways console: ${alert.text}`;

@@ -1,3 +1,4 @@
+import { selectBatch } from "#src/platform/batches";
 import { sql } from "#src/platform/database";
 
 import { isStateIn } from "./state-groups.js";
@@ -48,8 +49,7 @@ const unusedRemovedMethods = sql`
 export const findUnusedRemovedMethod = (db, id) =>
   db.first(sql`${unusedRemovedMethods} and id = ${id}`);
 
-export const findUnusedRemovedMethods = (db, limit) =>
-  db.all(sql`${unusedRemovedMethods} order by removed_at desc limit ${limit}`);
+export const findUnusedRemovedMethods = (db, page) => selectBatch(db, unusedRemovedMethods, page);
 
 export const deleteRemovedMethod = (db, id) =>
   db.run(sql`

@@ -1,6 +1,7 @@
 import { MAX_PAYMENT_METHODS } from "@fourways/domain/schemas/payments";
 
 import { invalid, notFound } from "#src/platform/errors";
+import { sweepRows } from "#src/platform/sweeps";
 
 import {
   deleteRemovedMethod,
@@ -12,8 +13,6 @@ import {
   upsertMethod,
 } from "./method-sql.js";
 import { askProcessor, needProcessor, UNKNOWN } from "./processor.js";
-
-const REMOVALS_PER_SWEEP = 50;
 
 export async function startCardEntry(context, user) {
   const { url } = await needProcessor(context, "startCardEntry", { userId: user.id });
@@ -46,10 +45,12 @@ export async function removePaymentMethod(context, user, id) {
   if (unused) await removeFromProcessor(context, unused);
 }
 
-export async function sweepRemovedMethods(context) {
-  const unused = await findUnusedRemovedMethods(context.db, REMOVALS_PER_SWEEP);
-  await Promise.all(unused.map((method) => removeFromProcessor(context, method)));
-}
+export const sweepRemovedMethods = (context) =>
+  sweepRows(
+    context,
+    (page) => findUnusedRemovedMethods(context.db, page),
+    (method) => removeFromProcessor(context, method),
+  );
 
 async function removeFromProcessor(context, method) {
   const answer = await askProcessor(context, "removeMethod", { methodRef: method.method_ref });

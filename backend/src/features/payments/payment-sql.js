@@ -1,6 +1,7 @@
 import { CURRENCY, platformFee } from "@fourways/domain/money";
 
 import { buildVersionUpdate } from "#src/features/requests/request-sql";
+import { selectBatch } from "#src/platform/batches";
 import { sql } from "#src/platform/database";
 
 import { selectedMethodOf } from "./method-sql.js";
@@ -35,9 +36,8 @@ export const buildChargedQuery = (requestId) => sql`
 
 export const findCharged = (db, requestId) => db.all(buildChargedQuery(requestId));
 
-export const findPaymentsToCheck = (db, now, limit) =>
-  db.all(sql`
-    select ${paymentColumns} from payments where check_at <= ${now} order by check_at limit ${limit}`);
+export const findPaymentsToCheck = (db, now, page) =>
+  selectBatch(db, sql`select ${paymentColumns} from payments where check_at <= ${now}`, page);
 
 /** All that decides whether a payer can try to pay for an item, in one round trip. */
 export const selectPayerStanding = (db, payerId, item) =>

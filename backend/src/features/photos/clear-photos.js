@@ -1,21 +1,26 @@
 import { after } from "@fourways/domain/time";
 
-import { drainInBatches } from "#src/platform/batches";
+import { sweepRows } from "#src/platform/sweeps";
 
 import { STAGED_FOR } from "./admit-photo.js";
 import { deleteLooseFiles, selectDueFiles } from "./loose-file-sql.js";
-import { deleteStagedBefore } from "./staging-sql.js";
+import { deleteStagedPhoto, selectStagedBefore } from "./staging-sql.js";
 
-const BATCH_SIZE = 200;
+/** Drops staged photos whose request was never posted, which leaves their files loose. */
+export const dropAbandonedPhotos = (context) =>
+  sweepRows(
+    context,
+    (page) => selectStagedBefore(context.db, after(context.clock.now(), -STAGED_FOR), page),
+    ({ id }) => deleteStagedPhoto(context.db, id),
+  );
 
-/** Drops staged photos that were abandoned, then every file that no photo owns. */
-export const clearPhotos = ({ db, clock, photoStore }) =>
-  drainInBatches(BATCH_SIZE, async (limit) => {
-    const now = clock.now();
-    await deleteStagedBefore(db, after(now, -STAGED_FOR), limit);
-
-    const keys = (await selectDueFiles(db, now, limit)).map((file) => file.storage_key);
-    for (const key of keys) await photoStore.remove(key);
-    await deleteLooseFiles(db, keys);
-    return keys.length;
-  });
+/** Removes every file that no photo owns. */
+export const removeLooseFiles = (context) =>
+  sweepRows(
+    context,
+    (page) => selectDueFiles(context.db, context.clock.now(), page),
+    async ({ id: key }) => {
+      await context.photoStore.remove(key);
+      await deleteLooseFiles(context.db, [key]);
+    },
+  );

@@ -1,9 +1,12 @@
 import { MINUTE } from "@fourways/domain/time";
 
-import { clearPhotos } from "./clear-photos.js";
+import { dropAbandonedPhotos, removeLooseFiles } from "./clear-photos.js";
 import { routes } from "./routes.js";
 
 export const photos = {
   routes,
-  sweeps: [{ name: "clear photos", every: MINUTE, run: clearPhotos }],
+  sweeps: [
+    { name: "drop abandoned photos", every: MINUTE, run: dropAbandonedPhotos },
+    { name: "remove loose files", every: MINUTE, run: removeLooseFiles },
+  ],
 };

@@ -1,12 +1,15 @@
+import { selectBatch } from "#src/platform/batches";
 import { sql } from "#src/platform/database";
 
 export const insertLooseFile = (db, key, removeAfter) =>
   db.run(sql`
     insert into loose_photo_files (storage_key, remove_after) values (${key}, ${removeAfter})`);
 
-export const selectDueFiles = (db, now, limit) =>
-  db.all(
-    sql`select storage_key from loose_photo_files where remove_after <= ${now} limit ${limit}`,
+export const selectDueFiles = (db, now, page) =>
+  selectBatch(
+    db,
+    sql`select storage_key as id from loose_photo_files where remove_after <= ${now}`,
+    page,
   );
 
 export const deleteLooseFiles = (db, keys) =>

@@ -1,3 +1,4 @@
+import { selectBatch } from "#src/platform/batches";
 import { sql } from "#src/platform/database";
 
 export const countStagedPhotos = (db, userId) =>
@@ -17,8 +18,8 @@ export const deleteStagedExcept = (db, { request_id, uploaded_by }, ids) =>
     where request_id = ${request_id} and uploaded_by = ${uploaded_by} and staged
       and id <> all (${ids})`);
 
-export const deleteStagedBefore = (db, time, limit) =>
-  db.run(sql`
-    delete from request_photos where id = any (array(
-      select id from request_photos where staged and created_at <= ${time}
-      limit ${limit} for update skip locked))`);
+export const selectStagedBefore = (db, time, page) =>
+  selectBatch(db, sql`select id from request_photos where staged and created_at <= ${time}`, page);
+
+export const deleteStagedPhoto = (db, id) =>
+  db.run(sql`delete from request_photos where id = ${id} and staged`);

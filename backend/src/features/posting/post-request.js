@@ -1,12 +1,16 @@
 import { randomUUID } from "node:crypto";
 
 import { expiryOf } from "@fourways/domain/lifecycle";
-import { MAX_OPEN_REQUESTS } from "@fourways/domain/limits";
+import {
+  MAX_DAILY_ALERTED_EMERGENCIES,
+  MAX_DAILY_REQUESTS,
+  MAX_OPEN_REQUESTS,
+} from "@fourways/domain/limits";
 import { scheduleProblem } from "@fourways/domain/schemas/requests";
-import { SECOND } from "@fourways/domain/time";
+import { after, DAY, formatMinutes, MINUTE, SECOND } from "@fourways/domain/time";
 
 import { lockUser } from "#src/features/accounts/account-sql";
-import { notifyUsers } from "#src/features/notifications/notify-users";
+import { publishLead } from "#src/features/notifications/publish-lead";
 import { attachPhotos } from "#src/features/photos/attach-photos";
 import { addressOf } from "#src/features/places/address-of";
 import { insertRequest } from "#src/features/requests/request-sql";
@@ -30,26 +34,40 @@ export async function postRequest(context, actor, { id = randomUUID(), ...form }
       findExisting: () => (state.owner_id ? state : null),
       insert(body_hash) {
         assertNotSuspended(actor);
+        assertBelowDailyLimit(tx, state);
         assertBelowOpenRequestLimit(tx, state);
-        return createRequest(tx, actor, { ...form, id, body_hash }, state.provider_ids);
+        return createRequest(tx, actor, { ...form, id, body_hash }, state);
       },
     });
   });
   return id;
 }
 
-async function createRequest(tx, actor, form, providerIds) {
+async function createRequest(tx, actor, form, state) {
   const request = {
     ...(await completeForm(tx, form)),
     trucker_id: actor.id,
-    providers_notified: providerIds.length,
+    town: state.town,
+    providers_notified: state.provider_ids.length,
   };
   const event = { type: "post", status: request.status, actor, created_at: request.created_at };
   if (!(await insertRequest(tx.db, request, event))) return null;
 
   await attachPhotos(tx, request, form.photo_ids);
-  await publishLead(tx, request, providerIds);
+  const hasAlerts =
+    request.urgency === "emergency" &&
+    state.daily_emergency_count < MAX_DAILY_ALERTED_EMERGENCIES * tx.config.rateLimitFactor;
+  await publishLead(tx, request, state.provider_ids, { hasAlerts });
   return request;
+}
+
+function assertBelowDailyLimit({ clock, config }, { daily_count, first_posted_at }) {
+  if (daily_count < MAX_DAILY_REQUESTS * config.rateLimitFactor) return;
+  const delay = after(first_posted_at, DAY) - clock.now();
+  throw tooMany(
+    delay / SECOND,
+    `You've posted ${daily_count} requests in a day. You can post again in ${formatMinutes(Math.ceil(delay / MINUTE))}.`,
+  );
 }
 
 function assertBelowOpenRequestLimit({ clock, config }, { open_count, first_expiry }) {
@@ -76,15 +94,4 @@ async function completeForm(tx, form) {
     created_at: now,
     expires_at: expiryOf(form.urgency, now),
   };
-}
-
-async function publishLead(tx, request, providerIds) {
-  const isEmergency = request.urgency === "emergency";
-  tx.events.publish(providerIds, { type: "lead", request_id: request.id, status: request.status });
-  await notifyUsers(tx, request, providerIds, {
-    type: "new_lead",
-    title: `${isEmergency ? "Emergency" : "New"} lead: ${request.service_label}`,
-    body: request.address,
-    urgent: isEmergency,
-  });
 }

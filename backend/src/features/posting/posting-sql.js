@@ -1,3 +1,5 @@
+import { after, DAY } from "@fourways/domain/time";
+
 import { buildMatchingProviderIds } from "#src/features/requests/matching-sql";
 import { isOpenRequestOf } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
@@ -5,9 +7,14 @@ import { sql } from "#src/platform/database";
 /** What posting `form` depends on, in one statement. `owner_id` is null unless `id` is taken. */
 export const selectPostingState = (db, truckerId, id, form, now) =>
   db.first(sql`
-    select existing.trucker_id as owner_id, existing.body_hash, open_requests.*,
+    select existing.trucker_id as owner_id, existing.body_hash, open_requests.*, last_day.*,
+      town_at(${form.lat}, ${form.lng}) as town,
       ${buildMatchingProviderIds({ ...form, trucker_id: truckerId })} as provider_ids
     from (
       select count(*) as open_count, min(expires_at) as first_expiry
       from service_requests r where ${isOpenRequestOf(sql`r`, truckerId, now)}
-    ) open_requests left join service_requests existing on existing.id = ${id}`);
+    ) open_requests cross join (
+      select count(*) as daily_count, min(created_at) as first_posted_at,
+        count(*) filter (where urgency = 'emergency') as daily_emergency_count
+      from service_requests where trucker_id = ${truckerId} and created_at > ${after(now, -DAY)}
+    ) last_day left join service_requests existing on existing.id = ${id}`);

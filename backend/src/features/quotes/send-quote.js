@@ -5,6 +5,7 @@ import { calloutWithin, formatMoney, lineAmount } from "@fourways/domain/money";
 import { getPermissions } from "@fourways/domain/permissions";
 import { formatMinutes } from "@fourways/domain/time";
 
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { lockMatchingProvider } from "#src/features/requests/matching-sql";
 import { lockRequest } from "#src/features/requests/request-access";
@@ -54,7 +55,10 @@ async function createQuote(tx, actor, request, offer) {
     quoteId: quote.id,
     title: `${quote.provider.business_name} sent a quote`,
     body: `${formatMoney(price_cents)}, arrives in ${formatMinutes(eta_minutes)}`,
-    urgent: "first",
+    alert: alertText`You have a quote: ${{ cents: price_cents }}.`,
+    alertStatuses: ["open"],
+    alertKey: "quote",
+    isFirstOnly: true,
   });
   return quote;
 }

@@ -3,8 +3,8 @@ import { transitionPayment } from "#src/features/payments/payment-state";
 import { askProcessor } from "#src/features/payments/processor";
 import { lockRequest } from "#src/features/requests/request-access";
 import { incrementVersion, publishChange } from "#src/features/requests/request-state";
-import { forEachRow } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
+import { sweepRows } from "#src/platform/sweeps";
 
 import { notifyOfRefund } from "./refund-outcome.js";
 import {
@@ -37,7 +37,8 @@ export async function settleRefund(context, id) {
 }
 
 export const settlePendingRefunds = (context) =>
-  forEachRow(
+  sweepRows(
+    context,
     (page) => selectPendingRefunds(context.db, page),
     ({ id }) => settleRefund(context, id),
   );

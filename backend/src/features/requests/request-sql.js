@@ -1,3 +1,4 @@
+import { selectBatch } from "#src/platform/batches";
 import { raw, sql } from "#src/platform/database";
 
 import { buildMatchingProviderIds } from "./matching-sql.js";
@@ -47,11 +48,16 @@ export const selectRequest = async (db, id) => (await selectRequests(db, sql`whe
 export const selectRequestForUpdate = async (db, id) =>
   (await selectRequests(db, sql`where id = ${id} for no key update`))[0];
 
-export const lockExpiredRequests = (db, now, limit) =>
-  selectRequests(
+export const selectExpiredRequests = (db, now, page) =>
+  selectBatch(db, sql`select id from service_requests r where ${isPastExpiry(sql`r`, now)}`, page);
+
+export async function lockExpiredRequest(db, id, now) {
+  const [request] = await selectRequests(
     db,
-    sql`where ${isPastExpiry(sql`r`, now)} limit ${limit} for no key update skip locked`,
+    sql`where id = ${id} and ${isPastExpiry(sql`r`, now)} for no key update skip locked`,
   );
+  return request;
+}
 
 export const selectOpenRequests = (db, truckerId, now) =>
   selectRequests(db, sql`where ${isOpenRequestOf(sql`r`, truckerId, now)}`);

@@ -1,0 +1,18 @@
+import { sendLeadAlerts } from "@fourways/backend/features/notifications/send-lead-alerts";
+import { startWaves } from "@fourways/backend/features/notifications/start-waves";
+import { ALERT_DELAY } from "@fourways/domain/alerts";
+
+/** Lets `delay` pass, and sends the due alerts as two servers at once. */
+export async function sendAlertsAfter(world, delay = ALERT_DELAY) {
+  world.clock.advance(delay);
+  for (const run of [startWaves, sendLeadAlerts]) {
+    await Promise.all([run(world.context), run(world.context)]);
+  }
+}
+
+export const getTexts = (world, person) =>
+  world.outbox.messages.filter(({ to }) => to === person.phone).map(({ text }) => text);
+
+/** The first sentence of each text, without the sender's name. */
+export const getHeadlines = (world, person) =>
+  getTexts(world, person).map((text) => text.match(/^Fourways: (.*?[.?]) /)[1]);
