@@ -32,12 +32,14 @@ export async function startStack({
     databaseUrl,
     clock,
     pagesUrl: `${siteUrl}/dev/processor`,
+    quirks: process.env.PROCESSOR_QUIRKS,
   });
   const server = await createServer({
     config: {
       database: { url: databaseUrl },
       appSecret: "a secret for development, and for nothing else",
       supportContact: "support@fourways.example",
+      publicUrl: `${siteUrl}/api`,
       host,
       port: apiPort,
       trustProxy: false,

@@ -9,7 +9,6 @@ import { MapView } from "./device/map-view.js";
 import { network } from "./device/network.js";
 import { notifier } from "./device/notifier.js";
 import { storage, tokenStore } from "./device/storage.js";
-import { wallet } from "./device/wallet.js";
 import { handedToken } from "./handed-token.js";
 
 const API_URL = `${window.location.origin}/api`;
@@ -32,7 +31,6 @@ export function startPhone() {
     camera,
     files,
     browser,
-    wallet,
   });
   openSession(ports.session, handedToken);
   return function Phone() {

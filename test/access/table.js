@@ -73,6 +73,8 @@ POST /payments/capture                 paid     401    403      200   404   200 
 GET /payment-methods                   -        401    403      200   200   403    403   403 401
 POST /payment-methods                  -        401    403      201   201   403    403   403 401
 POST /payment-methods/entry            -        401    403      200   200   403    403   403 401
+POST /payment-methods/hosted-entry     -        401    403      200   200   403    403   403 401
+GET /payments/return                   -        200    200      200   200   200    200   200 200
 POST /payment-methods/:id/select       open     401    403      200   404   403    403   403 401
 DELETE /payment-methods/:id            open     401    403      204   404   403    403   403 401
 

@@ -99,6 +99,8 @@ const INPUTS = {
   "POST /payments/capture": naming,
   "POST /payments/void": naming,
   "POST /payment-methods": () => ({ body: { token: TEST_CARDS.mastercard.token } }),
+  "POST /payment-methods/hosted-entry": () => ({ body: { return_to: "app" } }),
+  "GET /payments/return": () => ({ query: { token: "tok_returned" } }),
   "POST /payment-methods/:id/select": (job) => at(job.card),
   "DELETE /payment-methods/:id": (job) => at(job.card),
   "POST /requests/:id/refunds": () => ({ body: withId({ amount_cents: 500, reason: "Late" }) }),

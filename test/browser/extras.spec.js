@@ -74,7 +74,7 @@ test("an extra that one card declines goes on another", async ({ world, openPhon
   world.processor.faults.add("authorize", "decline");
   await phone.tapOn("Approve");
   await phone.sees("Your card was declined.");
-  await phone.tapOn("Use another card");
+  await phone.tapOn("Change card");
   await saveCard(phone, TEST_CARDS.bankCheck);
   await phone.tapOn("Back");
   await phone.tapOn("Approve");

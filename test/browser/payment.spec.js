@@ -149,7 +149,7 @@ test("a withdrawn quote closes, and the wallet pays the next", async ({ world, o
   const job = await quotedJob(world);
   const phone = await openPhone(job.trucker, payPath(job));
   await phone.tapOn("Wallet");
-  await phone.tapOn("Not now");
+  await phone.tapOn("Done");
 
   await job.provider.post(`/quotes/${job.quote.id}/withdraw`);
   await phone.sees("This quote is no longer available");
@@ -157,7 +157,9 @@ test("a withdrawn quote closes, and the wallet pays the next", async ({ world, o
   await phone.tapOn("Back to request");
   await phone.tapOn(/^Accept quote/);
   await phone.tapOn("Wallet");
-  await phone.tapOn("Pay $300.00");
+  await answerBank(phone, "Use test wallet");
+  await phone.sees("on Visa •••• 5556");
+  await phone.tapOn("Confirm and hold $300.00");
 
   await expectBooked(phone, job);
   expect((await reread(job.trucker, job.request)).payment.card.last4).toBe("5556");

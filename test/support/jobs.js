@@ -20,8 +20,8 @@ export async function quotedJob(world, given = {}) {
   return { trucker, provider, request, quote: await sendQuote(provider, request, given.quote) };
 }
 
-export const accept = ({ trucker, request, quote }) =>
-  trucker.post(`/requests/${request.id}/accept`, { quote_id: quote.id });
+export const accept = ({ trucker, request, quote }, choice) =>
+  trucker.post(`/requests/${request.id}/accept`, { quote_id: quote.id, ...choice });
 
 /** As `quotedJob`, with the quote accepted. */
 export async function bookJob(world, given) {
@@ -52,8 +52,8 @@ export const cancel = (person, request, body = {}) =>
   person.post(`/requests/${request.id}/cancel`, body);
 
 /** Retries a capture. From the trucker, it pays again for one that failed. */
-export const collect = (person, request) =>
-  person.post("/payments/capture", { request_id: request.id });
+export const collect = (person, request, choice) =>
+  person.post("/payments/capture", { request_id: request.id, ...choice });
 
 export const proposeExtra = ({ provider, request }, fields) =>
   provider.post(`/requests/${request.id}/extras`, {

@@ -2,10 +2,12 @@ import { pathToFileURL } from "node:url";
 
 import { blaming } from "./settings.js";
 
+// Any one method of a nested list is enough.
 const METHODS = {
   SMS_MODULE: ["send"],
   PROCESSOR_MODULE: [
-    ...["startCardEntry", "saveMethod", "removeMethod"],
+    ["startCardEntry", "startHostedEntry"],
+    ...["saveMethod", "removeMethod"],
     ...["authorize", "capture", "void", "lookup", "refund"],
     ...["startPayoutSetup", "lookupPayoutAccount", "payOut", "lookupPayout"],
   ],
@@ -20,7 +22,10 @@ export async function loadOperatorModule(env, setting) {
     if (typeof create !== "function") throw new Error("its default export is not a function");
 
     const port = await create(env);
-    const missing = METHODS[setting].filter((method) => typeof port?.[method] !== "function");
+    const missing = METHODS[setting]
+      .map((entry) => [entry].flat())
+      .filter((methods) => methods.every((method) => typeof port?.[method] !== "function"))
+      .map((methods) => methods.join(" or "));
     if (missing.length > 0) throw new Error(`it lacks ${missing.join(", ")}`);
     return port;
   });

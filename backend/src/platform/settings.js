@@ -38,6 +38,11 @@ const settings = z
       .transform((typed) => phoneNumber.or(emailAddress).safeParse(typed).data)
       .pipe(z.string("must be a phone number or an email address"))
       .optional(),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: "must be an https:// address" })
+      .regex(/^[^?#]*$/, "must have no ? or #")
+      .transform((url) => url.replace(/\/+$/, ""))
+      .optional(),
     HOST: z.string().default("127.0.0.1"),
     PORT: numberWhere(
       (port) => Number.isInteger(port) && port >= 0 && port <= 65_535,
@@ -75,6 +80,7 @@ export function readConfig(env) {
     sendsTexts: Boolean(read.SMS_MODULE),
     smtp: read.SMTP_URL && { url: read.SMTP_URL, from: read.MAIL_FROM },
     supportContact: read.SUPPORT_CONTACT ?? null,
+    publicUrl: read.PUBLIC_URL,
     host: read.HOST,
     port: read.PORT,
     trustProxy: read.TRUST_PROXY,

@@ -26,7 +26,7 @@ function problemWith({ number, exp_month, exp_year, cvc }) {
   return null;
 }
 
-export function createCards({ db }) {
+export function createCards({ db, pagesUrl }) {
   async function cardBehind(token) {
     const testCard = testCardWith("token", token);
     if (testCard) return summarize(testCard);
@@ -44,6 +44,15 @@ export function createCards({ db }) {
       await db.run(sql`insert into processor.tokens values (${token}, ${summarize(details)})`);
       return { token };
     },
+
+    async startHostedEntry({ returnUrl }) {
+      const id = randomUUID();
+      await db.run(sql`insert into processor.entry_sessions values (${id}, ${returnUrl})`);
+      return { url: `${pagesUrl}/entry/${id}` };
+    },
+
+    findEntrySession: (id) =>
+      db.first(sql`select return_url from processor.entry_sessions where id = ${id}`),
 
     async save({ userId, token }) {
       const card = await cardBehind(token);

@@ -4,7 +4,8 @@ import { after, DAY } from "@fourways/domain/time";
 
 import { DECLINED_CENTS } from "../../test-cards.js";
 
-const HOLD_LASTS = 7 * DAY;
+const HOLD_LIFETIME = 7 * DAY;
+const SHORT_HOLD_LIFETIME = 2 * DAY;
 
 function decide(card, amountCents, isRefused) {
   if (!card || isRefused || amountCents === DECLINED_CENTS) return ["declined", "declined"];
@@ -13,10 +14,11 @@ function decide(card, amountCents, isRefused) {
 }
 
 /** Each call changes the books in one statement, so a killed process leaves them whole. */
-export function createCharges({ db, clock, pagesUrl }, cards) {
+export function createCharges({ db, clock, pagesUrl, quirks }, cards) {
   const isHeld = () => sql`(state = 'authorized' and expires_at > ${clock.now()})`;
   const columns = () => sql`
-    ref, method_ref, amount_cents, captured_cents, refunded_cents, decline_code,
+    ref, method_ref, amount_cents, captured_cents, refunded_cents, chargeback_cents, decline_code,
+    return_url, expires_at,
     case when state <> 'authorized' or ${isHeld()} then state else 'expired' end as state`;
 
   const find = (ref) =>
@@ -27,9 +29,11 @@ export function createCharges({ db, clock, pagesUrl }, cards) {
       ? {
           state: row.state,
           txnId: `txn_${row.ref}`,
+          ...(row.state === "authorized" && { expiresAt: row.expires_at }),
           ...(row.state === "captured" && {
             capturedCents: row.captured_cents,
             refundedCents: row.refunded_cents,
+            chargebackCents: row.chargeback_cents,
           }),
           ...(row.state === "declined" && { declineCode: row.decline_code }),
           ...(row.state === "requires_action" && { actionUrl: `${pagesUrl}/bank/${row.ref}` }),
@@ -41,15 +45,16 @@ export function createCharges({ db, clock, pagesUrl }, cards) {
     asCharge((await db.first(sql`${statement} returning ${columns()}`)) ?? (await find(ref)));
 
   return {
-    async authorize({ ref, amountCents, methodRef }, isRefused) {
+    async authorize({ ref, amountCents, methodRef, returnUrl }, isRefused) {
       const card = await cards.find(methodRef);
       const [state, declineCode] = decide(card, amountCents, isRefused);
+      const lifetime = quirks.has("early_expiry") ? SHORT_HOLD_LIFETIME : HOLD_LIFETIME;
       const charge = await change(
         ref,
         sql`insert into processor.charges
-            (ref, state, decline_code, amount_cents, method_ref, behavior, expires_at)
+            (ref, state, decline_code, amount_cents, method_ref, behavior, expires_at, return_url)
           values (${ref}, ${state}, ${declineCode}, ${amountCents}, ${methodRef}, ${card?.behavior},
-            ${after(clock.now(), HOLD_LASTS)})
+            ${after(clock.now(), lifetime)}, ${returnUrl})
           on conflict do nothing`,
       );
       if (card?.behavior === "lose_response") throw new Error("This test card loses the response.");
@@ -87,6 +92,18 @@ export function createCharges({ db, clock, pagesUrl }, cards) {
 
     lapse: (ref) =>
       db.run(sql`update processor.charges set expires_at = '-infinity' where ref = ${ref}`),
+
+    /** The cardholder's bank takes `cents` back. A lower amount later is a chargeback that was won. */
+    chargeBack: (ref, cents) =>
+      db.run(sql`update processor.charges set chargeback_cents = ${cents} where ref = ${ref}`),
+
+    /** The card network rejects a capture that was reported as done. */
+    failCapture: (ref) =>
+      db.run(sql`
+        with refunds as (update processor.refunds set state = 'failed' where ref = ${ref})
+        update processor.charges
+        set state = 'declined', decline_code = 'declined', captured_cents = 0, refunded_cents = 0
+        where ref = ${ref}`),
 
     find,
     list: () => db.all(sql`select ${columns()} from processor.charges order by position`),

@@ -11,7 +11,15 @@ const STYLE = `
   button { width: 100%; min-height: 52px; margin-top: 10px; border: 1px solid #1d46b8;
     border-radius: 10px; background: #fff; color: #1d46b8; font: inherit; font-weight: 600;
     cursor: pointer }
-  button:first-of-type { background: #1d46b8; color: #fff }`;
+  button:first-of-type { background: #1d46b8; color: #fff }
+  .wallet button { border-color: #000; background: #000 }
+  .divider { margin: 18px 0 6px; text-align: center }
+  .fields { display: grid; grid-template-columns: 1fr 1fr; gap: 10px; margin-bottom: 6px }
+  label { font-size: 14px; font-weight: 600 }
+  label:first-child { grid-column: span 2 }
+  input { box-sizing: border-box; width: 100%; min-height: 48px; padding: 0 12px;
+    border: 1px solid #7c88a3; border-radius: 10px; font: 17px system-ui }
+  [role=alert] { color: #b3122f }`;
 
 const page = (title, content) => `<!doctype html>
 <html lang="en">
@@ -33,3 +41,26 @@ export const questionPage = (title, text, answers) =>
 
 export const closingPage = (title) =>
   page(title, "<p>You can close this and go back to Fourways.</p>");
+
+const CARD_FIELDS = {
+  number: "Card number",
+  exp_month: "Month",
+  exp_year: "Year",
+  cvc: "Security code",
+  postal_code: "ZIP",
+};
+
+const renderField = ([name, label]) =>
+  `<label>${label}<input name="${name}" inputmode="numeric" required></label>`;
+
+export const renderEntryPage = (error) =>
+  page(
+    "Save a way to pay",
+    `<form method="post" class="wallet">${button(["wallet", "Use test wallet"])}</form>
+    <p class="divider">or enter a card</p>
+    ${error ? `<p role="alert">${error}</p>` : ""}
+    <form method="post">
+      <div class="fields">${Object.entries(CARD_FIELDS).map(renderField).join("")}</div>
+      ${button(["card", "Save card"])}
+    </form>`,
+  );

@@ -1,11 +1,33 @@
 import { formatMoney } from "@fourways/domain/money";
 import express from "express";
 
-import { closingPage, questionPage } from "./page.js";
+import { TEST_CARDS } from "../../test-cards.js";
+import { closingPage, questionPage, renderEntryPage } from "./page.js";
 
 /** What a processor serves to people directly: card entry, the bank's check and payout set-up. */
-export function createPages({ cards, charges, payouts }) {
+export function createPages({ pagesUrl, cards, charges, payouts }) {
   const pages = express.Router().use(express.json(), express.urlencoded());
+
+  // A relative redirect keeps the host name under which the preview was opened.
+  const redirect = (res, url) => res.redirect(303, url.replace(new URL(pagesUrl).origin, ""));
+
+  function finishPage(res, returnUrl, title) {
+    if (returnUrl) redirect(res, returnUrl);
+    else res.send(closingPage(title));
+  }
+
+  pages
+    .route("/entry/:id")
+    .get((_req, res) => res.send(renderEntryPage()))
+    .post(async (req, res) => {
+      const session = await cards.findEntrySession(req.params.id);
+      if (!session) return res.status(404).send(closingPage("This page has expired"));
+
+      const card = req.body?.answer === "wallet" ? TEST_CARDS.wallet : req.body;
+      const { token, fields } = await cards.tokenize(card ?? {});
+      if (token) redirect(res, `${session.return_url}?token=${token}`);
+      else res.status(422).send(renderEntryPage(Object.values(fields)[0]));
+    });
 
   pages.use("/cards", (req, res, next) => {
     res.set({ "Access-Control-Allow-Origin": "*", "Access-Control-Allow-Headers": "content-type" });
@@ -29,7 +51,8 @@ export function createPages({ cards, charges, payouts }) {
     .post(async (req, res) => {
       const isApproved = req.body?.answer !== "deny";
       await charges.answerBankCheck(req.params.ref, isApproved);
-      res.send(closingPage(isApproved ? "Payment approved" : "Payment denied"));
+      const charge = await charges.find(req.params.ref);
+      finishPage(res, charge?.return_url, isApproved ? "Payment approved" : "Payment denied");
     });
 
   pages
@@ -39,8 +62,8 @@ export function createPages({ cards, charges, payouts }) {
       res.send(questionPage("Set up payouts", text, { finish: "Finish set-up" }));
     })
     .post(async (req, res) => {
-      await payouts.finishSetup(req.params.accountRef);
-      res.send(closingPage("Payouts are set up"));
+      const account = await payouts.finishSetup(req.params.accountRef);
+      finishPage(res, account?.return_url, "Payouts are set up");
     });
 
   return pages;

@@ -19,6 +19,23 @@ export function createRefunds({ db }) {
           returning state`);
       }),
 
+    lookup: async ({ refundRef }) =>
+      (await db.first(
+        sql`select state from processor.refunds where refund_ref = ${refundRef}`,
+      )) ?? {
+        state: "not_found",
+      },
+
+    /** The cardholder's bank sends a finished refund back. */
+    reverse: (refundRef) =>
+      db.run(sql`
+        with refund as (
+          update processor.refunds set state = 'failed'
+          where refund_ref = ${refundRef} and state = 'refunded' returning ref, amount_cents
+        )
+        update processor.charges charge set refunded_cents = refunded_cents - refund.amount_cents
+        from refund where charge.ref = refund.ref`),
+
     list: () => db.all(sql`select refund_ref, ref, amount_cents, state from processor.refunds`),
   };
 }

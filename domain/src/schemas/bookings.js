@@ -13,11 +13,12 @@ import {
   text,
   wholeNumber,
 } from "./fields.js";
+import { paymentChoiceSchema } from "./payments.js";
 
 const EXTRA_DESCRIPTION_LENGTH = { min: 1, max: NOTE_LENGTH.max };
 export const MAX_EXTRAS = 20;
 
-export const acceptSchema = z.object({ quote_id: id });
+export const acceptSchema = paymentChoiceSchema.extend({ quote_id: id });
 
 const ACCURACY_MESSAGE = "Give the accuracy in meters, from 0 up.";
 const position = z.object({

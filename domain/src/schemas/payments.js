@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { formatMoney } from "../money.js";
 import { id, text } from "./fields.js";
 
 export const MAX_PAYMENT_METHODS = 20;
@@ -15,6 +16,28 @@ export const DECLINE_REASONS = {
   authentication_failed: "Your bank couldn't confirm it was you. Try again, or use another card.",
 };
 
+/** For a payment of several charges that failed with the error `code` after some went through. */
+export const describePartialPayment = ({ chargedCents, dueCents, code }) =>
+  `${formatMoney(chargedCents)} was charged, and ${formatMoney(dueCents)} is still due. ` +
+  (DECLINE_REASONS[code] ?? "Try again to pay it.");
+
+/** The deep link on which a processor's page returns to the app. */
+export const APP_RETURN_URL = "fourways://processor-return";
+
+const returnTarget = z.enum(["app", "web"], "Choose app or web.");
+
+export const hostedEntrySchema = z.object({ return_to: returnTarget });
+
+export const payoutSetupSchema = z.object({
+  return_to: z.literal("app", "Send app, or nothing.").nullish(),
+});
+
+/** How to pay. Without `payment_method_id`, the selected card pays. */
+export const paymentChoiceSchema = z.object({
+  payment_method_id: id.nullish(),
+  return_to: returnTarget.nullish(),
+});
+
 // A wallet's token can run to several kilobytes.
 export const newPaymentMethodSchema = z.object({
   token: text({ min: 1, max: 16_000 }, "Send the token that the card's entry returned."),
@@ -22,4 +45,6 @@ export const newPaymentMethodSchema = z.object({
 
 export const requestPaymentSchema = z.object({ request_id: id });
 
-export const authorizeSchema = requestPaymentSchema.extend({ quote_id: id });
+export const captureSchema = requestPaymentSchema.extend(paymentChoiceSchema.shape);
+
+export const authorizeSchema = captureSchema.extend({ quote_id: id });

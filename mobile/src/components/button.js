@@ -16,10 +16,14 @@ const SIZES = {
   hero: { minHeight: touch.hero, text: "price", icon: 24 },
 };
 
-/** `offline` is for actions that need a connection: the button turns off and says why. */
+/**
+ * `offline` is for actions that need a connection: the button turns off and says why. `caption` is
+ * a second line.
+ */
 export function Button({
   label,
   spokenLabel = label,
+  caption,
   icon,
   variant = "primary",
   size = variant === "link" ? "compact" : "main",
@@ -55,6 +59,11 @@ export function Button({
         >
           {label}
         </Text>
+        {caption && !offline && (
+          <Text variant="caption" weight="semibold" tone={tone} align="center">
+            {caption}
+          </Text>
+        )}
         {offline && (
           <Text variant="caption" tone="amber" align="center">
             {OFFLINE_REASON}

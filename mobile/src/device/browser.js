@@ -1,15 +1,16 @@
-import { openAuthSessionAsync, openBrowserAsync } from "expo-web-browser";
-import { Platform } from "react-native";
+import { APP_RETURN_URL } from "@fourways/domain/schemas/payments";
+import { openAuthSessionAsync } from "expo-web-browser";
 
 import { colors } from "#src/design/tokens";
 
-const OPTIONS = { toolbarColor: colors.page, controlsColor: colors.accent };
+// Unless the session is ephemeral, iOS first asks whether the app may "sign in" to the site.
+const OPTIONS = { toolbarColor: colors.page, preferEphemeralSession: true };
 
-/** The browser port: `open(url)` opens the in-app browser, and resolves when it is closed. */
+/** The browser port, for the processor's own pages. */
 export const browser = {
-  // On Android, `openBrowserAsync` resolves when the tab opens; only an auth session waits.
-  open: (url) =>
-    Platform.OS === "android"
-      ? openAuthSessionAsync(url, null, OPTIONS)
-      : openBrowserAsync(url, OPTIONS),
+  /** Resolves to the URL on which the page returned to the app, or to null if it was closed. */
+  async open(url) {
+    const result = await openAuthSessionAsync(url, APP_RETURN_URL, OPTIONS);
+    return result.type === "success" ? result.url : null;
+  },
 };

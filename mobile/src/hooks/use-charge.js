@@ -1,3 +1,4 @@
+import { findBankCheck, isProcessing } from "@fourways/domain/payment-attempts";
 import { NOT_CHARGED } from "@fourways/domain/schemas/payments";
 import { SECOND } from "@fourways/domain/time";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
@@ -27,30 +28,32 @@ async function withBankChecks(browser, send, lastUrl) {
 }
 
 /**
- * Runs `send`, a call that puts money for `request` on the selected card, through the bank's check
- * if there is one. A call that gets no verdict `isChecking` until the server has settled it. By
- * then the request shows a charge that went through, so `error` is for a caller still unpaid.
+ * `start(card)` runs `send(choice)`, a call that pays for `request` or for its extra `extraId`,
+ * through the bank's check if there is one. A call that gets no verdict `isChecking` until the server
+ * has settled it. By then the request shows a charge that went through, so `error` is for a caller
+ * still unpaid.
  */
-export function useCharge(request, send) {
+export function useCharge(request, send, extraId) {
   const { api, browser } = usePorts();
   const queryClient = useQueryClient();
 
-  const attempt = useRequestMutation(request.id, async () => {
-    const response = await withBankChecks(browser, send);
+  const attempt = useRequestMutation(request.id, async (card) => {
+    const choice = { payment_method_id: card.id, return_to: "app" };
+    const response = await withBankChecks(browser, () => send(choice));
     buzz();
     return response;
   });
 
   const isInDoubt = attempt.isError && leavesDoubt(attempt.error);
   const needsCheck = (isSettled) =>
-    !attempt.isPending && (request.payment_pending || (isInDoubt && !isSettled));
+    !attempt.isPending && (isProcessing(request, extraId) || (isInDoubt && !isSettled));
 
   // Keyed by attempt, so that an answer from before it can never count as its verdict.
   const { data: isSettled } = useQuery({
-    queryKey: queryKeys.paymentCheck(request.id, attempt.submittedAt),
+    queryKey: queryKeys.paymentCheck(extraId ?? request.id, attempt.submittedAt),
     async queryFn({ signal }) {
       const fresh = await api.get(`/requests/${request.id}`, {}, { signal });
-      if (fresh.payment_pending) return false;
+      if (isProcessing(fresh, extraId)) return false;
       storeRequest(queryClient, fresh);
       return true;
     },
@@ -62,9 +65,10 @@ export function useCharge(request, send) {
   const isChecking = needsCheck(isSettled);
   const failure = isInDoubt ? { message: NOT_CHARGED } : attempt.error;
   return {
-    start: () => attempt.mutate(),
+    start: attempt.mutate,
     forget: attempt.reset,
     isChecking,
+    wasInterrupted: attempt.isIdle && Boolean(findBankCheck(request, extraId)),
     isBusy: attempt.isPending || isChecking,
     isSuccess: attempt.isSuccess,
     error: isChecking ? null : failure,

@@ -23,7 +23,10 @@ export function usePayoutSetup() {
   const { api, browser } = usePorts();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async () => browser.open((await api.post("/payouts/setup")).url),
+    async mutationFn() {
+      const { url } = await api.post("/payouts/setup", { return_to: "app" });
+      await browser.open(url);
+    },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.payouts }),
   });
 }

@@ -11,7 +11,7 @@ export function useProposeExtra(request) {
 
 export function useApproveExtra(request, extra) {
   const { api } = usePorts();
-  return useCharge(request, () => api.post(`/extras/${extra.id}/approve`));
+  return useCharge(request, (choice) => api.post(`/extras/${extra.id}/approve`, choice), extra.id);
 }
 
 export function useDeclineExtra(request, extra) {

@@ -15,7 +15,7 @@ export function usePaymentMethods() {
   const isChanging = useIsMutating({ mutationKey: KEY }) > 0;
   const methods = query.data?.items;
   const selected = isChanging ? undefined : methods?.find((method) => method.selected);
-  return { query, methods, selected, isChanging };
+  return { query, methods, selected, isChanging, entryModes: query.data?.entry_modes };
 }
 
 function useMethodChange(mutationFn) {
@@ -43,32 +43,32 @@ export function useRemoveMethod() {
 
 export function useSaveCard() {
   const { api } = usePorts();
-  // A save that got no answer is tried again with its token, since a new one would be a second card.
-  const unanswered = useRef(null);
-
   return useMethodChange(async (card) => {
-    const typed = JSON.stringify(card);
-    const token =
-      unanswered.current?.typed === typed
-        ? unanswered.current.token
-        : await postCard((await api.post("/payment-methods/entry")).url, card);
-    unanswered.current = null;
-
-    return api.post("/payment-methods", { token }).catch((error) => {
-      if (error.status === 0) unanswered.current = { typed, token };
-      throw error;
-    });
+    const { url } = await api.post("/payment-methods/entry");
+    return api.post("/payment-methods", { token: await postCard(url, card) });
   });
 }
 
-/**
- * The optional wallet port: `requestToken({ amountCents, payee })` shows the device's own payment
- * sheet, and resolves to a token like a typed card's, or to null if the person backs out.
- */
-export function useSaveWalletCard() {
-  const { api, wallet } = usePorts();
-  return useMethodChange(async (payment) => {
-    const token = await wallet.requestToken(payment);
-    return token && api.post("/payment-methods", { token });
+/** Resolves to the card that was entered on the processor's page, or to null if none was. */
+export function useHostedEntry() {
+  const { api, browser } = usePorts();
+  // Kept until the server decides, so that a retry does not ask for the card again.
+  const unsavedToken = useRef(null);
+
+  async function requestToken() {
+    const { url } = await api.post("/payment-methods/hosted-entry", { return_to: "app" });
+    const returnUrl = await browser.open(url);
+    return returnUrl && new URL(returnUrl).searchParams.get("token");
+  }
+
+  return useMethodChange(async () => {
+    const token = unsavedToken.current ?? (await requestToken());
+    unsavedToken.current = null;
+    if (!token) return null;
+
+    return api.post("/payment-methods", { token }).catch((error) => {
+      if (error.code !== "invalid") unsavedToken.current = token;
+      throw error;
+    });
   });
 }

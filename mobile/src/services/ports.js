@@ -9,8 +9,8 @@ import { createSession } from "./session.js";
 
 /**
  * Everything that <App> is handed: the ports that talk to our server at `apiUrl`, and those of the
- * `device`, which are tokenStore, storage, network, notifier, location, MapView, camera, files,
- * browser and, where there is one, wallet.
+ * `device`, which are tokenStore, storage, network, notifier, location, MapView, camera, files and
+ * browser.
  */
 export function createPorts(apiUrl, device) {
   const session = createSession(device);

@@ -20,7 +20,7 @@ export const queryKeys = {
   request: (id) => ["request", id],
   receipt: (requestId) => ["receipt", requestId],
   messages: (requestId) => ["messages", requestId],
-  paymentCheck: (requestId, attemptedAt) => ["payment-check", requestId, attemptedAt],
+  paymentCheck: (itemId, attemptedAt) => ["payment-check", itemId, attemptedAt],
 
   earnings: ["earnings"],
   monthEarnings: (month) => ["earnings", "month", month],

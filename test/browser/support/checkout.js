@@ -15,12 +15,11 @@ export async function saveCard(phone, card) {
   await phone.doesNotSee("Card number");
 }
 
-/** Gives the bank's page an `answer`, "Approve" or "Deny", and returns to the app. */
+/** Gives the bank's page an `answer`, "Approve" or "Deny". The page returns to the app by itself. */
 export async function answerBank(phone, answer) {
-  const bank = phone.frameLocator("iframe[title=Browser]");
-  await bank.getByRole("button", { name: answer }).click();
-  await bank.getByText(/^Payment (approved|denied)$/).waitFor();
-  await phone.tapOn("Done");
+  const frame = phone.locator("iframe[title=Browser]");
+  await frame.contentFrame().getByRole("button", { name: answer }).click();
+  await frame.waitFor({ state: "detached" });
 }
 
 /** A route handler: the call reaches the server, and its response never reaches the phone. */

@@ -16,13 +16,15 @@ const createWithdrawnError = () =>
   conflict("quote_closed", "That quote was withdrawn. Pick another.");
 
 /** Holds a quote's price, and assigns the job in the same transaction that records the hold. */
-export const acceptQuote = (context, actor, requestId, quoteId) =>
-  placeHold(context, actor, {
+export function acceptQuote(context, actor, requestId, quoteId, choice) {
+  const purchase = {
     permission: "book",
     item: { kind: "job", request_id: requestId, quote_id: quoteId, extra_id: null },
     getPrice: (tx, request) => getQuotePrice(tx, actor, request, quoteId),
     fulfill: (tx, request) => assignJob(tx, actor, request, quoteId),
-  });
+  };
+  return placeHold(context, actor, purchase, choice);
+}
 
 async function getQuotePrice(tx, actor, request, quoteId) {
   if (request.accepted_quote_id === quoteId && request.status !== "cancelled") return null;

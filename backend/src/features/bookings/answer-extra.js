@@ -23,8 +23,8 @@ const createClosedError = () =>
   conflict("extra_closed", "This extra work no longer needs an answer.");
 
 /** Approval is a hold of its own, which Complete captures along with the quote's. */
-export async function approveExtra(context, actor, extraId) {
-  await placeHold(context, actor, {
+export async function approveExtra(context, actor, extraId, choice) {
+  const purchase = {
     permission: "answer_extra",
     item: await getExtraItem(context, extraId),
     async getPrice(tx) {
@@ -34,7 +34,8 @@ export async function approveExtra(context, actor, extraId) {
       return amount_cents;
     },
     fulfill: (tx, request) => recordAnswer(tx, actor, request, extraId, "approved"),
-  });
+  };
+  await placeHold(context, actor, purchase, choice);
   return findExtra(context.db, extraId);
 }
 

@@ -1,19 +1,22 @@
+import { sumOf } from "@fourways/domain/earnings";
 import { getPermissions } from "@fourways/domain/permissions";
+import { describePartialPayment } from "@fourways/domain/schemas/payments";
 
 import { findCharged, findPayment, findUncollected } from "#src/features/payments/payment-sql";
 import { isCollected, transitionPayment } from "#src/features/payments/payment-state";
 import { declined, notCharged } from "#src/features/payments/errors";
 import { readRequestAs } from "#src/features/requests/request-access";
 import { createStatusError, recordEvent } from "#src/features/requests/request-state";
+import { ApiError } from "#src/platform/errors";
 
 import { placeHold } from "./place-hold.js";
 import { settlePayments } from "./settle-payments.js";
 
 /**
- * Retries a request's captures. If `actor` may pay, it also charges their selected card for each
+ * Retries a request's captures. If `actor` may pay, it also charges the card of `choice` for each
  * one that failed. Resolves to a payment that is still uncollected, or else to the job's own.
  */
-export async function collectPayments(context, actor, requestId) {
+export async function collectPayments(context, actor, requestId, choice) {
   const request = await readRequestAs(context, actor, requestId, "view");
   const charged = await findCharged(context.db, request.id);
   if (charged.length === 0) throw createStatusError(request);
@@ -23,16 +26,34 @@ export async function collectPayments(context, actor, requestId) {
 
   if (getPermissions(actor, request).has("pay")) {
     const failed = charged.filter(({ state }) => state === "uncollected");
-    for (const payment of failed) await payAgain(context, actor, payment);
+    await payEachAgain(context, actor, failed, choice);
   }
 
   const payments = await findCharged(context.db, request.id);
   return payments.find((payment) => !isCollected(payment)) ?? payments[0];
 }
 
-async function payAgain(context, actor, { kind, request_id, quote_id, extra_id }) {
+async function payEachAgain(context, actor, failed, choice) {
+  for (const [index, payment] of failed.entries()) {
+    try {
+      await payAgain(context, actor, payment, choice);
+    } catch (error) {
+      if (index === 0 || !(error instanceof ApiError)) throw error;
+      throw createPartialError(error, failed.slice(0, index), failed.slice(index));
+    }
+  }
+}
+
+function createPartialError({ status, code, details }, paid, unpaid) {
+  const chargedCents = sumOf(paid, "amount_cents");
+  const dueCents = sumOf(unpaid, "amount_cents");
+  const message = describePartialPayment({ chargedCents, dueCents, code });
+  return new ApiError(status, code, message, { ...details, charged_cents: chargedCents });
+}
+
+async function payAgain(context, actor, { kind, request_id, quote_id, extra_id }, choice) {
   const item = { kind, request_id, quote_id, extra_id };
-  const replacement = await placeHold(context, actor, {
+  const purchase = {
     permission: "pay",
     item,
     async getPrice(tx) {
@@ -47,7 +68,8 @@ async function payAgain(context, actor, { kind, request_id, quote_id, extra_id }
       await transitionPayment(tx, await findUncollected(tx.db, item), "replaced");
       return transitionPayment(tx, hold, "capturing");
     },
-  });
+  };
+  const replacement = await placeHold(context, actor, purchase, choice);
   if (!replacement) return;
 
   await settlePayments(context, [replacement]);

@@ -1,4 +1,8 @@
-import { authorizeSchema, requestPaymentSchema } from "@fourways/domain/schemas/payments";
+import {
+  authorizeSchema,
+  captureSchema,
+  requestPaymentSchema,
+} from "@fourways/domain/schemas/payments";
 
 import { paymentOutcomeResponse } from "#src/features/payments/responses";
 import { showRequest } from "#src/features/request-views/views";
@@ -19,7 +23,7 @@ export const gatewayRoutes = [
     body: authorizeSchema,
     response: paymentOutcomeResponse,
     async handle(context, { actor, body }) {
-      await acceptQuote(context, actor, body.request_id, body.quote_id);
+      await acceptQuote(context, actor, body.request_id, body.quote_id, body);
       return outcomeOf((await showRequest(context, actor, body.request_id)).payment);
     },
   },
@@ -28,10 +32,10 @@ export const gatewayRoutes = [
     path: "/payments/capture",
     summary: "Retry a capture. From the trucker, pay again for one that failed",
     actors: ["trucker", "provider"],
-    body: requestPaymentSchema,
+    body: captureSchema,
     response: paymentOutcomeResponse,
     handle: async (context, { actor, body }) =>
-      outcomeOf(await collectPayments(context, actor, body.request_id)),
+      outcomeOf(await collectPayments(context, actor, body.request_id, body)),
   },
   {
     method: "post",

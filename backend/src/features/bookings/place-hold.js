@@ -9,6 +9,7 @@ import {
 import { findPayment, selectPayerStanding } from "#src/features/payments/payment-sql";
 import { startPayment, transitionPayment } from "#src/features/payments/payment-state";
 import { askAboutCharge } from "#src/features/payments/processor";
+import { getReturnUrl } from "#src/features/payments/return-urls";
 import { lockRequest, lockRequestAs } from "#src/features/requests/request-access";
 import { incrementVersion } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
@@ -23,7 +24,7 @@ const PAYMENT_STATE_BY_CHARGE_STATE = {
 };
 
 /**
- * Holds the price of a purchase on the actor's selected card, in three steps: commit the attempt,
+ * Holds the price of a purchase on one of the actor's cards, in three steps: commit the attempt,
  * call the processor with no transaction open, and commit its response. A purchase is
  *
  *   permission                  what the actor needs on the request
@@ -31,13 +32,17 @@ const PAYMENT_STATE_BY_CHARGE_STATE = {
  *   getPrice(tx, request)       its cents, or null if it is paid for; throws if it is unavailable
  *   fulfill(tx, request, hold)  applies what the hold pays for; throws if it is unavailable
  *
+ * `choice` is the caller's `{ payment_method_id, return_to }`.
  * Resolves to the result of `fulfill`, or to nothing if the purchase was already made.
  */
-export async function placeHold(context, actor, purchase) {
-  const { attempt, isShared } = await transact(context, (tx) => openAttempt(tx, actor, purchase));
+export async function placeHold(context, actor, purchase, choice) {
+  const returnUrl = getReturnUrl(context.config, choice.return_to);
+  const { attempt, isShared } = await transact(context, (tx) =>
+    openAttempt(tx, actor, purchase, choice.payment_method_id),
+  );
   if (!attempt) return;
 
-  const charge = await requestHold(context, attempt);
+  const charge = await requestHold(context, attempt, returnUrl && { returnUrl });
   // The call that began the attempt may yet get its response, so this one must not abandon it.
   if (isShared && !PAYMENT_STATE_BY_CHARGE_STATE[charge.state]) throw paymentInProgress();
 
@@ -51,9 +56,14 @@ export async function placeHold(context, actor, purchase) {
   return result;
 }
 
-async function openAttempt(tx, actor, { permission, item, getPrice }) {
+async function openAttempt(tx, actor, { permission, item, getPrice }, methodId) {
   const request = await lockRequestAs(tx, actor, item.request_id, permission);
-  const { card, earlier, unpaid_request_id } = await selectPayerStanding(tx.db, actor.id, item);
+  const { card, earlier, unpaid_request_id } = await selectPayerStanding(
+    tx.db,
+    actor.id,
+    item,
+    methodId,
+  );
   const isLive = earlier && !hasPassed(earlier.check_at, tx.clock.now());
   const isInFlight = isLive && earlier.state === "authorizing";
 
@@ -68,19 +78,20 @@ async function openAttempt(tx, actor, { permission, item, getPrice }) {
   if (amount_cents === null) return {};
   if (isInFlight) throw paymentInProgress();
   if (unpaid_request_id && request.status === "open") throw balanceDue(unpaid_request_id);
-  if (!card) throw noPaymentMethod();
+  if (!card) throw noPaymentMethod(methodId);
 
   if (earlier) await transitionPayment(tx, earlier, "abandoned");
   return { attempt: await startPayment(tx, { ...item, payer_id: actor.id, amount_cents }, card) };
 }
 
-function requestHold(context, attempt) {
+function requestHold(context, attempt, options) {
   const isBackFromBank = attempt.action_url !== null;
   if (isBackFromBank) return askAboutCharge(context, "lookup", attempt);
   return askAboutCharge(context, "authorize", attempt, {
     amountCents: attempt.amount_cents,
     currency: attempt.currency,
     methodRef: attempt.method_ref,
+    ...options,
   });
 }
 

@@ -6,6 +6,7 @@ import {
   newExtraSchema,
   stepSchema,
 } from "@fourways/domain/schemas/bookings";
+import { paymentChoiceSchema } from "@fourways/domain/schemas/payments";
 
 import { extraResponse } from "#src/features/extras/responses";
 import { requestResponse } from "#src/features/request-views/responses";
@@ -23,12 +24,12 @@ export const routes = [
   {
     method: "post",
     path: "/requests/:id/accept",
-    summary: "Hold a quote's price on the selected card, and assign the job",
+    summary: "Hold a quote's price on a card, and assign the job",
     actors: ["trucker"],
     body: acceptSchema,
     response: requestResponse,
     async handle(context, { actor, params, body }) {
-      await acceptQuote(context, actor, params.id, body.quote_id);
+      await acceptQuote(context, actor, params.id, body.quote_id, body);
       return showRequest(context, actor, params.id);
     },
   },
@@ -94,10 +95,11 @@ export const routes = [
   {
     method: "post",
     path: "/extras/:id/approve",
-    summary: "Approve extra work, and hold its price on the selected card",
+    summary: "Approve extra work, and hold its price on a card",
     actors: ["trucker"],
+    body: paymentChoiceSchema,
     response: extraResponse,
-    handle: (context, { actor, params }) => approveExtra(context, actor, params.id),
+    handle: (context, { actor, params, body }) => approveExtra(context, actor, params.id, body),
   },
   {
     method: "post",

@@ -1,6 +1,7 @@
 import { nextPayoutAfter } from "@fourways/domain/earnings";
 
 import { askProcessor, needProcessor } from "#src/features/payments/processor";
+import { getReturnUrl } from "#src/features/payments/return-urls";
 import { toPage } from "#src/platform/paging";
 
 import {
@@ -11,9 +12,11 @@ import {
 } from "./payout-sql.js";
 
 /** Resolves to the processor's page that takes the provider's bank details. */
-export async function startPayoutSetup(context, provider) {
+export async function startPayoutSetup(context, provider, returnTo) {
+  const returnUrl = getReturnUrl(context.config, returnTo);
   const { accountRef, url } = await needProcessor(context, "startPayoutSetup", {
     userId: provider.id,
+    ...(returnUrl && { returnUrl }),
   });
   await updateAccountRef(context.db, provider.id, accountRef, nextPayoutAfter(context.clock.now()));
   return { url };

@@ -1,3 +1,4 @@
+import { payoutSetupSchema } from "@fourways/domain/schemas/payments";
 import * as z from "zod";
 
 import { monthInQuery, yearInQuery, zoneInQuery } from "#src/platform/calendar";
@@ -46,7 +47,8 @@ export const routes = [
     path: "/payouts/setup",
     summary: "The processor's page where the provider gives or changes their bank details",
     actors: ["provider"],
+    body: payoutSetupSchema,
     response: z.strictObject({ url: z.url() }),
-    handle: (context, { actor }) => startPayoutSetup(context, actor),
+    handle: (context, { actor, body }) => startPayoutSetup(context, actor, body.return_to),
   },
 ];

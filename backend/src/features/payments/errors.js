@@ -2,7 +2,11 @@ import { DECLINE_REASONS, NOT_CHARGED } from "@fourways/domain/schemas/payments"
 
 import { conflict, paymentRefused, processorTimeout } from "#src/platform/errors";
 
-export const noPaymentMethod = () => paymentRefused("no_payment_method", "Add a card to pay with.");
+export const noPaymentMethod = (methodId) =>
+  paymentRefused(
+    "no_payment_method",
+    methodId ? "That card is no longer saved. Pick another." : "Add a card to pay with.",
+  );
 
 export const balanceDue = (requestId) =>
   paymentRefused("balance_due", "An earlier job is still unpaid. Pay for it first.", {

@@ -5,9 +5,11 @@ import { isStateIn } from "./state-groups.js";
 
 const savedBy = (userId) => sql`user_id = ${userId} and removed_at is null`;
 
-export const selectedMethodOf = (userId) => sql`(
+/** The user's card `methodId` or, without one, their selected card. */
+export const buildChosenMethod = (userId, methodId) => sql`(
   select json_build_object('method_ref', method_ref, 'brand', brand, 'last4', last4)
-  from payment_methods where ${savedBy(userId)} order by choice desc limit 1
+  from payment_methods where ${savedBy(userId)} and id = coalesce(${methodId}, id)
+  order by choice desc limit 1
 )`;
 
 export const selectMethods = (db, userId) =>
@@ -25,6 +27,16 @@ export const upsertMethod = (db, userId, card, now) =>
     set exp_month = excluded.exp_month, exp_year = excluded.exp_year,
       choice = default, removed_at = null
     returning id, brand, last4, exp_month, exp_year, true as selected`);
+
+/** A card that is entered again replaces its earlier entries, whose ZIP or code may be wrong. */
+export const markDuplicatesRemoved = (db, methodId, now) =>
+  db.run(sql`
+    update payment_methods earlier set removed_at = ${now}
+    from payment_methods latest
+    where latest.id = ${methodId} and earlier.user_id = latest.user_id
+      and earlier.removed_at is null and earlier.choice < latest.choice
+      and (earlier.brand, earlier.last4, earlier.exp_month, earlier.exp_year)
+        = (latest.brand, latest.last4, latest.exp_month, latest.exp_year)`);
 
 export const markMethodSelected = (db, userId, id) =>
   db.first(sql`

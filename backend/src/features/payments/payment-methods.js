@@ -1,22 +1,38 @@
 import { MAX_PAYMENT_METHODS } from "@fourways/domain/schemas/payments";
 
-import { invalid, notFound } from "#src/platform/errors";
+import { conflict, invalid, notFound } from "#src/platform/errors";
 import { sweepRows } from "#src/platform/sweeps";
 
 import {
   deleteRemovedMethod,
   findUnusedRemovedMethod,
   findUnusedRemovedMethods,
+  markDuplicatesRemoved,
   markMethodRemoved,
   markMethodSelected,
   selectMethods,
   upsertMethod,
 } from "./method-sql.js";
 import { askProcessor, needProcessor, UNKNOWN } from "./processor.js";
+import { getReturnUrl } from "./return-urls.js";
 
-export async function startCardEntry(context, user) {
-  const { url } = await needProcessor(context, "startCardEntry", { userId: user.id });
-  return { url };
+const METHODS_BY_ENTRY_MODE = { form: "startCardEntry", hosted: "startHostedEntry" };
+export const ENTRY_MODES = Object.keys(METHODS_BY_ENTRY_MODE);
+
+export const listPaymentMethods = async ({ db, processor }, user) => ({
+  items: await selectMethods(db, user.id),
+  next: null,
+  entry_modes: ENTRY_MODES.filter((mode) => processor[METHODS_BY_ENTRY_MODE[mode]]),
+});
+
+/** Resolves to `{ url }`: where the `form` mode posts a card, or the page that `hosted` opens. */
+export async function startCardEntry(context, user, mode, returnTo) {
+  const method = METHODS_BY_ENTRY_MODE[mode];
+  if (!context.processor[method]) {
+    throw conflict("entry_mode_unavailable", "Cards can't be added this way. Update the app.");
+  }
+  const returnUrl = getReturnUrl(context.config, returnTo);
+  return needProcessor(context, method, { userId: user.id, ...(returnUrl && { returnUrl }) });
 }
 
 export async function savePaymentMethod(context, user, token) {
@@ -28,7 +44,9 @@ export async function savePaymentMethod(context, user, token) {
 
   const card = await needProcessor(context, "saveMethod", { userId: user.id, token });
   if (!card) throw invalid({ token: "That card couldn't be saved. Enter it again." });
-  return upsertMethod(db, user.id, card, clock.now());
+  const method = await upsertMethod(db, user.id, card, clock.now());
+  await markDuplicatesRemoved(db, method.id, clock.now());
+  return method;
 }
 
 export async function selectPaymentMethod({ db }, user, id) {

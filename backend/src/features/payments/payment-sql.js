@@ -4,7 +4,7 @@ import { buildVersionUpdate } from "#src/features/requests/request-sql";
 import { selectBatch } from "#src/platform/batches";
 import { sql } from "#src/platform/database";
 
-import { selectedMethodOf } from "./method-sql.js";
+import { buildChosenMethod } from "./method-sql.js";
 import { isStateIn } from "./state-groups.js";
 
 export const paymentColumns = sql`
@@ -40,9 +40,9 @@ export const findPaymentsToCheck = (db, now, page) =>
   selectBatch(db, sql`select ${paymentColumns} from payments where check_at <= ${now}`, page);
 
 /** All that decides whether a payer can try to pay for an item, in one round trip. */
-export const selectPayerStanding = (db, payerId, item) =>
+export const selectPayerStanding = (db, payerId, item, methodId) =>
   db.first(sql`
-    select ${selectedMethodOf(payerId)} as card,
+    select ${buildChosenMethod(payerId, methodId)} as card,
       (select to_json(attempt) from (${undecidedAttemptFor(item)}) attempt) as earlier,
       (select request_id from payments where payer_id = ${payerId} and state = 'uncollected'
         limit 1) as unpaid_request_id`);

@@ -3,54 +3,40 @@ import pTimeout from "p-timeout";
 
 import { processorTimeout } from "#src/platform/errors";
 
-/*
- * The PaymentProcessor port, which the operator supplies. Every method is async, and repeating a
- * call has no second effect. `ref` is our id for a hold or a payout, committed before the call.
- *
- *   startCardEntry({ userId })                        { url }
- *   saveMethod({ userId, token })                     { methodRef, brand, last4, expMonth, expYear } or null
- *   removeMethod({ methodRef })
- *   authorize({ ref, amountCents, currency, methodRef })   Charge
- *   capture({ ref, txnId, amountCents })              Charge; releases the rest of the hold
- *   void({ ref, txnId }), lookup({ ref, txnId })      Charge
- *   refund({ ref, txnId, refundRef, amountCents })    { state: refunded | pending | failed }
- *   startPayoutSetup({ userId })                      { accountRef, url }
- *   lookupPayoutAccount({ accountRef })               { ready }
- *   payOut({ ref, accountRef, amountCents }), lookupPayout({ ref })
- *                                                     { state: in_transit | paid | failed | not_found }
- *
- * A Charge is { state, txnId?, capturedCents?, refundedCents?, declineCode?, actionUrl? }. Its state
- * is one of authorized, captured, voided, expired, declined, requires_action, pending and not_found.
- */
+import { PROCESSOR_RESPONSES } from "./processor-responses.js";
 
-const PATIENCE = 10 * SECOND;
+const CALL_TIMEOUT = 10 * SECOND;
 
 /** The call may or may not have taken effect. This never means declined. */
 export const UNKNOWN = Object.freeze({ state: "unknown" });
 
-/** Calls the processor. A throw, or ten seconds of silence, resolves to `UNKNOWN`. */
+/**
+ * Calls the operator's processor module. A throw, a timeout or a malformed response resolves to
+ * `UNKNOWN`. `args.ref` is our id for a hold or a payout, committed before any call that moves money.
+ */
 export async function askProcessor({ processor, log }, method, args) {
   try {
-    return await pTimeout(Promise.resolve(processor[method](args)), { milliseconds: PATIENCE });
+    const call = Promise.resolve(processor[method](args));
+    return PROCESSOR_RESPONSES[method].parse(await pTimeout(call, { milliseconds: CALL_TIMEOUT }));
   } catch (err) {
-    log.warn({ err, method, ref: args.ref }, "the processor did not answer");
+    log.warn({ err, method, ref: args.ref }, "no valid response from the processor");
     return UNKNOWN;
   }
 }
 
-/** As `askProcessor`, for a call that moves no money: no answer is simply a 504. */
+/** As `askProcessor`, for a call that moves no money: `UNKNOWN` is a 504. */
 export async function needProcessor(context, method, args) {
-  const answer = await askProcessor(context, method, args);
-  if (answer === UNKNOWN) throw processorTimeout("The payment service isn't answering. Try again.");
-  return answer;
+  const response = await askProcessor(context, method, args);
+  if (response === UNKNOWN) {
+    throw processorTimeout("The payment service isn't answering. Try again.");
+  }
+  return response;
 }
 
-/** Has the processor authorize, capture, void or look up a payment: a Charge, or `UNKNOWN`. */
-export async function askAboutCharge(context, method, payment, args) {
+/** Has the processor authorize, capture, void or look up a payment: a charge, or `UNKNOWN`. */
+export function askAboutCharge(context, method, payment, args) {
   const { id: ref, processor_txn_id: txnId } = payment;
-  return (
-    (await askProcessor(context, method, { ref, ...(txnId && { txnId }), ...args })) ?? UNKNOWN
-  );
+  return askProcessor(context, method, { ref, ...(txnId && { txnId }), ...args });
 }
 
 /** Whether the charge holds no money, and never will. `not_found` does not prove that. */

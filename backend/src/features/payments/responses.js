@@ -23,3 +23,14 @@ export const paymentResponse = paymentOutcomeResponse
     updated_at: z.iso.datetime(),
   })
   .meta({ id: "Payment" });
+
+export const paymentAttemptResponse = z.strictObject({
+  quote_id: z.guid().nullable(),
+  extra_id: z.guid().nullable(),
+  status: z.enum(["processing", "awaiting_bank"]),
+});
+
+export const paymentActionResponse = z
+  .enum(["bank_check"])
+  .nullable()
+  .describe("What the caller must do before a payment can go on");

@@ -1,16 +1,18 @@
-import { newPaymentMethodSchema } from "@fourways/domain/schemas/payments";
+import { hostedEntrySchema, newPaymentMethodSchema } from "@fourways/domain/schemas/payments";
 import * as z from "zod";
 
 import { pageOf } from "#src/platform/paging";
 
-import { selectMethods } from "./method-sql.js";
 import {
+  ENTRY_MODES,
+  listPaymentMethods,
   removePaymentMethod,
   savePaymentMethod,
   selectPaymentMethod,
   startCardEntry,
 } from "./payment-methods.js";
 import { paymentMethodResponse } from "./responses.js";
+import { renderAppReturnPage, RETURN_PATHS } from "./return-urls.js";
 
 export const routes = [
   {
@@ -18,8 +20,10 @@ export const routes = [
     path: "/payment-methods",
     summary: "The trucker's saved cards, oldest first",
     actors: ["trucker"],
-    response: pageOf(paymentMethodResponse),
-    handle: async ({ db }, { actor }) => ({ items: await selectMethods(db, actor.id), next: null }),
+    response: pageOf(paymentMethodResponse).extend({
+      entry_modes: z.array(z.enum(ENTRY_MODES)).describe("How the processor takes a new card"),
+    }),
+    handle: (context, { actor }) => listPaymentMethods(context, actor),
   },
   {
     method: "post",
@@ -27,7 +31,25 @@ export const routes = [
     summary: "Where to post a card's details, in exchange for a token",
     actors: ["trucker"],
     response: z.strictObject({ url: z.string() }),
-    handle: (context, { actor }) => startCardEntry(context, actor),
+    handle: (context, { actor }) => startCardEntry(context, actor, "form"),
+  },
+  {
+    method: "post",
+    path: "/payment-methods/hosted-entry",
+    summary: "The processor's page for a card or a wallet, which returns with `?token=`",
+    actors: ["trucker"],
+    body: hostedEntrySchema,
+    response: z.strictObject({ url: z.string() }),
+    handle: (context, { actor, body }) => startCardEntry(context, actor, "hosted", body.return_to),
+  },
+  {
+    method: "get",
+    path: RETURN_PATHS.app,
+    summary: "Forwards a browser from the processor's page to the app",
+    isPublic: true,
+    query: newPaymentMethodSchema.partial(),
+    responseType: "text/html",
+    handle: (_context, { query, res }) => void res.send(renderAppReturnPage(query)),
   },
   {
     method: "post",

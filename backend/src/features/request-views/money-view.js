@@ -1,4 +1,5 @@
 import { buildExtraList } from "#src/features/extras/extra-sql";
+import { buildAttemptList } from "#src/features/payments/attempt-sql";
 import { isStateIn } from "#src/features/payments/state-groups";
 import { buildRefundedTotal, buildRefundList } from "#src/features/refunds/refund-sql";
 import { sql } from "#src/platform/database";
@@ -34,10 +35,11 @@ const buildQuotePayment = (request) => sql`(
 )`;
 
 /** The money fields of a request, or null if it has no payment. */
-export const buildMoney = (request) => sql`(
+export const buildMoney = (request, viewerId) => sql`(
   select json_build_object(
     'payment', ${buildQuotePayment(request)},
     'payment_pending', bool_or(${isStateIn(sql`state`, "processing")}),
+    'payment_attempts', ${buildAttemptList(request, viewerId)},
     'extras', ${buildExtraList(request)},
     'total_cents', case when ${request}.provider_id is not null then ${approvedCents} end,
     'held_cents', ${buildSum(sql`status = 'authorized'`)},
@@ -53,6 +55,7 @@ export const buildMoney = (request) => sql`(
 export const NO_MONEY = {
   payment: null,
   payment_pending: false,
+  payment_attempts: [],
   extras: [],
   total_cents: null,
   held_cents: 0,

@@ -4,7 +4,11 @@ import { urgency } from "@fourways/domain/schemas/requests";
 import * as z from "zod";
 
 import { extraResponse } from "#src/features/extras/responses";
-import { cardResponse, paymentResponse } from "#src/features/payments/responses";
+import {
+  cardResponse,
+  paymentAttemptResponse,
+  paymentResponse,
+} from "#src/features/payments/responses";
 import { photoResponse } from "#src/features/photos/responses";
 import { providerSummary, quoteResponse } from "#src/features/quotes/responses";
 import { ratingResponse } from "#src/features/ratings/responses";
@@ -17,6 +21,7 @@ const ending = z.enum(Object.keys(TRANSITIONS).filter((name) => isEnded(TRANSITI
 const moneyFields = {
   payment: paymentResponse.nullable().describe("The latest payment for the quote"),
   payment_pending: z.boolean().describe("A hold or a capture is waiting on the processor"),
+  payment_attempts: z.array(paymentAttemptResponse).describe("Each payment that is unfinished"),
   extras: z.array(extraResponse),
   total_cents: z.int().nullable().describe("What the job costs as it stands, before refunds"),
   held_cents: z.int(),

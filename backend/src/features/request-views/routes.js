@@ -2,6 +2,7 @@ import { id } from "@fourways/domain/schemas/fields";
 import { urgency } from "@fourways/domain/schemas/requests";
 import * as z from "zod";
 
+import { paymentActionResponse } from "#src/features/payments/responses";
 import { pageOf, pageQuery, timeAndId } from "#src/platform/paging";
 
 import { leadResponse, requestResponse, requestRowResponse } from "./responses.js";
@@ -16,7 +17,7 @@ export const routes = [
     query: pageQuery(timeAndId).extend({
       group: z.enum(["active", "past"], "Choose active or past.").optional(),
     }),
-    response: pageOf(requestRowResponse),
+    response: pageOf(requestRowResponse.extend({ payment_action: paymentActionResponse })),
     handle: (context, { actor, query }) => listOwnRequests(context, actor, query),
   },
   {

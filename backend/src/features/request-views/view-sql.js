@@ -1,4 +1,5 @@
 import { buildUnreadCount } from "#src/features/chat/message-sql";
+import { buildPaymentAction } from "#src/features/payments/attempt-sql";
 import { buildPhotoList } from "#src/features/photos/photo-sql";
 import {
   buildPendingQuote,
@@ -33,7 +34,6 @@ const detailColumns = sql`
   ${buildPhotoList(r)} as photos,
   ${buildQuoteList(r)} as quotes,
   ${buildRating(r)} as rating`;
-const moneyAndMatchColumns = sql`${buildMoney(r)} as money, ${isMatch(p, r)} as is_match`;
 
 const buildViewerDistance = (now) => sql`case
   when p.user_id = r.provider_id then ${buildDistance(p, r)}
@@ -42,7 +42,8 @@ const buildViewerDistance = (now) => sql`case
 // pg decodes one JSON column faster than it does thirty-odd separate ones.
 export const selectRequestDetail = (db, id, viewerId, now) =>
   db.first(sql`
-    select ${moneyAndMatchColumns}, ${buildLeadContext(p, r, now)} as lead_context, (
+    select ${buildMoney(r, viewerId)} as money, ${isMatch(p, r)} as is_match,
+      ${buildLeadContext(p, r, now)} as lead_context, (
       select to_json(detail)
       from (select ${detailColumns}, ${buildViewerDistance(now)} as distance_miles,
         ${buildUnreadCount(r, viewerId)} as unread_messages) detail
@@ -57,6 +58,7 @@ export function selectOwnRequests(db, actor, { group, cursor, limit, now }) {
   };
   return db.all(sql`
     select ${viewColumns}, ${buildPendingQuoteCount(r, now)} as quote_count,
+      ${buildPaymentAction(r, actor.id)} as payment_action,
       ${buildTotal(r)} as total_cents
     from service_requests r
     where ${isListedFor(r, actor)}

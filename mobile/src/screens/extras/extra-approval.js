@@ -1,25 +1,36 @@
 import { formatMoney } from "@fourways/domain/money";
+import { router } from "expo-router";
 
 import { Button } from "#src/components/button";
 import { Row } from "#src/components/layout";
 import { Summary } from "#src/components/list-row";
 import { ErrorNotice } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
+import { QueryFallback } from "#src/components/states";
 import { Text } from "#src/components/text";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useApproveExtra, useDeclineExtra } from "#src/hooks/use-extras";
+import { usePaymentMethods } from "#src/hooks/use-payment-methods";
+import { AddCardButton } from "#src/screens/payment/add-card-button";
+import { getCardProps } from "#src/screens/payment/card-text";
 import { ChargeNotice } from "#src/screens/payment/charge-notice";
 
-/** Asks the trucker about one extra. Approving it places a hold of its own on the selected card. */
-export function ExtraApproval({ request, extra }) {
+const SECONDARY = { variant: "secondary", size: "compact", grow: true };
+
+/** Asks the trucker about one extra. Approving it places a hold of its own on the card shown. */
+export function ExtraApproval({ request, extra, index }) {
   const approval = useApproveExtra(request, extra);
   const decline = useDeclineExtra(request, extra);
   const isOffline = useIsOffline();
-  const answer = {
-    size: "compact",
-    grow: true,
-    disabled: isOffline || approval.isBusy || decline.isPending,
-  };
+  const { query, methods, selected } = usePaymentMethods();
+  const isDisabled = isOffline || approval.isBusy || decline.isPending;
+  // When the extra above is answered, this one moves to where the thumb just was.
+  const guardKey = `${index}/${selected?.id}`;
+
+  function changeCard() {
+    approval.forget();
+    router.push("/payment-methods");
+  }
 
   return (
     <Panel leading tone="amber">
@@ -35,17 +46,32 @@ export function ExtraApproval({ request, extra }) {
         </Text>
         <Text variant="section">{formatMoney(extra.amount_cents)}</Text>
       </Row>
-      <ChargeNotice charge={approval} offersCards />
+      <ChargeNotice charge={approval} />
       <ErrorNotice error={decline.error} />
+      {!methods && <QueryFallback query={query} rows={1} />}
+      {methods?.length === 0 && <AddCardButton />}
+      {methods?.length > 0 && (
+        <Button
+          label="Approve"
+          {...getCardProps(selected)}
+          guardKey={guardKey}
+          busy={approval.isBusy}
+          disabled={isDisabled || !selected}
+          onPress={() => approval.start(selected)}
+        />
+      )}
       <Row>
         <Button
-          {...answer}
+          {...SECONDARY}
           label="Decline"
-          variant="secondary"
+          guardKey={guardKey}
           busy={decline.isPending}
+          disabled={isDisabled}
           onPress={() => decline.mutate()}
         />
-        <Button {...answer} label="Approve" busy={approval.isBusy} onPress={approval.start} />
+        {methods?.length > 0 && (
+          <Button {...SECONDARY} label="Change card" disabled={isDisabled} onPress={changeCard} />
+        )}
       </Row>
     </Panel>
   );

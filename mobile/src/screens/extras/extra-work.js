@@ -58,8 +58,8 @@ export function ExtraWork({ request }) {
 
   return (
     <>
-      {request.extras.filter(needsAnswer).map((extra) => (
-        <ExtraApproval key={extra.id} request={request} extra={extra} />
+      {request.extras.filter(needsAnswer).map((extra, index) => (
+        <ExtraApproval key={extra.id} request={request} extra={extra} index={index} />
       ))}
       {listed.length > 0 && (
         <Panel>

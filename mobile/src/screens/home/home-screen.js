@@ -6,6 +6,7 @@ import { Screen } from "#src/components/screen";
 import { EmptyState } from "#src/components/states";
 import { useUser } from "#src/hooks/use-account";
 import { DraftCard } from "#src/screens/new-request/draft-card";
+import { PaymentPrompts } from "#src/screens/payment/payment-prompts";
 import { RequestList } from "#src/screens/request/request-list";
 import { hasEntries, useRequestDraft } from "#src/state/request-draft";
 
@@ -28,6 +29,7 @@ export function HomeScreen() {
               size="hero"
               onPress={() => router.push("/new-request")}
             />
+            <PaymentPrompts />
             <Shortcuts />
           </>
         }

@@ -7,14 +7,29 @@ import { Button } from "#src/components/button";
 import { ErrorNotice, Footnote } from "#src/components/notice";
 import { Sheet } from "#src/components/sheet";
 import { useIsOffline } from "#src/hooks/use-connection";
-import { useSaveCard } from "#src/hooks/use-payment-methods";
+import { usePaymentMethods, useSaveCard } from "#src/hooks/use-payment-methods";
 
 import { CardFields } from "./card-fields.js";
+import { HostedEntryButton } from "./hosted-entry-button.js";
 
 const BLANK = { number: "", expiry: "", cvc: "", postal_code: "" };
 
+/** Takes a card in the app's own form, unless the processor takes cards only on its page. */
+export function AddCardButton(props) {
+  const { entryModes } = usePaymentMethods();
+  const EntryButton = entryModes?.includes("form") ? CardFormButton : HostedEntryButton;
+  return (
+    <EntryButton
+      label="Add a card"
+      icon="plus"
+      {...props}
+      disabled={props.disabled || !entryModes}
+    />
+  );
+}
+
 /** The form outlives its sheet, so a stray tap loses nothing. It is kept in memory only. */
-export function AddCardButton({ onAdded, ...button }) {
+function CardFormButton({ onAdded, ...button }) {
   const [isOpen, setOpen] = useState(false);
   const form = useForm({ resolver: zodResolver(typedCardSchema), defaultValues: BLANK });
   const save = useSaveCard();
@@ -30,7 +45,7 @@ export function AddCardButton({ onAdded, ...button }) {
 
   return (
     <>
-      <Button label="Add a card" icon="plus" onPress={() => setOpen(true)} {...button} />
+      <Button onPress={() => setOpen(true)} {...button} />
       {isOpen && (
         <Sheet
           title="Add a card"

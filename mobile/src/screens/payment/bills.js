@@ -27,7 +27,7 @@ export const quoteBill = (request, quote) => ({
       : [line(request.service_label, quote.price_cents, "Firm price, tax included")],
   terms: `We hold this amount now and charge it when the job is done. ${cancellationTerms(quote)}`,
   verb: "Confirm and hold",
-  pay: (gateway) => gateway.authorize(request.id, quote.id),
+  pay: ({ paymentGateway }, choice) => paymentGateway.authorize(request.id, quote.id, choice),
 });
 
 /** What is left to pay after a charge failed. */
@@ -45,6 +45,6 @@ export function balanceBill(request) {
     ],
     terms: "The earlier charge didn't go through. You pay only that part, and only once.",
     verb: "Pay",
-    pay: (gateway) => gateway.capture(request.id),
+    pay: ({ paymentGateway }, choice) => paymentGateway.capture(request.id, choice),
   };
 }

@@ -7,3 +7,7 @@ export const formatCards = (cards) =>
 
 /** `cardName` for a screen reader, which would read out each dot. */
 export const spokenCardName = ({ brand, last4 }) => `${brand} ending in ${last4}`;
+
+/** The props with which a Button names the `card` that it charges. */
+export const getCardProps = (card) =>
+  card && { caption: `on ${cardName(card)}`, accessibilityHint: `Uses ${spokenCardName(card)}` };

@@ -11,17 +11,9 @@ const UNFINISHED_CHECK = {
   message: "Try again to reopen it, or use another card.",
 };
 
-function wayOutOf(error, offersCards) {
-  if (error?.code === "balance_due") {
-    return { label: "Pay the earlier job", href: `/request/${error.request_id}/pay` };
-  }
-  if (error?.status === 402 && offersCards) {
-    return { label: "Use another card", href: "/payment-methods" };
-  }
-}
-
-/** Where a `useCharge` stands, when that needs saying. `offersCards` is for screens that list none. */
-export function ChargeNotice({ charge: { isChecking, error, forget }, offersCards }) {
+/** Where a `useCharge` stands, when that needs saying. */
+export function ChargeNotice({ charge }) {
+  const { isChecking, wasInterrupted, error, forget } = charge;
   const isOffline = useIsOffline();
 
   if (isChecking) {
@@ -35,15 +27,29 @@ export function ChargeNotice({ charge: { isChecking, error, forget }, offersCard
     );
   }
 
-  const wayOut = wayOutOf(error, offersCards);
-  function takeWayOut() {
+  if (wasInterrupted) {
+    return (
+      <Notice
+        icon="landmark"
+        title="One more tap to finish"
+        message="This stopped at your bank's check. You won't be charged twice."
+      />
+    );
+  }
+
+  function payEarlierJob() {
     forget();
-    router.push(wayOut.href);
+    router.push(`/request/${error.request_id}/pay?during=booking`);
   }
   return (
     <ErrorNotice error={error} {...(error?.code === "action_required" && UNFINISHED_CHECK)}>
-      {wayOut && (
-        <Button label={wayOut.label} variant="secondary" size="compact" onPress={takeWayOut} />
+      {error?.code === "balance_due" && (
+        <Button
+          label="Pay the earlier job"
+          variant="secondary"
+          size="compact"
+          onPress={payEarlierJob}
+        />
       )}
     </ErrorNotice>
   );

@@ -1,4 +1,6 @@
 import { formatMoney } from "@fourways/domain/money";
+import { describePartialPayment } from "@fourways/domain/schemas/payments";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { announceMessage } from "#src/components/announce";
@@ -7,20 +9,22 @@ import { Fact } from "#src/components/facts";
 import { Header, SectionTitle } from "#src/components/header";
 import { Column, Divider, Row } from "#src/components/layout";
 import { ListRow } from "#src/components/list-row";
-import { ErrorNotice, Footnote } from "#src/components/notice";
+import { Footnote } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
 import { Screen } from "#src/components/screen";
 import { Text } from "#src/components/text";
 import { useBackOverride } from "#src/hooks/use-back-override";
 import { useCharge } from "#src/hooks/use-charge";
 import { useIsOffline } from "#src/hooks/use-connection";
-import { usePaymentMethods, useSaveWalletCard } from "#src/hooks/use-payment-methods";
+import { usePaymentMethods } from "#src/hooks/use-payment-methods";
 import { usePorts } from "#src/hooks/use-ports";
 
 import { AddCardButton } from "./add-card-button.js";
-import { BackToRequest } from "./back-to-request.js";
 import { CardList } from "./card-list.js";
+import { getCardProps } from "./card-text.js";
 import { ChargeNotice } from "./charge-notice.js";
+import { HostedEntryButton } from "./hosted-entry-button.js";
+import { LeavePayment } from "./leave-payment.js";
 
 const NO_CARD = (
   <ListRow
@@ -47,12 +51,23 @@ const Total = ({ bill }) => (
   </Panel>
 );
 
+/** A balance is paid one charge at a time, so a failure can follow charges that went through. */
+function useBillCharge(request, bill) {
+  const ports = usePorts();
+  const charge = useCharge(request, (choice) => bill.pay(ports, choice));
+  const [initialDueCents] = useState(request.due_cents);
+  const chargedCents = initialDueCents - request.due_cents;
+  if (!charge.error || chargedCents <= 0) return charge;
+
+  const { code } = charge.error;
+  const message = describePartialPayment({ chargedCents, dueCents: request.due_cents, code });
+  return { ...charge, error: { code, message } };
+}
+
 /** Shows a bill from bills.js, and takes a card or the wallet for it. */
 export function Checkout({ request, bill }) {
-  const { paymentGateway, wallet } = usePorts();
-  const { methods, selected } = usePaymentMethods();
-  const charge = useCharge(request, () => bill.pay(paymentGateway));
-  const walletCard = useSaveWalletCard();
+  const { methods, selected, entryModes } = usePaymentMethods();
+  const charge = useBillCharge(request, bill);
   const isOffline = useIsOffline();
   const needsCard = methods?.length === 0;
 
@@ -60,15 +75,14 @@ export function Checkout({ request, bill }) {
   const isSubmitting = charge.isBusy && !charge.isChecking;
   useBackOverride(isSubmitting, () => announceMessage("Wait for your payment to finish."));
 
-  if (charge.isSuccess) return <BackToRequest id={request.id} />;
+  if (charge.isSuccess) return <LeavePayment />;
 
-  // The wallet's own sheet shows the amount and asks, so its yes is the confirmation.
-  const payByWallet = () =>
-    walletCard.mutate(
-      { amountCents: bill.amountCents, payee: bill.payee },
-      { onSuccess: (method) => method && charge.start() },
-    );
-
+  const entryProps = {
+    variant: "secondary",
+    style: styles.entry,
+    disabled: charge.isBusy,
+    onAdded: charge.forget,
+  };
   return (
     <Screen
       header={<Header title="Payment" subtitle={`${bill.summary} · ${bill.payee}`} />}
@@ -80,11 +94,13 @@ export function Checkout({ request, bill }) {
           ) : (
             <Button
               label={`${bill.verb} ${formatMoney(bill.amountCents)}`}
+              {...getCardProps(selected)}
+              guardKey={`${bill.amountCents}/${selected?.id}`}
               icon="lock"
               busy={charge.isBusy}
               offline={isOffline && !charge.isBusy}
               disabled={!selected}
-              onPress={charge.start}
+              onPress={() => charge.start(selected)}
             />
           )}
         </>
@@ -94,27 +110,11 @@ export function Checkout({ request, bill }) {
       <SectionTitle title="Pay with" />
       <CardList empty={NO_CARD} disabled={charge.isBusy} onSelect={charge.forget} />
       <Row wrap>
-        {!needsCard && (
-          <AddCardButton
-            variant="secondary"
-            style={styles.way}
-            disabled={charge.isBusy}
-            onAdded={charge.forget}
-          />
-        )}
-        {wallet && (
-          <Button
-            label="Wallet"
-            icon="wallet"
-            variant="secondary"
-            style={styles.way}
-            busy={walletCard.isPending}
-            disabled={charge.isBusy || isOffline}
-            onPress={payByWallet}
-          />
+        {!needsCard && <AddCardButton {...entryProps} />}
+        {entryModes?.includes("hosted") && (
+          <HostedEntryButton label="Wallet" icon="wallet" {...entryProps} />
         )}
       </Row>
-      <ErrorNotice error={walletCard.error} />
       <Footnote icon="shield-check" tone="success">
         {bill.terms}
       </Footnote>
@@ -122,4 +122,4 @@ export function Checkout({ request, bill }) {
   );
 }
 
-const styles = StyleSheet.create({ way: { flexGrow: 1 } });
+const styles = StyleSheet.create({ entry: { flexGrow: 1 } });

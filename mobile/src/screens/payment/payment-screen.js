@@ -1,3 +1,4 @@
+import { findBankCheck } from "@fourways/domain/payment-attempts";
 import { useLocalSearchParams } from "expo-router";
 
 import { Button } from "#src/components/button";
@@ -8,9 +9,9 @@ import { usePaymentMethods } from "#src/hooks/use-payment-methods";
 import { useRequest } from "#src/hooks/use-requests";
 import { RequestFallback } from "#src/screens/request/request-fallback";
 
-import { BackToRequest, returnToRequest } from "./back-to-request.js";
 import { balanceBill, quoteBill } from "./bills.js";
 import { Checkout } from "./checkout.js";
+import { LeavePayment, returnToRequest } from "./leave-payment.js";
 
 const WHY_GONE = {
   open: "The provider withdrew it.",
@@ -32,9 +33,9 @@ const QuoteGone = ({ request }) => (
   </Screen>
 );
 
-/** Books the `quote` in the address or, without one, pays again what failed. */
+/** Books the `quote` in the address. Without one, it continues whichever payment is unfinished. */
 export function PaymentScreen() {
-  const { id, quote: quoteId } = useLocalSearchParams();
+  const { id, quote: chosenQuoteId } = useLocalSearchParams();
   const query = useRequest(id);
   // Asked for here, so that the cards do not wait on the request.
   usePaymentMethods();
@@ -42,7 +43,9 @@ export function PaymentScreen() {
   const request = query.data;
   if (!request) return <RequestFallback title="Payment" query={query} />;
   if (request.due_cents > 0) return <Checkout request={request} bill={balanceBill(request)} />;
-  if (request.accepted_quote_id || !quoteId) return <BackToRequest id={id} />;
+
+  const quoteId = chosenQuoteId ?? findBankCheck(request)?.quote_id;
+  if (request.accepted_quote_id || !quoteId) return <LeavePayment />;
 
   const quote = request.quotes.find((offer) => offer.id === quoteId);
   if (quote?.status !== "pending") return <QuoteGone request={request} />;

@@ -1,5 +1,6 @@
 import { isRunning } from "@fourways/domain/lifecycle";
 import { FEE_PERCENT, formatMoney } from "@fourways/domain/money";
+import { findBankCheck } from "@fourways/domain/payment-attempts";
 import { router } from "expo-router";
 
 import { Button } from "#src/components/button";
@@ -8,6 +9,7 @@ import { Panel } from "#src/components/panel";
 import { useUser } from "#src/hooks/use-account";
 
 import { formatCards } from "./card-text.js";
+import { PaymentPrompt } from "./payment-prompts.js";
 
 function Failed({ request, isTrucker }) {
   const due = formatMoney(request.due_cents);
@@ -84,6 +86,9 @@ const CARDS = { held: Held, failed: Failed, processing: Processing, paid: Paid }
 /** Where a job's money stands, for either party. */
 export function PaymentStanding({ request }) {
   const isTrucker = useUser()?.role === "trucker";
+  if (request.status === "open" && findBankCheck(request)) {
+    return <PaymentPrompt request={request} action="bank_check" />;
+  }
   const Card = CARDS[standingOf(request, isTrucker)];
   return Card ? <Card request={request} isTrucker={isTrucker} /> : null;
 }

@@ -1,12 +1,11 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
 
 import { SectionTitle, TabHeader } from "#src/components/header";
-import { ListRow } from "#src/components/list-row";
 import { Screen } from "#src/components/screen";
 import { useUser } from "#src/hooks/use-account";
 import { PayoutAccountRow } from "#src/screens/earnings/payout-account-row";
 import { PushPermissionRow } from "#src/screens/notifications/push-permission-row";
+import { PaymentMethodsRow } from "#src/screens/payment/payment-methods-row";
 import { SupportRow } from "#src/screens/support/support-row";
 
 import { AlertsRow } from "./alerts-row.js";
@@ -16,16 +15,6 @@ import { NotSavedSheet } from "./not-saved-sheet.js";
 import { ProfileCard } from "./profile-card.js";
 import { SignOutRow } from "./sign-out-row.js";
 import { useAccountSwitch } from "./use-account-switch.js";
-
-const TruckerRows = () => (
-  <ListRow
-    icon="credit-card"
-    label="Payment methods"
-    title="Payment methods"
-    caption="Add a card before you need one"
-    onPress={() => router.navigate("/payment-methods")}
-  />
-);
 
 const ProviderRows = () => (
   <>
@@ -45,7 +34,7 @@ export function SettingsScreen() {
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <ProfileCard user={user} />
-      {user.provider ? <ProviderRows /> : <TruckerRows />}
+      {user.provider ? <ProviderRows /> : <PaymentMethodsRow />}
 
       <SectionTitle title="Notifications" />
       <PushPermissionRow />
