@@ -8,8 +8,8 @@ import globals from "globals";
 import { LAYERS } from "./layers.config.js";
 
 const PHONE_CODE = ["mobile/**", "domain/**"];
-const REACT_CODE = ["mobile/**", "dev/preview/**", "test/app/**"];
-const SHIPPED = ["./domain", "./backend", "./mobile"];
+const REACT_CODE = ["mobile/**", "web/**", "dev/preview/**", "test/app/**"];
+const SHIPPED = ["./domain", "./backend", "./mobile", "./web"];
 
 // React Native offers these; every other browser global would fail only on a phone.
 const ON_THE_PHONE = new Set([
@@ -44,12 +44,14 @@ function createLayerZones([root, layers]) {
 }
 
 export default defineConfig([
-  globalIgnores([".cache", "**/.expo"]),
+  globalIgnores([".cache", "**/.expo", "web/dist"]),
   js.configs.recommended,
   expo,
-  without("domain", ["dev", "backend", "mobile"]),
-  without("backend", ["dev", "mobile"]),
-  without("mobile", ["dev", "backend"]),
+  without("domain", ["dev", "backend", "mobile", "web"]),
+  without("backend", ["dev", "mobile", "web"]),
+  without("mobile", ["dev", "backend", "web"]),
+  without("web", ["dev", "backend"]),
+  { files: ["web/src/**/*.{js,jsx}"], languageOptions: { globals: globals.browser } },
   {
     languageOptions: { ecmaVersion: "latest", globals: globals.node },
     settings: { "import/ignore": ["node_modules"] },
@@ -81,6 +83,8 @@ export default defineConfig([
             { target: SHIPPED, from: ["./dev", "./test", "./bench"] },
             { target: ["./mobile", "./domain"], from: "./backend" },
             { target: ["./backend", "./domain"], from: "./mobile" },
+            { target: "./web", from: "./mobile", except: ["./src/design"] },
+            { target: "./web/src/shared", from: "./web/src", except: ["./shared"] },
             { target: "./backend/src/platform", from: "./backend/src/features" },
             {
               target: ["./mobile/src/components", "./mobile/src/design"],

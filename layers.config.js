@@ -2,13 +2,14 @@
 export const LAYERS = {
   "backend/src/features": [
     ["accounts", "places", "service-types", "requests"],
-    ["operators"],
+    ["operators", "map"],
     ["notifications", "payments", "extras", "tracking"],
     ["photos", "quotes", "ratings", "earnings"],
     ["chat", "suspension", "verification", "reports", "refunds"],
     ["receipts", "request-views", "audit"],
     ["posting", "bookings", "agenda", "profiles"],
     ["deletion", "admin"],
+    ["console"],
   ],
   "mobile/src/screens": [
     ["photos", "places", "endings", "notifications", "support", "reviews"],

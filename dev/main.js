@@ -4,6 +4,7 @@ import net from "node:net";
 import { migrate } from "@fourways/backend/migrate";
 import { createLogger } from "@fourways/backend/platform/logging";
 
+import { watchWeb } from "./built-web.js";
 import { createDatabaseIfMissing, devDatabaseUrl, onDatabaseServer } from "./database.js";
 import { inRepo } from "./expo.js";
 import { startMetro } from "./metro-preview.js";
@@ -51,7 +52,7 @@ async function start() {
     log,
     preview: metro.preview,
   });
-  await Promise.all([seed(stack), metro.warmUp()]);
+  const [stopWatchingWeb] = await Promise.all([watchWeb(), seed(stack), metro.warmUp()]);
 
   console.log(`
 Fourways is running.
@@ -60,11 +61,12 @@ Fourways is running.
   One phone     ${stack.siteUrl}
   As a trucker  ${stack.siteUrl}/dev/login/trucker
   As a shop     ${stack.siteUrl}/dev/login/provider
+  Console       ${stack.siteUrl}/dev/login/operator
   API           ${stack.apiUrl}
 
 Sign-in codes appear here and beside the phone. Ctrl-C stops it all.
 `);
-  return () => Promise.all([metro.stop(), stack.close()]);
+  return () => Promise.all([metro.stop(), stopWatchingWeb(), stack.close()]);
 }
 
 let stop, stopping;

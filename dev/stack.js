@@ -5,6 +5,7 @@ import { createServer } from "@fourways/backend/create-server";
 import { openDiskStore } from "@fourways/backend/platform/disk-store";
 import { createLogger } from "@fourways/backend/platform/logging";
 
+import { WEB_BUILD_DIRECTORY } from "./built-web.js";
 import { serveSite } from "./site.js";
 import { createSettableClock } from "./stand-ins/clock.js";
 import { createOutbox } from "./stand-ins/outbox.js";
@@ -52,6 +53,7 @@ export async function startStack({
     processor,
     sms: outbox,
     mail: outbox,
+    webDirectory: WEB_BUILD_DIRECTORY,
     photoStore: await openDiskStore(photoDir),
   });
   const apiUrl = `http://${host}:${server.port}`;

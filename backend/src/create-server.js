@@ -1,9 +1,10 @@
 import { once } from "node:events";
 
-import { authenticate } from "./features/accounts/sessions.js";
 import {
   sweeps as allSweeps,
+  authenticateToken as authenticate,
   enclosures,
+  pages,
   routes,
   socketActors,
   socketEvents,
@@ -16,10 +17,11 @@ import { blaming } from "./platform/settings.js";
 import { attachSocket } from "./platform/socket.js";
 import { startSweeps } from "./platform/sweeps.js";
 
-/** Takes `{ config, log, clock, processor, sms, mail, photoStore }` and starts serving. */
-export async function createServer({ sweeps = allSweeps, ...parts }) {
+/** Starts serving, given `{ config, log, clock, processor, sms, mail, photoStore, webDirectory }`. */
+export async function createServer({ sweeps = allSweeps, webDirectory, ...parts }) {
   const context = await openContext({ enclosures, ...parts });
-  const app = createHttpApp(context, { routes, authenticate });
+  const web = { directory: webDirectory, pages };
+  const app = createHttpApp(context, { routes, web, authenticate });
   const server = createHttpServer(app);
   const socket = attachSocket(server, context, { socketActors, socketEvents, authenticate });
 

@@ -1,3 +1,5 @@
+import { fileURLToPath } from "node:url";
+
 import { createServer } from "./create-server.js";
 import { systemClock } from "./platform/context.js";
 import { openDiskStore } from "./platform/disk-store.js";
@@ -16,6 +18,7 @@ async function start(env) {
     config,
     log,
     clock: systemClock,
+    webDirectory: fileURLToPath(new URL("../../web/dist", import.meta.url)),
     photoStore: await blaming("PHOTO_DIR", () => openDiskStore(config.photoDir)),
     processor: await loadOperatorModule(env, "PROCESSOR_MODULE"),
     sms: config.sendsTexts && (await loadOperatorModule(env, "SMS_MODULE")),

@@ -18,7 +18,12 @@ const world = await worldForFile();
 // can and tries to join the chat, and all that reaches it, by response or by socket, is kept.
 
 const CHAT_TEXT = "The gate code is 5512";
-const { nobody: _nobody, deleted: _deleted, ...cast } = await castEveryone(world);
+const {
+  nobody: _nobody,
+  deleted: _deleted,
+  operator: _operator,
+  ...cast
+} = await castEveryone(world);
 const { owner, winner, loser } = cast;
 const job = {};
 

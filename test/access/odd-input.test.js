@@ -46,7 +46,8 @@ function fullInput(call, job) {
   return input;
 }
 
-const callerOf = ({ statuses }) => ["owner", "winner"].find((name) => statuses[name] < 400);
+const callerOf = ({ statuses }) =>
+  ["owner", "winner", "operator"].find((name) => statuses[name] < 400);
 
 /** Makes a row's valid call, with the one thing at `path` changed. */
 async function send(row, path, value) {

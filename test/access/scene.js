@@ -15,7 +15,8 @@ export async function castEveryone(world) {
     world.provider(),
   ]);
   await deleted.delete("/me");
-  return { nobody: world.client(), newcomer, owner, other, winner, loser, far, deleted };
+  const operator = await world.operator();
+  return { nobody: world.client(), operator, newcomer, owner, other, winner, loser, far, deleted };
 }
 
 /** The life of one request. Each stage adds its records to `job`. */

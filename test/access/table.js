@@ -1,3 +1,5 @@
+import { CONSOLE_TABLE } from "./console-table.js";
+
 /**
  * The status that each kind of caller gets, with the owner's request at a given stage.
  *
@@ -14,6 +16,7 @@ GET /config                            -        200    200      200   200   200 
 GET /service-types                     -        200    200      200   200   200    200   200 200
 POST /auth/sign-in                     -        202    202      202   202   202    202   202 202
 POST /auth/sign-in (email)             -        202    202      202   202   202    202   202 202
+POST /console/api/sign-in              -        202    202      202   202   202    202   202 202
 
 POST /auth/sign-out                    -        401    204      204   204   204    204   204 401
 GET /me                                -        401    200      200   200   200    200   200 401
@@ -98,16 +101,34 @@ SOCKET message                         assigned 401    404      200   404   200 
 SOCKET message (image)                 en_route 401    404      200   404   422    404   404 401
 `;
 
-const [heading, ...lines] = TABLE.split("\n").filter(Boolean);
-const CALLERS = heading.split(/ +/).slice(2);
+function parseTable(table) {
+  const [heading, ...lines] = table.split("\n").filter(Boolean);
+  const callers = heading.split(/ +/).slice(2);
+  return lines.map((line) => {
+    const cells = line.split(/ +/);
+    const [stage, ...statuses] = cells.splice(-1 - callers.length);
+    return {
+      call: cells.join(" "),
+      stage: stage === "-" ? null : stage,
+      statuses: Object.fromEntries(callers.map((name, index) => [name, Number(statuses[index])])),
+    };
+  });
+}
+
+const appRows = parseTable(TABLE);
+// The row of a route that admits every valid token shows which callers have none.
+const { statuses: accountStatuses } = appRows.find(({ call }) => call === "GET /me");
+const APP_CALLERS_REFUSED = Object.fromEntries(
+  Object.entries(accountStatuses).map(([name, status]) => [name, status === 401 ? 401 : 403]),
+);
+
+/** An operator gets 403 from every app route that needs a token. */
+const getOperatorStatus = ({ nobody }) => (nobody === 401 ? 403 : nobody);
+
+const addStatuses = (row, statuses) => ({ ...row, statuses: { ...row.statuses, ...statuses } });
 
 /** Each is `{ call, stage, statuses }`, with no `stage` where the call needs no request. */
-export const ROWS = lines.map((line) => {
-  const cells = line.split(/ +/);
-  const [stage, ...statuses] = cells.splice(-1 - CALLERS.length);
-  return {
-    call: cells.join(" "),
-    stage: stage === "-" ? null : stage,
-    statuses: Object.fromEntries(CALLERS.map((name, at) => [name, Number(statuses[at])])),
-  };
-});
+export const ROWS = [
+  ...appRows.map((row) => addStatuses(row, { operator: getOperatorStatus(row.statuses) })),
+  ...parseTable(CONSOLE_TABLE).map((row) => addStatuses(row, APP_CALLERS_REFUSED)),
+];

@@ -21,6 +21,8 @@ const fetching = ({ storage_key }) => ({ params: { key: storage_key }, query: { 
 const INPUTS = {
   "POST /auth/sign-in": () => ({ body: { phone: newPhone() } }),
   "POST /auth/sign-in (email)": () => ({ body: { email: `${randomUUID()}@example.com` } }),
+  "POST /console/api/sign-in": () => ({ body: { phone: newPhone() } }),
+  "GET /map": () => ({ query: { bounds: "-91,41.5,-90.5,41.8" } }),
   "PUT /me/profile (trucker)": () => ({
     body: { role: "trucker", display_name: "Sam Ortiz", phone: newPhone() },
   }),

@@ -1,5 +1,8 @@
+import { randomUUID } from "node:crypto";
+
 import { findOrCreateUser } from "@fourways/backend/features/accounts/account-sql";
 import { startSession } from "@fourways/backend/features/accounts/sessions";
+import { signInOperator } from "@fourways/dev/sign-in-without-code";
 
 import { verify } from "./trust.js";
 
@@ -44,6 +47,11 @@ export function peopleOf({ context, client }) {
 
   return {
     newcomer,
+    async operator({ name = "Sam Ortiz" } = {}) {
+      const address = `${randomUUID()}@fourways.example`;
+      const { id, token } = await signInOperator(context, { channel: "email", address, name });
+      return { ...client(token), kind: "operator", id, address, name };
+    },
     trucker: (fields) =>
       member({
         role: "trucker",

@@ -1,14 +1,18 @@
 import { healthRoutes } from "#src/platform/health-routes";
 
 import { accounts } from "./accounts/index.js";
+import { authenticate } from "./accounts/sessions.js";
 import { admin } from "./admin/index.js";
 import { agenda } from "./agenda/index.js";
 import { bookings } from "./bookings/index.js";
 import { chat } from "./chat/index.js";
+import { operatorConsole } from "./console/index.js";
 import { deletion } from "./deletion/index.js";
 import { earnings } from "./earnings/index.js";
+import { map } from "./map/index.js";
 import { notifications } from "./notifications/index.js";
 import { operators } from "./operators/index.js";
+import { authenticateOperator, isOperatorToken } from "./operators/sessions.js";
 import { payments } from "./payments/index.js";
 import { photos } from "./photos/index.js";
 import { places } from "./places/index.js";
@@ -44,10 +48,19 @@ const features = [
   places,
   admin,
   operators,
+  map,
+  operatorConsole,
 ];
 
 const collectParts = (part) => features.flatMap((feature) => feature[part] ?? []);
 
+/** Resolves to the actor of a bearer token, or to nothing. */
+export function authenticateToken(context, token) {
+  if (isOperatorToken(token)) return authenticateOperator(context, token);
+  return authenticate(context, token);
+}
+
+export const pages = collectParts("pages");
 export const routes = [...collectParts("routes"), ...healthRoutes];
 /** The kinds of actor that can open a socket. */
 export const socketActors = ["newcomer", "trucker", "provider"];

@@ -13,6 +13,7 @@ export const COMMAND_LINE_ACTOR = Object.freeze({ kind: "operator", id: null });
 /** Throws a 403 unless `kinds` lists the kind of `actor`. */
 export function assertActorKind(actor, kinds) {
   if (kinds.includes(actor.kind)) return;
+  if (kinds.includes("operator")) throw wrongRole("Only an operator can do this.");
   if (actor.kind === "newcomer") throw wrongRole("Finish setting up your profile first.");
   throw wrongRole(`Only a ${kinds.join(" or ")} can do this.`);
 }

@@ -10,6 +10,7 @@ import { invalid, notFound, ApiError, tooLarge, unauthenticated } from "./errors
 import { logCalls } from "./logging.js";
 import { createNetworkRateLimit, createRateLimit } from "./rate-limits.js";
 import { validate, validateQuery } from "./validate.js";
+import { serveWebPages } from "./web-pages.js";
 
 const CALLS_BY_ACCOUNT = { points: 1200, seconds: 60 };
 
@@ -29,7 +30,7 @@ const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
  *
  * What `handle` returns is sent as JSON, and nothing as 204, unless it has answered through `res`.
  */
-export function createHttpApp(context, { routes, authenticate }) {
+export function createHttpApp(context, { routes, web, authenticate }) {
   const limitNetwork = createNetworkRateLimit(context.config);
   const limitAccount = createRateLimit(context.config, CALLS_BY_ACCOUNT);
   const limitsByRoute = new Map(
@@ -65,6 +66,7 @@ export function createHttpApp(context, { routes, authenticate }) {
   app.set("trust proxy", context.config.trustProxy).disable("etag").disable("x-powered-by");
   app.use(logCalls(context.log), helmet());
   for (const route of routes) app[route.method](route.path, serve(route));
+  if (web) serveWebPages(app, web);
   app.use(() => Promise.reject(notFound("address")));
   app.use(answerError(context.log));
   return app;

@@ -1,19 +1,16 @@
-import "./map/map.css";
-
 import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import { MapMarker } from "@fourways/mobile/components/map-marker";
 import { Tap } from "@fourways/mobile/components/tap";
 import { mapColors, MARKER_SIZE } from "@fourways/mobile/design/map";
+import { createMap, getZoom } from "@fourways/web/map/create-map.js";
 import L from "leaflet";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { createPortal } from "react-dom";
 
-import { attachLand } from "./map/land.js";
-
 const FILL = { position: "absolute", inset: 0, width: "100%", height: "100%", zIndex: 0 };
 
-// At zoom 0, Leaflet's world is 256 pixels around the equator.
-const zoomOf = (lat, scale) => Math.log2((scale * Math.cos((lat * Math.PI) / 180) * 360) / 256);
+const loadLand = async (bounds) => (await fetch(`/dev/map?bounds=${bounds}`)).json();
+const toCssFont = ({ fontFamily, fontSize }) => `${fontSize}px ${fontFamily}`;
 
 function Marker({ map, marker: { lat, lng, icon, tone, label, onPress }, onPlace }) {
   const [element] = useState(() => document.createElement("div"));
@@ -63,37 +60,15 @@ export function MapView({ frame: { lat, lng, scale, key }, markers, circle, onPl
 
   const mount = useCallback(
     (root) => {
-      const [canvas, container] = root.children;
-      const created = L.map(container, {
-        attributionControl: false,
-        zoomControl: false,
-        zoomAnimation: false,
-        zoomSnap: 0,
-        minZoom: 2,
-        maxZoom: 17,
-        trackResize: false,
-        keyboard: false,
-        boxZoom: false,
-        doubleClickZoom: false,
-        scrollWheelZoom: false,
-        dragging: isMovable,
-        touchZoom: isMovable,
-      });
-      attachLand(created, canvas);
-      // A screen behind another has no size, and Leaflet must not take that for the map's.
-      const resizes = new ResizeObserver(() => root.clientWidth && created.invalidateSize());
-      resizes.observe(root);
+      const created = createMap(root, { isMovable, loadLand, toCssFont });
       setMap(created);
-      return () => {
-        resizes.disconnect();
-        created.remove();
-      };
+      return () => void created.remove();
     },
     [isMovable],
   );
 
   useEffect(() => {
-    map?.setView([lat, lng], zoomOf(lat, scale), { animate: false });
+    map?.setView([lat, lng], getZoom(lat, scale), { animate: false });
   }, [map, lat, lng, scale, key]);
 
   const tapped = useEffectEvent(({ latlng }) => onPlace?.({ ...latlng.wrap() }));

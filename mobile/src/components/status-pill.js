@@ -1,22 +1,12 @@
 import { STATUS_LABELS } from "@fourways/domain/lifecycle";
 
 import { formatMoment } from "#src/design/format";
+import { statusTones } from "#src/design/tokens";
 
 import { Pill } from "./pill.js";
 
-const TONES = {
-  open: "accent",
-  assigned: "violet",
-  en_route: "accent",
-  on_site: "success",
-  completed: "amber",
-  paid: "success",
-  cancelled: "danger",
-  expired: "soft",
-};
-
 export const StatusPill = ({ status }) => (
-  <Pill label={STATUS_LABELS[status]} tone={TONES[status]} />
+  <Pill label={STATUS_LABELS[status]} tone={statusTones[status]} />
 );
 
 export function UrgencyPill({ request: { urgency, scheduled_for } }) {

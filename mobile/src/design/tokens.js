@@ -25,6 +25,17 @@ export const tint = (tone, opacity) =>
     .toString(16)
     .padStart(2, "0");
 
+export const statusTones = {
+  open: "accent",
+  assigned: "violet",
+  en_route: "accent",
+  on_site: "success",
+  completed: "amber",
+  paid: "success",
+  cancelled: "danger",
+  expired: "soft",
+};
+
 export const gradients = {
   page: [colors.page, "#0A1222", "#11152A"],
   bottomFade: ["#11152A00", "#11152A", "#11152A"],

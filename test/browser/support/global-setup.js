@@ -1,1 +1,6 @@
-export { buildPreview as default } from "@fourways/dev/built-preview";
+import { buildPreview } from "@fourways/dev/built-preview";
+import { buildWeb } from "@fourways/dev/built-web";
+
+export default async function buildPages() {
+  await Promise.all([buildPreview(), buildWeb()]);
+}

@@ -10,7 +10,7 @@ const SESSION_LIFE = 90 * DAY;
 // Keeps a write off nearly every call.
 const RENEW_AFTER = DAY;
 
-const hashToken = (token) => hash("sha256", token, "buffer");
+export const hashToken = (token) => hash("sha256", token, "buffer");
 
 export async function startSession(
   { db, clock },

@@ -22,9 +22,8 @@ const CHANNEL_CLOSED = {
 const WRONG_CODE = "That code isn't right. Use the newest one.";
 const DEAD_CODE = "That code no longer works. Send a new one.";
 
-/** Never looks at accounts, so neither its response nor its timing can tell who has one. */
-export async function sendCode(context, identity, ip) {
-  const { channel, address } = identity;
+/** Stores a new code for `address`, within its quotas, and resolves to the code. */
+export async function createCode(context, { channel, address }, ip) {
   if (!openChannels(context).includes(channel)) {
     throw invalid({ [channel]: CHANNEL_CLOSED[channel] });
   }
@@ -35,7 +34,13 @@ export async function sendCode(context, identity, ip) {
     const expiresAt = after(tx.clock.now(), CODE_MINUTES * MINUTE);
     await replaceCode(tx.db, seal(tx.config, address), seal(tx.config, address, code), expiresAt);
   });
+  return code;
+}
 
+/** Never looks at accounts, so neither its response nor its timing can tell who has one. */
+export async function sendCode(context, identity, ip) {
+  const { channel } = identity;
+  const code = await createCode(context, identity, ip);
   await sendTo(context, identity, {
     subject: "Your Fourways sign-in code",
     text: `Your Fourways code is ${code}. It works for ${CODE_MINUTES} minutes. Don't share it with anyone.`,
@@ -64,7 +69,7 @@ export async function redeemCode(context, identity, code, ip) {
 }
 
 /** Resolves to an error message, or to null if `code` is valid. */
-async function consumeCode(tx, address, code, ip) {
+export async function consumeCode(tx, address, code, ip) {
   const addressHmac = seal(tx.config, address);
   const sent = await countTry(tx.db, addressHmac, TRIES_FOR_EACH_CODE, tx.clock.now());
   if (!sent) return DEAD_CODE;

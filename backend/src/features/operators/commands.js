@@ -1,6 +1,6 @@
 import { NAME_LENGTH } from "@fourways/domain/limits";
 import { formatContact, isEmail } from "@fourways/domain/phone";
-import { signInAddresses } from "@fourways/domain/schemas/accounts";
+import { operatorAddress } from "@fourways/domain/schemas/console";
 import { optionalText } from "@fourways/domain/schemas/fields";
 
 import { COMMAND_LINE_ACTOR } from "#src/platform/actors";
@@ -10,8 +10,8 @@ import { addOperator, removeOperator } from "./manage-operators.js";
 import { selectOperators } from "./operator-sql.js";
 
 function parseIdentity(text) {
-  const channel = isEmail(text) ? "email" : "phone";
-  return { channel, address: validate(signInAddresses[channel], text) };
+  const address = validate(operatorAddress, text);
+  return { channel: isEmail(address) ? "email" : "phone", address };
 }
 
 export const commands = [

@@ -22,3 +22,11 @@ export const markOperatorRemoved = (db, address, now) =>
 
 export const selectOperators = (db) =>
   db.all(sql`select address, name from operators where removed_at is null order by created_at, id`);
+
+/** `operator` is the SQL alias of an operators row. One with no name goes by its address. */
+export const buildOperatorName = (operator) => sql`coalesce(${operator}.name, ${operator}.address)`;
+
+export const findOperator = (db, address) =>
+  db.first(sql`
+    select id, ${buildOperatorName(sql`o`)} as name from operators o
+    where address = ${address} and removed_at is null`);

@@ -5,6 +5,11 @@ const EDGE = 8;
 const PIXELS_FOR_A_TOWN = 8000;
 const CITY_POPULATION = 25_000;
 const SHIELD_SPACING = 24;
+const TEXT_STYLES = {
+  city: { fontFamily: weights.semibold, fontSize: 13 },
+  town: { fontFamily: weights.medium, fontSize: 12 },
+  sign: { fontFamily: weights.bold, fontSize: 10 },
+};
 
 const overlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
@@ -33,14 +38,14 @@ function spotsAround({ x, y, width, height }, size) {
   return offsets.map((offset) => ({ x, y, ...offset, ...size }));
 }
 
-function drawTown(pen, { claim, coverAt }, { x, y }, { name, population }) {
+function drawTown(pen, { claim, coverAt, toCssFont }, { x, y }, { name, population }) {
   // The largest town under a marker is named beside it. Any other that is covered is left out.
   const cover = coverAt({ x, y, width: 4, height: 4 });
   if (cover && (!cover.isMarker || cover.isNamed)) return false;
   if (cover) cover.isNamed = true;
 
   const isCity = population >= CITY_POPULATION;
-  pen.font = isCity ? `13px ${weights.semibold}` : `12px ${weights.medium}`;
+  pen.font = toCssFont(isCity ? TEXT_STYLES.city : TEXT_STYLES.town);
   const size = { width: pen.measureText(name).width, height: 14 };
   const box = claim(spotsAround(cover ?? { x, y, width: 12, height: 6 }, size));
   if (!box) return false;
@@ -55,8 +60,8 @@ function drawTown(pen, { claim, coverAt }, { x, y }, { name, population }) {
   return true;
 }
 
-function drawSign(pen, { claim }, spots, text, color) {
-  pen.font = `10px ${weights.bold}`;
+function drawSign(pen, { claim, toCssFont }, spots, text, color) {
+  pen.font = toCssFont(TEXT_STYLES.sign);
   const size = { width: pen.measureText(text).width + 10, height: 16 };
   const box = claim(spots.map(({ x, y }) => ({ x, y, ...size })));
   if (!box) return;
@@ -79,8 +84,8 @@ const spotsAlong = (points) =>
   });
 
 export function drawLabels(pen, view, { towns, roads, exits }, covered) {
-  const { width, height, project, zoom } = view;
-  const layout = createLayout(view, covered);
+  const { width, height, project, zoom, toCssFont } = view;
+  const layout = { ...createLayout(view, covered), toCssFont };
   Object.assign(pen, { textAlign: "center", textBaseline: "middle" });
 
   let room = (width * height) / PIXELS_FOR_A_TOWN;

@@ -1,8 +1,9 @@
 import { createRequire } from "node:module";
 
-import { sql } from "@fourways/backend/platform/database";
-import { Router } from "express";
 import { feature } from "topojson-client";
+import * as z from "zod";
+
+import { sql } from "#src/platform/database";
 
 // The widest view, in degrees of longitude, that still shows each thing.
 const SHOWN_UP_TO = { counties: 14, exits: 0.3, street: 0.8, state: 3, us: 14, interstate: 360 };
@@ -45,20 +46,28 @@ function findPlaces(db, { west, south, east, north }, shown) {
         where spot <@ ${view} and 'exits' = any(${shown}) group by highway, number`)} as exits`);
 }
 
-/** What the preview's map draws within `?bounds=west,south,east,north`. */
-export const mapData = (db) =>
-  Router().get("/", async (req, res) => {
-    const [west, south, east, north] = String(req.query.bounds).split(",").map(Number);
-    const view = { west, south, east, north };
-    if (!Object.values(view).every(Number.isFinite)) return res.sendStatus(422);
+const BOUNDS_FORMAT = "Give the bounds in degrees, as west,south,east,north.";
+// A map's view can extend past the poles and the antimeridian.
+const DEGREES = /^-?\d{1,3}(\.\d{1,20})?$/;
 
-    atlas ??= readAtlas();
-    const shown = Object.keys(SHOWN_UP_TO).filter((thing) => east - west <= SHOWN_UP_TO[thing]);
-    const states = atlas.states.filter(overlaps(view));
-    const hasCounties = shown.includes("counties");
-    res.json({
-      areas: hasCounties ? atlas.counties.filter(overlaps(view)) : states,
-      borders: hasCounties ? states.flatMap((state) => state.rings) : [],
-      ...(await findPlaces(db, view, shown)),
-    });
-  });
+export const boundsSchema = z
+  .string(BOUNDS_FORMAT)
+  .transform((text) => text.split(","))
+  .refine((parts) => parts.length === 4 && parts.every((part) => DEGREES.test(part)), BOUNDS_FORMAT)
+  .transform((parts) => parts.map(Number));
+
+/** What a map draws within the bounds. A wider view gets less detail. */
+export async function readMap(db, [west, south, east, north]) {
+  const view = { west, south, east, north };
+  const span = Math.max(Math.abs(east - west), Math.abs(north - south) / 2);
+  const shown = Object.keys(SHOWN_UP_TO).filter((layer) => span <= SHOWN_UP_TO[layer]);
+
+  atlas ??= readAtlas();
+  const states = atlas.states.filter(overlaps(view));
+  const hasCounties = shown.includes("counties");
+  return {
+    areas: hasCounties ? atlas.counties.filter(overlaps(view)) : states,
+    borders: hasCounties ? states.flatMap((state) => state.rings) : [],
+    ...(await findPlaces(db, view, shown)),
+  };
+}

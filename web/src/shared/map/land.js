@@ -17,8 +17,8 @@ function coveredBoxes(canvas) {
     }));
 }
 
-/** Keeps `canvas` showing the land under a Leaflet map, asking the dev site for each new view. */
-export function attachLand(map, canvas) {
+/** Keeps `canvas` showing the land under a Leaflet map, loading it for each new view. */
+export function attachLand(map, canvas, { loadLand, toCssFont }) {
   let land, asked, nextPaint;
   let isGone = false;
 
@@ -32,7 +32,7 @@ export function attachLand(map, canvas) {
 
     const corner = map.getPixelBounds().min;
     const project = ([lng, lat]) => map.project([lat, lng]).subtract(corner);
-    const view = { width, height, project, corner, zoom: map.getZoom() };
+    const view = { width, height, project, corner, zoom: map.getZoom(), toCssFont };
     drawLines(pen, view, land);
     drawLabels(pen, view, land, coveredBoxes(canvas));
   }
@@ -47,9 +47,7 @@ export function attachLand(map, canvas) {
     if (bounds === asked) return;
     asked = bounds;
     // With no connection the map keeps the land that it has.
-    const loaded = await fetch(`/dev/map?bounds=${bounds}`)
-      .then((response) => response.json())
-      .catch(() => land);
+    const loaded = await loadLand(bounds).catch(() => land);
     if (bounds !== asked) return;
     land = loaded;
     repaint();

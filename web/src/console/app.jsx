@@ -1,0 +1,1 @@
+export { SignInPage as App } from "./shell/sign-in-page.jsx";

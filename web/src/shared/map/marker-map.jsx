@@ -1,0 +1,72 @@
+import { MARKER_SIZE } from "@fourways/mobile/design/map";
+import { frameOfPoints } from "@fourways/mobile/design/map-frame";
+import { divIcon, marker as createMarker } from "leaflet";
+import { use, useCallback, useEffect, useEffectEvent, useState } from "react";
+import { createPortal } from "react-dom";
+
+import { ApiContext } from "../api-context.js";
+import { toCssFont } from "../theme.js";
+import { createMap, getZoom } from "./create-map.js";
+
+const MIN_MILES_ACROSS = 6;
+const NUMBER_SIZE = 22;
+
+function Marker({ map, marker: { lat, lng, label, tone, icon: Icon, number } }) {
+  const [element] = useState(() => document.createElement("div"));
+  const size = Icon ? MARKER_SIZE : NUMBER_SIZE;
+
+  useEffect(() => {
+    const icon = divIcon({ html: element, className: "", iconSize: [size, size] });
+    // The smaller of two markers is drawn above the other.
+    const marker = createMarker([lat, lng], { icon, keyboard: false, zIndexOffset: -100 * size });
+    marker.addTo(map);
+    return () => void marker.remove();
+  }, [map, element, lat, lng, size]);
+
+  return createPortal(
+    <div
+      role="img"
+      aria-label={label}
+      title={label}
+      className={Icon ? "map-marker" : "map-number"}
+      data-tone={tone}
+    >
+      {Icon ? <Icon size={19} /> : number}
+    </div>,
+    element,
+  );
+}
+
+/** Frames its `markers`, each `{ lat, lng, label }` with a `tone` and an `icon`, or a `number`. */
+export default function MarkerMap({ markers }) {
+  const api = use(ApiContext);
+  const [map, setMap] = useState(null);
+
+  const mountMap = useCallback(
+    (root) => {
+      const loadLand = (bounds) => api.get("/map", { bounds });
+      const created = createMap(root, { isMovable: false, loadLand, toCssFont });
+      setMap(created);
+      return () => void created.remove();
+    },
+    [api],
+  );
+
+  const frameMarkers = useEffectEvent(() => {
+    const { x: width, y: height } = map.getSize();
+    const frame = frameOfPoints({ width, height }, markers, { milesAcross: MIN_MILES_ACROSS });
+    map.setView([frame.lat, frame.lng], getZoom(frame.lat, frame.scale), { animate: false });
+  });
+  const coordinates = markers.map(({ lat, lng }) => `${lat},${lng}`).join(" ");
+  useEffect(() => {
+    if (map) frameMarkers();
+  }, [map, coordinates]);
+
+  return (
+    <div ref={mountMap}>
+      <canvas />
+      <div />
+      {map && markers.map((marker) => <Marker key={marker.label} map={map} marker={marker} />)}
+    </div>
+  );
+}
