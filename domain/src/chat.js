@@ -1,12 +1,15 @@
 import { CHAT_STAYS_OPEN } from "./limits.js";
 import { after, hasPassed } from "./time.js";
 
-export const chatClosesAt = ({ ended_at }) => ended_at && after(ended_at, CHAT_STAYS_OPEN);
+/** Null while the job runs or has an open dispute. */
+export const chatClosesAt = ({ ended_at, disputed }) =>
+  ended_at && !disputed ? after(ended_at, CHAT_STAYS_OPEN) : null;
 
 /** "unopened" until a provider is assigned, then "open", and "closed" a day after the job ends. */
 export function chatState(request, now) {
   if (!request.provider_id) return "unopened";
-  return request.ended_at && hasPassed(chatClosesAt(request), now) ? "closed" : "open";
+  const closesAt = chatClosesAt(request);
+  return closesAt && hasPassed(closesAt, now) ? "closed" : "open";
 }
 
 export const WHY_NO_CHAT = {

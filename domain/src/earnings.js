@@ -22,6 +22,10 @@ export const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field]
 
 export const monthOf = (date) => date.slice(0, "YYYY-MM".length);
 
+/** How long a capture's earnings are held. It is longer if nobody has vouched for the provider. */
+export const getEarningsHold = (request, provider) =>
+  provider.verified || request.work_authorized_at ? 48 * HOUR : 7 * DAY;
+
 // 10:00 UTC, before any American bank opens.
 const PAYOUT_TIME = 10 * HOUR;
 

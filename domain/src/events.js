@@ -52,7 +52,7 @@ export const serverEvent = z.discriminatedUnion("type", [
     request_id,
     version,
     status,
-    change: z.enum(["status", "money", "rating", "photos", "arrival"]),
+    change: z.enum(["status", "money", "rating", "photos", "arrival", "dispute"]),
   }),
   defineEvent("position", { request_id, ...providerPosition.shape }),
   defineEvent("notification", { request_id, notification }),

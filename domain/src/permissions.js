@@ -5,20 +5,22 @@
 const PERMISSIONS_BY_ROLE = {
   requester: [
     ...["view", "view_all_quotes", "edit", "book", "cancel"],
-    ...["answer_extra", "pay", "chat", "rate"],
+    ...["answer_extra", "pay", "chat", "rate", "dispute"],
     ...["authorize_work", "view_position"],
   ],
-  payer: ["view", "view_all_quotes", "answer_extra", "pay", "view_position"],
+  payer: ["view", "view_all_quotes", "answer_extra", "pay", "view_position", "dispute"],
+  debtor: ["view", "pay"],
   provider: ["view", "work", "refund", "chat"],
   bidder: ["view_lead", "quote"],
   operator: ["view", "view_all_quotes", "override", "refund", "view_position"],
-  system: ["automate"],
+  system: ["automate", "override"],
 };
 
 function getRoles({ kind, id }, request, isMatch) {
   const isHeldByRole = {
     requester: kind === "trucker" && id === request.trucker_id,
     payer: kind === "trucker" && id === request.payer_id,
+    debtor: kind === "trucker" && id === request.debtor_id,
     provider: kind === "provider" && id === request.provider_id,
     bidder: kind === "provider" && isMatch && request.status === "open",
     operator: kind === "operator",

@@ -1,3 +1,4 @@
+import { reportProblem } from "#test/support/disputes";
 import { accept, addCard, advanceTo, proposeExtra } from "#test/support/jobs";
 import { newPhone, northOf, WALCOTT } from "#test/support/people";
 import { addPhoto } from "#test/support/photos";
@@ -45,6 +46,9 @@ export const STAGES = {
     job.extra = await proposeExtra(job);
   },
   paid: (job) => advanceTo(job, "paid"),
+  async disputed(job) {
+    job.dispute = await reportProblem(job);
+  },
 };
 
 export async function stageJob(cast, stage) {

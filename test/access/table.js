@@ -84,6 +84,9 @@ DELETE /payment-methods/:id            open     401    403      204   404   403 
 GET /requests/:id/receipt              paid     401    403      200   404   200    404   404 401
 GET /requests/:id/receipt.json         paid     401    403      200   404   200    404   404 401
 POST /requests/:id/refunds             paid     401    403      403   403   201    404   404 401
+POST /requests/:id/disputes            paid     401    403      201   404   403    403   403 401
+POST /disputes/:id/response            disputed 401    403      403   403   200    404   404 401
+POST /disputes/:id/withdraw            disputed 401    403      200   404   403    403   403 401
 GET /earnings                          -        401    403      403   403   200    200   200 401
 GET /earnings.csv                      -        401    403      403   403   200    200   200 401
 GET /payouts                           -        401    403      403   403   200    200   200 401

@@ -106,6 +106,14 @@ const INPUTS = {
   "POST /payment-methods/:id/select": (job) => at(job.card),
   "DELETE /payment-methods/:id": (job) => at(job.card),
   "POST /requests/:id/refunds": () => ({ body: withId({ amount_cents: 500, reason: "Late" }) }),
+  "POST /requests/:id/disputes": () => ({
+    body: withId({ reason: "not_fixed", description: "Flat again" }),
+  }),
+  "POST /disputes/:id/response": (job) => ({
+    ...at(job.dispute),
+    body: { response: "It held air" },
+  }),
+  "POST /disputes/:id/withdraw": (job) => at(job.dispute),
   "GET /earnings": () => ({ query: { tz } }),
 
   "POST /notifications/read": () => ({ body: { ids: [randomUUID()] } }),

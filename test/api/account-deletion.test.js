@@ -152,7 +152,7 @@ test("nothing personal is left of a provider, whose earnings are still paid out"
   assert.equal((await reread(pending.trucker, pending.request)).quotes[0].status, "withdrawn");
   const receipt = await job.trucker.send("GET", `/requests/${job.request.id}/receipt`);
   assert.equal(receipt.status, 200);
-  await sweepAfter(world, DAY);
+  await sweepAfter(world, 8 * DAY);
   assert.deepEqual(
     await world.db.first(
       sql`select sum(amount_cents) from payouts where provider_id = ${provider.id}`,

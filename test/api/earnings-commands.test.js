@@ -6,21 +6,21 @@ import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 
 import { runAdmin } from "#test/support/admin";
 import { worldForFile } from "#test/support/api-world";
-import { giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
+import { createPayableJob, giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
 import { reread } from "#test/support/requests";
 
 const world = await worldForFile();
 
 const refund = (...args) => runAdmin(world, "payments", "refund", ...args);
 
-async function createPayableJob() {
-  const job = await paidJob(world, { quote: { price_cents: 200_000 } });
+async function createJobWithPayoutAccount() {
+  const job = await createPayableJob(world, { quote: { price_cents: 200_000 } });
   await setUpPayouts(job.provider);
   return job;
 }
 
 test("the operator pays out early", async () => {
-  await createPayableJob();
+  await createJobWithPayoutAccount();
 
   const payout = await runAdmin(world, "payouts", "run");
 
@@ -52,11 +52,11 @@ test("a refund with no amount returns all that is left", async () => {
 });
 
 test("an operator's refund past the balance is deducted from later jobs", async () => {
-  const { provider, request } = await createPayableJob();
+  const { provider, request } = await createJobWithPayoutAccount();
   await runPayouts(world.context);
 
   await refund(request.id, "--reason", "Wrong tire");
-  await paidJob(world, { provider });
+  await createPayableJob(world, { provider });
 
   assert.equal((await provider.get("/payouts")).balance_cents, 22_500 - 180_000);
   assert.deepEqual(await runPayouts(world.context), []);

@@ -41,8 +41,9 @@ const copyJob = ({ request }, count) =>
         state, created_at, updated_at
       from copy, payments where request_id = ${request.id}
     )
-    insert into earning_entries (request_id, payment_id, provider_id, kind, gross_cents, fee_cents, created_at)
-    select job, payment, provider_id, kind, gross_cents, fee_cents, created_at
+    insert into earning_entries (request_id, payment_id, provider_id, kind, gross_cents, fee_cents,
+      available_at, created_at)
+    select job, payment, provider_id, kind, gross_cents, fee_cents, created_at, created_at
     from copy, earning_entries where request_id = ${request.id}`);
 
 test("jobs of 25000 and 10005 cents give numbers, not strings: fee 3501, net 31504", async () => {

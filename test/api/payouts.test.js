@@ -8,14 +8,14 @@ import { after, DAY, HOUR } from "@fourways/domain/time";
 
 import { worldForFile } from "#test/support/api-world";
 import { sweepAfter } from "#test/support/books";
-import { giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
+import { createPayableJob, giveRefund, setUpPayouts } from "#test/support/earnings";
 
 const world = await worldForFile();
 const { books, faults } = world.processor;
 beforeEach(() => world.clock.set(after(nextPayoutAfter(Date.now()), HOUR)));
 
-async function payableJob() {
-  const job = await paidJob(world);
+async function createJobWithPayoutAccount() {
+  const job = await createPayableJob(world);
   await setUpPayouts(job.provider);
   return job;
 }
@@ -43,7 +43,7 @@ const auditOf = async (id) =>
   (await auditEarnings(world.context)).filter((line) => line.includes(id)).join();
 
 test("earnings wait until the payout account is ready", async () => {
-  const { provider } = await paidJob(world);
+  const { provider } = await createPayableJob(world);
   const setup = async () => (await provider.get("/payouts")).setup;
   assert.equal(await setup(), "not_started");
 
@@ -61,13 +61,13 @@ test("earnings wait until the payout account is ready", async () => {
 });
 
 test("one payout a day sends the whole balance, and is paid only when the processor says so", async () => {
-  const { provider } = await payableJob();
-  await paidJob(world, { provider, quote: { price_cents: 10_005 } });
+  const { provider } = await createJobWithPayoutAccount();
+  await createPayableJob(world, { provider, quote: { price_cents: 10_005 } });
   await pass(22 * HOUR);
   await assertPayouts(provider, []);
 
   await pass(2 * HOUR);
-  await paidJob(world, { provider });
+  await createPayableJob(world, { provider });
   await world.sweep();
   assert.deepEqual(await statusOfJobs(provider), ["pending", "in_transit", "in_transit"]);
 
@@ -80,7 +80,7 @@ test("one payout a day sends the whole balance, and is paid only when the proces
 });
 
 test("several servers and the operator at once send one payout", async () => {
-  const { provider } = await payableJob();
+  const { provider } = await createJobWithPayoutAccount();
   world.clock.advance(DAY);
 
   await Promise.all([
@@ -95,7 +95,7 @@ test("several servers and the operator at once send one payout", async () => {
 
 for (const fault of ["fail", "lose_response"]) {
   test(`a payout that meets "${fault}" keeps its entries, and is sent again under its ref`, async () => {
-    const job = await payableJob();
+    const job = await createJobWithPayoutAccount();
     faults.add("payOut", fault);
 
     const [{ id }] = await runPayouts(world.context);
@@ -113,7 +113,7 @@ for (const fault of ["fail", "lose_response"]) {
 }
 
 test("a payout that the processor took and then cannot find is sent again", async () => {
-  const { provider } = await payableJob();
+  const { provider } = await createJobWithPayoutAccount();
   faults.add("payOut", async () => ({ state: "in_transit" }));
   const [{ id }] = await runPayouts(world.context);
   assert.match(await auditOf(id), /in_transit here and not_found at the processor/);
@@ -127,10 +127,10 @@ test("a payout that the processor took and then cannot find is sent again", asyn
 });
 
 test("a failed payout's entries join the next day's", async () => {
-  const { provider } = await payableJob();
+  const { provider } = await createJobWithPayoutAccount();
   faults.add("payOut", "decline");
   await pass(DAY);
-  await paidJob(world, { provider });
+  await createPayableJob(world, { provider });
   await pass(HOUR);
   assert.deepEqual(await statusOfJobs(provider), ["pending", "failed"]);
 
@@ -140,7 +140,7 @@ test("a failed payout's entries join the next day's", async () => {
 });
 
 async function createPaidPayout() {
-  const { provider } = await payableJob();
+  const { provider } = await createJobWithPayoutAccount();
   await pass(DAY);
   await pass(HOUR);
   const [{ ref }] = await sentTo(provider);
@@ -193,7 +193,7 @@ test("a paid payout that the processor no longer finds is not sent again", async
 });
 
 test("an outage at payout time costs a minute, not a day", async () => {
-  const { provider } = await payableJob();
+  const { provider } = await createJobWithPayoutAccount();
   faults.add("lookupPayoutAccount", "fail");
   await pass(DAY);
   await assertPayouts(provider, []);
@@ -204,7 +204,7 @@ test("an outage at payout time costs a minute, not a day", async () => {
 });
 
 test("a payout leaves out a refund that is still on its way", async () => {
-  const job = await payableJob();
+  const job = await createJobWithPayoutAccount();
   const call = faults.pause("refund");
   const refunding = giveRefund(job, 5000);
   await call.reached;
@@ -217,7 +217,7 @@ test("a payout leaves out a refund that is still on its way", async () => {
 });
 
 test("refunds that race a payout never send the same cent both ways", async () => {
-  const job = await payableJob();
+  const job = await createJobWithPayoutAccount();
 
   const refunds = Array.from({ length: 5 }, () => giveRefund(job, 5000));
   const [tries] = await Promise.all([Promise.allSettled(refunds), runPayouts(world.context)]);
@@ -228,8 +228,8 @@ test("refunds that race a payout never send the same cent both ways", async () =
 });
 
 test("a deleted account is still paid if it can be, and listed by the audit if not", async () => {
-  const { provider: ready } = await payableJob();
-  const { provider: unready } = await paidJob(world);
+  const { provider: ready } = await createJobWithPayoutAccount();
+  const { provider: unready } = await createPayableJob(world);
   await ready.delete("/me");
   await unready.delete("/me");
 

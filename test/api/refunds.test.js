@@ -7,7 +7,7 @@ import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { sql } from "@fourways/backend/platform/database";
 
 import { worldForFile } from "#test/support/api-world";
-import { giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
+import { createPayableJob, giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
 import { bookJob } from "#test/support/jobs";
 import { reread } from "#test/support/requests";
 
@@ -175,12 +175,12 @@ test("when one of two captures refuses its part, the other part stands", async (
 });
 
 test("a provider refunds only out of what has not been paid out", async () => {
-  const job = await paidJob(world);
+  const job = await createPayableJob(world);
   await setUpPayouts(job.provider);
   await runPayouts(world.context);
   await assert.rejects(giveRefund(job, 100), { status: 409, code: "balance_too_low" });
 
-  await paidJob(world, { provider: job.provider, quote: { price_cents: 10_000 } });
+  await createPayableJob(world, { provider: job.provider, quote: { price_cents: 10_000 } });
 
   await assert.rejects(giveRefund(job, 10_001), { code: "balance_too_low" });
   await giveRefund(job, 10_000);
@@ -188,12 +188,12 @@ test("a provider refunds only out of what has not been paid out", async () => {
 });
 
 test("refunds of two jobs that race cannot both spend the same balance", async () => {
-  const first = await paidJob(world);
+  const first = await createPayableJob(world);
   const { provider } = first;
-  const second = await paidJob(world, { provider });
+  const second = await createPayableJob(world, { provider });
   await setUpPayouts(provider);
   await runPayouts(world.context);
-  await paidJob(world, { provider });
+  await createPayableJob(world, { provider });
 
   const tries = await Promise.allSettled([first, second].map((job) => giveRefund(job, 25_000)));
 

@@ -6,7 +6,7 @@ import { sql } from "@fourways/backend/platform/database";
 import { DAY } from "@fourways/domain/time";
 
 import { chargesOf, entriesOf } from "#test/support/books";
-import { giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
+import { createPayableJob, giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
 import { accept, advanceTo, bookJob, cancel, quotedJob, takeStep } from "#test/support/jobs";
 import { reread } from "#test/support/requests";
 import { until } from "#test/support/until";
@@ -72,7 +72,7 @@ const MOVES = {
   payOut: {
     table: sql`payouts`,
     async prepare() {
-      const job = await paidJob(rig);
+      const job = await createPayableJob(rig);
       await setUpPayouts(job.provider);
       await rig.kill();
       rig.clock.advance(DAY);

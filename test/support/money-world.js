@@ -16,3 +16,18 @@ export async function auditedWorld() {
   after(() => world.close());
   return world;
 }
+
+/** For tests that let days pass. The clock never goes back, and the audit runs once, at the end. */
+export async function startMultiDayWorld() {
+  const world = await startWorld({ config: { rateLimitFactor: 100 } });
+  afterEach(async () => {
+    const now = world.clock.now();
+    await world.clearMarket();
+    world.clock.set(now);
+  });
+  after(async () => {
+    await sweepAfter(world, 2 * MINUTE);
+    await assertCleanAudit(world).finally(world.close);
+  });
+  return world;
+}

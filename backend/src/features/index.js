@@ -8,6 +8,7 @@ import { bookings } from "./bookings/index.js";
 import { chat } from "./chat/index.js";
 import { operatorConsole } from "./console/index.js";
 import { deletion } from "./deletion/index.js";
+import { disputes } from "./disputes/index.js";
 import { earnings } from "./earnings/index.js";
 import { map } from "./map/index.js";
 import { notifications } from "./notifications/index.js";
@@ -23,6 +24,7 @@ import { ratings } from "./ratings/index.js";
 import { receipts } from "./receipts/index.js";
 import { refunds } from "./refunds/index.js";
 import { requestViews } from "./request-views/index.js";
+import { resolutions } from "./resolutions/index.js";
 import { serviceTypes } from "./service-types/index.js";
 import { tracking } from "./tracking/index.js";
 
@@ -41,6 +43,8 @@ const features = [
   deletion,
   serviceTypes,
   payments,
+  disputes,
+  resolutions,
   refunds,
   earnings,
   receipts,

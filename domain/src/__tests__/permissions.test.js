@@ -15,7 +15,7 @@ test("an unknown kind of actor has no permission, even with a party's id", () =>
 });
 
 test("a payer who is not the requester can pay, but not cancel, chat or rate", () => {
-  const expected = ["view", "view_all_quotes", "answer_extra", "pay", "view_position"];
+  const expected = ["view", "view_all_quotes", "answer_extra", "pay", "view_position", "dispute"];
   assert.deepEqual(listPermissions({ kind: "trucker", id: "payer" }, JOB), expected);
 });
 

@@ -7,7 +7,7 @@ import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { NO_SHOW_GRACE, QUOTING_WINDOW } from "@fourways/domain/limits";
 import { DAY, MINUTE } from "@fourways/domain/time";
 
-import { giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
+import { createPayableJob, giveRefund, setUpPayouts } from "#test/support/earnings";
 import { accept, addCard, addExtra, advanceTo, cancel, proposeExtra } from "#test/support/jobs";
 import { addPhoto } from "#test/support/photos";
 import { postRequest, sendQuote } from "#test/support/requests";
@@ -67,7 +67,13 @@ export async function createPastJobs({ world, data, trucker, provider }) {
     world.clock.set(START_TIME - daysAgo * DAY);
     await runPayouts(world.context);
     const request = { ...service, ...data.request };
-    const job = await paidJob(world, { trucker, provider, request, quote: data.quote, extras });
+    const job = await createPayableJob(world, {
+      trucker,
+      provider,
+      request,
+      quote: data.quote,
+      extras,
+    });
     await rateJob({ data, ...job });
   }
   world.clock.set(START_TIME);

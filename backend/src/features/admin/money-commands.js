@@ -6,6 +6,7 @@ import { newRefundSchema, REFUND_CENTS } from "@fourways/domain/schemas/refunds"
 import { runPayouts } from "#src/features/earnings/run-payouts";
 import { logOperatorAction } from "#src/features/operators/activity-log";
 import { issueRefund } from "#src/features/refunds/issue-refund";
+import { describeRefundStatus } from "#src/features/refunds/refund-outcome";
 import { resolveRequestId } from "#src/features/requests/resolve-request";
 import { COMMAND_LINE_ACTOR } from "#src/platform/actors";
 import { validate } from "#src/platform/validate";
@@ -32,15 +33,13 @@ export const moneyCommands = [
         ...given,
         amount_cents: amount,
       });
-      const outcome =
-        refund.status === "refunded" ? "is done" : "is pending, and the server will finish it";
-      print(`Refund ${refund.id} of ${formatMoney(refund.amount_cents)} ${outcome}.`);
+      print(describeRefundStatus(refund));
     },
   },
   {
     group: "payouts",
     usage: "run",
-    summary: "pay providers their balances now, without waiting for the daily payout",
+    summary: "pay providers what is payable now, without waiting for the daily payout",
     needsProcessor: true,
     async run(context, { print }) {
       await logOperatorAction(context, COMMAND_LINE_ACTOR, "run_payouts");

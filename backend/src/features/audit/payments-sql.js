@@ -35,7 +35,7 @@ export const selectUnbalancedRequests = (db, since) =>
         select least(r.final_amount_cents,
           case when r.status <> 'cancelled' then coalesce(q.price_cents, 0)
             when r.ending = any (${ENDINGS_WITH_FEE}) then q.callout_fee_cents else 0 end
-          + coalesce(sum(amount_cents), 0)) as approved
+          + coalesce(sum(amount_cents), 0)) - r.waived_cents as approved
         from extras where request_id = r.id and status = 'approved') approvals,
       lateral (
         select coalesce(sum(amount_cents) filter (where state = 'authorized'), 0) as held,

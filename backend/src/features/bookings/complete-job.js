@@ -2,6 +2,7 @@ import { sumOf } from "@fourways/domain/earnings";
 import { allocateFinalAmount } from "@fourways/domain/endings";
 import { formatMoney } from "@fourways/domain/money";
 
+import { openNobodyCameDispute } from "#src/features/disputes/report-problem";
 import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { findCharged } from "#src/features/payments/payment-sql";
@@ -44,6 +45,9 @@ export async function completeJob(tx, actor, request, action, { finalAmountCents
     body: `${request.service_label} came to ${formatMoney(totalCents)}, ${comparison}.`,
     alert: alertText`Job complete. The charge is ${{ cents: totalCents }}. If something is wrong, report a problem.`,
   });
+  if (action === "complete" && request.absence_reported_at) {
+    await openNobodyCameDispute(tx, request);
+  }
   return [...capturing, ...voiding, ...abandoned];
 }
 

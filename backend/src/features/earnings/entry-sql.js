@@ -1,12 +1,28 @@
+import { getEarningsHold } from "@fourways/domain/earnings";
 import { platformFee } from "@fourways/domain/money";
+import { after } from "@fourways/domain/time";
 
+import { isVerified } from "#src/features/requests/matching-sql";
 import { sql } from "#src/platform/database";
 
 const buildEntryInsert = (entry, now) => sql`
     insert into earning_entries (provider_id, request_id, payment_id, refund_part_id, kind,
-      gross_cents, fee_cents, created_at)
+      gross_cents, fee_cents, available_at, created_at)
     values (${entry.provider_id}, ${entry.request_id}, ${entry.payment_id}, ${entry.refund_part_id},
-      ${entry.kind}, ${entry.gross_cents}, ${entry.fee_cents}, ${now})`;
+      ${entry.kind}, ${entry.gross_cents}, ${entry.fee_cents}, ${entry.available_at}, ${now})`;
+
+const buildHoldEnd = (request, now) => sql`(
+  select case when ${isVerified(sql`p`, now)}
+    then ${after(now, getEarningsHold(request, { verified: true }))}::timestamptz
+    else ${after(now, getEarningsHold(request, { verified: false }))} end
+  from provider_profiles p where p.user_id = ${request.provider_id}
+)`;
+
+/** Every later entry of a payment is held exactly as long as its capture. */
+const buildCaptureHoldEnd = (requestId, paymentId) => sql`(
+  select max(available_at) from earning_entries
+  where request_id = ${requestId} and payment_id = ${paymentId}
+)`;
 
 export const buildCaptureCredit = (request, payment, now) =>
   buildEntryInsert(
@@ -17,6 +33,7 @@ export const buildCaptureCredit = (request, payment, now) =>
       kind: payment.kind,
       gross_cents: payment.amount_cents,
       fee_cents: platformFee(payment.amount_cents),
+      available_at: buildHoldEnd(request, now),
     },
     now,
   );
@@ -32,6 +49,7 @@ const createRefundEntryWriter = (sign) => (db, request, part, now) =>
         kind: "refund",
         gross_cents: sign * part.amount_cents,
         fee_cents: sign * part.fee_cents,
+        available_at: buildCaptureHoldEnd(request.id, part.payment_id),
       },
       now,
     ),
@@ -39,3 +57,11 @@ const createRefundEntryWriter = (sign) => (db, request, part, now) =>
 
 export const debitRefundPart = createRefundEntryWriter(-1);
 export const creditRefundPart = createRefundEntryWriter(1);
+
+/** What was charged for the job's earnings that no payout has taken. */
+export async function getUnpaidGross(db, requestId) {
+  const { cents } = await db.first(sql`
+    select greatest(sum(gross_cents), 0) as cents from earning_entries
+    where request_id = ${requestId} and payout_id is null`);
+  return cents;
+}

@@ -3,11 +3,12 @@ import { empty, sql } from "#src/platform/database";
 // Statuses are declared from the least settled to the most, so a job has the least of its entries'.
 const entrySummary = sql`
   min(payout_status) as payout_status,
+  max(greatest(available_at, created_at)) filter (where kind <> 'refund') as available_at,
   coalesce(-sum(gross_cents) filter (where kind = 'refund'), 0) as refunded_cents`;
 
 const jobColumns = sql`
   j.request_id, j.earned_at, j.gross_cents as amount_cents, j.fee_cents,
-  j.gross_cents - j.fee_cents as net_cents, r.service_label`;
+  j.gross_cents - j.fee_cents as net_cents, r.service_label, r.disputed`;
 
 const jobsWithin = (providerId, { from, until }) => sql`
   select * from job_earnings

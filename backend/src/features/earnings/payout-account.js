@@ -4,6 +4,7 @@ import { askProcessor, needProcessor } from "#src/features/payments/processor";
 import { getReturnUrl } from "#src/features/payments/return-urls";
 import { toPage } from "#src/platform/paging";
 
+import { selectBalance } from "./balance-sql.js";
 import {
   selectPayoutAccount,
   selectPayouts,
@@ -37,14 +38,18 @@ async function setupOf(context, account) {
 }
 
 export async function listPayouts(context, provider, { cursor, limit }) {
-  const [account, payouts] = await Promise.all([
-    selectPayoutAccount(context.db, provider.id),
+  const now = context.clock.now();
+  const next_payout_at = nextPayoutAfter(now);
+  const [account, balance, payouts] = await Promise.all([
+    selectPayoutAccount(context.db, provider.id, next_payout_at),
+    selectBalance(context.db, provider.id, now),
     selectPayouts(context.db, provider.id, { cursor, limit: limit + 1 }),
   ]);
   return {
     ...toPage(payouts, limit, (payout) => [payout.created_at, payout.id]),
     setup: await setupOf(context, account),
-    balance_cents: account.balance_cents,
-    next_payout_at: nextPayoutAfter(context.clock.now()),
+    ...balance,
+    next_payout_at,
+    next_payout_cents: Math.max(account.payable_cents, 0),
   };
 }

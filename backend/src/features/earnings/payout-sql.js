@@ -1,17 +1,19 @@
 import { empty, sql } from "#src/platform/database";
 
-import { buildBalance } from "./balance-sql.js";
+import { buildPayableBalance, isPayable } from "./balance-sql.js";
 
-const accountColumns = sql`
+const buildAccountColumns = (now) => sql`
   p.user_id as provider_id, p.payout_account_ref as account_ref, p.payouts_ready as is_ready,
-  p.payout_due_at as due_at, ${buildBalance(sql`p`)} as balance_cents`;
+  p.payout_due_at as due_at, ${buildPayableBalance(sql`p`, now)} as payable_cents`;
 
-export const selectPayoutAccount = (db, providerId) =>
-  db.first(sql`select ${accountColumns} from provider_profiles p where p.user_id = ${providerId}`);
+export const selectPayoutAccount = (db, providerId, now) =>
+  db.first(
+    sql`select ${buildAccountColumns(now)} from provider_profiles p where p.user_id = ${providerId}`,
+  );
 
-export const selectDueAccounts = (db, dueBy, { after, limit }) =>
+export const selectDueAccounts = (db, dueBy, now, { after, limit }) =>
   db.all(sql`
-    select ${accountColumns} from provider_profiles p
+    select ${buildAccountColumns(now)} from provider_profiles p
     where p.payout_account_ref is not null and p.payout_due_at <= ${dueBy}
       ${after ? sql`and (p.payout_due_at, p.user_id) > (${after.due_at}, ${after.provider_id})` : empty}
     order by p.payout_due_at, p.user_id limit ${limit}`);
@@ -39,12 +41,12 @@ export const insertPayoutOfBalance = (db, { provider_id, account_ref }, now) =>
     with payout as (
       insert into payouts (provider_id, account_ref, amount_cents, created_at)
       select p.user_id, ${account_ref}, balance.cents, ${now}
-      from provider_profiles p, lateral (select ${buildBalance(sql`p`)} as cents) balance
+      from provider_profiles p, lateral (select ${buildPayableBalance(sql`p`, now)} as cents) balance
       where p.user_id = ${provider_id} and balance.cents > 0
       returning *
     ), taken as (
       update earning_entries e set payout_id = payout.id, payout_status = payout.status
-      from payout where e.provider_id = payout.provider_id and e.payout_id is null
+      from payout where ${isPayable(sql`e`, provider_id, now)}
     )
     select * from payout`);
 

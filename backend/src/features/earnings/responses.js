@@ -22,6 +22,8 @@ const jobEarningsResponse = z
     service_label: z.string(),
     service_icon: z.string(),
     earned_at: time,
+    available_at: time.describe("When the job's earnings become payable"),
+    disputed: z.boolean().describe("An open dispute freezes what is not yet paid out"),
     amount_cents: z.int().describe("What was charged, less refunds"),
     refunded_cents: z.int(),
     fee_cents: z.int(),
@@ -49,5 +51,8 @@ export const payoutsResponse = pageOf(
 ).extend({
   setup: z.enum(["not_started", "unfinished", "ready"]),
   balance_cents: z.int().describe("Not yet paid out. An operator's refund can make it negative"),
+  held_cents: z.int().describe("The part of the balance that is not payable yet"),
+  frozen_cents: z.int().describe("The part of the balance that waits for a dispute to close"),
   next_payout_at: time,
+  next_payout_cents: z.int().describe("What will be payable by then, as things stand"),
 });

@@ -43,7 +43,7 @@ async function payAccounts(context, dueBy, takeTurn) {
   const attempts = [];
   await sweepRows(
     context,
-    (page) => selectDueAccounts(context.db, dueBy, page),
+    (page) => selectDueAccounts(context.db, dueBy, context.clock.now(), page),
     async (account) => {
       const attempt = await payAccount(context, account, takeTurn);
       if (attempt) attempts.push({ provider_id: account.provider_id, ...attempt });
@@ -53,9 +53,9 @@ async function payAccounts(context, dueBy, takeTurn) {
 }
 
 async function payAccount(context, account, takeTurn) {
-  const isPayable = account.balance_cents > 0 && (await checkReadiness(context, account));
+  const isPayable = account.payable_cents > 0 && (await checkReadiness(context, account));
   // With no word from the processor, the provider keeps their turn for the next sweep.
-  if (isPayable === undefined) return { amount_cents: account.balance_cents, status: "pending" };
+  if (isPayable === undefined) return { amount_cents: account.payable_cents, status: "pending" };
 
   const payout = await transact(context, async ({ db, clock }) => {
     await lockBalance(db, account.provider_id);

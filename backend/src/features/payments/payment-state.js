@@ -28,7 +28,8 @@ const STATES = {
   // The hold stands behind a running job.
   authorized: { from: STATE_GROUPS.undecided },
   voiding: { from: ["authorized"], checkAt: shortly },
-  voided: { from: ["voiding", "abandoned"] },
+  // An uncollected payment is voided when its debt is waived.
+  voided: { from: ["voiding", "abandoned", "uncollected"] },
 
   capturing: { from: ["authorized"], checkAt: shortly },
   // The capture failed, so the trucker owes this. What is left of the hold is released.

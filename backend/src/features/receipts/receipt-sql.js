@@ -28,7 +28,7 @@ export const eraseReceiptParty = (db, userId) =>
 export const selectReceiptRecord = (db, requestId) =>
   db.first(sql`
     select receipt.issued_at, receipt.trucker, receipt.provider,
-      ${buildRequestViewColumns(sql`r`)}, r.payer_id, r.facts, ${buildTimeline(sql`r`)} as timeline,
+      ${buildRequestViewColumns(sql`r`)}, r.payer_id, r.debtor_id, r.facts, ${buildTimeline(sql`r`)} as timeline,
       (select line_items from quotes where id = r.accepted_quote_id),
       (
         select coalesce(json_agg(waived order by approved_at), '[]') from (

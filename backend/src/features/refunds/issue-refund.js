@@ -1,23 +1,19 @@
 import { randomUUID } from "node:crypto";
 
-import { MAX_REFUNDS, splitRefund, sumOf } from "@fourways/domain/earnings";
-import { formatMoney } from "@fourways/domain/money";
+import { sumOf } from "@fourways/domain/earnings";
 
-import { lockBalance } from "#src/features/earnings/balance-sql";
-import { debitRefundPart } from "#src/features/earnings/entry-sql";
+import { selectOpenDisputes } from "#src/features/disputes/dispute-sql";
+import { closeDisputes, markAnswered } from "#src/features/disputes/dispute-state";
+import { findCharged } from "#src/features/payments/payment-sql";
+import { isCollected } from "#src/features/payments/payment-state";
 import { lockRequestAs } from "#src/features/requests/request-access";
-import { publishChange, recordEvent } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
-import { conflict, invalid, paymentRefused } from "#src/platform/errors";
+import { paymentRefused } from "#src/platform/errors";
 import { insertOnce } from "#src/platform/idempotency";
 
+import { createRefund } from "./create-refund.js";
 import { describeRefundFailure } from "./refund-outcome.js";
-import {
-  countRefunds,
-  findExistingRefund,
-  insertRefund,
-  selectRefundableCaptures,
-} from "./refund-sql.js";
+import { findExistingRefund, selectRefundableCaptures } from "./refund-sql.js";
 import { settleRefund } from "./settle-refund.js";
 
 /** Returns money to the payer: `amount_cents`, or else all that is left. */
@@ -28,9 +24,18 @@ export async function issueRefund(context, actor, requestId, { id = randomUUID()
       name: "refund",
       body: { requestId, ...body },
       findExisting: () => findExistingRefund(tx.db, id),
-      insert: (body_hash) => createRefund(tx, actor, request, { ...body, id, body_hash }),
+      async insert(body_hash) {
+        const refund = await createRefund(tx, actor, request, { ...body, id, body_hash });
+        if (refund && request.disputed) await applyToDisputes(tx, actor, request, id);
+        return refund;
+      },
     });
   });
+  return sendRefund(context, id);
+}
+
+/** Sends a recorded refund to the processor, and throws a 402 if the bank refuses any of it. */
+export async function sendRefund(context, id) {
   const refund = await settleRefund(context, id);
 
   const failure = describeRefundFailure(refund);
@@ -44,50 +49,15 @@ export async function issueRefund(context, actor, requestId, { id = randomUUID()
   };
 }
 
-/**
- * Debits the provider's balance at once, so that no payout can also send the amount. Only the
- * provider's own refunds are limited, in number and by that balance.
- */
-async function createRefund(tx, actor, request, fields) {
-  const { db, clock } = tx;
-  const isByProvider = actor.kind === "provider";
-  if (isByProvider && (await countRefunds(db, request.id)) >= MAX_REFUNDS) {
-    throw conflict(
-      "too_many_refunds",
-      `A job can have ${MAX_REFUNDS} refunds. Contact support for more.`,
-    );
+/** A refund in full closes the job's disputes. A provider's smaller one counts as its response. */
+async function applyToDisputes(tx, actor, request, refund_id) {
+  const disputes = await selectOpenDisputes(tx.db, request.id);
+  const charged = await findCharged(tx.db, request.id);
+  const refundableCents = sumOf(await selectRefundableCaptures(tx.db, request.id), "gross_cents");
+
+  if (refundableCents === 0 && charged.every(isCollected)) {
+    await closeDisputes(tx, actor, request, disputes, { outcome: "refunded", refund_id });
+  } else if (actor.kind === "provider") {
+    await markAnswered(tx, disputes);
   }
-
-  const planned = planParts(await selectRefundableCaptures(db, request.id), fields.amount_cents);
-  const balance = await lockBalance(db, request.provider_id);
-  if (isByProvider) assertCovered(planned, balance);
-
-  const created_at = clock.now();
-  const refund = { ...fields, request_id: request.id, issued_by: actor.id, created_at };
-  const parts = await insertRefund(db, refund, planned);
-  if (parts.length === 0) return null;
-
-  for (const part of parts) await debitRefundPart(db, request, part, created_at);
-  const details = { refund_id: refund.id, amount_cents: sumOf(parts, "amount_cents") };
-  await recordEvent(tx, actor, request, "refund", details);
-  publishChange(tx, request, "money");
-  return refund;
-}
-
-function planParts(captures, amountCents) {
-  const left = sumOf(captures, "gross_cents");
-  if (left === 0) throw conflict("nothing_to_refund", "This job has no charge left to refund.");
-  if (amountCents > left)
-    throw invalid({ amount_cents: `Only ${formatMoney(left)} is left to refund.` });
-  return splitRefund(amountCents ?? left, captures);
-}
-
-function assertCovered(parts, balance) {
-  const cost = sumOf(parts, "amount_cents") - sumOf(parts, "fee_cents");
-  if (cost <= balance) return;
-  throw conflict(
-    "balance_too_low",
-    `This refund costs you ${formatMoney(cost)}, and you have ${formatMoney(Math.max(balance, 0))} ` +
-      "not yet paid out. Try after your next job, or contact support.",
-  );
 }

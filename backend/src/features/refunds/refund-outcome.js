@@ -19,6 +19,12 @@ export function describeRefundFailure(refund) {
   return `The card's bank refused a refund of ${formatMoney(failedCents)}. ${outcome}`;
 }
 
+/** What a command prints about a refund that it has sent. */
+export function describeRefundStatus({ id, amount_cents, status }) {
+  const outcome = status === "refunded" ? "is done" : "is pending, and the server will finish it";
+  return `Refund ${id} of ${formatMoney(amount_cents)} ${outcome}.`;
+}
+
 /** Notifies the parties, once every part of `refund` has an outcome. */
 export async function notifyOfRefund(tx, request, refund) {
   const refundedCents = sumParts(refund, "refunded");

@@ -1,3 +1,4 @@
+import { reopenDisputes } from "#src/features/disputes/dispute-state";
 import { creditRefundPart } from "#src/features/earnings/entry-sql";
 import { transitionPayment } from "#src/features/payments/payment-state";
 import { askProcessor } from "#src/features/payments/processor";
@@ -50,6 +51,7 @@ async function recordOutcome(tx, { id, request_id }, part, outcome) {
 
   if (outcome === "failed") {
     await creditRefundPart(db, request, part, clock.now());
+    await reopenDisputes(tx, request, { id, request_id });
   } else {
     const payment = await findFullyRefundedPayment(db, part.payment_id);
     if (payment) await transitionPayment(tx, payment, "refunded");

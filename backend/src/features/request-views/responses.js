@@ -3,6 +3,7 @@ import { isEnded, STATUSES, TRANSITIONS } from "@fourways/domain/lifecycle";
 import { urgency } from "@fourways/domain/schemas/requests";
 import * as z from "zod";
 
+import { disputeResponse } from "#src/features/disputes/responses";
 import { extraResponse } from "#src/features/extras/responses";
 import {
   cardResponse,
@@ -26,6 +27,7 @@ const moneyFields = {
   total_cents: z.int().nullable().describe("What the job costs as it stands, before refunds"),
   held_cents: z.int(),
   captured_cents: z.int(),
+  captured_at: time.nullable().describe("The latest capture"),
   due_cents: z.int().describe("What failed to capture, for the trucker to pay again"),
   refunds: z.array(refundResponse),
   refunded_cents: z.int(),
@@ -66,6 +68,7 @@ const requestCore = z.strictObject({
     .describe("What the ending charged in place of the approved total"),
   ending: ending.nullable(),
   ended_at: time.nullable(),
+  disputed: z.boolean().describe("Whether a dispute is open"),
   created_at: time,
   updated_at: time,
   expires_at: time,
@@ -105,6 +108,7 @@ export const requestResponse = requestCore
     photos: z.array(photoResponse),
     quotes: z.array(quoteResponse),
     rating: ratingResponse.or(z.null()),
+    disputes: z.array(disputeResponse),
     unread_messages: z.int(),
     ...moneyFields,
   })

@@ -1,5 +1,6 @@
 import { buildUnreadCount } from "#src/features/chat/message-sql";
 import { buildPaymentAction } from "#src/features/payments/attempt-sql";
+import { buildDisputeList } from "#src/features/disputes/dispute-sql";
 import { buildPhotoList } from "#src/features/photos/photo-sql";
 import {
   buildPendingQuote,
@@ -33,6 +34,7 @@ const detailColumns = sql`
   ${buildProviderPosition(r)} as provider_position,
   ${buildPhotoList(r)} as photos,
   ${buildQuoteList(r)} as quotes,
+  r.debtor_id, ${buildDisputeList(r)} as disputes,
   ${buildRating(r)} as rating`;
 
 const buildViewerDistance = (now) => sql`case

@@ -15,7 +15,7 @@ export async function showRequest({ db, clock }, actor, id) {
 
   const request = asOf(row.request, clock.now());
   const permissions = getPermissions(actor, request, { isMatch: row.is_match });
-  const { payer_id: _payerId, ...view } = request;
+  const { payer_id: _payerId, debtor_id: _debtorId, ...view } = request;
   if (!permissions.has("view_all_quotes")) {
     view.quotes = view.quotes.filter((quote) => quote.provider_id === actor.id);
   }

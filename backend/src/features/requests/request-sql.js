@@ -7,7 +7,7 @@ import { isOpenRequestOf, isParty, isPastExpiry } from "./predicates-sql.js";
 const PLAIN_COLUMNS = [
   ...["id", "version", "trucker_id", "service_type", "service_label", "service_icon", "summary"],
   ...["description", "urgency", "lat", "lng", "address", "town", "status", "provider_id"],
-  ...["number", "accepted_quote_id", "ending"],
+  ...["number", "accepted_quote_id", "ending", "disputed"],
   ...["time_zone", "arrival_verified", "final_amount_cents"],
 ];
 const TIME_COLUMNS = [
@@ -26,7 +26,8 @@ export function buildRequestViewColumns({ text: alias }) {
 
 /** The request as operations read it. pg decodes one JSON column faster than twenty plain ones. */
 export const buildRequestJson = (request) => sql`(
-  select to_json(fields) from (select ${buildRequestViewColumns(request)}, ${request}.payer_id) fields
+  select to_json(fields) from (select ${buildRequestViewColumns(request)}, ${request}.payer_id,
+    ${request}.debtor_id) fields
 )`;
 
 export const buildTimeline = (request) => sql`(
