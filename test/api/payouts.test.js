@@ -4,7 +4,7 @@ import { beforeEach, test } from "node:test";
 import { auditEarnings } from "@fourways/backend/features/audit/audit-earnings";
 import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { nextPayoutAfter, sumOf } from "@fourways/domain/earnings";
-import { after, DAY, HOUR } from "@fourways/domain/time";
+import { after, DAY, HOUR, MINUTE } from "@fourways/domain/time";
 
 import { worldForFile } from "#test/support/api-world";
 import { sweepAfter } from "#test/support/books";
@@ -159,6 +159,31 @@ for (const dayCount of [0, 25]) {
     await assertPayouts(provider, ["22500 failed", "22500 in_transit"]);
   });
 }
+
+const listPayoutNotifications = async (provider) =>
+  (await provider.get("/notifications")).items
+    .filter(({ topic }) => topic === "payouts")
+    .map(({ title }) => title);
+
+test("a failed payout is texted to the provider", async () => {
+  const { provider } = await createJobWithPayoutAccount();
+  faults.add("payOut", "decline", Infinity);
+  await pass(DAY);
+
+  await pass(MINUTE);
+
+  const texts = world.outbox.messages.filter(({ to }) => to === provider.phone);
+  assert.ok(texts.some(({ text }) => text.includes("Your $225.00 payout failed")));
+});
+
+test("a returned payout notifies the provider once, however many servers find it", async () => {
+  const { provider, ref } = await createPaidPayout();
+  await books.returnPayout(ref);
+
+  await Promise.all([pass(DAY), world.sweep()]);
+
+  assert.deepEqual(await listPayoutNotifications(provider), ["Your $225.00 payout failed"]);
+});
 
 test("the operator's payout run finds a returned payout before its scheduled check", async () => {
   const { provider, ref } = await createPaidPayout();

@@ -58,7 +58,7 @@ export const selectUnsettledPayouts = (db, { after, limit }) =>
 
 export const selectPayoutsToRecheck = (db, dueBy, { after, limit }) =>
   db.all(sql`
-    select id, created_at, recheck_at from payouts where recheck_at <= ${dueBy}
+    select id, provider_id, amount_cents, created_at, recheck_at from payouts where recheck_at <= ${dueBy}
       ${after ? sql`and (recheck_at, id) > (${after.recheck_at}, ${after.id})` : empty}
     order by recheck_at, id limit ${limit}`);
 

@@ -3,7 +3,8 @@ import { after, DAY } from "@fourways/domain/time";
 import { askProcessor, UNKNOWN } from "#src/features/payments/processor";
 import { sweepRows } from "#src/platform/sweeps";
 
-import { selectPayoutsToRecheck, updatePayoutStatus, updateRecheckTime } from "./payout-sql.js";
+import { failPayout } from "./fail-payout.js";
+import { selectPayoutsToRecheck, updateRecheckTime } from "./payout-sql.js";
 
 // Days after a payout's creation. Banks return most within a week, and a few much later.
 const RECHECK_DAYS = [1, 2, 3, 4, 5, 7, 10, 14, 21, 30];
@@ -25,6 +26,6 @@ async function recheckPayout(context, payout) {
   const response = await askProcessor(context, "lookupPayout", { ref: payout.id });
   if (response === UNKNOWN) return;
 
-  if (response.state === "failed") await updatePayoutStatus(db, payout.id, "failed");
+  if (response.state === "failed") await failPayout(context, payout);
   else await updateRecheckTime(db, payout.id, getNextRecheckTime(payout, clock.now()));
 }

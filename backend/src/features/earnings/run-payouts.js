@@ -5,6 +5,7 @@ import { transact } from "#src/platform/context";
 import { sweepRows } from "#src/platform/sweeps";
 
 import { lockBalance } from "./balance-sql.js";
+import { failPayout } from "./fail-payout.js";
 import { checkReadiness } from "./payout-account.js";
 import {
   insertPayoutOfBalance,
@@ -76,6 +77,7 @@ async function advancePayout(context, payout) {
   if (state === status || !OUTCOMES.includes(state)) return status;
 
   const recheckAt = state === "paid" ? getNextRecheckTime(payout, context.clock.now()) : null;
-  await updatePayoutStatus(context.db, ref, state, recheckAt);
+  if (state === "failed") await failPayout(context, payout);
+  else await updatePayoutStatus(context.db, ref, state, recheckAt);
   return state;
 }
