@@ -44,7 +44,8 @@ export const selectUnbalancedRequests = (db, since) =>
         from payments where request_id = r.id) money
     where r.updated_at >= ${since} and not case
       when r.status = any (${RUNNING_STATUSES}) then held = approved and charged = 0
-      when r.status = 'completed' then held = 0 and charged = approved and collected < approved
+      when r.status = 'completed'
+        then held = 0 and charged = approved and collected < approved + r.waived_cents
       when r.status = 'paid' then held = 0 and charged = approved and collected = approved
       else held = 0 and charged = approved end`);
 
