@@ -21,6 +21,7 @@ export const MAX_JSON_BYTES = 64 * 1024;
 export const MAX_OPEN_REQUESTS = 25;
 // Changes of a provider's base and radius, counted together.
 export const MAX_DAILY_AREA_CHANGES = 10;
+export const MAX_DAILY_REPORTS = 20;
 // From one provider on one request, withdrawn ones included.
 export const MAX_QUOTES_EACH = 20;
 // GET /coverage stops counting here, so that its cost does not grow with a city's providers.

@@ -13,7 +13,7 @@ export const ROUGH_RADIUS_MILES = 2.5;
 // "On a ramp" identifies an exit as surely as a mile marker does.
 const EXACT_ANSWER_KEYS = ["mile_marker", "road_position"];
 const UNKNOWN_TOWN = "a remote area";
-const FEDERAL_HIGHWAY = /\b(I|US)(?:nterstate)?[- ]?(\d{1,3})(?!\d)/i;
+const FEDERAL_HIGHWAY = /\b(I|US)(?:nterstate| Hwy| Highway| Route)?[- ]?(\d{1,3})(?!\d)/i;
 const STATE_HIGHWAY = /\bState (?:Route|Rte|Road|Rd|Highway|Hwy|Loop|Spur) \d{1,4}\b/;
 
 /** The twin of the rounding in `buildLeadDistance`. */

@@ -27,6 +27,10 @@ export const isVerifiedAt = ({ verified_until }, now) =>
 export const isIdentityChange = (storedProfile, profile) =>
   IDENTITY_FIELDS.some((field) => profile[field] !== storedProfile[field]);
 
+/** Whether sending `submission` after `storedSubmission` ends a verification. */
+export const isLegalIdentityChange = (storedSubmission, submission) =>
+  ["legal_name", "street_address"].some((field) => submission[field] !== storedSubmission[field]);
+
 /** Why a verification cannot run through `expiresOn`, or null if it can. */
 export function getExpiryProblem(expiresOn, now) {
   if (hasPassed(getLapseTime(expiresOn), now)) {

@@ -58,7 +58,7 @@ export async function stageJob(cast, stage) {
   return job;
 }
 
-const CHANGES_AN_ACCOUNT = /sign-out|\/me\/(profile|availability)|DELETE \/me$/;
+const CHANGES_AN_ACCOUNT = /sign-out|\/me\/(profile|availability)|POST \/blocks|DELETE \/me$/;
 
 /** Gives each row its `{ cast, job }`, which serve again until a call has changed them. */
 export function createScenes(world) {

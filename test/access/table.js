@@ -28,6 +28,16 @@ PUT /me/push-token                     -        401    204      204   204   204 
 GET /me/deletion                       -        401    200      200   200   200    200   200 401
 DELETE /me                             assigned 401    204      409   204   409    204   204 401
 
+GET /me/verification                   -        401    403      403   403   200    200   200 401
+POST /me/verification                  -        401    403      403   403   200    200   200 401
+GET /me/verification/photo             -        401    403      403   403   404    404   404 401
+POST /reports (request)                quoted   401    403      409   404   204    204   404 401
+POST /reports (chat)                   assigned 401    403      204   404   204    404   404 401
+POST /blocks (request)                 quoted   401    403      409   404   204    204   404 401
+POST /blocks (chat)                    assigned 401    403      204   404   204    404   404 401
+GET /blocks                            -        401    403      200   200   200    200   200 401
+DELETE /blocks/:id                     -        401    403      204   204   204    204   204 401
+
 POST /geocode                          -        401    200      200   200   200    200   200 401
 GET /reverse                           -        401    200      200   200   200    200   200 401
 GET /coverage                          -        401    403      200   200   403    403   403 401

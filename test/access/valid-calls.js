@@ -6,6 +6,7 @@ import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { newPhone, WALCOTT } from "#test/support/people";
 import { SMALL_JPEG } from "#test/support/photos";
 import { requestBody } from "#test/support/requests";
+import { createVerificationFields } from "#test/support/verification";
 
 const photo = new File([SMALL_JPEG], "photo.jpg", { type: "image/jpeg" });
 const position = { ...WALCOTT, accuracy_m: 12 };
@@ -16,6 +17,9 @@ const at = ({ id }) => ({ params: { id } });
 const naming = ({ request }, fields) => ({ body: { request_id: request.id, ...fields } });
 const asking = (fields) => ({ body: withId(requestBody(fields)) });
 const fetching = ({ storage_key }) => ({ params: { key: storage_key }, query: { size: "thumb" } });
+const createSubjectInput =
+  (subject, fields) =>
+  ({ request }) => ({ body: { subject, subject_id: request.id, ...fields } });
 
 /** What each call sends. One that is not here needs nothing but, at most, the request's id. */
 const INPUTS = {
@@ -40,6 +44,13 @@ const INPUTS = {
   "PUT /me/availability": () => ({ body: { available: true } }),
   "PUT /me/alerts": () => ({ body: { alerts_enabled: false } }),
   "PUT /me/push-token": () => ({ body: { push_token: randomUUID() } }),
+
+  "POST /me/verification": () => ({ multipart: { ...createVerificationFields(), photo } }),
+  "POST /reports (request)": createSubjectInput("request", { reason: "spam" }),
+  "POST /reports (chat)": createSubjectInput("chat", { reason: "abuse" }),
+  "POST /blocks (request)": createSubjectInput("request"),
+  "POST /blocks (chat)": createSubjectInput("chat"),
+  "DELETE /blocks/:id": () => at(withId()),
 
   "POST /geocode": () => ({ body: { query: "Walcott, IA", near: WALCOTT } }),
   "GET /reverse": () => ({ query: WALCOTT }),

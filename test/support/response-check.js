@@ -10,7 +10,15 @@ const patterns = routes.map((route) => ({
 }));
 
 // These belong to a provider's profile or phone, and change without the request's version.
-const UNVERSIONED_FIELDS = ["rating_avg", "rating_count", "distance_miles", "provider_position"];
+const UNVERSIONED_FIELDS = [
+  "rating_avg",
+  "rating_count",
+  "verified",
+  "base_town",
+  "track_record",
+  "distance_miles",
+  "provider_position",
+];
 
 const omitUnversionedFields = (request) =>
   JSON.parse(JSON.stringify(request), (key, value) =>

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { clearVerifiedUntil } from "@fourways/backend/features/verification/verification-sql";
 import { sql } from "@fourways/backend/platform/database";
 
 import { readThread } from "#test/support/chat";
@@ -95,3 +96,15 @@ for (const [name, expected] of Object.entries(EXPECTED_EVENTS)) {
     );
   });
 }
+
+test("an unverified provider sees a request that was open on 1.0 roughly", async () => {
+  const { competitor } = world.accounts;
+  await clearVerifiedUntil(world.db, competitor.id);
+  const [lead] = (await competitor.get("/leads")).items;
+  assert.deepEqual([lead.lat, lead.lng, lead.address], [41.6, -90.8, "Near Walcott, IA"]);
+});
+
+test("jobs that were paid on 1.0 count toward the track record", async () => {
+  const request = await trucker.get(`/requests/${manifest.requestIds.paidWithExtras}`);
+  assert.equal(request.provider.track_record.drivers_served, 2);
+});

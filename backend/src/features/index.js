@@ -23,10 +23,12 @@ import { quotes } from "./quotes/index.js";
 import { ratings } from "./ratings/index.js";
 import { receipts } from "./receipts/index.js";
 import { refunds } from "./refunds/index.js";
+import { reports } from "./reports/index.js";
 import { requestViews } from "./request-views/index.js";
 import { resolutions } from "./resolutions/index.js";
 import { serviceTypes } from "./service-types/index.js";
 import { tracking } from "./tracking/index.js";
+import { verification } from "./verification/index.js";
 
 const features = [
   posting,
@@ -40,6 +42,8 @@ const features = [
   chat,
   accounts,
   profiles,
+  verification,
+  reports,
   deletion,
   serviceTypes,
   payments,

@@ -11,6 +11,8 @@ export const typedDate = z.string("Enter a date, like 3/31/2028.").transform((ty
   return date;
 });
 
+export const ADD_A_CERTIFICATE = "Add a photo of your insurance certificate.";
+
 export const verificationSchema = z.object({
   legal_name: text(NAME_LENGTH, "Enter the name on your insurance certificate."),
   street_address: text(ADDRESS_LENGTH, "Enter your street address."),

@@ -8,3 +8,6 @@ export const updateSuspension = (db, userId, reason, now) =>
     )
     update users set suspension_reason = ${reason}, suspended_at = ${reason === null ? null : now}
     where id = ${userId}`);
+
+export const lockSuspension = (db, userId) =>
+  db.first(sql`select suspended_at from users where id = ${userId} for no key update`);

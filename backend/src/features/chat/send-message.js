@@ -7,6 +7,7 @@ import { alertText } from "#src/features/notifications/alert-text";
 import { deleteChatNotification } from "#src/features/notifications/notification-sql";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { assertChatImage } from "#src/features/photos/assert-chat-image";
+import { isPairBlocked } from "#src/features/requests/blocking-sql";
 import { lockRequestAs } from "#src/features/requests/request-access";
 import { incrementVersion } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
@@ -37,7 +38,9 @@ export const sendMessage = (context, actor, { id = randomUUID(), ...content }) =
 
 async function addMessage(tx, sender, request, draft) {
   const created_at = tx.clock.now();
-  const state = chatState(request, created_at);
+  // A running job needs its chat, whatever the parties think of each other.
+  const isBlocked = request.ended_at && (await isPairBlocked(tx.db, request));
+  const state = isBlocked ? "closed" : chatState(request, created_at);
   if (state !== "open") throw conflict(`chat_${state}`, WHY_NO_CHAT[state]);
   if (draft.image_key) await assertChatImage(tx.db, sender, request.id, draft.image_key);
 

@@ -15,6 +15,7 @@ import {
   anonymizeRequests,
   eraseComments,
 } from "./erase-sql.js";
+import { eraseTrustRecords } from "./erase-trust-sql.js";
 
 /** Idempotent. Sweeps then remove the photo files, and the cards at the processor. */
 export async function eraseAccount({ db, clock }, userId) {
@@ -31,5 +32,6 @@ export async function eraseAccount({ db, clock }, userId) {
   await clearCardsFromPayments(db, userId);
   await eraseReceiptParty(db, userId);
   await eraseRefundReasons(db, userId);
+  await eraseTrustRecords(db, userId);
   await anonymizeProfile(db, userId);
 }

@@ -90,7 +90,10 @@ async function openDispute(tx, actor, request, fields) {
   if (!dispute) return null;
 
   request.disputed = true;
-  await recordEvent(tx, actor, request, "open_dispute", { dispute_id: dispute.id });
+  await recordEvent(tx, actor, request, "open_dispute", {
+    dispute_id: dispute.id,
+    reason: dispute.reason,
+  });
   publishChange(tx, request, "dispute");
 
   const reasonLabel = DISPUTE_REASON_LABELS[dispute.reason];

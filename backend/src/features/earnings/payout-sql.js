@@ -14,7 +14,7 @@ export const selectPayoutAccount = (db, providerId, now) =>
 export const selectDueAccounts = (db, dueBy, now, { after, limit }) =>
   db.all(sql`
     select ${buildAccountColumns(now)} from provider_profiles p
-    where p.payout_account_ref is not null and p.payout_due_at <= ${dueBy}
+    where p.payout_account_ref is not null and not p.suspended and p.payout_due_at <= ${dueBy}
       ${after ? sql`and (p.payout_due_at, p.user_id) > (${after.due_at}, ${after.provider_id})` : empty}
     order by p.payout_due_at, p.user_id limit ${limit}`);
 
@@ -42,7 +42,7 @@ export const insertPayoutOfBalance = (db, { provider_id, account_ref }, now) =>
       insert into payouts (provider_id, account_ref, amount_cents, created_at)
       select p.user_id, ${account_ref}, balance.cents, ${now}
       from provider_profiles p, lateral (select ${buildPayableBalance(sql`p`, now)} as cents) balance
-      where p.user_id = ${provider_id} and balance.cents > 0
+      where p.user_id = ${provider_id} and not p.suspended and balance.cents > 0
       returning *
     ), taken as (
       update earning_entries e set payout_id = payout.id, payout_status = payout.status

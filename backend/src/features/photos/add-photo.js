@@ -61,7 +61,7 @@ async function createPhoto(tx, actor, photo, { bodyHash, draftPhotoIds }) {
  * Writes a file, then runs a transaction that may take it off the list of loose files. If it is
  * still on that list afterwards it is removed: here, or after a crash by the sweep.
  */
-async function withFile(context, key, bytes, work) {
+export async function withFile(context, key, bytes, work) {
   const { db, clock, photoStore } = context;
   await insertLooseFile(db, key, after(clock.now(), HOUR));
   try {

@@ -42,11 +42,11 @@ export const uploadForm = z
   })
   .refine(({ photo, copy_of }) => !photo !== !copy_of, { path: ["photo"], error: ONE_JPEG });
 
-export async function readUpload(req, res) {
+export async function readUpload(req, res, schema = uploadForm) {
   try {
     await readParts(req, res);
   } catch (error) {
     throw invalid({ photo: error.code === "LIMIT_FILE_SIZE" ? TOO_LARGE : ONE_JPEG });
   }
-  return validate(uploadForm, { ...req.body, photo: req.file?.buffer });
+  return validate(schema, { ...req.body, photo: req.file?.buffer });
 }

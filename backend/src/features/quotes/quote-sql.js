@@ -1,3 +1,4 @@
+import { buildProviderSummary } from "#src/features/accounts/provider-summary-sql";
 import { isMatch } from "#src/features/requests/matching-sql";
 import { isOpen } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
@@ -7,9 +8,7 @@ import { buildDefaultsUpsert } from "./defaults-sql.js";
 const quoteColumns = sql`
   q.id, q.request_id, q.provider_id, q.price_cents, q.callout_fee_cents, q.eta_minutes, q.note,
   q.line_items, q.status, iso_time(q.created_at) as created_at,
-  (select json_build_object(
-      'business_name', business_name, 'rating_avg', rating_avg, 'rating_count', rating_count)
-    from provider_profiles where user_id = q.provider_id) as provider`;
+  ${buildProviderSummary(sql`q.provider_id`)} as provider`;
 
 export const buildQuoteList = (request) => sql`(
   select coalesce(json_agg(quote order by created_at, id), '[]')

@@ -5,6 +5,16 @@ export const providerSummary = z.strictObject({
   business_name: z.string(),
   rating_avg: z.number(),
   rating_count: z.int(),
+  verified: z.boolean(),
+  base_town: z.string().nullable(),
+  track_record: z
+    .strictObject({
+      drivers_served: z.int(),
+      on_time_percent: z.int().nullable().describe("Null until five drivers were served"),
+      rating_avg: z.number(),
+      rating_count: z.int(),
+    })
+    .describe("Each driver counts once, and only for a job on which $50 stayed paid"),
 });
 
 const lineItem = z.strictObject({

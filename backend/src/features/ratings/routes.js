@@ -24,6 +24,6 @@ export const routes = [
     actors: ["trucker", "provider"],
     query: pageQuery(timeAndId),
     response: pageOf(commentResponse),
-    handle: (context, { params, query }) => listComments(context, params.id, query),
+    handle: (context, { actor, params, query }) => listComments(context, actor, params.id, query),
   },
 ];

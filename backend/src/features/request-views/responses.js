@@ -109,6 +109,7 @@ export const requestResponse = requestCore
     quotes: z.array(quoteResponse),
     rating: ratingResponse.or(z.null()),
     disputes: z.array(disputeResponse),
+    rating_removed: z.boolean().describe("An operator removed the rating, and no other can follow"),
     unread_messages: z.int(),
     ...moneyFields,
   })

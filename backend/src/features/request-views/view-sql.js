@@ -1,3 +1,4 @@
+import { buildProviderSummary } from "#src/features/accounts/provider-summary-sql";
 import { buildUnreadCount } from "#src/features/chat/message-sql";
 import { buildPaymentAction } from "#src/features/payments/attempt-sql";
 import { buildDisputeList } from "#src/features/disputes/dispute-sql";
@@ -7,7 +8,7 @@ import {
   buildPendingQuoteCount,
   buildQuoteList,
 } from "#src/features/quotes/quote-sql";
-import { buildRating } from "#src/features/ratings/rating-sql";
+import { buildRating, isRatingRemoved } from "#src/features/ratings/rating-sql";
 import { buildDistance, buildLeadDistance, isMatch } from "#src/features/requests/matching-sql";
 import { isActive, isListedFor, isOpen } from "#src/features/requests/predicates-sql";
 import { buildRequestViewColumns, buildTimeline } from "#src/features/requests/request-sql";
@@ -28,13 +29,13 @@ const detailColumns = sql`
   ${buildTimeline(r)} as timeline,
   (select json_build_object('display_name', display_name, 'phone', phone, 'truck_unit', truck_unit)
     from users where id = r.trucker_id) as trucker,
-  (select json_build_object('business_name', business_name, 'phone', phone,
-      'rating_avg', rating_avg, 'rating_count', rating_count)
-    from provider_profiles join users on id = user_id where user_id = r.provider_id) as provider,
+  (select ${buildProviderSummary(sql`r.provider_id`)} || jsonb_build_object('phone', phone)
+    from users where id = r.provider_id) as provider,
   ${buildProviderPosition(r)} as provider_position,
   ${buildPhotoList(r)} as photos,
   ${buildQuoteList(r)} as quotes,
   r.debtor_id, ${buildDisputeList(r)} as disputes,
+  ${isRatingRemoved(sql`r.id`)} as rating_removed,
   ${buildRating(r)} as rating`;
 
 const buildViewerDistance = (now) => sql`case

@@ -3,6 +3,8 @@ import { ROUGH_STEPS_PER_DEGREE } from "@fourways/domain/rough-place";
 
 import { raw, sql } from "#src/platform/database";
 
+import { hasBlocked } from "./blocking-sql.js";
+
 // `profile` and `request` are the SQL aliases of a provider_profiles and a service_requests row.
 
 export const buildDistance = (profile, request) =>
@@ -20,10 +22,6 @@ export const buildLeadDistance = (profile, request, now) => sql`
   case when ${isVerified(profile, now)} then ${buildDistance(profile, request)}
   else least(${profile}.radius_miles, round(miles_between(${profile}.base_lat, ${profile}.base_lng,
     ${buildRoughDegrees(sql`${request}.lat`)}, ${buildRoughDegrees(sql`${request}.lng`)}))) end`;
-
-/** `blockerId` and `blockedId` are values or SQL expressions. */
-export const hasBlocked = (blockerId, blockedId) =>
-  sql`exists (select from blocks where blocker_id = ${blockerId} and blocked_id = ${blockedId})`;
 
 const canServeTrucker = (providerId, truckerId) => sql`
   not ${hasBlocked(providerId, truckerId)} and not ${hasBlocked(truckerId, providerId)}

@@ -1,5 +1,7 @@
 import { lockUser } from "#src/features/accounts/account-sql";
-import { updateSuspension } from "#src/features/accounts/suspension-sql";
+import { lockSuspension, updateSuspension } from "#src/features/accounts/suspension-sql";
+import { alertText } from "#src/features/notifications/alert-text";
+import { notifyAccount } from "#src/features/notifications/notify-users";
 import { logOperatorAction } from "#src/features/operators/activity-log";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
 import { transact } from "#src/platform/context";
@@ -11,11 +13,29 @@ export const suspendAccount = (context, actor, userId, { reason }) =>
     if (!(await lockUser(tx.db, userId))) throw notFound("account");
     await updateSuspension(tx.db, userId, reason, tx.clock.now());
     await withdrawUnmatchedQuotes(tx, actor, userId);
+    await notifyOfSuspension(tx, userId, {
+      title: "Your account is suspended",
+      body: reason,
+      alert: alertText`Your account is suspended.`,
+    });
     await logOperatorAction(tx, actor, "suspend_account", { userId, reason });
   });
 
 export const unsuspendAccount = (context, actor, userId, { reason }) =>
   transact(context, async (tx) => {
-    if (!(await updateSuspension(tx.db, userId, null, tx.clock.now()))) throw notFound("account");
+    // Not `lockUser`: a deleted account's payouts also wait until it is unsuspended.
+    const account = await lockSuspension(tx.db, userId);
+    if (!account) throw notFound("account");
+    if (!account.suspended_at) return;
+
+    await updateSuspension(tx.db, userId, null, tx.clock.now());
+    await notifyOfSuspension(tx, userId, {
+      title: "Your account is active again",
+      body: "The suspension has been lifted.",
+    });
     await logOperatorAction(tx, actor, "unsuspend_account", { userId, reason });
   });
+
+async function notifyOfSuspension(tx, userId, notification) {
+  await notifyAccount(tx, userId, { topic: "suspension", ...notification });
+}

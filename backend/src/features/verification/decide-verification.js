@@ -7,6 +7,7 @@ import { logOperatorAction } from "#src/features/operators/activity-log";
 import { transact } from "#src/platform/context";
 import { conflict, invalid, notFound } from "#src/platform/errors";
 
+import { notifyOfVerification } from "./notify-of-verification.js";
 import {
   clearVerifiedUntil,
   selectVerification,
@@ -41,6 +42,10 @@ export const approveVerification = (context, actor, providerId, decision) =>
     const lapseTime = getLapseTime(expiresOn);
     await updateDecision(tx.db, providerId, { status: "approved" }, now);
     await updateVerifiedUntil(tx.db, providerId, lapseTime, after(lapseTime, -RENEWAL_WINDOW));
+    await notifyOfVerification(tx, providerId, {
+      title: "You're verified",
+      body: "Your quotes now say so, and you see the exact spot on every lead.",
+    });
     await logOperatorAction(tx, actor, "approve_verification", {
       userId: providerId,
       reason: decision.reason,
@@ -53,5 +58,6 @@ export const rejectVerification = (context, actor, providerId, { verification_id
     await lockVerification(tx, providerId, verification_id);
     await updateDecision(tx.db, providerId, { status: "rejected", reason }, tx.clock.now());
     await clearVerifiedUntil(tx.db, providerId);
+    await notifyOfVerification(tx, providerId, { title: "We couldn't verify you", body: reason });
     await logOperatorAction(tx, actor, "reject_verification", { userId: providerId, reason });
   });

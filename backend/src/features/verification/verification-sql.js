@@ -1,3 +1,4 @@
+import { selectBatch } from "#src/platform/batches";
 import { sql } from "#src/platform/database";
 
 /** Resolves to nothing unless `providerId` is a provider. `submission` is null if it sent none. */
@@ -43,3 +44,15 @@ export const updateVerifiedUntil = (db, providerId, verifiedUntil, noticeAt) =>
 
 export const clearVerifiedUntil = (db, providerId) =>
   updateVerifiedUntil(db, providerId, null, null);
+
+export const selectDueNotices = (db, now, page) =>
+  selectBatch(
+    db,
+    sql`select user_id as id from provider_profiles where verification_notice_at <= ${now}`,
+    page,
+  );
+
+export const lockDueNotice = (db, providerId, now) =>
+  db.first(sql`
+    select verified_until from provider_profiles
+    where user_id = ${providerId} and verification_notice_at <= ${now} for no key update`);

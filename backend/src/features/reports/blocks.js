@@ -1,0 +1,30 @@
+import { lockUser } from "#src/features/accounts/account-sql";
+import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
+import { transact } from "#src/platform/context";
+import { unauthenticated } from "#src/platform/errors";
+import { toPage } from "#src/platform/paging";
+
+import { deleteBlock, findBlockOnRequest, insertBlock, selectBlocks } from "./block-sql.js";
+import { resolveSubject } from "./resolve-subject.js";
+
+/** The pair stops matching. A job that they already share goes on. The author is not notified. */
+export const blockAuthor = (context, actor, target) =>
+  transact(context, async (tx) => {
+    if (!(await lockUser(tx.db, actor.id))) throw unauthenticated();
+    // A block hides its own lead, so a retry could not resolve it.
+    if (await findBlockOnRequest(tx.db, actor.id, target.subject_id)) return;
+
+    const subject = await resolveSubject(tx, actor, target);
+    await insertBlock(tx.db, actor.id, subject, tx.clock.now());
+    const providerId = actor.kind === "provider" ? actor.id : subject.author_id;
+    await withdrawUnmatchedQuotes(tx, actor, providerId);
+  });
+
+export async function removeBlock({ db }, actor, blockId) {
+  await deleteBlock(db, actor.id, blockId);
+}
+
+export async function listBlocks({ db }, actor, { cursor, limit }) {
+  const rows = await selectBlocks(db, actor.id, { cursor, limit: limit + 1 });
+  return toPage(rows, limit, (row) => [row.created_at, row.id]);
+}

@@ -1,0 +1,5 @@
+import { notifyAccount } from "#src/features/notifications/notify-users";
+
+export async function notifyOfVerification(tx, providerId, notification) {
+  await notifyAccount(tx, providerId, { topic: "verification", ...notification });
+}
