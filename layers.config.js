@@ -10,7 +10,7 @@ export const LAYERS = {
     ["receipts", "request-views", "audit"],
     ["posting", "bookings", "agenda", "profiles"],
     ["resolutions"],
-    ["deletion", "admin"],
+    ["sign-in", "deletion", "admin"],
     ["console"],
   ],
   "mobile/src/screens": [

@@ -1,8 +1,12 @@
 import { fileURLToPath } from "node:url";
 
+import { SECOND } from "@fourways/domain/time";
+import pTimeout from "p-timeout";
+
 import { createServer } from "./create-server.js";
 import { systemClock } from "./platform/context.js";
 import { openDiskStore } from "./platform/disk-store.js";
+import { DRAIN_LIMIT } from "./platform/drain.js";
 import { createLogger } from "./platform/logging.js";
 import { loadOperatorModule } from "./platform/operator-module.js";
 import { assertMigrated } from "./platform/schema-version.js";
@@ -37,7 +41,8 @@ const stopSignal = new Promise((resolve) => process.on("SIGTERM", resolve).on("S
 log.info({ host: config.host, port: server.port }, "listening");
 
 log.info({ signal: await stopSignal }, "draining");
-await server.close();
+// Connections to a frozen database never close.
+await pTimeout(server.close(), { milliseconds: DRAIN_LIMIT + SECOND, message: false });
 log.info("stopped");
 // An operator's module may keep connections open.
 process.exit(0);

@@ -3,6 +3,8 @@ import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 // The Caribbean shares +1, and texts to it are a favorite of toll fraud. So are 900 numbers.
 const TEXTABLE_REGIONS = ["US", "PR", "CA"];
 const PREMIUM_RATE = /^\+1900/;
+// Neither an area code nor an exchange starts with 0 or 1.
+const NORTH_AMERICAN_NUMBER = /^[2-9]\d\d[2-9]\d{6}$/;
 
 /** E.164 for a number typed any usual way, or null. A number with no country code is American. */
 export function normalizePhone(typed) {
@@ -11,8 +13,9 @@ export function normalizePhone(typed) {
   const number = parsePhoneNumberFromString(visible, { defaultCountry: "US", extract: false });
   if (!number?.isPossible() || number.ext) return null;
 
-  const lacksAreaCode = number.countryCallingCode === "1" && number.nationalNumber.length < 10;
-  return lacksAreaCode ? null : number.number;
+  const isDialable =
+    number.countryCallingCode !== "1" || NORTH_AMERICAN_NUMBER.test(number.nationalNumber);
+  return isDialable ? number.number : null;
 }
 
 export function canBeTexted(e164) {

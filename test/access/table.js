@@ -19,6 +19,8 @@ POST /auth/sign-in (email)             -        202    202      202   202   202 
 POST /console/api/sign-in              -        202    202      202   202   202    202   202 202
 
 POST /auth/sign-out                    -        401    204      204   204   204    204   204 401
+POST /auth/sign-out-others             -        401    204      204   204   204    204   204 401
+GET /me/sessions                       -        401    200      200   200   200    200   200 401
 GET /me                                -        401    200      200   200   200    200   200 401
 PUT /me/profile (trucker)              -        401    200      200   200   409    409   409 401
 PUT /me/profile (provider)             -        401    200      409   409   200    200   200 401
@@ -102,6 +104,7 @@ GET /earnings.csv                      -        401    403      403   403   200 
 GET /payouts                           -        401    403      403   403   200    200   200 401
 POST /payouts/setup                    -        401    403      403   403   200    200   200 401
 
+GET /requests/:id/outcome              assigned 401    403      403   403   200    200   404 401
 GET /notifications                     -        401    403      200   200   200    200   200 401
 POST /notifications/read               -        401    403      204   204   204    204   204 401
 GET /requests/:id/messages             quoted   401    403      200   404   404    404   404 401

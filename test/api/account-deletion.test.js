@@ -281,6 +281,6 @@ test("deleting a provider keeps the trucker's notifications of other providers' 
   const { items } = await trucker.get("/notifications");
   assert.deepEqual(
     items.map(({ title }) => title),
-    ["Big River Wrecker sent a quote"],
+    ["Big River Wrecker sent a quote", "Quote withdrawn"],
   );
 });

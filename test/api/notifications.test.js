@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { notifyAccount } from "@fourways/backend/features/notifications/notify-users";
 import {
   PRUNE_EVERY,
   pruneNotifications,
@@ -9,8 +10,9 @@ import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { DAY, HOUR } from "@fourways/domain/time";
 
 import { worldForFile } from "#test/support/api-world";
-import { advanceTo, bookJob, proposeExtra } from "#test/support/jobs";
+import { accept, advanceTo, bookJob, cancel, proposeExtra, quotedJob } from "#test/support/jobs";
 import { postRequest, sendQuote } from "#test/support/requests";
+import { suspend } from "#test/support/trust";
 
 const world = await worldForFile();
 
@@ -120,3 +122,97 @@ test("a day of pruning removes what is more than 90 days old", async () => {
     [recent.id],
   );
 });
+
+test("a notification about the account has the field types that a 1.0 client expects", async () => {
+  const provider = await world.provider();
+  await notifyAccount(world.context, provider.id, { topic: "payouts", title: "A", body: "B" });
+
+  const [{ type, topic, request_id, service_label }] = (await inboxOf(provider)).items;
+
+  assert.deepEqual(
+    [type, topic, request_id, service_label],
+    ["status_changed", "payouts", "00000000-0000-0000-0000-000000000000", "Your account"],
+  );
+});
+
+test("a withdrawn quote's entry says so, and offers no price", async () => {
+  const { trucker, provider, quote } = await quotedJob(world);
+
+  await provider.post(`/quotes/${quote.id}/withdraw`);
+
+  const [{ title, body }] = (await inboxOf(trucker)).items;
+  assert.deepEqual(
+    [title, body],
+    ["Quote withdrawn", "Quad Cities Tire sent a quote. It has since been withdrawn."],
+  );
+});
+
+test("a back-out's notification gives its reason", async () => {
+  const { trucker, provider, request } = await bookJob(world);
+
+  await cancel(provider, request, { reason: "backed_out", note: "Our truck broke down" });
+
+  assert.match((await inboxOf(trucker)).items[0].body, /Our truck broke down/);
+});
+
+const getTitles = (items) => items.map(({ title }) => title);
+
+test("a shop's entries about a driver stay, anonymized, after that driver's deletion", async () => {
+  const { trucker, provider } = await quotedJob(world);
+
+  await trucker.delete("/me");
+
+  const { items } = await inboxOf(provider);
+  assert.deepEqual(getTitles(items), [
+    "A request you quoted was cancelled",
+    "Emergency lead: Towing",
+  ]);
+  assert.doesNotMatch(JSON.stringify(items), /Walcott/);
+});
+
+test("a shop's deletion anonymizes its own quote's entry, and leaves a rival's", async () => {
+  const { trucker, provider, request } = await quotedJob(world);
+  await sendQuote(await world.provider({ business_name: "Exit 284 Towing" }), request);
+
+  await provider.delete("/me");
+
+  const [rival, own] = (await inboxOf(trucker)).items;
+  assert.equal(rival.title, "Exit 284 Towing sent a quote");
+  assert.match(own.body, /^Quote from a deleted account/);
+});
+
+const getOutcome = (provider, request) => provider.get(`/requests/${request.id}/outcome`);
+
+test("a lost request's outcome has the job's name and the shop's own quote, and nothing else", async () => {
+  const job = await quotedJob(world);
+  const loser = await world.provider();
+  await sendQuote(loser, job.request, { price_cents: 31_000 });
+  await accept(job);
+
+  assert.deepEqual(await getOutcome(loser, job.request), {
+    service_label: "Towing",
+    service_icon: job.request.service_icon,
+    reason: "taken",
+    quote: { price_cents: 31_000, eta_minutes: 45, status: "declined" },
+  });
+});
+
+const CAUSES_BY_REASON = {
+  cancelled: ({ trucker, request }) => cancel(trucker, request),
+  expired: () => world.clock.advance(2 * HOUR),
+  off_duty: ({ provider }) => provider.put("/me/availability", { available: false }),
+  unmatched: ({ provider }) =>
+    provider.put("/me/profile", { ...provider.profile, radius_miles: 10 }),
+  suspended: ({ provider }) => suspend(world, provider),
+};
+
+for (const [reason, cause] of Object.entries(CAUSES_BY_REASON)) {
+  test(`a lead's outcome can be "${reason}"`, async () => {
+    const [trucker, provider] = [await world.trucker(), await world.provider()];
+    const request = await postRequest(trucker);
+
+    await cause({ trucker, provider, request });
+
+    assert.equal((await getOutcome(provider, request)).reason, reason);
+  });
+}

@@ -16,6 +16,18 @@ import { openSocket } from "#test/support/socket";
 mock.timers.enable({ apis: ["setInterval"] });
 const world = await worldForFile();
 
+test("the token can be in the Authorization header", async () => {
+  const { token } = await world.trucker();
+
+  const socket = await openSocket(
+    world,
+    { token: "" },
+    { headers: { authorization: `Bearer ${token}` } },
+  );
+
+  assert.deepEqual(await socket.settled(), { type: "pong" });
+});
+
 test("a bad or missing token is refused at the upgrade", async () => {
   for (const token of ["", "not-a-token", "%00", "%ED%A0%80", "%"]) {
     await assert.rejects(openSocket(world, { token }), /401/);

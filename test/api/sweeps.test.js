@@ -7,7 +7,7 @@ import { removeLooseFiles } from "@fourways/backend/features/photos/clear-photos
 import { selectBatch } from "@fourways/backend/platform/batches";
 import { raw, sql } from "@fourways/backend/platform/database";
 import { startSweeps, sweepRows } from "@fourways/backend/platform/sweeps";
-import { HOUR } from "@fourways/domain/time";
+import { HOUR, SECOND } from "@fourways/domain/time";
 
 import { worldForFile } from "#test/support/api-world";
 import { postRequest } from "#test/support/requests";
@@ -46,6 +46,19 @@ test("a stopped sweep finishes its current row and starts no other", async () =>
   await stopped;
 
   assert.deepEqual(finishedIds, [1]);
+});
+
+test("a row that never finishes holds up the stop for 15 seconds at most", async (t) => {
+  const run = t.mock.fn(() => new Promise(() => {}));
+  const stopSweeps = startSweeps(world.context, [{ name: "silent", every: HOUR, run }]);
+  t.mock.timers.enable({ apis: ["setTimeout"] });
+
+  const stopped = stopSweeps();
+  t.mock.timers.tick(15 * SECOND);
+  t.mock.timers.reset();
+
+  await stopped;
+  assert.equal(run.mock.callCount(), 1);
 });
 
 test("a request whose expiry always fails holds up no other expiry notice", async (t) => {

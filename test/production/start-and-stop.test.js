@@ -80,7 +80,7 @@ test("the server outlives a database that goes away, and says when it is ready a
     );
     const whileAway = [await statusOf("/health"), await statusOf("/ready"), await statusOf("/me")];
     await client.query(`alter database ${name} allow_connections true`);
-    assert.deepEqual(whileAway, [204, 503, 500]);
+    assert.deepEqual(whileAway, [204, 503, 503]);
   });
 
   assert.deepEqual([await statusOf("/ready"), await statusOf("/me")], [204, 200]);

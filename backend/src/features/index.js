@@ -27,6 +27,7 @@ import { reports } from "./reports/index.js";
 import { requestViews } from "./request-views/index.js";
 import { resolutions } from "./resolutions/index.js";
 import { serviceTypes } from "./service-types/index.js";
+import { signIn } from "./sign-in/index.js";
 import { tracking } from "./tracking/index.js";
 import { verification } from "./verification/index.js";
 
@@ -40,6 +41,7 @@ const features = [
   notifications,
   agenda,
   chat,
+  signIn,
   accounts,
   profiles,
   verification,

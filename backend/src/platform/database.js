@@ -1,9 +1,17 @@
+import { SECOND } from "@fourways/domain/time";
+import pTimeout from "p-timeout";
 import pg from "pg";
+
+import { DatabaseUnavailableError } from "./errors.js";
 
 export { default as sql, empty, raw } from "sql-template-tag";
 
 const { builtins } = pg.types;
 const DEADLOCK = "40P01";
+const RESPONSE_TIMEOUT = 4 * SECOND;
+// pg's own errors about a lost or silent connection have no code.
+const CONNECTION_FAILURE =
+  /^(Connection terminated|Query read timeout|timeout exceeded when|Client .* not queryable)/;
 
 // Sums, counts and averages stay far below 2^53, and the API promises numbers.
 const types = new pg.TypeOverrides();
@@ -18,6 +26,23 @@ function nameStatement({ text, values }) {
   return { name: statementNames.get(text), text, values };
 }
 
+function rethrowClassified(error) {
+  // A refused connection to a host with several addresses is an AggregateError.
+  const isSocketError = error.syscall !== undefined || error instanceof AggregateError;
+  const isUnavailable =
+    isSocketError || error.severity === "FATAL" || CONNECTION_FAILURE.test(error.message);
+  throw isUnavailable ? new DatabaseUnavailableError(error) : error;
+}
+
+/** For a `lookup` that takes no lock, and so is slow only while the database is not answering. */
+export const withResponseTimeout = (lookup) =>
+  pTimeout(lookup, {
+    milliseconds: RESPONSE_TIMEOUT,
+    fallback() {
+      throw new DatabaseUnavailableError(new Error(`No response in ${RESPONSE_TIMEOUT} ms.`));
+    },
+  });
+
 function createQueryMethods(query) {
   return {
     all: async (statement) => (await query(nameStatement(statement))).rows,
@@ -28,27 +53,29 @@ function createQueryMethods(query) {
 }
 
 async function runTransaction(pool, operation) {
-  const client = await pool.connect();
+  const client = await pool.connect().catch(rethrowClassified);
+  const send = (statement) => client.query(statement).catch(rethrowClassified);
   let isOpen = true;
   function query(statement) {
     // A released client may already be inside another caller's transaction.
     if (!isOpen) throw new Error(`Statement issued after its transaction ended: ${statement.text}`);
-    return client.query(statement);
+    return send(statement);
   }
 
   try {
-    await client.query("begin");
+    await send("begin");
     const result = await operation(createQueryMethods(query));
     isOpen = false;
     // PostgreSQL turns COMMIT into ROLLBACK if `operation` caught a statement's error.
-    const { command } = await client.query("commit");
+    const { command } = await send("commit");
     if (command !== "COMMIT")
       throw new Error(`COMMIT of a failed transaction returned ${command}.`);
     client.release();
     return result;
   } catch (error) {
     isOpen = false;
-    await client.query("rollback").then(() => client.release(), client.release);
+    if (error instanceof DatabaseUnavailableError) client.release(error);
+    else await client.query("rollback").then(() => client.release(), client.release);
     throw error;
   }
 }
@@ -58,9 +85,13 @@ export function openDatabase({ url, log, poolSize = 10, statementTimeout = 10_00
     connectionString: url,
     types,
     max: poolSize,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: 5 * SECOND,
     idleTimeoutMillis: 300_000,
-    statement_timeout: statementTimeout,
+    // A frozen server cannot enforce its own timeout.
+    query_timeout: statementTimeout && statementTimeout + SECOND,
+    // PgBouncer refuses this setting as a startup parameter.
+    onConnect: (client) =>
+      client.query("select set_config('statement_timeout', $1, false)", [statementTimeout]),
   });
   // Without listeners a dropped connection ends the process, whether it is idle or checked out.
   const logDisconnect = (err) => log.warn({ err }, "database connection lost");
@@ -68,7 +99,7 @@ export function openDatabase({ url, log, poolSize = 10, statementTimeout = 10_00
   pool.on("error", () => {});
 
   return {
-    ...createQueryMethods((statement) => pool.query(statement)),
+    ...createQueryMethods((statement) => pool.query(statement).catch(rethrowClassified)),
     /**
      * `operation` awaits each statement before it issues the next. A deadlock is retried once, so
      * it must have no effect outside the database.

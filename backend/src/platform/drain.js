@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { SECOND } from "@fourways/domain/time";
 
 // Longer than a call that waits twice on the processor, and inside a supervisor's usual 30 seconds.
-const DRAIN_LIMIT = 25 * SECOND;
+export const DRAIN_LIMIT = 25 * SECOND;
 const IDLE_CHECK = SECOND / 10;
 
 /** Stops taking connections, and resolves once the calls under way have been answered. */

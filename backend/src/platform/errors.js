@@ -28,3 +28,18 @@ export const tooMany = (retryAfterSeconds, message = "Too many tries. Wait a mom
   });
 
 export const processorTimeout = (message) => new ApiError(504, "processor_timeout", message);
+
+export class DatabaseUnavailableError extends Error {
+  name = "DatabaseUnavailableError";
+
+  constructor(cause) {
+    super(cause.message || cause.code, { cause });
+    this.code = cause.code;
+  }
+}
+
+/** The response to an `error` that is not the caller's doing. */
+export const toServerError = (error) =>
+  error instanceof DatabaseUnavailableError
+    ? new ApiError(503, "unavailable", "We're having trouble on our end. Try again in a moment.")
+    : new ApiError(500, "internal", "Something went wrong on our end. Try again.");

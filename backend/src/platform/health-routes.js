@@ -1,4 +1,4 @@
-import { sql } from "./database.js";
+import { sql, withResponseTimeout } from "./database.js";
 import { ApiError } from "./errors.js";
 
 export const healthRoutes = [
@@ -7,6 +7,7 @@ export const healthRoutes = [
     path: "/health",
     summary: "Answers while the process lives",
     isPublic: true,
+    isUnlimited: true,
     status: 204,
     handle: () => {},
   },
@@ -15,9 +16,10 @@ export const healthRoutes = [
     path: "/ready",
     summary: "Answers when the database does too",
     isPublic: true,
+    isUnlimited: true,
     status: 204,
     async handle({ db }) {
-      await db.run(sql`select 1`).catch(() => {
+      await withResponseTimeout(db.run(sql`select 1`)).catch(() => {
         throw new ApiError(503, "not_ready", "The database is not answering.");
       });
     },

@@ -6,13 +6,12 @@ import express from "express";
 import helmet from "helmet";
 
 import { assertActorKind } from "./actors.js";
-import { invalid, notFound, ApiError, tooLarge, unauthenticated } from "./errors.js";
+import { createAuthenticator, readBearerToken } from "./authentication.js";
+import { invalid, notFound, ApiError, tooLarge, toServerError } from "./errors.js";
 import { logCalls } from "./logging.js";
 import { createNetworkRateLimit, createRateLimit } from "./rate-limits.js";
 import { validate, validateQuery } from "./validate.js";
 import { serveWebPages } from "./web-pages.js";
-
-const CALLS_BY_ACCOUNT = { points: 1200, seconds: 60 };
 
 const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
 
@@ -26,32 +25,32 @@ const parseJson = promisify(express.json({ limit: MAX_JSON_BYTES }));
  *   responseType   in its place, the media type of a response that is not JSON
  *   status   200 unless given; `otherStatus` is one that `handle` may set instead
  *   limit    `{ points, seconds }` for each account, where a call is costly
+ *   isUnlimited   true for a public route with no limit by network
  *   handle(context, { actor, params, body, query, req, res })
  *
  * What `handle` returns is sent as JSON, and nothing as 204, unless it has answered through `res`.
  */
 export function createHttpApp(context, { routes, web, authenticate }) {
-  const limitNetwork = createNetworkRateLimit(context.config);
-  const limitAccount = createRateLimit(context.config, CALLS_BY_ACCOUNT);
-  const limitsByRoute = new Map(
-    routes.map((route) => [route, route.limit && createRateLimit(context.config, route.limit)]),
-  );
+  const requireActor = createAuthenticator(context, authenticate);
 
-  async function authorizeRequest(req, route) {
-    await limitNetwork(req);
-    if (route.isPublic) return null;
-
-    const token = req.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const actor = token && (await authenticate(context, token));
-    if (!actor) throw unauthenticated();
-    await limitAccount(actor.id);
-    assertActorKind(actor, route.actors);
-    return actor;
+  /** The returned function resolves to the actor of a call that `route` admits. */
+  function createAuthorizer(route) {
+    if (route.isUnlimited) return () => null;
+    if (route.isPublic) {
+      const limitNetwork = createNetworkRateLimit(context.config);
+      return (req) => limitNetwork(req).then(() => null);
+    }
+    const limitAccount = route.limit && createRateLimit(context.config, route.limit);
+    return async (req) => {
+      const actor = await requireActor(req, readBearerToken(req));
+      assertActorKind(actor, route.actors);
+      await limitAccount?.(actor.id);
+      return actor;
+    };
   }
 
-  const serve = (route) => async (req, res) => {
-    const actor = await authorizeRequest(req, route);
-    await limitsByRoute.get(route)?.(actor.id);
+  const serve = (route, authorizeRequest) => async (req, res) => {
+    const actor = await authorizeRequest(req);
     const params = readParams(req.params);
     const body = route.body && validate(route.body, await readJson(req, res));
     const query = route.query && validateQuery(route.query, req.query);
@@ -65,7 +64,7 @@ export function createHttpApp(context, { routes, web, authenticate }) {
   const app = express();
   app.set("trust proxy", context.config.trustProxy).disable("etag").disable("x-powered-by");
   app.use(logCalls(context.log), helmet());
-  for (const route of routes) app[route.method](route.path, serve(route));
+  for (const route of routes) app[route.method](route.path, serve(route, createAuthorizer(route)));
   if (web) serveWebPages(app, web);
   app.use(() => Promise.reject(notFound("address")));
   app.use(answerError(context.log));
@@ -102,8 +101,7 @@ const answerError = (log) => (error, req, res, _next) => {
   if (!refusal) log.error({ req_id: req.id, err: error }, "call failed");
   if (res.headersSent) return res.destroy();
 
-  const { status, code, message, details } =
-    refusal ?? new ApiError(500, "internal", "Something went wrong on our end. Try again.");
+  const { status, code, message, details } = refusal ?? toServerError(error);
   if (details.retry_after) res.setHeader("Retry-After", details.retry_after);
   res
     .status(status)

@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { pino } from "pino";
 
 // A gateway's or mail server's error often quotes the address, or the code that was sent to it.
-const PERSONAL = /[\w.+'-]{1,64}@[\w-]+\.[\w.-]+|\(?\b\d{3}\)?[ .-]?\d{3}[ .-]\d{4}\b|\d{6,}/g;
+const PERSONAL =
+  /[\w.!#$%&'*+/=?^`{|}~-]{1,64}@[\w-]+\.[\w.-]+|\(?\b\d{3}\)?[ .-]?\d{3}[ .-]\d{4}\b|\d{6,}/g;
 const redact = (text) => text?.replace(PERSONAL, "[redacted]");
 
 // Database errors quote row values in `detail`, so only these parts of an error are kept.

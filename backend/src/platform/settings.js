@@ -48,7 +48,7 @@ const settings = z
       (port) => Number.isInteger(port) && port >= 0 && port <= 65_535,
       "must be a whole number up to 65535",
     ).default(4000),
-    TRUST_PROXY: trustProxy.default(false),
+    TRUST_PROXY: trustProxy.default(["loopback"]),
     LOG_LEVEL: z
       .string()
       .toLowerCase()

@@ -1,7 +1,7 @@
 import { id } from "@fourways/domain/schemas/fields";
 
 import { assertActorKind } from "./actors.js";
-import { invalid, ApiError, unauthenticated } from "./errors.js";
+import { invalid, ApiError, toServerError, unauthenticated } from "./errors.js";
 import { createRateLimit } from "./rate-limits.js";
 import { SIGNED_OUT, TOO_FAST } from "./socket-connection.js";
 import { validate } from "./validate.js";
@@ -40,7 +40,7 @@ export function createFrameHandler(context, { socketEvents, authenticate }) {
   function toApiError(err) {
     if (err instanceof ApiError) return err;
     context.log.error({ err }, "frame failed");
-    return new ApiError(500, "internal", "Something went wrong on our end. Try again.");
+    return toServerError(err);
   }
 
   return async (connection, data) => {

@@ -6,8 +6,8 @@ import { SECOND } from "@fourways/domain/time";
 import { WebSocketServer } from "ws";
 
 import { assertActorKind } from "./actors.js";
-import { notFound, ApiError, tooMany, unauthenticated } from "./errors.js";
-import { createNetworkRateLimit } from "./rate-limits.js";
+import { createAuthenticator, readBearerToken } from "./authentication.js";
+import { notFound, ApiError, tooMany } from "./errors.js";
 import { Connection, RECONNECT, SIGNED_OUT } from "./socket-connection.js";
 import { createFrameHandler } from "./socket-frames.js";
 
@@ -25,7 +25,7 @@ function signOut(_context, { connection, event: { session_id } }) {
 const forward = (_context, { connection, event }) => connection.send(event);
 
 /**
- * Serves `/ws?token=` to the kinds in `socketActors`, and passes each published event to its
+ * Serves `/ws` to the kinds in `socketActors`, and passes each published event to its
  * recipients' sockets. Features list their `socketEvents` as plain data:
  *
  *   type
@@ -47,15 +47,13 @@ export function attachSocket(server, context, { socketActors, socketEvents, auth
   const withEach = (act) => byUser.forEach((connections) => connections.forEach(act));
   const closeAll = () => withEach((connection) => connection.close(RECONNECT));
 
-  const limitNetwork = createNetworkRateLimit(context.config);
+  const requireActor = createAuthenticator(context, authenticate);
 
   async function authorizeUpgrade(req) {
-    await limitNetwork(req);
     const [path, query] = req.url.split("?");
     if (path !== "/ws") throw notFound("address");
-    const token = new URLSearchParams(query).get("token");
-    const actor = token && (await authenticate(context, token));
-    if (!actor) throw unauthenticated();
+    const token = readBearerToken(req) ?? new URLSearchParams(query).get("token");
+    const actor = await requireActor(req, token);
     assertActorKind(actor, socketActors);
     if (connectionsOf(actor.id).length >= SOCKETS_BY_ACCOUNT * context.config.rateLimitFactor) {
       throw tooMany(HEARTBEAT / SECOND);

@@ -34,6 +34,12 @@ test("what is not exactly one whole number is refused, never trimmed to fit", ()
   }
 });
 
+test("ten digits that no phone can have are refused", () => {
+  for (const typed of ["000-000-0000", "111-111-1111", "563-000-0000"]) {
+    assert.equal(normalizePhone(typed), null, typed);
+  }
+});
+
 test("texts go to the US and Canada, and not to the rest of +1 or to premium lines", () => {
   const iowaOntarioSanJuan = ["+15635550142", "+14165550142", "+17875550142"];
   const others = ["+18765550142", "+18095550142", "+19005550142", "+15555550142", "+525555550142"];

@@ -22,12 +22,15 @@ export const phoneNumber = z
   .pipe(z.string(PHONE_EXAMPLE));
 
 const EMAIL_EXAMPLE = "Enter an email address, like dana@example.com.";
+// Zod's default refuses characters that mail allows before the @, such as the & in "j&b@example.com".
+const EMAIL_PATTERN =
+  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z0-9][a-z0-9-]*\.)+[a-z]{2,}$/;
 export const emailAddress = z
   .string(EMAIL_EXAMPLE)
   .trim()
   .toLowerCase()
   .max(254, EMAIL_EXAMPLE)
-  .pipe(z.email(EMAIL_EXAMPLE));
+  .pipe(z.email({ pattern: EMAIL_PATTERN, error: EMAIL_EXAMPLE }));
 
 /** Where a sign-in code can be sent, by channel. */
 export const signInAddresses = {
@@ -44,7 +47,11 @@ const signInCode = z
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), SIX_DIGITS);
 
 export const signInSchema = z
-  .object({ ...signInAddresses, code: signInCode })
+  .object({
+    ...signInAddresses,
+    code: signInCode,
+    device_name: optionalText(NAME_LENGTH).describe("With `code`: this phone's name in Settings"),
+  })
   .partial()
   .refine((body) => Boolean(body.phone) !== Boolean(body.email), {
     path: ["phone"],

@@ -4,6 +4,8 @@ import { formatMoney, parseMoney } from "../money.js";
 
 // PostgreSQL can store neither U+0000 nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
+// Zero-width characters, fillers and the blank Braille cell all draw nothing.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** Length as PostgreSQL counts it: an emoji is one character, not two. */
 export const characterCount = (value) => [...value].length;
@@ -14,6 +16,7 @@ export function text({ min = 0, max }, whenEmpty = "Fill this in.") {
     .string(whenEmpty)
     .trim()
     .refine((value) => !UNSTORABLE.test(value), "Remove the unreadable character.")
+    .overwrite((value) => (VISIBLE.test(value) ? value : ""))
     .refine((value) => characterCount(value) >= min, whenShort)
     .refine((value) => characterCount(value) <= max, `Keep it to ${max} characters.`)
     .meta({ minLength: min, maxLength: max });

@@ -51,3 +51,8 @@ export const upsertProviderProfile = (db, userId, profile) =>
       base_lat = excluded.base_lat, base_lng = excluded.base_lng,
       base_address = excluded.base_address, radius_miles = excluded.radius_miles,
       callout_fee_cents = excluded.callout_fee_cents, available = excluded.available`);
+
+export const isIdleSince = async (db, userId, time) =>
+  (await db.run(
+    sql`select from identities where user_id = ${userId} and last_used_at <= ${time}`,
+  )) > 0;

@@ -1,5 +1,7 @@
 import * as z from "zod";
 
+import { pageOf } from "#src/platform/paging";
+
 const channel = z.enum(["phone", "email"]);
 
 const providerProfile = z.strictObject({
@@ -45,3 +47,13 @@ export const configResponse = z.strictObject({
   sign_in_channels: z.array(channel),
   support_contact: z.string().nullable().describe("A phone number or an email address"),
 });
+
+export const sessionsResponse = pageOf(
+  z.strictObject({
+    id: z.guid(),
+    current: z.boolean().describe("Whether it is the caller's"),
+    device_name: z.string().nullable(),
+    created_at: z.iso.datetime().nullable().describe("Null for a sign-in on release 1.0"),
+    last_used_at: z.iso.datetime().describe("Updated once a day"),
+  }),
+);

@@ -1,12 +1,11 @@
-import { pushTokenSchema, signInSchema } from "@fourways/domain/schemas/accounts";
+import { pushTokenSchema } from "@fourways/domain/schemas/accounts";
 
 import { openChannels } from "#src/platform/messengers";
 
 import { findAccount } from "./account-sql.js";
-import { accountResponse, configResponse, signInResponse } from "./responses.js";
+import { accountResponse, configResponse, sessionsResponse } from "./responses.js";
 import { updatePushToken } from "./session-sql.js";
-import { signOut } from "./sessions.js";
-import { redeemCode, sendCode } from "./sign-in.js";
+import { listSessions, signOut, signOutOthers } from "./sessions.js";
 
 export const routes = [
   {
@@ -22,29 +21,27 @@ export const routes = [
   },
   {
     method: "post",
-    path: "/auth/sign-in",
-    summary: "Send a code to a phone or an email address, or trade that code for a token",
-    isPublic: true,
-    body: signInSchema,
-    response: signInResponse,
-    otherStatus: 202,
-    async handle(context, { body, req, res }) {
-      const channel = body.phone ? "phone" : "email";
-      const identity = { channel, address: body[channel] };
-      if (body.code) return redeemCode(context, identity, body.code, req.ip);
-
-      await sendCode(context, identity, req.ip);
-      res.status(202);
-      return { sent_to: identity.address };
-    },
-  },
-  {
-    method: "post",
     path: "/auth/sign-out",
     summary: "End this sign-in, and leave the account's others as they are",
     actors: ["newcomer", "trucker", "provider"],
     status: 204,
     handle: (context, { actor }) => signOut(context, actor),
+  },
+  {
+    method: "post",
+    path: "/auth/sign-out-others",
+    summary: "End every sign-in of the account but this one",
+    actors: ["newcomer", "trucker", "provider"],
+    status: 204,
+    handle: (context, { actor }) => signOutOthers(context, actor),
+  },
+  {
+    method: "get",
+    path: "/me/sessions",
+    summary: "The account's signed-in phones: this one, then the 99 that were used last",
+    actors: ["newcomer", "trucker", "provider"],
+    response: sessionsResponse,
+    handle: (context, { actor }) => listSessions(context, actor),
   },
   {
     method: "get",

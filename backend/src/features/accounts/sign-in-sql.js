@@ -1,20 +1,31 @@
 import { sql } from "#src/platform/database";
 
-export const replaceCode = (db, addressHmac, codeHmac, expiresAt) =>
-  db.run(sql`
-    insert into sign_in_codes (address_hmac, code_hmac, expires_at)
-    values (${addressHmac}, ${codeHmac}, ${expiresAt})
-    on conflict (address_hmac) do update
-    set code_hmac = excluded.code_hmac, expires_at = excluded.expires_at, tries = 0`);
+const isLive = (addressHmac, maxTries, now) =>
+  sql`address_hmac = ${addressHmac} and tries < ${maxTries} and expires_at > ${now}`;
 
-/** Counts a try against the address's code and locks it. Resolves to nothing if none is live. */
+/** Adds `code` with the count of tries of its address's live codes, and keeps only the newest. */
+export const insertCode = (db, code, { maxLiveCodes, maxSharedTries }, now) =>
+  db.run(sql`
+    with kept as (
+      select code_hmac, tries from sign_in_codes where ${isLive(code.address_hmac, maxSharedTries, now)}
+      order by expires_at desc limit ${maxLiveCodes - 1}
+    ), dropped as (
+      delete from sign_in_codes
+      where address_hmac = ${code.address_hmac} and code_hmac <> ${code.code_hmac}
+        and code_hmac not in (select code_hmac from kept)
+    )
+    insert into sign_in_codes (address_hmac, code_hmac, tries, expires_at)
+    select ${code.address_hmac}, ${code.code_hmac}, coalesce(max(tries), 0), ${code.expires_at} from kept
+    on conflict (address_hmac, code_hmac) do update
+    set tries = excluded.tries, expires_at = excluded.expires_at`);
+
+/** Counts a try against each of the address's live codes, and resolves to them, locked. */
 export const countTry = (db, addressHmac, maxTries, now) =>
-  db.first(sql`
-    update sign_in_codes set tries = tries + 1
-    where address_hmac = ${addressHmac} and tries < ${maxTries} and expires_at > ${now}
+  db.all(sql`
+    update sign_in_codes set tries = tries + 1 where ${isLive(addressHmac, maxTries, now)}
     returning code_hmac, tries`);
 
-export const deleteCode = (db, addressHmac) =>
+export const deleteCodes = (db, addressHmac) =>
   db.run(sql`delete from sign_in_codes where address_hmac = ${addressHmac}`);
 
 export const deleteLapsedCodes = (db, now) =>

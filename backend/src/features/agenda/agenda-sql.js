@@ -63,3 +63,17 @@ export const selectActiveJobs = (db, actor) =>
     from service_requests r
     where ${isListedFor(r, actor)} and r.ended_at is null and r.provider_id is not null
     order by r.updated_at desc limit ${PAGE_SIZE.max}`);
+
+/** Resolves to nothing unless the provider has quoted the request or has a notification about it. */
+export const selectKnownLead = (db, providerId, requestId, now) =>
+  db.first(sql`
+    select r.service_label, r.service_icon, r.status, r.provider_id, p.available, p.suspended,
+      ${isOpen(r, now)} as is_open, ${isMatch(p, r)} as is_match, to_json(quote) as quote
+    from service_requests r
+      join provider_profiles p on p.user_id = ${providerId}
+      left join lateral (
+        select price_cents, eta_minutes, status from quotes
+        where request_id = r.id and provider_id = p.user_id order by created_at desc limit 1
+      ) quote on true
+    where r.id = ${requestId} and (quote.status is not null
+      or exists (select from notifications where request_id = r.id and user_id = p.user_id))`);

@@ -10,13 +10,22 @@ export async function listNotifications({ db, clock }, actor, { cursor, limit })
     cursor ? [] : selectPending(db, actor, clock.now()),
     cursor ? [] : selectActiveJobs(db, actor),
   ]);
-  const notifications = rows.map(({ unread: _unread, ...notification }) => notification);
   return {
-    ...toPage(notifications, limit, ({ created_at, id }) => [created_at, id]),
+    ...toPage(rows.map(toEntry), limit, ({ created_at, id }) => [created_at, id]),
     unread: rows[0]?.unread ?? 0,
     pending: pending.map(({ lead_context, ...row }) =>
       lead_context ? toLeadRow(row, lead_context) : row,
     ),
     active,
+  };
+}
+
+// Derived on reading, because several operations withdraw quotes.
+function toEntry({ unread: _unread, quote_status, ...entry }) {
+  if (quote_status !== "withdrawn") return entry;
+  return {
+    ...entry,
+    title: "Quote withdrawn",
+    body: `${entry.title}. It has since been withdrawn.`,
   };
 }

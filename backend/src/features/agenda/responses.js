@@ -1,4 +1,5 @@
 import { notification } from "@fourways/domain/events";
+import { QUOTE_STATUSES } from "@fourways/domain/schemas/quotes";
 import * as z from "zod";
 
 import { requestRowResponse } from "#src/features/request-views/responses";
@@ -24,4 +25,16 @@ export const notificationsResponse = pageOf(notificationResponse).extend({
   unread: z.int().describe("Counted up to 1,000"),
   pending: z.array(pendingResponse),
   active: z.array(request.extend({ other_party: z.string().nullable(), unread_messages: z.int() })),
+});
+
+export const leadOutcomeResponse = z.strictObject({
+  service_label: z.string(),
+  service_icon: z.string(),
+  reason: z
+    .enum(["taken", "cancelled", "expired", "suspended", "off_duty", "unmatched", "available"])
+    .describe("`available` if the request itself can be fetched"),
+  quote: z
+    .strictObject({ price_cents: z.int(), eta_minutes: z.int(), status: z.enum(QUOTE_STATUSES) })
+    .nullable()
+    .describe("The provider's latest"),
 });

@@ -5,8 +5,9 @@ import * as z from "zod";
 import { markRead } from "#src/features/notifications/notification-sql";
 import { pageQuery, timeAndId } from "#src/platform/paging";
 
+import { showLeadOutcome } from "./lead-outcome.js";
 import { listNotifications } from "./list-notifications.js";
-import { notificationsResponse } from "./responses.js";
+import { leadOutcomeResponse, notificationsResponse } from "./responses.js";
 
 const SOME_IDS = `Send a list of up to ${PAGE_SIZE.max} ids.`;
 
@@ -30,5 +31,13 @@ export const routes = [
     async handle({ db }, { actor, body }) {
       await markRead(db, actor.id, body.ids);
     },
+  },
+  {
+    method: "get",
+    path: "/requests/:id/outcome",
+    summary: "What became of a lead that the provider can no longer open",
+    actors: ["provider"],
+    response: leadOutcomeResponse,
+    handle: (context, { actor, params }) => showLeadOutcome(context, actor, params.id),
   },
 ];

@@ -1,5 +1,5 @@
 import { eraseMessages } from "#src/features/chat/message-sql";
-import { deleteUserNotifications } from "#src/features/notifications/notification-sql";
+import { eraseNotifications } from "#src/features/notifications/notification-sql";
 import { markMethodsRemoved } from "#src/features/payments/method-sql";
 import { clearCardsFromPayments } from "#src/features/payments/payment-sql";
 import { deletePhotosOfUploader } from "#src/features/photos/photo-sql";
@@ -27,7 +27,7 @@ export async function eraseAccount({ db, clock }, userId) {
   await eraseComments(db, userId);
   await deletePhotosOfUploader(db, userId);
   await eraseMessages(db, userId);
-  await deleteUserNotifications(db, userId);
+  await eraseNotifications(db, userId);
   await markMethodsRemoved(db, userId, clock.now());
   await clearCardsFromPayments(db, userId);
   await eraseReceiptParty(db, userId);

@@ -22,6 +22,7 @@ export function insertNotifications(db, { idsByUser, quoteId, shared, alert }) {
 export const selectNotifications = (db, userId, { cursor, limit }) =>
   db.all(sql`
     select n.id, n.user_id, n.type, n.topic, n.title, n.body, n.read, n.created_at,
+      (select status from quotes where id = n.quote_id) as quote_status,
       coalesce(r.id, ${NO_REQUEST_ID}) as request_id,
       coalesce(r.service_label, 'Your account') as service_label,
       coalesce(r.service_icon, 'bell') as service_icon,
@@ -56,14 +57,23 @@ export const markChatNotificationRead = (db, userId, requestId) =>
 export const deleteChatNotification = (db, userId, requestId) =>
   db.run(sql`delete from notifications where ${aboutChat(userId, requestId)}`);
 
-/** Deletes a user's notifications, and other users' that can contain its name, text or location. */
-export async function deleteUserNotifications(db, userId) {
+// Any body can hold the name, the text or the location of the other party. Of titles, only these do.
+const anonymousText = sql`
+  title = case n.type
+    when 'message' then 'Message from a deleted account'
+    when 'quote_received' then 'Quote from a deleted account'
+    else n.title end,
+  body = 'The details were removed when that account was deleted.'`;
+
+/** Deletes a user's notifications, and anonymizes other users' that are about it. */
+export async function eraseNotifications(db, userId) {
   await db.run(sql`delete from notifications where user_id = ${userId}`);
   await db.run(sql`
-    delete from notifications n using service_requests r
+    update notifications n set ${anonymousText} from service_requests r
     where r.trucker_id = ${userId} and n.request_id = r.id`);
   await db.run(sql`
-    delete from notifications n using quotes q join service_requests r on r.id = q.request_id
-    where q.provider_id = ${userId} and n.request_id = r.id and n.user_id = r.trucker_id
-      and (r.provider_id = ${userId} or n.quote_id = q.id)`);
+    update notifications n set ${anonymousText}
+    from quotes q join service_requests r on r.id = q.request_id
+    where q.provider_id = ${userId} and n.request_id = r.id and n.user_id in (r.trucker_id, r.payer_id)
+      and (n.quote_id = q.id or (n.quote_id is null and r.provider_id = ${userId}))`);
 }

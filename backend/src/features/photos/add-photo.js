@@ -20,7 +20,7 @@ const DEFAULT_KINDS = { trucker: "request", provider: "completion" };
 export async function addPhoto(context, actor, requestId, upload) {
   const { id = randomUUID(), kind = DEFAULT_KINDS[actor.kind], copy_of, draft_photo_ids } = upload;
   const sent = upload.photo ?? (await readPhoto(context, actor, copy_of, "full"));
-  const { bytes, width, height } = await cleanJpeg(sent);
+  const { bytes, width, height } = await cleanJpeg(sent, actor.id);
   const photo = {
     id,
     request_id: requestId,

@@ -11,6 +11,10 @@ const THUMBNAIL_SIDE = 400;
 
 // Decoding shares Node's four worker threads with file and DNS calls, which must not starve.
 const inTurn = pLimit(2);
+const queuesByUploader = new Map();
+
+// A cached progressive JPEG keeps its decoder's buffers, which the cache's memory limit misses.
+sharp.cache(false);
 
 const encode = (bytes, side, quality) =>
   inTurn(() =>
@@ -29,15 +33,32 @@ function refuse(error) {
   });
 }
 
+/** Runs one uploader's `work` one at a time, which leaves a decoder free for everyone else. */
+async function queueForUploader(uploaderId, work) {
+  const queue = queuesByUploader.get(uploaderId) ?? { run: pLimit(1), size: 0 };
+  queuesByUploader.set(uploaderId, queue);
+  queue.size += 1;
+  try {
+    return await queue.run(work);
+  } finally {
+    queue.size -= 1;
+    if (queue.size === 0) queuesByUploader.delete(uploaderId);
+  }
+}
+
+async function encodeWithinLimit(bytes, quality = 80) {
+  const { data, info } = await encode(bytes, LONGEST_SIDE, quality).catch(refuse);
+  if (data.length > MAX_PHOTO_BYTES) return encodeWithinLimit(bytes, quality / 2);
+  return { bytes: data, width: info.width, height: info.height };
+}
+
 /** An upload as it is stored: drawn afresh, upright, in sRGB and with no metadata. */
-export async function cleanJpeg(bytes, quality = 80) {
+export function cleanJpeg(bytes, uploaderId) {
   // Checked first, so that no other format's decoder ever sees an upload.
   if (!SIGNATURE.equals(bytes.subarray(0, SIGNATURE.length))) {
     throw invalid({ photo: "That file is not a JPEG. Convert it and send it again." });
   }
-  const { data, info } = await encode(bytes, LONGEST_SIDE, quality).catch(refuse);
-  if (data.length > MAX_PHOTO_BYTES) return cleanJpeg(bytes, quality / 2);
-  return { bytes: data, width: info.width, height: info.height };
+  return queueForUploader(uploaderId, () => encodeWithinLimit(bytes));
 }
 
 export const thumbnailOf = async (bytes) => (await encode(bytes, THUMBNAIL_SIDE, 65)).data;

@@ -17,7 +17,7 @@ export async function submitVerification(context, actor, { photo, ...details }) 
   if (problem) throw invalid({ insurance_expires_on: problem });
   if (!photo) return transact(context, (tx) => saveSubmission(tx, actor.id, details));
 
-  const { bytes } = await cleanJpeg(photo);
+  const { bytes } = await cleanJpeg(photo, actor.id);
   const storage_key = newStorageKey();
   return withFile(context, storage_key, bytes, async (tx) => {
     await saveSubmission(tx, actor.id, { ...details, storage_key });

@@ -11,12 +11,12 @@ const GOOD = {
   SMS_MODULE: "sms.js",
 };
 
-test("by default the server stays on loopback and trusts no proxy; a blank means unset", () => {
+test("by default the server stays on loopback and trusts only a local proxy; a blank means unset", () => {
   const config = readConfig({ ...GOOD, HOST: "", PORT: " ", TRUST_PROXY: "", SMTP_URL: "" });
   const { host, port, trustProxy, rateLimitFactor, smtp } = config;
   assert.deepEqual(
     [host, port, trustProxy, rateLimitFactor, smtp],
-    ["127.0.0.1", 4000, false, 1, undefined],
+    ["127.0.0.1", 4000, ["loopback"], 1, undefined],
   );
 });
 
