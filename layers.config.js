@@ -14,7 +14,9 @@ export const LAYERS = {
     ["console"],
   ],
   "mobile/src/screens": [
+    ["reports"],
     ["photos", "places", "endings", "notifications", "support", "reviews"],
+    ["verification"],
     ["request", "questions", "profile", "receipt", "quotes"],
     ["chat", "new-request", "earnings", "payment"],
     ["settings", "home", "extras", "rating"],

@@ -67,8 +67,8 @@ test("quotes are marked, sorted and backed by reviews", async ({ world, openPhon
   const cards = phone.getByRole("group", { name: /^Quote from/ });
 
   await expect(cards).toHaveText([
-    /^Quad Cities Tire5\.0 \(1\)Soonest\$250\.00/,
-    /^Exit 284NewLowest price\$200\.00arrives in 1 h 30 min/,
+    /^Quad Cities Tire.+\$250\.00.+5\.0 \(1\) · 1 driver servedSoonest/,
+    /^Exit 284New.+\$200\.00arrives in 1 h 30 minNo jobs on Fourways yetLowest price/,
   ]);
   await phone.tapOn("Sort: Soonest first");
   await phone.tapOn("Cheapest first");

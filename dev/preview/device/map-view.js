@@ -1,7 +1,7 @@
 import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import { MapMarker } from "@fourways/mobile/components/map-marker";
 import { Tap } from "@fourways/mobile/components/tap";
-import { mapColors, MARKER_SIZE } from "@fourways/mobile/design/map";
+import { getCircleStyle, MARKER_SIZE } from "@fourways/mobile/design/map";
 import { createMap, getZoom } from "@fourways/web/map/create-map.js";
 import L from "leaflet";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
@@ -39,18 +39,20 @@ function Marker({ map, marker: { lat, lng, icon, tone, label, onPress }, onPlace
   );
 }
 
-function Circle({ map, lat, lng, miles }) {
+function Circle({ map, lat, lng, miles, isRough }) {
   useEffect(() => {
+    const { stroke, fill, dashPattern } = getCircleStyle({ isRough });
     const circle = L.circle([lat, lng], {
       radius: miles * METERS_IN_A_MILE,
-      color: mapColors.circleEdge,
+      color: stroke,
+      dashArray: dashPattern,
       weight: 1.5,
-      fillColor: mapColors.circleFill,
+      fillColor: fill,
       fillOpacity: 1,
       interactive: false,
     }).addTo(map);
     return () => void circle.remove();
-  }, [map, lat, lng, miles]);
+  }, [map, lat, lng, miles, isRough]);
 }
 
 /** The map port in a browser: Leaflet, over land that is drawn from our own data. */

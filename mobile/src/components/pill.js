@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { formatRating } from "#src/design/format";
 import { colors, radius, space, tint } from "#src/design/tokens";
 
 import { Icon } from "./icon.js";
@@ -17,18 +18,11 @@ export function Pill({ label, tone = "accent", icon, filledIcon }) {
   );
 }
 
-/** A provider with no ratings is new, which is not the same as bad. */
-export function RatingPill({ provider: { rating_avg, rating_count } }) {
-  if (rating_count === 0) return <Pill label="New" tone="violet" />;
-  return (
-    <Pill
-      label={`${rating_avg.toFixed(1)} (${rating_count})`}
-      tone="amber"
-      icon="star"
-      filledIcon
-    />
+/** Shows nothing for a provider with no ratings, which is not the same as a bad one. */
+export const RatingPill = ({ provider }) =>
+  provider.rating_count > 0 && (
+    <Pill label={formatRating(provider)} tone="amber" icon="star" filledIcon />
   );
-}
 
 export function CountBadge({ count, style }) {
   if (!count) return null;

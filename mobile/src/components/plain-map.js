@@ -2,7 +2,7 @@ import { MILES_IN_A_DEGREE } from "@fourways/domain/flat-map";
 import { Pressable, StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
-import { mapColors, MARKER_SIZE } from "#src/design/map";
+import { getCircleStyle, mapColors, MARKER_SIZE } from "#src/design/map";
 import { fromScreen, toScreen } from "#src/design/map-frame";
 
 import { MapMarker } from "./map-marker.js";
@@ -28,6 +28,7 @@ function PlacedMarker({ frame, marker }) {
 /** A MapView with no land on it: markers on range rings, where a tap still places the pin. */
 export function PlainMap({ frame, markers, circle, onPlace }) {
   const center = circle && toScreen(frame, circle);
+  const circleStyle = circle && getCircleStyle(circle);
   const place = ({ nativeEvent }) =>
     onPlace(fromScreen(frame, { x: nativeEvent.locationX, y: nativeEvent.locationY }));
 
@@ -42,8 +43,9 @@ export function PlainMap({ frame, markers, circle, onPlace }) {
             cx={center.x}
             cy={center.y}
             r={(circle.miles / MILES_IN_A_DEGREE) * frame.scale}
-            fill={mapColors.circleFill}
-            stroke={mapColors.circleEdge}
+            fill={circleStyle.fill}
+            stroke={circleStyle.stroke}
+            strokeDasharray={circleStyle.dashPattern}
           />
         )}
       </Svg>

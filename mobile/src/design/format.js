@@ -33,6 +33,10 @@ export function formatAge(time, now) {
 
 export const formatMiles = (miles) => (miles < 1 ? "<1 mi" : `${Math.round(miles)} mi`);
 
+/** "4.8 (31)" */
+export const formatRating = ({ rating_avg, rating_count }) =>
+  `${rating_avg.toFixed(1)} (${rating_count})`;
+
 /** "1 quote", "2 quotes" */
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 

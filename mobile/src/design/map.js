@@ -9,8 +9,11 @@ export const mapColors = {
   highway: "#354C85",
   interstate: "#4F78DE",
   label: colors.muted,
-  circleEdge: tint("accent", 0.7),
-  circleFill: tint("accent", 0.07),
 };
+
+const SERVICE_AREA_STYLE = { stroke: tint("accent", 0.7), fill: tint("accent", 0.07) };
+const ROUGH_AREA_STYLE = { stroke: colors.amber, fill: tint("amber", 0.14), dashPattern: [5, 4] };
+
+export const getCircleStyle = ({ isRough }) => (isRough ? ROUGH_AREA_STYLE : SERVICE_AREA_STYLE);
 
 export const MARKER_SIZE = 52;

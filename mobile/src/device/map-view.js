@@ -7,7 +7,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { MapMarker } from "#src/components/map-marker";
 import { PlainMap } from "#src/components/plain-map";
-import { mapColors } from "#src/design/map";
+import { getCircleStyle, mapColors } from "#src/design/map";
 import { fromScreen } from "#src/design/map-frame";
 
 const ANIMATION_MS = 250;
@@ -62,6 +62,7 @@ function StreetMap({ frame, markers, circle, onPlace }) {
       onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude });
   };
   const isMovable = Boolean(onPlace);
+  const circleStyle = circle && getCircleStyle(circle);
 
   return (
     <NativeMap
@@ -85,8 +86,9 @@ function StreetMap({ frame, markers, circle, onPlace }) {
         <Circle
           center={coordinateOf(circle)}
           radius={circle.miles * METERS_IN_A_MILE}
-          strokeColor={mapColors.circleEdge}
-          fillColor={mapColors.circleFill}
+          strokeColor={circleStyle.stroke}
+          fillColor={circleStyle.fill}
+          lineDashPattern={circleStyle.dashPattern}
         />
       )}
       {markers.map((marker) => (
@@ -111,7 +113,7 @@ function StreetMap({ frame, markers, circle, onPlace }) {
  *
  *   frame     what to show (see design/map-frame); it moves only when that, or its `key`, changes
  *   markers   `[{ id, lat, lng, icon, tone, label, onPress? }]`
- *   circle    `{ lat, lng, miles }`, if any
+ *   circle    `{ lat, lng, miles, isRough? }`: a service area, or where a truck roughly is
  *   onPlace({ lat, lng })   makes it pan and zoom, and is told of a tap or of a dragged marker
  *
  * Without a key, iOS shows the system's own map. Android has none, and Google's would crash.

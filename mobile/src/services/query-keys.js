@@ -3,6 +3,8 @@ export const queryKeys = {
   account: ["account"],
   config: ["config"],
   deletion: ["deletion"],
+  verification: ["account", "verification"],
+  blocks: ["blocks"],
   serviceTypes: ["service-types"],
   notifications: ["notifications"],
   paymentMethods: ["payment-methods"],

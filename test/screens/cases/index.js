@@ -1,6 +1,7 @@
 import { PROVIDER_CASES } from "./provider.js";
 import { SHARED_CASES } from "./shared.js";
 import { TRUCKER_CASES } from "./trucker.js";
+import { TRUST_CASES } from "./trust.js";
 
 const DEFAULTS = { setup: [], device: {}, actions: [], substates: {}, hasNetworkStates: false };
 
@@ -18,6 +19,7 @@ const DEFAULTS = { setup: [], device: {}, actions: [], substates: {}, hasNetwork
  */
 export const SCREEN_CASES = [
   ...SHARED_CASES,
+  ...TRUST_CASES,
   ...TRUCKER_CASES.map((screenCase) => ({ user: "trucker", ...screenCase })),
   ...PROVIDER_CASES.map((screenCase) => ({ user: "provider", ...screenCase })),
 ].map((screenCase) => ({ ...DEFAULTS, ...screenCase }));

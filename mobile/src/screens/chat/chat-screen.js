@@ -19,6 +19,7 @@ import { useUnsentMessages } from "#src/hooks/use-chat-outbox";
 import { useNow } from "#src/hooks/use-now";
 import { useRequest } from "#src/hooks/use-requests";
 import { useThread } from "#src/hooks/use-thread";
+import { ReportButton } from "#src/screens/reports/report-button";
 import { isGone, RequestFallback } from "#src/screens/request/request-fallback";
 import { dial } from "#src/services/dialer";
 
@@ -59,6 +60,14 @@ function Chat({ request, query, older }) {
         title={otherName ?? "Chat"}
         subtitle={dotted(request.service_label, STATUS_LABELS[request.status])}
       >
+        {other && (
+          <ReportButton
+            subject="chat"
+            id={request.id}
+            authorName={role === "trucker" ? "this provider" : "this driver"}
+            isIconOnly
+          />
+        )}
         {other?.phone && <IconButton icon="phone" label="Call" onPress={() => dial(other.phone)} />}
       </Header>
       <LastUpdated query={query} />

@@ -7,21 +7,33 @@ import { ErrorNotice } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
 import { formatMoment } from "#src/design/format";
 import { space } from "#src/design/tokens";
+import { useUser } from "#src/hooks/use-account";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { usePayoutSetup } from "#src/hooks/use-earnings";
 
 import { PayoutsSheet } from "./payouts-sheet.js";
 
+const SUSPENDED_OUTLOOK = {
+  iconTone: "danger",
+  title: "Payouts are waiting",
+  caption: "They resume when your suspension ends",
+};
+
 /** Where the provider's money goes next, or what stands in its way. */
 export function PayoutCard({ query }) {
   const [isOpen, setOpen] = useState(false);
+  const { suspension } = useUser();
   const payouts = query.data;
   if (!payouts) return null;
   if (payouts.setup !== "ready") return <SetupCard {...payouts} />;
 
   return (
     <>
-      <ListRow icon="landmark" {...outlookOf(payouts)} onPress={() => setOpen(true)} />
+      <ListRow
+        icon="landmark"
+        {...(suspension ? SUSPENDED_OUTLOOK : outlookOf(payouts))}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <PayoutsSheet
           query={query}

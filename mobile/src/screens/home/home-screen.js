@@ -12,26 +12,31 @@ import { hasEntries, useRequestDraft } from "#src/state/request-draft";
 
 import { CoverageMap } from "./coverage-map.js";
 import { Shortcuts } from "./shortcuts.js";
+import { SuspendedHeader } from "./suspended-header.js";
 
 export function HomeScreen() {
-  const { truck_unit, display_name } = useUser();
+  const { truck_unit, display_name, suspension } = useUser();
   const hasDraft = useRequestDraft(({ draft }) => hasEntries(draft));
   return (
     <Screen scroll={false} header={<BrandHeader subtitle={truck_unit ?? display_name} />}>
       <RequestList
         header={
-          <>
-            {/* Both together would push Get Help behind the tab bar on a small phone. */}
-            {hasDraft ? <DraftCard /> : <CoverageMap />}
-            <Button
-              label="Get Help"
-              icon="siren"
-              size="hero"
-              onPress={() => router.push("/new-request")}
-            />
-            <PaymentPrompts />
-            <Shortcuts />
-          </>
+          suspension ? (
+            <SuspendedHeader />
+          ) : (
+            <>
+              {/* Both together would push Get Help behind the tab bar on a small phone. */}
+              {hasDraft ? <DraftCard /> : <CoverageMap />}
+              <Button
+                label="Get Help"
+                icon="siren"
+                size="hero"
+                onPress={() => router.push("/new-request")}
+              />
+              <PaymentPrompts />
+              <Shortcuts />
+            </>
+          )
         }
         empty={
           <EmptyState

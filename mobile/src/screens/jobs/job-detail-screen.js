@@ -60,7 +60,7 @@ export function JobDetailScreen({ query }) {
       <AcceptedQuote request={request} />
       {!isOnTheWay && <MapCard markers={[truckMarker(request)]} height={150} />}
       <EndJobButtons request={request} />
-      <SupportRow />
+      <SupportRow jobNumber={request.number} />
     </RequestPage>
   );
 }

@@ -10,15 +10,17 @@ import { Panel } from "#src/components/panel";
 import { Pill } from "#src/components/pill";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Text } from "#src/components/text";
-import { dotted, formatAge, formatMiles } from "#src/design/format";
+import { dotted, formatAge } from "#src/design/format";
 import { PhotoThumb } from "#src/screens/photos/photo-thumb";
+
+import { formatLeadDistance } from "./format-lead-distance.js";
 
 const PICTURE_SIZE = 54;
 
 export const LeadCard = memo(function LeadCard({ lead, now, onOpen }) {
   const [photo] = lead.photos;
   const place = describePlace(lead).short;
-  const miles = formatMiles(lead.distance_miles);
+  const miles = formatLeadDistance(lead);
   const age = formatAge(lead.created_at, now);
   const quoted = lead.own_quote && `Quoted ${formatMoney(lead.own_quote.price_cents)}`;
 
@@ -41,7 +43,7 @@ export const LeadCard = memo(function LeadCard({ lead, now, onOpen }) {
         lines={2}
       >
         <Column gap="none" align="flex-end">
-          <Text variant="section">{miles}</Text>
+          <Text variant={lead.location_approximate ? "label" : "section"}>{miles}</Text>
           <Text variant="caption">{age}</Text>
         </Column>
       </Summary>

@@ -2,24 +2,25 @@ import { hasStraightLineMiles } from "@fourways/domain/quote-form";
 import { useRef, useState } from "react";
 
 import { Button } from "#src/components/button";
-import { SectionTitle } from "#src/components/header";
+import { goBack, SectionTitle } from "#src/components/header";
 import { ErrorNotice, Footnote } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
 import { Pill } from "#src/components/pill";
 import { ConfirmSheet } from "#src/components/sheet";
 import { UrgencyPill } from "#src/components/status-pill";
-import { dotted, formatAge, formatMiles } from "#src/design/format";
-import { useUser } from "#src/hooks/use-account";
+import { dotted, formatAge } from "#src/design/format";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useNow } from "#src/hooks/use-now";
 import { useQuoteForm } from "#src/hooks/use-quote-form";
 import { useWithdrawQuote } from "#src/hooks/use-quotes";
-import { MapCard } from "#src/screens/places/map-card";
 import { QuoteBuilder, QuoteRecap } from "#src/screens/quotes/quote-builder";
 import { netTerms, QuoteTerms } from "#src/screens/quotes/quote-terms";
-import { baseMarker, truckMarker } from "#src/screens/request/markers";
+import { ReportButton } from "#src/screens/reports/report-button";
 import { RequestFacts } from "#src/screens/request/request-facts";
 import { RequestPage } from "#src/screens/request/request-page";
+
+import { formatLeadDistance } from "./format-lead-distance.js";
+import { LeadPlace } from "./lead-place.js";
 
 export function LeadDetailScreen({ query, ...pricing }) {
   const { quotes } = query.data;
@@ -107,8 +108,7 @@ function QuotedLead({ query, quote }) {
 
 function LeadPage({ query, children, ...page }) {
   const request = query.data;
-  const { provider } = useUser();
-  const miles = formatMiles(request.distance_miles);
+  const miles = formatLeadDistance(request);
   const age = formatAge(request.created_at, useNow());
 
   return (
@@ -118,13 +118,10 @@ function LeadPage({ query, children, ...page }) {
       badge={<UrgencyPill request={request} />}
       {...page}
     >
-      <RequestFacts request={request} withPlace />
+      <LeadPlace request={request} />
+      <RequestFacts request={request} />
       {children}
-      <MapCard
-        markers={[baseMarker(provider), truckMarker(request)]}
-        badge={{ title: miles, caption: "in a straight line" }}
-        height={170}
-      />
+      <ReportButton subject="request" id={request.id} onBlocked={goBack} />
     </RequestPage>
   );
 }

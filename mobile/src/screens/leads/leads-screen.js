@@ -13,6 +13,8 @@ import { PushPrompt } from "#src/screens/notifications/push-prompt";
 import { MapCard } from "#src/screens/places/map-card";
 import { baseMarker } from "#src/screens/request/markers";
 import { AvailabilityButton } from "#src/screens/settings/availability-button";
+import { SupportRow } from "#src/screens/support/support-row";
+import { SuspensionCard } from "#src/screens/support/suspension-card";
 
 import { LeadCard } from "./lead-card.js";
 
@@ -32,7 +34,17 @@ const leadMarker = (lead) => ({
 });
 
 export function LeadsScreen() {
-  const { provider } = useUser();
+  const { provider, suspension } = useUser();
+  if (!suspension) return <LeadList provider={provider} />;
+  return (
+    <Screen header={<BrandHeader subtitle={provider.business_name} />}>
+      <SuspensionCard />
+      <SupportRow />
+    </Screen>
+  );
+}
+
+function LeadList({ provider }) {
   const query = useLeads();
   const now = useNow();
   const { items: leads = [], total } = query.data ?? {};

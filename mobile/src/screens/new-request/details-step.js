@@ -5,6 +5,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "#src/components/button";
+import { Footnote } from "#src/components/notice";
 import { FieldError, TextField } from "#src/components/text-field";
 import { useNow } from "#src/hooks/use-now";
 import { useServiceType } from "#src/hooks/use-service-types";
@@ -83,6 +84,10 @@ export function DetailsStep({ draft, update, onNext, errors }) {
         error={(hasTried && description) || errors.description}
       />
       <DraftPhotos />
+      <Footnote>
+        Nearby shops see your description and photos. Only verified ones, and the one you book, see
+        your exact spot.
+      </Footnote>
     </StepScreen>
   );
 }

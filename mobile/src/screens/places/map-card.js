@@ -36,18 +36,19 @@ export function MapCard({
   milesAcross,
   focus,
   onPlace,
+  style,
   children,
 }) {
   const { MapView } = usePorts();
   const [size, measure] = useSize();
   const [corner, measureCorner] = useSize();
 
-  const shown = focus ? [focus.point].filter(Boolean) : markers;
+  const shown = (focus ? [focus.point] : [...markers, circle?.isRough && circle]).filter(Boolean);
   const points = shown.map(({ lat, lng }) => ({ lat, lng }));
   const frame = size && frameFor(size, { points, circle, milesAcross, corner: badge && corner });
 
   return (
-    <View role="group" aria-label="Map" onLayout={measure} style={[styles.card, { height }]}>
+    <View role="group" aria-label="Map" onLayout={measure} style={[styles.card, { height }, style]}>
       {frame && <MapView frame={{ ...frame, key: focus?.key }} {...{ markers, circle, onPlace }} />}
       {badge && (
         <View onLayout={measureCorner} style={styles.corner}>
@@ -55,9 +56,11 @@ export function MapCard({
             <Text variant="heading" maxFontSizeMultiplier={1.3}>
               {badge.title}
             </Text>
-            <Text variant="caption" tone="soft" maxFontSizeMultiplier={1.3}>
-              {badge.caption}
-            </Text>
+            {badge.caption && (
+              <Text variant="caption" tone="soft" maxFontSizeMultiplier={1.3}>
+                {badge.caption}
+              </Text>
+            )}
           </View>
         </View>
       )}

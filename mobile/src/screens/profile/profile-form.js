@@ -6,6 +6,7 @@ import { ErrorNotice } from "#src/components/notice";
 import { Screen } from "#src/components/screen";
 import { space } from "#src/design/tokens";
 import { useIsOffline } from "#src/hooks/use-connection";
+import { VerificationWarning } from "#src/screens/verification/verification-warning";
 
 import { ProviderFields, TruckerFields } from "./profile-fields.js";
 import { WithdrawQuotesSheet } from "./withdraw-quotes-sheet.js";
@@ -28,6 +29,7 @@ export function ProfileForm({ profile: { role, form, change, save }, header, int
           <ErrorNotice
             error={errors.root ?? errors.service_types ?? errors.base_search ?? errors.base}
           />
+          <VerificationWarning control={form.control} />
           <Button label="Save" busy={change.isPending} offline={isOffline} onPress={save} />
         </>
       }

@@ -6,15 +6,16 @@ import { StyleSheet } from "react-native";
 import { Button } from "#src/components/button";
 import { Column, Row } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
-import { Pill, RatingPill } from "#src/components/pill";
-import { Sheet } from "#src/components/sheet";
 import { Tap } from "#src/components/tap";
 import { Text } from "#src/components/text";
-import { touch } from "#src/design/tokens";
-import { ProviderComments } from "#src/screens/reviews/provider-comments";
+import { dotted } from "#src/design/format";
+import { space, touch } from "#src/design/tokens";
+import { StandingPill } from "#src/screens/reviews/provider-pills";
+import { TrackRecordLine } from "#src/screens/reviews/track-record-line";
 
 import { formatArrival } from "./format-arrival.js";
-import { calloutTerms, QuoteTerms } from "./quote-terms.js";
+import { QuoteDetailsSheet } from "./quote-details-sheet.js";
+import { calloutTerms } from "./quote-terms.js";
 
 export function QuoteCard({ request, quote, marks }) {
   const [showsDetails, setShowsDetails] = useState(false);
@@ -26,17 +27,19 @@ export function QuoteCard({ request, quote, marks }) {
   }
 
   return (
-    <Panel leading role="group" aria-label={`Quote from ${name}`}>
+    <Panel leading role="group" aria-label={`Quote from ${name}`} style={styles.card}>
       <Row align="flex-start">
         <Column gap="xxs" grow>
           <Text variant="heading" numberOfLines={2}>
             {name}
           </Text>
-          <Row gap="xxs" wrap>
-            <RatingPill provider={quote.provider} />
-            {marks.map((mark) => (
-              <Pill key={mark} label={mark} tone="success" />
-            ))}
+          <Row gap="xs" wrap>
+            <StandingPill provider={quote.provider} />
+            {quote.provider.base_town && (
+              <Text variant="caption" tone="soft">
+                {quote.provider.base_town}
+              </Text>
+            )}
           </Row>
         </Column>
         <Column gap="none" align="flex-end">
@@ -44,12 +47,18 @@ export function QuoteCard({ request, quote, marks }) {
           <Text variant="caption">arrives {formatArrival(request, quote)}</Text>
         </Column>
       </Row>
+      <TrackRecordLine provider={quote.provider} />
       <Row wrap>
         <Tap
           label={`Details and reviews of ${name}`}
           onPress={() => setShowsDetails(true)}
           style={styles.details}
         >
+          {marks.length > 0 && (
+            <Text variant="caption" weight="semibold" tone="text">
+              {dotted(...marks)}
+            </Text>
+          )}
           {quote.note && (
             <Text variant="caption" numberOfLines={2}>
               {quote.note}
@@ -63,22 +72,19 @@ export function QuoteCard({ request, quote, marks }) {
         <Button label="Accept quote" size="compact" onPress={accept} style={styles.accept} />
       </Row>
       {showsDetails && (
-        <Sheet
-          title={name}
+        <QuoteDetailsSheet
+          request={request}
+          quote={quote}
+          onAccept={accept}
           onClose={() => setShowsDetails(false)}
-          footer={<Button label="Accept quote" onPress={accept} />}
-        >
-          <Panel>
-            <QuoteTerms request={request} quote={quote} priceCaption="Firm, tax included" />
-          </Panel>
-          <ProviderComments providerId={quote.provider_id} provider={quote.provider} />
-        </Sheet>
+        />
       )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { gap: space.xs },
   // The details take the spare width until the button wraps, and then the button takes its line.
   details: { flexGrow: 100, flexBasis: 140, minHeight: touch.min, justifyContent: "center" },
   accept: { flexGrow: 1 },

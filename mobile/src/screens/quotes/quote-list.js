@@ -1,4 +1,5 @@
 import { promisedArrival } from "@fourways/domain/lifecycle";
+import { getRatingScore } from "@fourways/domain/track-record";
 import { useState } from "react";
 
 import { Button } from "#src/components/button";
@@ -14,7 +15,7 @@ import { QuoteCard } from "./quote-card.js";
 const ORDERS = [
   { label: "Soonest", rank: (quote) => quote.arrival.getTime(), mark: "Soonest" },
   { label: "Cheapest", rank: (quote) => quote.price_cents, mark: "Lowest price" },
-  { label: "Top rated", rank: (quote) => -quote.provider.rating_avg },
+  { label: "Top rated", rank: (quote) => -getRatingScore(quote.provider) },
 ];
 
 function marksOf(quote, quotes) {

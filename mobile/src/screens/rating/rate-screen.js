@@ -33,7 +33,8 @@ export function RateScreen() {
   const query = useRequest(useLocalSearchParams().id);
   const request = query.data;
   if (!request || isGone(query)) return <RequestFallback title={TITLE} query={query} />;
-  if (request.status !== "paid") return <Redirect href={`/request/${request.id}`} />;
+  if (request.status !== "paid" || request.rating_removed)
+    return <Redirect href={`/request/${request.id}`} />;
   if (!request.rating) return <RatingForm request={request} />;
   return (
     <PaidPage

@@ -62,7 +62,7 @@ export function ReceiptScreen() {
       <Section title={receipt.report.label}>
         <Text tone="soft">{receipt.report.value}</Text>
       </Section>
-      <SupportRow />
+      <SupportRow jobNumber={receipt.number} />
     </Screen>
   );
 }

@@ -4,11 +4,11 @@ import { formatMoney } from "@fourways/domain/money";
 import { Stat } from "#src/components/facts";
 import { Column, Row } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
-import { RatingPill } from "#src/components/pill";
 import { Text } from "#src/components/text";
 import { formatMoment } from "#src/design/format";
 import { ContactButtons } from "#src/screens/chat/contact-buttons";
 import { formatCards } from "#src/screens/payment/card-text";
+import { ProviderPills } from "#src/screens/reviews/provider-pills";
 
 export function ProviderCard({ request }) {
   const { provider, cards } = request;
@@ -21,7 +21,7 @@ export function ProviderCard({ request }) {
           <Text variant="heading" numberOfLines={2}>
             {provider.business_name}
           </Text>
-          <RatingPill provider={provider} />
+          <ProviderPills provider={provider} />
         </Column>
         <ContactButtons request={request} name={provider.business_name} phone={provider.phone} />
       </Row>

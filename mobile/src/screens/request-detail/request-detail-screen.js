@@ -25,7 +25,8 @@ import { SupportRow } from "#src/screens/support/support-row";
 import { ProviderCard } from "./provider-card.js";
 import { WaitingCard } from "./waiting-card.js";
 
-const awaitsRating = (request) => request.status === "paid" && !request.rating;
+const awaitsRating = (request) =>
+  request.status === "paid" && !request.rating && !request.rating_removed;
 
 function offerRating(request) {
   if (awaitsRating(request)) router.push(`/request/${request.id}/rate`);
@@ -70,7 +71,7 @@ export function RequestDetailScreen({ query }) {
       </SectionTitle>
       <RequestFacts request={request} withPlace />
       <AcceptedQuote request={request} />
-      <SupportRow />
+      <SupportRow jobNumber={request.number} />
     </RequestPage>
   );
 }

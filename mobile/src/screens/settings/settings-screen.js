@@ -6,7 +6,10 @@ import { useUser } from "#src/hooks/use-account";
 import { PayoutAccountRow } from "#src/screens/earnings/payout-account-row";
 import { PushPermissionRow } from "#src/screens/notifications/push-permission-row";
 import { PaymentMethodsRow } from "#src/screens/payment/payment-methods-row";
+import { BlockedAccountsRow } from "#src/screens/reports/blocked-accounts-row";
 import { SupportRow } from "#src/screens/support/support-row";
+import { SuspensionCard } from "#src/screens/support/suspension-card";
+import { VerificationRow } from "#src/screens/verification/verification-row";
 
 import { AlertsRow } from "./alerts-row.js";
 import { AvailabilityRow } from "./availability-button.js";
@@ -18,6 +21,7 @@ import { useAccountSwitch } from "./use-account-switch.js";
 
 const ProviderRows = () => (
   <>
+    <VerificationRow />
     <AvailabilityRow />
     <PayoutAccountRow />
   </>
@@ -33,6 +37,7 @@ export function SettingsScreen() {
       header={<TabHeader title="Settings" />}
       onRefresh={() => queryClient.invalidateQueries()}
     >
+      <SuspensionCard />
       <ProfileCard user={user} />
       {user.provider ? <ProviderRows /> : <PaymentMethodsRow />}
 
@@ -43,6 +48,7 @@ export function SettingsScreen() {
 
       <SectionTitle title="Account" />
       <SupportRow />
+      <BlockedAccountsRow />
       <SignOutRow />
       <DeleteAccountRow />
     </Screen>

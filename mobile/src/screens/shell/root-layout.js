@@ -26,8 +26,16 @@ const guardedRoutes = (user) => [
   [user && !user.role, ["role", "profile-setup"]],
   [
     user?.role,
-    ["(tabs)", "edit-profile", "request/[id]/index", "request/[id]/chat", "request/[id]/receipt"],
+    [
+      "(tabs)",
+      "edit-profile",
+      "blocked-accounts",
+      "request/[id]/index",
+      "request/[id]/chat",
+      "request/[id]/receipt",
+    ],
   ],
+  [user?.role === "provider", ["verification"]],
   [
     user?.role === "trucker",
     ["new-request", "payment-methods", "request/[id]/pay", "request/[id]/rate"],

@@ -1,0 +1,1 @@
+export { BlockedAccountsScreen as default } from "#src/screens/reports/blocked-accounts-screen";

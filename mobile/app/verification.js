@@ -1,0 +1,1 @@
+export { VerificationScreen as default } from "#src/screens/verification/verification-screen";
