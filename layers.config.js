@@ -2,7 +2,7 @@
 export const LAYERS = {
   "backend/src/features": [
     ["accounts", "places", "service-types", "requests"],
-    ["operators", "map"],
+    ["erasures", "operators", "map"],
     ["notifications", "payments", "extras", "tracking"],
     ["photos", "quotes", "ratings", "earnings"],
     ["disputes", "liabilities"],

@@ -8,11 +8,14 @@ export const chatClosesAt = ({ ended_at, disputed }) =>
 /** "unopened" until a provider is assigned, then "open", and "closed" a day after the job ends. */
 export function chatState(request, now) {
   if (!request.provider_id) return "unopened";
+  if (request.party_deleted) return "closed";
   const closesAt = chatClosesAt(request);
   return closesAt && hasPassed(closesAt, now) ? "closed" : "open";
 }
 
-export const WHY_NO_CHAT = {
-  unopened: "Chat opens once a provider is assigned.",
-  closed: "This chat closed a day after the job ended.",
-};
+/** Why a chat whose state is not "open" takes no messages. */
+export function explainNoChat({ provider_id, party_deleted }) {
+  if (!provider_id) return "Chat opens once a provider is assigned.";
+  if (party_deleted) return "This chat closed when the other account was deleted.";
+  return "This chat closed a day after the job ended.";
+}

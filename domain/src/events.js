@@ -52,11 +52,20 @@ export const serverEvent = z.discriminatedUnion("type", [
     request_id,
     version,
     status,
-    change: z.enum(["status", "money", "rating", "photos", "arrival", "dispute"]),
+    change: z.enum(["status", "money", "rating", "photos", "party", "arrival", "dispute"]),
   }),
   defineEvent("position", { request_id, ...providerPosition.shape }),
   defineEvent("notification", { request_id, notification }),
   defineEvent("message", chatMessage.shape),
+  defineEvent("account"),
+  defineEvent("posted", { request_id }),
+  // What one of the account's phones has marked as read: a chat, or some notifications.
+  defineEvent("read", {
+    request_id: request_id.optional(),
+    seq: z.int().optional(),
+    ids: z.array(z.guid()).optional(),
+    through: z.iso.datetime().optional(),
+  }),
   defineEvent("pong"),
   defineEvent("error", {
     id: z.guid().optional(),

@@ -14,6 +14,7 @@ GET /health                            -        204    204      204   204   204 
 GET /ready                             -        204    204      204   204   204    204   204 204
 GET /config                            -        200    200      200   200   200    200   200 200
 GET /service-types                     -        200    200      200   200   200    200   200 200
+GET /accounts/:id/deletion             -        200    200      200   200   200    200   200 200
 POST /auth/sign-in                     -        202    202      202   202   202    202   202 202
 POST /auth/sign-in (email)             -        202    202      202   202   202    202   202 202
 POST /console/api/sign-in              -        202    202      202   202   202    202   202 202
@@ -24,6 +25,8 @@ GET /me/sessions                       -        401    200      200   200   200 
 GET /me                                -        401    200      200   200   200    200   200 401
 PUT /me/profile (trucker)              -        401    200      200   200   409    409   409 401
 PUT /me/profile (provider)             -        401    200      409   409   200    200   200 401
+PATCH /me/profile (trucker)            -        401    403      200   200   409    409   409 401
+PATCH /me/profile (provider)           -        401    403      409   409   200    200   200 401
 PUT /me/availability                   -        401    403      403   403   200    200   200 401
 PUT /me/alerts                         -        401    403      200   200   200    200   200 401
 PUT /me/push-token                     -        401    204      204   204   204    204   204 401

@@ -1,6 +1,7 @@
 import { Ports } from "@fourways/mobile/hooks/use-ports";
-import { receiveMessage, useThread } from "@fourways/mobile/hooks/use-thread";
+import { useThread } from "@fourways/mobile/hooks/use-thread";
 import { createQueryClient } from "@fourways/mobile/services/query-cache";
+import { receiveMessage } from "@fourways/mobile/services/thread-cache";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
 

@@ -64,6 +64,14 @@ describe("the photos of unsent drafts", () => {
     expect(listFileNames(Paths.document)).toContain("dana.jpg");
   });
 
+  test("survive a sign-out that follows a deletion with no response", async () => {
+    const deletion = session.endForGood(() => Promise.reject({ status: 0 }));
+    await expect(deletion).rejects.toEqual({ status: 0 });
+
+    await signOut();
+    expect(listFileNames(Paths.document)).toContain("dana.jpg");
+  });
+
   test("are deleted with their own account only", async () => {
     await deleteAccount();
     expect(listFileNames(Paths.document)).toEqual(["lee.jpg"]);

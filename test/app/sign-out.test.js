@@ -1,16 +1,18 @@
-import { useSignOut, useTokenRevocation } from "@fourways/mobile/hooks/use-account";
+import { useSignOut, useSessionCleanup } from "@fourways/mobile/hooks/use-account";
 import { Ports } from "@fourways/mobile/hooks/use-ports";
 import { createPorts } from "@fourways/mobile/services/ports";
 import { useConnection } from "@fourways/mobile/state/connection";
+import { writeFormDraft } from "@fourways/mobile/state/form-drafts";
 import { useSession } from "@fourways/mobile/state/session";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook } from "@testing-library/react-native";
 
-let keychainToken, revokedHeaders, isReachable;
+let keychainToken, revokedHeaders, isReachable, isAccountDeleted;
 
 async function handleFetch(url, { headers }) {
   if (!isReachable) throw new TypeError("Network request failed");
   if (url.endsWith("/auth/sign-out")) revokedHeaders.push(headers.Authorization);
+  if (url.endsWith("/deletion")) return Response.json({ deleted: isAccountDeleted });
   return new Response(null, { status: 204 });
 }
 
@@ -21,6 +23,7 @@ async function launchApp() {
   useConnection.setState(useConnection.getInitialState());
   const ports = createPorts("https://api.example.com", {
     storage: AsyncStorage,
+    camera: { discardAll: async () => {} },
     files: { clearCache: async () => {} },
     tokenStore: {
       read: async () => keychainToken,
@@ -31,7 +34,7 @@ async function launchApp() {
   await ports.session.restore();
   const { result, unmount } = renderHook(
     () => {
-      useTokenRevocation();
+      useSessionCleanup();
       return useSignOut();
     },
     { wrapper: (props) => <Ports value={ports} {...props} /> },
@@ -46,19 +49,49 @@ async function reconnect({ api }) {
   await runPendingTimers();
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(globalThis, "fetch").mockImplementation(handleFetch);
+  [keychainToken, revokedHeaders, isReachable, isAccountDeleted] = [null, [], false, false];
+});
+afterEach(() => globalThis.fetch.mockRestore());
+
+describe("the drafts of an account whose token was refused", () => {
+  const user = { id: "1dab3fc4-4a42-49ec-8bb9-8f9351d857d6" };
+  const draftKey = `${user.id}/form-drafts`;
+  let app;
+
+  beforeEach(async () => {
+    app = await launchApp();
+    await act(() => app.session.begin({ token: "dana-token", user }));
+    writeFormDraft("chat/1", { text: "Half a thought" });
+    await act(app.session.end);
+    await runPendingTimers();
+  });
+
+  test("are erased if another phone deleted the account", async () => {
+    isAccountDeleted = true;
+    await reconnect(app);
+
+    expect(await AsyncStorage.getItem(draftKey)).toBeNull();
+  });
+
+  test("are kept otherwise", async () => {
+    await reconnect(app);
+
+    expect(await AsyncStorage.getItem(draftKey)).toContain("Half a thought");
+  });
+});
+
 describe("after a sign-out while offline", () => {
   let app;
 
   beforeEach(async () => {
-    jest.useFakeTimers();
-    jest.spyOn(globalThis, "fetch").mockImplementation(handleFetch);
-    [keychainToken, revokedHeaders, isReachable] = [null, [], false];
     app = await launchApp();
     await act(() => app.session.begin({ token: "dana-token", user: { id: "dana" } }));
     await act(app.signOut);
     await runPendingTimers();
   });
-  afterEach(() => globalThis.fetch.mockRestore());
 
   test("the token is revoked and deleted on reconnecting", async () => {
     await reconnect(app);

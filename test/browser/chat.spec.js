@@ -1,11 +1,11 @@
 import { DAY, SECOND } from "@fourways/domain/time";
 
 import { numbered, readThread, textsOf } from "#test/support/chat";
-import { advanceTo, bookJob } from "#test/support/jobs";
+import { accept, advanceTo, bookJob, quotedJob } from "#test/support/jobs";
 import { addPhoto } from "#test/support/photos";
 import { openSocket } from "#test/support/socket";
 
-import { pickPhotos } from "./support/drafts.js";
+import { pickPhotos, restartWithoutSignal, savedOn } from "./support/drafts.js";
 import { expect, test } from "./support/fixtures.js";
 import { openLivePhone } from "./support/live-phone.js";
 
@@ -51,7 +51,7 @@ test("check 11: the provider sees the trucker's message, and gets a message noti
   await expect(providerPhone.control("Chat")).toBeVisible();
 });
 
-test("the outbox keeps text and a photo through lost signal and a restart, and a failure can be retried", async ({
+test("the outbox keeps text and a photo through lost signal, a restart and a server error", async ({
   world,
   openPhone,
 }) => {
@@ -77,8 +77,6 @@ test("the outbox keeps text and a photo through lost signal and a restart, and a
   });
   await cab.unroute("**/api/**");
   cab.link.mend();
-  await cab.sees("Not sent. Something went wrong on our end.");
-  await cab.tapOn("Retry");
 
   const shop = await openPhone(provider, chatOf(request));
   await shop.tapOn("Photo from Dana Reyes");
@@ -241,4 +239,42 @@ test("a day after the job, the thread can be read but not added to", async ({
   await cab.sees("Retorque after 50 miles");
   await cab.sees("This chat closed a day after the job ended.");
   await expect(cab.field("Message")).toHaveCount(0);
+});
+
+const pollSavedCache = (phone) =>
+  expect.poll(async () => JSON.stringify(await savedOn(phone, "query-cache")));
+
+test("a job won on Leads opens with no signal, and so does its chat", async ({
+  world,
+  openPhone,
+}) => {
+  const job = await quotedJob(world);
+  const phone = await openLivePhone(openPhone, job.provider, "/leads");
+  await accept(job);
+  await (await openSocket(world, job.trucker)).say(job.request, "Past the overpass");
+  await pollSavedCache(phone).toContain("sender_id");
+
+  await restartWithoutSignal(phone, `/request/${job.request.id}`);
+  await phone.tapOn("Chat, 1 unread");
+
+  await expect(phone.getByRole("log")).toContainText("Past the overpass");
+});
+
+test("a deletion while the app is closed empties and closes the saved chat", async ({
+  world,
+  openPhone,
+}) => {
+  const job = await bookJob(world);
+  await (await openSocket(world, job.trucker)).say(job.request, "Past the overpass");
+  await advanceTo(job, "completed");
+  const phone = await openPhone(job.provider, chatOf(job.request));
+  await pollSavedCache(phone).toContain("sender_id");
+  await phone.goto("/dev/outbox");
+
+  await job.trucker.delete("/me");
+  await phone.goto(chatOf(job.request));
+
+  await phone.sees("Message removed");
+  await phone.sees("This chat closed when the other account was deleted.");
+  await pollSavedCache(phone).not.toMatch(/Past the overpass|Dana/);
 });

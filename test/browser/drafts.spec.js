@@ -154,10 +154,7 @@ test("a server error keeps the form, and a 422 lands under its field", async ({
   expect((await onlyRequestOf(trucker)).description).toBe("Left steer tire blew out.");
 });
 
-test("a shortcut goes on with the draft, which is discarded only after asking", async ({
-  world,
-  openPhone,
-}) => {
+test("a draft is discarded only after asking", async ({ world, openPhone }) => {
   const phone = await openPhone(await world.trucker());
   await describeBlowout(phone);
   await phone.enter("Description", "Behind the weigh station.");
@@ -166,7 +163,9 @@ test("a shortcut goes on with the draft, which is discarded only after asking", 
     await phone.tapOn("Back");
   }
 
-  for (const name of ["Discard", "Keep it", "Tow", "Confirm location"]) await phone.tapOn(name);
+  for (const name of ["Discard", "Keep it", "Continue draft", "Towing", "Confirm location"]) {
+    await phone.tapOn(name);
+  }
   await phone.reload();
   await phone.sees("Won't move");
   await expect(phone.field("Description")).toHaveValue("Behind the weigh station.");

@@ -160,7 +160,7 @@ test("Post again keeps the answers, place and photos", async ({ world, openPhone
   const first = await postRequest(trucker, {
     service_type: "tire",
     answers: { problem: "flat", size: "11R22.5", direction: "westbound", po_number: "7731" },
-    lat: 41.7,
+    lat: 41.62,
   });
   await addPhoto(trucker, first);
   await cancel(trucker, first);

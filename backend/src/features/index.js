@@ -10,6 +10,7 @@ import { operatorConsole } from "./console/index.js";
 import { deletion } from "./deletion/index.js";
 import { disputes } from "./disputes/index.js";
 import { earnings } from "./earnings/index.js";
+import { erasures } from "./erasures/index.js";
 import { map } from "./map/index.js";
 import { notifications } from "./notifications/index.js";
 import { operators } from "./operators/index.js";
@@ -47,6 +48,7 @@ const features = [
   verification,
   reports,
   deletion,
+  erasures,
   serviceTypes,
   payments,
   disputes,

@@ -1,10 +1,15 @@
 // Each tab is a phone of its own, and so is each named frame within a tab.
 function shelf(name) {
-  const keyOf = (key) => `${window.name}/${name}/${key}`;
+  const prefix = `${window.name}/${name}/`;
+  const keyOf = (key) => prefix + key;
   return {
     getItem: async (key) => sessionStorage.getItem(keyOf(key)),
     setItem: async (key, value) => sessionStorage.setItem(keyOf(key), value),
     removeItem: async (key) => sessionStorage.removeItem(keyOf(key)),
+    getAllKeys: async () =>
+      Object.keys(sessionStorage)
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
   };
 }
 

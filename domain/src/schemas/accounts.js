@@ -104,6 +104,28 @@ export const profileSchema = z.discriminatedUnion(
   "Choose trucker or provider.",
 );
 
+export const BASE_FIELDS = ["base_lat", "base_lng", "base_address"];
+
+function hasWholeBaseOrNone(changes) {
+  const isGiven = (field) => changes[field] !== undefined;
+  return BASE_FIELDS.every(isGiven) || !BASE_FIELDS.some(isGiven);
+}
+
+export const profileChangesSchema = z.discriminatedUnion(
+  "role",
+  [
+    truckerProfileSchema.partial().extend({ role: z.literal("trucker") }),
+    providerProfileSchema
+      .partial()
+      .extend({ role: z.literal("provider") })
+      .refine(hasWholeBaseOrNone, {
+        path: ["base_address"],
+        error: "Send base_lat, base_lng and base_address together.",
+      }),
+  ],
+  "Choose trucker or provider.",
+);
+
 export const availabilitySchema = z.object({ available: onOrOff, keep_quotes });
 
 export const alertsSchema = z.object({ alerts_enabled: onOrOff });

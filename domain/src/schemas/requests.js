@@ -23,6 +23,7 @@ export const newRequestSchema = z.object({
   address: optionalText(ADDRESS_LENGTH),
   // Checked against the service type's own questions once the type is known.
   answers: anyAnswers.default({}),
+  repost_of: id.optional().describe("The first request of the series, when posting one again"),
   photo_ids: z
     .array(id, "Send a list of photo ids.")
     .max(MAX_REQUEST_PHOTOS, `Attach ${MAX_REQUEST_PHOTOS} photos at most.`)

@@ -2,8 +2,10 @@ import { HOUR } from "@fourways/domain/time";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { keepTrying } from "#src/services/keep-trying";
+import { dropSavedCopies } from "#src/services/query-cache";
 import { queryKeys } from "#src/services/query-keys";
+import { refreshQueries } from "#src/services/refresh-queries";
+import { startSessionCleanup } from "#src/services/session-cleanup";
 import { useSession } from "#src/state/session";
 
 import { usePorts } from "./use-ports.js";
@@ -12,32 +14,43 @@ const UNTIL_KNOWN = { sign_in_channels: ["phone", "email"], support_contact: nul
 
 export const useUser = () => useSession((session) => session.user);
 
-/** Keeps the user in step with changes made on the account's other phones. */
+/**
+ * Keeps the user in step with the server. The query's data is the `erasure_count` that the cache
+ * reflects, so the two are saved together.
+ */
 export function useAccountSync() {
-  const { api, session } = usePorts();
+  const { api, session, files } = usePorts();
   useQuery({
     queryKey: queryKeys.account,
-    async queryFn({ signal }) {
+    async queryFn({ signal, client }) {
       const user = await api.get("/me", {}, { signal });
-      if (!signal.aborted) await session.updateUser(user);
-      return user.id;
+      if (signal.aborted) return user.erasure_count;
+
+      const knownCount =
+        client.getQueryData(queryKeys.account) ?? useSession.getState().user?.erasure_count;
+      if (user.erasure_count > knownCount) {
+        dropSavedCopies(client);
+        await files.clearCache();
+      }
+      await session.updateUser(user);
+      return user.erasure_count;
     },
   });
 }
 
 /** A write that is answered with the user as they now stand. */
-export function useAccountChange(path, { onSaved, onError } = {}) {
+export function useAccountChange(path, { method = "put", onSaved, onError } = {}) {
   const { api, session } = usePorts();
   const queryClient = useQueryClient();
   return useMutation({
     // The server then asks before it withdraws a quote.
-    mutationFn: (changes) => api.put(path, { keep_quotes: true, ...changes }),
+    mutationFn: (changes) => api[method](path, { keep_quotes: true, ...changes }),
     async onSuccess(user) {
       await queryClient.cancelQueries({ queryKey: queryKeys.account });
       if (queryClient !== useSession.getState().queryClient) return;
       onSaved?.();
       await session.updateUser(user);
-      queryClient.invalidateQueries();
+      refreshQueries(queryClient);
     },
     onError,
   });
@@ -59,23 +72,9 @@ export function useServerConfig() {
 /** Signs out at once, whatever the signal: a phone that is handed on must not stay signed in. */
 export const useSignOut = () => usePorts().session.signOut;
 
-/** Revokes a signed-out token at the server, retrying whenever the app is online. */
-export function useTokenRevocation() {
-  const { auth, session } = usePorts();
-  const token = useSession((state) => state.tokenToRevoke);
-
-  useEffect(() => {
-    if (!token) return;
-    const controller = new AbortController();
-    keepTrying(controller.signal, async () => {
-      const isRevoked = await auth.signOut(token).then(
-        () => true,
-        (error) => error.status === 401,
-      );
-      if (isRevoked) await session.deleteRevokedToken(token);
-    });
-    return () => controller.abort();
-  }, [auth, session, token]);
+export function useSessionCleanup() {
+  const ports = usePorts();
+  useEffect(() => startSessionCleanup(ports), [ports]);
 }
 
 /** The query of what deleting the account would do as things stand, and the mutation that does it. */

@@ -3,13 +3,15 @@ import { useEffect, useEffectEvent } from "react";
 import { uploadPhoto } from "#src/services/upload-photo";
 import { useFormDrafts, writeFormDraft } from "#src/state/form-drafts";
 
+import { useIsOffline } from "./use-connection.js";
 import { usePhotoPicker } from "./use-photo-picker.js";
 import { usePorts } from "./use-ports.js";
 import { useRequestMutation } from "./use-requests.js";
 
 /**
  * A job's optional final photo, for a FinalPhoto. It is uploaded as soon as it is picked, and kept
- * on the phone until that works. Complete should wait while `isPending`.
+ * on the phone until that works, resuming with the signal or a restart.
+ * Complete should wait while `isPending`.
  */
 export function useFinalPhoto(request) {
   const ports = usePorts();
@@ -40,7 +42,15 @@ export function useFinalPhoto(request) {
     if (sent) onSent();
   }, [sent]);
 
-  const unsentStatus = upload.isPending ? "waiting" : "failed";
+  const isOffline = useIsOffline();
+  const resumeUpload = useEffectEvent(() => {
+    if (unsent && !sent && !upload.isPending) send(unsent);
+  });
+  useEffect(() => {
+    if (!isOffline) resumeUpload();
+  }, [isOffline]);
+
+  const unsentStatus = upload.isPending || isOffline ? "waiting" : "failed";
   return {
     photo: sent ? { ...sent, status: "uploaded" } : unsent && { ...unsent, status: unsentStatus },
     picker,

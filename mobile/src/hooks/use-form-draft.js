@@ -18,7 +18,8 @@ export function useFormDraft(key, { getValues, reset, subscribe }, { alwaysSaved
 
   useEffect(() => {
     const saved = readFormDraft(key);
-    if (saved) reset({ ...getValues(), ...saved }, { keepDefaultValues: true });
+    if (saved)
+      reset({ ...getValues(), ...saved }, { keepDefaultValues: true, keepDirtyValues: false });
 
     // The form also reports when nothing was typed, which must not save a draft or bring one back.
     let previousJson = JSON.stringify(getValues());

@@ -1,11 +1,13 @@
 import { useQueryClient } from "@tanstack/react-query";
 
 import { queryKeys } from "#src/services/query-keys";
+import { applyReadMark } from "#src/services/read-marks";
 import { refreshQueries } from "#src/services/refresh-queries";
 import { handleRequestEvent } from "#src/services/request-cache";
+import { handleMessageNotification, receiveMessage } from "#src/services/thread-cache";
+import { useRequestDraft } from "#src/state/request-draft";
 
 import { useRealtimeEvents } from "./use-realtime.js";
-import { receiveMessage } from "./use-thread.js";
 
 const SIGNED_OUT_CODE = 4401;
 
@@ -14,15 +16,20 @@ const EVENT_HANDLERS = {
   quote: handleRequestEvent,
   status: handleRequestEvent,
   message: receiveMessage,
+  read: applyReadMark,
+  account: (queryClient) => refreshQueries(queryClient),
+  posted(queryClient, { request_id }) {
+    // The phone that posted it refreshes its lists on the response.
+    const isOwnDraft = request_id === useRequestDraft.getState().draft?.id;
+    if (!isOwnDraft) handleRequestEvent(queryClient, { request_id, version: 1 });
+  },
   lead(queryClient, { request_id }) {
     const keys = [queryKeys.leads, queryKeys.notifications, queryKeys.request(request_id)];
     refreshQueries(queryClient, keys);
   },
   notification(queryClient, { request_id, notification }) {
     refreshQueries(queryClient, [queryKeys.notifications]);
-    // No other event reports a change to the request's count of unread messages.
-    if (notification.type === "message")
-      refreshQueries(queryClient, [queryKeys.request(request_id)]);
+    if (notification.type === "message") handleMessageNotification(queryClient, request_id);
   },
   connected: (queryClient) => refreshQueries(queryClient),
   disconnected(queryClient, { code }) {

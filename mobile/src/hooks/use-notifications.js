@@ -1,9 +1,10 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
+import { useCallback } from "react";
 
 import { queryKeys } from "#src/services/query-keys";
+import { markRead } from "#src/services/read-marks";
 
 import { usePagedQuery } from "./use-paged-query.js";
-import { usePorts } from "./use-ports.js";
 
 const queryKey = queryKeys.notifications;
 
@@ -13,12 +14,14 @@ export const screenOf = ({ type, request_id }) =>
 
 export const useNotifications = () => usePagedQuery({ queryKey, path: "/notifications" });
 
-/** Returns a function that marks the given `ids` as read, or every notification. */
+/** Returns a function that marks the given `ids` as read, or every notification received so far. */
 export function useMarkRead() {
-  const { api } = usePorts();
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (ids) => api.post("/notifications/read", { ids }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
-  }).mutate;
+  return useCallback(
+    (ids) => {
+      const [newest] = queryClient.getQueryData(queryKey).pages[0].items;
+      markRead(queryClient, ids ? { ids } : { through: newest.created_at });
+    },
+    [queryClient],
+  );
 }

@@ -6,16 +6,25 @@ import { fetchRequest, refetchRequest, storeRequest } from "#src/services/reques
 import { usePagedQuery } from "./use-paged-query.js";
 import { usePorts } from "./use-ports.js";
 
-export function useRequest(id) {
+export function useRequest(id, queryOptions) {
   const { api } = usePorts();
   return useQuery({
     queryKey: queryKeys.request(id),
     queryFn: ({ client }) => fetchRequest({ api, queryClient: client }, id),
+    ...queryOptions,
   });
 }
 
 const useGroup = (group) =>
   usePagedQuery({ queryKey: queryKeys.requestList(group), path: "/requests", query: { group } });
+
+/** The active request that was posted again from the same original as `request`, if there is one. */
+export function useActiveRepost({ id, repost_of }) {
+  const originalId = repost_of ?? id;
+  return useGroup("active").data?.items.find(
+    (row) => row.repost_of === originalId && row.id !== id,
+  );
+}
 
 /** A trucker's requests or a provider's jobs, as one query whose data is `{ active, past }`. */
 export function useOwnRequests() {

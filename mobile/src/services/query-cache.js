@@ -76,3 +76,12 @@ export async function openQueryCache(storage, userId) {
     },
   };
 }
+
+/**
+ * For when another party's data has been erased. Responses in use are left to their refetch, except
+ * threads, which only ever fetch newer messages.
+ */
+export function dropSavedCopies(queryClient) {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  queryClient.resetQueries({ queryKey: queryKeys.threads });
+}

@@ -21,6 +21,7 @@ export const queryKeys = {
   requests: ["request"],
   request: (id) => ["request", id],
   receipt: (requestId) => ["receipt", requestId],
+  threads: ["messages"],
   messages: (requestId) => ["messages", requestId],
   paymentCheck: (itemId, attemptedAt) => ["payment-check", itemId, attemptedAt],
 

@@ -21,3 +21,21 @@ export function refreshQueries(queryClient, keys = [[]]) {
     if (!scheduledQueries.has(query)) refreshQuery(query);
   }
 }
+
+/**
+ * Applies a known change to a cached response, if there is one, without making it look newer. A
+ * fetch in flight may predate the change, so `update` is applied after it too, and must be idempotent.
+ */
+export function patchQueryData(queryClient, queryKey, update) {
+  const query = queryClient.getQueryCache().find({ queryKey });
+  function applyUpdate() {
+    const updatedAt = query.state.dataUpdatedAt;
+    const { isInvalidated } = query.state;
+    queryClient.setQueryData(queryKey, (data) => data && update(data), { updatedAt });
+    if (isInvalidated) query.invalidate();
+  }
+
+  if (!query) return;
+  applyUpdate();
+  if (query.state.fetchStatus === "fetching") query.promise.then(applyUpdate, () => {});
+}

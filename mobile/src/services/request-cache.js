@@ -14,6 +14,7 @@ const getDependentKeys = (id) => [
   queryKeys.notifications,
   queryKeys.earnings,
   queryKeys.receipt(id),
+  queryKeys.deletion,
 ];
 
 /** The `structuralSharing` of a request's query: a delayed response cannot replace a newer one. */

@@ -1,117 +1,125 @@
-import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
-import { milesBetween } from "@fourways/domain/geo";
-import { SECOND } from "@fourways/domain/time";
+import { HOUR, MINUTE, SECOND } from "@fourways/domain/time";
 
 import { amendSubmission, refuseDraft, requestBodyOf } from "#src/state/draft-submission";
 import { markDraftPhotos, photosThatAre, useRequestDraft } from "#src/state/request-draft";
 
-import { keepTrying } from "./keep-trying.js";
+import { hasMoved } from "./pin.js";
+import { startTasks } from "./task-runner.js";
 import { uploadPhoto } from "./upload-photo.js";
 
-const DROPS_ALLOWED = 2;
-const FIX_PATIENCE = 5 * SECOND;
+const SILENT_RETRY_COUNT = 2;
+const FIX_TIMEOUT = 5 * SECOND;
+const RECENT_FIX = { maxAge: MINUTE, timeout: SECOND };
+const LONG_DELAY = 2 * HOUR;
 
 /**
- * Carries the draft to the server, one task at a time, and calls `onSaved(request, { isEarlier })`.
- * The saved state alone decides the task, so a restart goes on where the last run left off, and a
- * change that makes a task needless aborts it. Returns a function that stops.
+ * Uploads the draft's photos, posts it once submitted, and calls `onSaved(request, { isEarlier })`.
+ * Returns a function that stops.
  */
-export function startSending(ports, onSaved) {
-  let current;
+export const startDraftSender = (ports, onSaved) =>
+  startTasks(useRequestDraft, (state) => getDraftTasks({ ...ports, onSaved }, state));
 
-  function follow(state) {
-    const task = taskFor(state);
-    if (task?.name === current?.name) return;
-    current?.stopping.abort();
-    current = task && { name: task.name, stopping: new AbortController() };
-    task?.run({ ...ports, onSaved, signal: current.stopping.signal }, task.photo);
-  }
+function getDraftTasks(context, { draft, submission, mayHaveArrived }) {
+  if (!draft) return [];
+  const failedPhotos = photosThatAre("failed", draft);
+  // In the open form a failed photo waits for Retry. After Submit, nobody may be watching.
+  const retriedPhotos = submission ? failedPhotos.filter((photo) => !photo.isRefused) : [];
+  const [photo] = [...photosThatAre("waiting", draft), ...retriedPhotos];
+  if (photo) return [createUploadTask(context, photo)];
 
-  const stopFollowing = useRequestDraft.subscribe(follow);
-  follow(useRequestDraft.getState());
-  return () => {
-    stopFollowing();
-    current?.stopping.abort();
+  if (submission && !submission.movedTo && failedPhotos.length === 0)
+    return [createPostTask(context)];
+  return mayHaveArrived ? [createLookupTask(context, draft.id)] : [];
+}
+
+function createUploadTask(ports, photo) {
+  return {
+    // With the status in the id, Retry starts a new attempt at once.
+    id: `${photo.id}/${photo.status}`,
+    run(signal) {
+      const { id, photo_ids } = requestBodyOf(useRequestDraft.getState().draft);
+      return uploadPhoto(ports, id, photo, { draft_photo_ids: photo_ids.join(), signal });
+    },
+    onSuccess: () => markDraftPhotos([photo], "uploaded"),
+    async onTransientError({ status, code, message }, attemptCount) {
+      // Losing the signal is not the photo's failure: it goes on waiting.
+      if (status === 0 && !(await ports.api.checkConnection())) return;
+      if (code === "offline" && attemptCount <= SILENT_RETRY_COUNT) return;
+      markDraftPhotos([photo], "failed", { problem: status === 0 ? undefined : message });
+    },
+    onRefusal({ code, message }) {
+      markDraftPhotos([photo], "failed", { problem: message, isRefused: true });
+      if (code === "already_saved") useRequestDraft.setState({ mayHaveArrived: true });
+    },
   };
 }
 
-function taskFor({ draft, submission, mayHaveArrived }) {
-  if (!draft) return null;
-  const [photo] = photosThatAre("waiting", draft);
-  if (photo) return { name: photo.id, run: upload, photo };
-
-  const isReady = submission && !submission.movedTo && photosThatAre("failed", draft).length === 0;
-  if (isReady) return { name: "post", run: post };
-  return mayHaveArrived ? { name: "look", run: lookForEarlierTry } : null;
+function createPostTask({ api, location, onSaved }) {
+  return {
+    id: "post",
+    async run(signal) {
+      if (useRequestDraft.getState().mayHaveArrived) amendSubmission({ isDelayed: true });
+      const movedTo = await detectMove(location, useRequestDraft.getState());
+      return movedTo || signal.aborted ? { movedTo } : postDraft(api, signal);
+    },
+    onSuccess({ movedTo, request, isEarlier }) {
+      if (movedTo) amendSubmission({ movedTo, isDelayed: true });
+      else onSaved(request, { isEarlier });
+    },
+    onTransientError(error) {
+      const isFormOpen = !useRequestDraft.getState().submission.isDelayed;
+      if (isFormOpen && error.status !== 0) refuseDraft(error);
+      else amendSubmission({ isDelayed: true });
+    },
+    onRefusal(error) {
+      useRequestDraft.setState({ mayHaveArrived: false });
+      const { photos } = useRequestDraft.getState().draft;
+      if (error.fields?.photo_ids) markDraftPhotos(photos, "waiting");
+      else refuseDraft(error);
+    },
+  };
 }
 
-function upload({ signal, ...ports }, photo) {
-  let drops = 0;
-  keepTrying(signal, async () => {
-    const { draft } = useRequestDraft.getState();
-    const draft_photo_ids = requestBodyOf(draft).photo_ids.join();
-    try {
-      await uploadPhoto(ports, draft.id, photo, { draft_photo_ids, signal });
-      markDraftPhotos([photo], "uploaded");
-    } catch (error) {
-      if (signal.aborted) return;
-      // Losing the signal is not the photo's failure: it goes on waiting.
-      if (error.status === 0 && !(await ports.api.checkConnection())) return;
-      if (error.code === "offline" && drops++ < DROPS_ALLOWED) return;
-
-      markDraftPhotos([photo], "failed", error.status === 0 ? undefined : error.message);
-      if (error.code === "already_saved") useRequestDraft.setState({ mayHaveArrived: true });
-    }
-  });
+async function postDraft(api, signal) {
+  const body = requestBodyOf(useRequestDraft.getState().draft);
+  useRequestDraft.setState({ mayHaveArrived: true });
+  try {
+    return { request: await api.post("/requests", body, { signal }), isEarlier: false };
+  } catch (error) {
+    if (!["already_saved", "already_reposted"].includes(error.code)) throw error;
+    const request = await api.get(`/requests/${error.request_id ?? body.id}`, null, { signal });
+    return { request, isEarlier: true };
+  }
 }
 
-const post = ({ api, location, onSaved, signal }) =>
-  keepTrying(signal, async () => {
-    if (useRequestDraft.getState().mayHaveArrived) amendSubmission({ isDelayed: true });
-    const { from, isDelayed } = useRequestDraft.getState().submission;
-
-    const fix = isDelayed && from && (await freshFix(location));
-    if (signal.aborted) return;
-    if (fix && hasMoved(from, fix)) return amendSubmission({ movedTo: fix });
-
-    const { draft } = useRequestDraft.getState();
-    useRequestDraft.setState({ mayHaveArrived: true });
-    await api.post("/requests", requestBodyOf(draft), { signal }).then(
-      (request) => signal.aborted || onSaved(request, { isEarlier: false }),
-      (error) => signal.aborted || takeFailure(error, draft, isDelayed),
-    );
-  });
-
-function takeFailure(error, draft, isDelayed) {
-  const isPassing = error.status >= 500;
-  // Nobody may be watching a delayed draft, so it outlasts the server's troubles too.
-  if (error.status === 0 || (isPassing && isDelayed)) return amendSubmission({ isDelayed: true });
-  if (error.code === "already_saved" || isPassing) return refuseDraft(error);
-
-  useRequestDraft.setState({ mayHaveArrived: false });
-  if (error.fields?.photo_ids) markDraftPhotos(draft.photos, "waiting");
-  else refuseDraft(error);
+/** Asks whether a post that got no response arrived. */
+function createLookupTask({ api, onSaved }, draftId) {
+  return {
+    id: "lookup",
+    run: (signal) => api.get(`/requests/${draftId}`, null, { signal }),
+    onSuccess: (request) => onSaved(request, { isEarlier: true }),
+    onRefusal: () => useRequestDraft.setState({ mayHaveArrived: false }),
+  };
 }
 
-const lookForEarlierTry = ({ api, onSaved, signal }) =>
-  keepTrying(signal, () =>
-    api.get(`/requests/${useRequestDraft.getState().draft.id}`, null, { signal }).then(
-      (request) => signal.aborted || onSaved(request, { isEarlier: true }),
-      (error) => error.status === 404 && useRequestDraft.setState({ mayHaveArrived: false }),
-    ),
-  );
+/** Resolves to the phone's position if it has left the place that the request depends on. */
+async function detectMove(location, { draft, submission }) {
+  // After a long delay, even an emergency at a typed place may be over.
+  const isOverdue = draft.urgency === "emergency" && Date.now() - draft.editedAt > LONG_DELAY;
+  const origin = submission.from ?? (isOverdue ? draft.place : null);
+  if (!origin) return null;
 
-/** Null when there is no fix to be had soon, since help must not wait for one. */
-const freshFix = (location) =>
+  const isRecent = Date.now() - origin.fixedAt < RECENT_FIX.maxAge;
+  const fix = await getFreshFix(location, isRecent ? RECENT_FIX.timeout : FIX_TIMEOUT);
+  return fix && hasMoved(origin, fix) ? fix : null;
+}
+
+/** Resolves to null if there is no fix within `timeout`, since help must not wait for one. */
+const getFreshFix = (location, timeout) =>
   new Promise((resolve) => {
-    const timer = setTimeout(resolve, FIX_PATIENCE, null);
+    const timer = setTimeout(resolve, timeout, null);
     location
       .currentPosition({ mayPrompt: false })
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));
   });
-
-function hasMoved(from, to) {
-  const doubt = ((from.accuracy ?? 0) + (to.accuracy ?? 0)) / METERS_IN_A_MILE;
-  return milesBetween(from, to) - doubt > 1;
-}

@@ -4,11 +4,12 @@ import { useSession } from "#src/state/session";
 import { createQueryClient, openQueryCache } from "./query-cache.js";
 import { createSavedSignIn } from "./saved-sign-in.js";
 
+const ACCOUNT_KEY_PREFIX = /^[0-9a-f-]{36}(?=\/)/;
+
 /** Opens and closes everything on the phone that belongs to the signed-in account. */
 export function createSession({ tokenStore, storage, camera, files }) {
   const saved = createSavedSignIn({ tokenStore, storage });
   let cache;
-  let isBeingDeleted = false;
 
   async function open({ token, user }) {
     cache = await openQueryCache(storage, user.id);
@@ -21,19 +22,29 @@ export function createSession({ tokenStore, storage, camera, files }) {
     for (const store of accountStores) store.close();
   }
 
+  const listKeys = () => storage.getAllKeys().catch(() => []);
+
   // Drafts outlast a sign-out, under their account's id, and go only with the account.
-  const eraseDrafts = (userId) =>
-    Promise.allSettled([
-      ...accountStores.map((store) => store.erase(storage, userId)),
+  async function eraseDrafts(userId) {
+    const keys = (await listKeys()).filter((key) => key.startsWith(`${userId}/`));
+    await Promise.allSettled([
+      ...keys.map((key) => storage.removeItem(key)),
       camera.discardAll(userId),
     ]);
+  }
+
+  async function queueDeletionChecks() {
+    const userIds = new Set(
+      (await listKeys()).flatMap((key) => key.match(ACCOUNT_KEY_PREFIX) ?? []),
+    );
+    userIds.delete(useSession.getState().user?.id);
+    useSession.setState({ signedOutUserIds: [...userIds] });
+  }
 
   async function close(clearSavedSignIn) {
-    const deletedUser = isBeingDeleted && useSession.getState().user;
-    isBeingDeleted = false;
     showSignedOut();
     await Promise.allSettled([clearSavedSignIn(), cache?.close(), files.clearCache()]);
-    if (deletedUser) await eraseDrafts(deletedUser.id);
+    await queueDeletionChecks();
   }
 
   const end = () => close(saved.clear);
@@ -41,11 +52,15 @@ export function createSession({ tokenStore, storage, camera, files }) {
   return {
     async restore() {
       const signIn = await saved.read();
-      if (signIn.user) return open(signIn).catch(showSignedOut);
-      useSession.setState({ tokenToRevoke: signIn.token });
-      showSignedOut();
-      // The process may have been killed before the last sign-out cleared the cache.
-      await files.clearCache();
+      if (signIn.user) {
+        await open(signIn).catch(showSignedOut);
+      } else {
+        useSession.setState({ tokenToRevoke: signIn.token });
+        showSignedOut();
+        // The process may have been killed before the last sign-out cleared the cache.
+        await files.clearCache();
+      }
+      await queueDeletionChecks();
     },
     async begin(signIn) {
       await saved.save(signIn);
@@ -70,16 +85,18 @@ export function createSession({ tokenStore, storage, camera, files }) {
       if (token === tokenToRevoke) useSession.setState({ tokenToRevoke: null });
       await saved.removeOrphanToken(token);
     },
-    /** If `deleteAccount` goes unanswered it may have worked, and the next 401 finishes this. */
+    /** If the response to `deleteAccount` is lost, the deletion check after the next 401 erases. */
     async endForGood(deleteAccount) {
-      isBeingDeleted = true;
-      try {
-        await deleteAccount();
-      } catch (error) {
-        if (error.status !== 0) isBeingDeleted = false;
-        throw error;
-      }
-      if (isBeingDeleted) await end();
+      const { user } = useSession.getState();
+      await deleteAccount();
+      if (useSession.getState().user?.id === user.id) await end();
+      await eraseDrafts(user.id);
+    },
+    async finishDeletionCheck(userId, isDeleted) {
+      useSession.setState(({ signedOutUserIds }) => ({
+        signedOutUserIds: signedOutUserIds.filter((id) => id !== userId),
+      }));
+      if (isDeleted) await eraseDrafts(userId);
     },
   };
 }

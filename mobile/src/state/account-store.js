@@ -63,7 +63,5 @@ export function createAccountStore({
           .then(reportSave(false), reportSave(true)),
       );
     },
-    erase: (storage, userId) =>
-      Promise.all([keyOf(userId), asideOf(userId)].map((key) => storage.removeItem(key))),
   });
 }

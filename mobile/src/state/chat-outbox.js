@@ -2,7 +2,8 @@ import { createAccountStore } from "./account-store.js";
 
 /**
  * Messages that the server has not echoed yet, oldest first. Each is `{ id, request_id, created_at }`
- * with `text` or a picked `photo`. It gains `image_key` once uploaded, and `failure` if refused.
+ * with `text` or a picked `photo`. It gains `image_key` once uploaded, `isDelayed` after a failed
+ * attempt, and `failure` if refused.
  */
 export const useChatOutbox = createAccountStore({
   name: "chat-outbox",
@@ -17,5 +18,8 @@ export const addToOutbox = (message) => change((messages) => [...messages, messa
 export const updateInOutbox = (id, patch) =>
   change((messages) => messages.map((held) => (held.id === id ? { ...held, ...patch } : held)));
 
-export const removeFromOutbox = (id) =>
+/** Removes a message, and its photo's file. */
+export function removeFromOutbox(camera, { id, photo }) {
   change((messages) => messages.filter((held) => held.id !== id));
+  if (photo) camera.discard(photo.file);
+}

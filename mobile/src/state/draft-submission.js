@@ -3,7 +3,7 @@ import { fieldOf } from "@fourways/domain/service-types/answers";
 import { ROAD_QUESTIONS } from "@fourways/domain/service-types/common-questions";
 
 import { useConnection } from "./connection.js";
-import { draftKeyOf, STEP, useRequestDraft } from "./request-draft.js";
+import { draftKeyOf, STEP, updateDraft, useRequestDraft } from "./request-draft.js";
 
 const ROAD_FIELDS = ROAD_QUESTIONS.map(fieldOf);
 const STEP_OF_KEY = {
@@ -28,6 +28,7 @@ export const requestBodyOf = (draft) => ({
   address: draft.place?.address,
   answers: draft.answers,
   photo_ids: draft.photos.map((photo) => photo.id),
+  repost_of: draft.repost_of,
 });
 
 /** Hands the draft to the sender. It is checked here, since the server's word may be hours away. */
@@ -40,12 +41,19 @@ export function submitDraft(from) {
 
   const [message] = Object.values(fields);
   if (message) return refuseDraft({ fields, message });
+  updateDraft({ editedAt: Date.now() });
   const isDelayed = !useConnection.getState().isOnline;
   useRequestDraft.setState({ errors: {}, submission: { from, isDelayed, movedTo: null } });
 }
 
 export const amendSubmission = (patch) =>
   useRequestDraft.setState(({ submission }) => ({ submission: { ...submission, ...patch } }));
+
+/** Answers the `movedTo` question, with a `patch` of the draft if its place changes. */
+export function confirmPlace(patch = {}) {
+  updateDraft(patch);
+  amendSubmission({ from: patch.place ?? null, movedTo: null });
+}
 
 export const withdrawSubmission = () => useRequestDraft.setState({ submission: null });
 

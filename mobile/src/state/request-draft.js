@@ -16,8 +16,8 @@ const point = z.looseObject({ lat: z.number(), lng: z.number() });
  * The request that a trucker is writing, and how far it is on its way:
  *
  *   errors           the fields that were last refused; `form` holds any other refusal
- *   submission       set by Submit: `from` (where the phone was), `isDelayed` once it has had to
- *                    wait, and `movedTo` while the trucker is asked which place to send
+ *   submission       set by Submit: `from` (where the phone must still be, if anywhere), `isDelayed`
+ *                    once it has had to wait, and `movedTo` while the trucker is asked which place to send
  *   mayHaveArrived   a try at posting it got no verdict
  */
 export const useRequestDraft = createAccountStore({
@@ -82,7 +82,7 @@ export function updateDraft(change) {
   const patch = typeof change === "function" ? change(draft) : change;
   const standing = Object.entries(errors).filter(([field]) => !(draftKeyOf(field) in patch));
   useRequestDraft.setState({
-    draft: { ...draft, ...patch, editedAt: Date.now() },
+    draft: { ...draft, editedAt: Date.now(), ...patch },
     errors: Object.fromEntries(standing),
   });
 }
@@ -97,9 +97,13 @@ export const photosThatAre = (status, draft) =>
 export const addDraftPhoto = (photo) =>
   updateDraft(({ photos }) => ({ photos: [...photos, { ...photo, status: "waiting" }] }));
 
-export const markDraftPhotos = (marked, status, problem) =>
-  updateDraft(({ photos }) => ({
-    photos: photos.map((photo) => (isAmong(marked, photo) ? { ...photo, status, problem } : photo)),
+/** An upload's progress is no edit, so it does not make an old draft look recent. */
+export const markDraftPhotos = (marked, status, { problem, isRefused } = {}) =>
+  updateDraft(({ photos, editedAt }) => ({
+    photos: photos.map((photo) =>
+      isAmong(marked, photo) ? { ...photo, status, problem, isRefused } : photo,
+    ),
+    editedAt,
   }));
 
 export function removeDraftPhotos(camera, removed) {

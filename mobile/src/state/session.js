@@ -7,4 +7,6 @@ export const useSession = create(() => ({
   queryClient: null,
   // A signed-out token that the server still accepts.
   tokenToRevoke: null,
+  // Accounts that left drafts on this phone, and may have been deleted since.
+  signedOutUserIds: [],
 }));

@@ -15,7 +15,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 const routes = require.context("../../../mobile/app");
 for (const key of routes.keys()) routes(key);
 
-const POSITION = { lat: 41.6165, lng: -90.783, accuracy: 5 };
+export const POSITION = { lat: 41.6165, lng: -90.783, accuracy: 5 };
 
 let accounts;
 beforeEach(async () => {

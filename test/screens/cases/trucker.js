@@ -62,6 +62,7 @@ export const TRUCKER_CASES = [
       unsent: [loseSignal, tapControls("Submit"), waitForText("Not sent")],
       discard: [tapControls("Discard")],
       "unsent-on-home": [tapControls("Close", "Back")],
+      "replace-draft": [tapControls("Get Help")],
     },
   },
   {

@@ -16,6 +16,7 @@ export const findAccount = (db, userId) =>
     select id, role, display_name, phone, truck_unit, push_token, alerts_enabled, created_at,
       (select json_build_object('channel', channel, 'address', address)
         from identities where user_id = u.id) as identity,
+      coalesce((select erasure_count from erasure_counts where user_id = u.id), 0) as erasure_count,
       case when suspended_at is not null
         then json_build_object('reason', suspension_reason, 'since', iso_time(suspended_at))
       end as suspension,

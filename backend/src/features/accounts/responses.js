@@ -29,6 +29,9 @@ export const accountResponse = z
     truck_unit: z.string().nullable(),
     push_token: z.string().nullable(),
     alerts_enabled: z.boolean(),
+    erasure_count: z
+      .int()
+      .describe("When it rises, another party's data was erased: drop saved copies"),
     created_at: z.iso.datetime(),
     identity: z
       .strictObject({ channel, address: z.string() })

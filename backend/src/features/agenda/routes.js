@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from "@fourways/domain/limits";
-import { id } from "@fourways/domain/schemas/fields";
+import { id, instant } from "@fourways/domain/schemas/fields";
 import * as z from "zod";
 
 import { markRead } from "#src/features/notifications/notification-sql";
@@ -26,10 +26,14 @@ export const routes = [
     path: "/notifications/read",
     summary: "Mark some notifications as read, or all of them",
     actors: ["trucker", "provider"],
-    body: z.object({ ids: z.array(id, SOME_IDS).max(PAGE_SIZE.max, SOME_IDS).optional() }),
+    body: z.object({
+      ids: z.array(id, SOME_IDS).max(PAGE_SIZE.max, SOME_IDS).optional(),
+      through: instant.optional().describe("Leaves later notifications unread"),
+    }),
     status: 204,
-    async handle({ db }, { actor, body }) {
-      await markRead(db, actor.id, body.ids);
+    async handle({ db, events }, { actor, body }) {
+      const markedCount = await markRead(db, actor.id, body);
+      if (markedCount > 0) events.publish([actor.id], { type: "read", ...body });
     },
   },
   {

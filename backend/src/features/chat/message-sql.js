@@ -12,6 +12,17 @@ export const buildUnreadCount = (request, viewerId) => sql`(
       when ${request}.provider_id then c.provider_read_seq end
 )`;
 
+export const buildMessageCount = (request) =>
+  sql`coalesce((select last_seq from chat_channels where request_id = ${request}.id), 0)`;
+
+export const hasDeletedParty = (request) => sql`exists (
+  select from users where id in (${request}.trucker_id, ${request}.provider_id) and deleted_at is not null
+)`;
+
+export const selectPartyState = (db, requestId) =>
+  db.first(sql`
+    select ${hasDeletedParty(sql`r`)} as party_deleted from service_requests r where id = ${requestId}`);
+
 /** Gives the message its thread's next number. Resolves to nothing if its id is taken. */
 export const insertMessage = (db, message) =>
   db.first(sql`

@@ -38,5 +38,6 @@ export const markThreadRead = (context, actor, requestId, { seq }) =>
     if (!channel) return;
 
     await incrementVersion(tx, request);
+    tx.events.publish([actor.id], { type: "read", request_id: requestId, seq });
     if (seq >= channel.last_seq) await markChatNotificationRead(tx.db, actor.id, requestId);
   });

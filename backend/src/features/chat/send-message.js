@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { chatState, WHY_NO_CHAT } from "@fourways/domain/chat";
+import { chatState, explainNoChat } from "@fourways/domain/chat";
 import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
 
 import { alertText } from "#src/features/notifications/alert-text";
@@ -14,7 +14,7 @@ import { transact } from "#src/platform/context";
 import { conflict } from "#src/platform/errors";
 import { insertOnce } from "#src/platform/idempotency";
 
-import { findExistingMessage, insertMessage } from "./message-sql.js";
+import { findExistingMessage, insertMessage, selectPartyState } from "./message-sql.js";
 
 const PREVIEW_LENGTH = 140;
 
@@ -38,10 +38,11 @@ export const sendMessage = (context, actor, { id = randomUUID(), ...content }) =
 
 async function addMessage(tx, sender, request, draft) {
   const created_at = tx.clock.now();
+  const job = { ...request, ...(await selectPartyState(tx.db, request.id)) };
   // A running job needs its chat, whatever the parties think of each other.
   const isBlocked = request.ended_at && (await isPairBlocked(tx.db, request));
-  const state = isBlocked ? "closed" : chatState(request, created_at);
-  if (state !== "open") throw conflict(`chat_${state}`, WHY_NO_CHAT[state]);
+  const state = isBlocked ? "closed" : chatState(job, created_at);
+  if (state !== "open") throw conflict(`chat_${state}`, explainNoChat(job));
   if (draft.image_key) await assertChatImage(tx.db, sender, request.id, draft.image_key);
 
   const added = await insertMessage(tx.db, { ...draft, sender_id: sender.id, created_at });

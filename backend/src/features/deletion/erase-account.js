@@ -1,4 +1,5 @@
 import { eraseMessages } from "#src/features/chat/message-sql";
+import { recordErasure } from "#src/features/erasures/record-erasure";
 import { eraseNotifications } from "#src/features/notifications/notification-sql";
 import { markMethodsRemoved } from "#src/features/payments/method-sql";
 import { clearCardsFromPayments } from "#src/features/payments/payment-sql";
@@ -18,7 +19,8 @@ import {
 import { eraseTrustRecords } from "./erase-trust-sql.js";
 
 /** Idempotent. Sweeps then remove the photo files, and the cards at the processor. */
-export async function eraseAccount({ db, clock }, userId) {
+export async function eraseAccount(tx, userId) {
+  const { db, clock } = tx;
   await incrementVersionsOfUser(db, userId);
   await anonymizeRequests(db, userId);
   await anonymizeQuotes(db, userId);
@@ -34,4 +36,5 @@ export async function eraseAccount({ db, clock }, userId) {
   await eraseRefundReasons(db, userId);
   await eraseTrustRecords(db, userId);
   await anonymizeProfile(db, userId);
+  await recordErasure(tx, userId);
 }

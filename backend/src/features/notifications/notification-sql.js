@@ -38,10 +38,11 @@ export const selectNotifications = (db, userId, { cursor, limit }) =>
     ) n left join service_requests r on r.id = n.request_id
     order by n.created_at desc, n.id desc`);
 
-export const markRead = (db, userId, ids) =>
+export const markRead = (db, userId, { ids, through }) =>
   db.run(sql`
     update notifications set read = true
-    where user_id = ${userId} and not read ${ids ? sql`and id = any (${ids})` : empty}`);
+    where user_id = ${userId} and not read ${ids ? sql`and id = any (${ids})` : empty}
+      ${through ? sql`and created_at <= ${through}` : empty}`);
 
 export const deleteOldNotifications = (db, userIds, before) =>
   db.run(sql`

@@ -22,6 +22,7 @@ import { invalid, tooMany, unauthenticated } from "#src/platform/errors";
 import { insertOnce } from "#src/platform/idempotency";
 
 import { selectPostingState } from "./posting-sql.js";
+import { assertRepostable } from "./repost.js";
 
 /** Opens a request and notifies the providers who match it. Resolves to its id. */
 export async function postRequest(context, actor, { id = randomUUID(), ...form }) {
@@ -44,6 +45,7 @@ export async function postRequest(context, actor, { id = randomUUID(), ...form }
 }
 
 async function createRequest(tx, actor, form, state) {
+  if (form.repost_of) await assertRepostable(tx, actor, form.repost_of);
   const request = {
     ...(await completeForm(tx, form)),
     trucker_id: actor.id,
@@ -54,6 +56,7 @@ async function createRequest(tx, actor, form, state) {
   if (!(await insertRequest(tx.db, request, event))) return null;
 
   await attachPhotos(tx, request, form.photo_ids);
+  tx.events.publish([actor.id], { type: "posted", request_id: request.id });
   const hasAlerts =
     request.urgency === "emergency" &&
     state.daily_emergency_count < MAX_DAILY_ALERTED_EMERGENCIES * tx.config.rateLimitFactor;

@@ -1,7 +1,7 @@
 import { after, DAY } from "@fourways/domain/time";
 
 import { buildMatchingProviderIds } from "#src/features/requests/matching-sql";
-import { isOpenRequestOf } from "#src/features/requests/predicates-sql";
+import { isActive, isOpenRequestOf } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
 /** What posting `form` depends on, in one statement. `owner_id` is null unless `id` is taken. */
@@ -18,3 +18,11 @@ export const selectPostingState = (db, truckerId, id, form, now) =>
         count(*) filter (where urgency = 'emergency') as daily_emergency_count
       from service_requests where trucker_id = ${truckerId} and created_at > ${after(now, -DAY)}
     ) last_day left join service_requests existing on existing.id = ${id}`);
+
+/** The active copy of a request, as `active_id`. Resolves to nothing unless it is the trucker's. */
+export const selectRepostState = (db, truckerId, originalId, now) =>
+  db.first(sql`
+    select (
+      select id from service_requests r where r.repost_of = original.id and ${isActive(sql`r`, now)} limit 1
+    ) as active_id
+    from service_requests original where id = ${originalId} and trucker_id = ${truckerId}`);

@@ -1,4 +1,9 @@
-import { alertsSchema, availabilitySchema, profileSchema } from "@fourways/domain/schemas/accounts";
+import {
+  alertsSchema,
+  availabilitySchema,
+  profileChangesSchema,
+  profileSchema,
+} from "@fourways/domain/schemas/accounts";
 
 import { accountResponse } from "#src/features/accounts/responses";
 
@@ -17,6 +22,14 @@ export const routes = [
     summary: "Choose a role and save its profile. An optional field that is left out is kept",
     actors: ["newcomer", "trucker", "provider"],
     body: profileSchema,
+  },
+  {
+    ...profileChange,
+    method: "patch",
+    path: "/me/profile",
+    summary: "Change only the given fields of the profile",
+    actors: ["trucker", "provider"],
+    body: profileChangesSchema,
   },
   {
     ...profileChange,

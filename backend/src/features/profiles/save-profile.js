@@ -1,12 +1,16 @@
+import { formatCoordinates } from "@fourways/domain/geo";
 import { NEW_PROVIDER } from "@fourways/domain/schemas/accounts";
 import { isIdentityChange } from "@fourways/domain/verification";
 
+import { publishAccountChange } from "#src/features/accounts/account-events";
 import {
   findAccount,
   lockUser,
   updateUser,
   upsertProviderProfile,
 } from "#src/features/accounts/account-sql";
+import { publishPartyChange } from "#src/features/chat/party-change";
+import { addressOf } from "#src/features/places/address-of";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
 import { incrementVersionsOfUser } from "#src/features/requests/request-sql";
 import { assertServicesOffered } from "#src/features/service-types/offered-services";
@@ -26,7 +30,7 @@ export const saveProfile = (context, actor, changes) =>
     if (!(await lockUser(tx.db, actor.id))) throw unauthenticated();
     const account = await findAccount(tx.db, actor.id);
     const stored = { ...account, ...account.provider };
-    const profile = { ...stored, ...changes };
+    const profile = { ...stored, ...(await resolveBaseAddress(tx, changes)) };
     if (account.role && account.role !== profile.role) {
       throw conflict("role_fixed", "An account's role cannot be changed.");
     }
@@ -35,9 +39,18 @@ export const saveProfile = (context, actor, changes) =>
     if (profile.role === "provider") await saveBusiness(tx, actor, account, profile);
     if (FIELDS_IN_REQUEST_VIEW.some((field) => profile[field] !== stored[field])) {
       await incrementVersionsOfUser(tx.db, actor.id);
+      if (account.role) await publishPartyChange(tx, { id: actor.id, kind: account.role });
     }
+    publishAccountChange(tx, [actor.id]);
     return findAccount(tx.db, actor.id);
   });
+
+/** A base that was saved before the phone's own lookup finished has its coordinates as its address. */
+async function resolveBaseAddress(tx, changes) {
+  const base = { lat: changes.base_lat, lng: changes.base_lng };
+  if (!changes.base_address || changes.base_address !== formatCoordinates(base)) return changes;
+  return { ...changes, base_address: await addressOf(tx, base) };
+}
 
 async function saveBusiness(tx, actor, account, profile) {
   await assertServicesOffered(tx.db, profile.service_types, account.provider?.service_types);

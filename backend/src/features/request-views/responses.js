@@ -54,6 +54,7 @@ const requestCore = z.strictObject({
   location_approximate: z.boolean().describe("True on the lead of an unverified provider"),
   status,
   provider_id: z.guid().nullable(),
+  repost_of: z.guid().nullable().describe("The first request of a series that was posted again"),
   accepted_quote_id: z.guid().nullable(),
   time_zone: z.string().describe("The IANA zone of the place, in which the job's times are shown"),
   promised_at: time.nullable(),
@@ -110,7 +111,11 @@ export const requestResponse = requestCore
     rating: ratingResponse.or(z.null()),
     disputes: z.array(disputeResponse),
     rating_removed: z.boolean().describe("An operator removed the rating, and no other can follow"),
+    message_count: z.int(),
     unread_messages: z.int(),
+    party_deleted: z
+      .boolean()
+      .describe("One of the two accounts is deleted, which closes the chat"),
     ...moneyFields,
   })
   .meta({ id: "Request" });

@@ -1,5 +1,9 @@
 import { buildProviderSummary } from "#src/features/accounts/provider-summary-sql";
-import { buildUnreadCount } from "#src/features/chat/message-sql";
+import {
+  buildMessageCount,
+  buildUnreadCount,
+  hasDeletedParty,
+} from "#src/features/chat/message-sql";
 import { buildPaymentAction } from "#src/features/payments/attempt-sql";
 import { buildDisputeList } from "#src/features/disputes/dispute-sql";
 import { buildPhotoList } from "#src/features/photos/photo-sql";
@@ -32,6 +36,7 @@ const detailColumns = sql`
   (select ${buildProviderSummary(sql`r.provider_id`)} || jsonb_build_object('phone', phone)
     from users where id = r.provider_id) as provider,
   ${buildProviderPosition(r)} as provider_position,
+  ${buildMessageCount(r)} as message_count, ${hasDeletedParty(r)} as party_deleted,
   ${buildPhotoList(r)} as photos,
   ${buildQuoteList(r)} as quotes,
   r.debtor_id, ${buildDisputeList(r)} as disputes,

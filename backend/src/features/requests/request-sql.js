@@ -2,12 +2,12 @@ import { selectBatch } from "#src/platform/batches";
 import { raw, sql } from "#src/platform/database";
 
 import { buildMatchingProviderIds } from "./matching-sql.js";
-import { isOpenRequestOf, isParty, isPastExpiry } from "./predicates-sql.js";
+import { isListedFor, isOpenRequestOf, isParty, isPastExpiry } from "./predicates-sql.js";
 
 const PLAIN_COLUMNS = [
   ...["id", "version", "trucker_id", "service_type", "service_label", "service_icon", "summary"],
   ...["description", "urgency", "lat", "lng", "address", "town", "status", "provider_id"],
-  ...["number", "accepted_quote_id", "ending", "disputed"],
+  ...["number", "repost_of", "accepted_quote_id", "ending", "disputed"],
   ...["time_zone", "arrival_verified", "final_amount_cents"],
 ];
 const TIME_COLUMNS = [
@@ -63,6 +63,13 @@ export async function lockExpiredRequest(db, id, now) {
 export const selectOpenRequests = (db, truckerId, now) =>
   selectRequests(db, sql`where ${isOpenRequestOf(sql`r`, truckerId, now)}`);
 
+export const selectRecentJobs = (db, actor, endedAfter) =>
+  selectRequests(
+    db,
+    sql`where ${isListedFor(sql`r`, actor)} and provider_id is not null
+      and (ended_at is null or ended_at > ${endedAfter})`,
+  );
+
 /** Appends `event` for the request `id` that the relation `source` holds, if it has a row. */
 export const buildEventInsert = (source, event) => sql`
   insert into request_events (request_id, type, status, actor_kind, actor_id, details, position,
@@ -81,13 +88,13 @@ export const insertRequest = (db, request, event) =>
     sql`
       insert into service_requests (id, trucker_id, service_type, service_label, service_icon,
         description, urgency, scheduled_for, lat, lng, address, answers, facts, summary, status,
-        providers_notified, body_hash, created_at, updated_at, expires_at, time_zone)
+        providers_notified, body_hash, created_at, updated_at, expires_at, repost_of, time_zone)
       values (${request.id}, ${request.trucker_id}, ${request.service_type}, ${request.service_label},
         ${request.service_icon}, ${request.description}, ${request.urgency}, ${request.scheduled_for},
         ${request.lat}, ${request.lng}, ${request.address}, ${JSON.stringify(request.answers)},
         ${JSON.stringify(request.facts)}, ${request.summary}, ${request.status},
         ${request.providers_notified}, ${request.body_hash}, ${request.created_at},
-        ${request.created_at}, ${request.expires_at}, ${request.time_zone})
+        ${request.created_at}, ${request.expires_at}, ${request.repost_of}, ${request.time_zone})
       on conflict (id) do nothing returning id`,
     event,
   );

@@ -1,4 +1,4 @@
-import { chatClosesAt, chatState, WHY_NO_CHAT } from "@fourways/domain/chat";
+import { chatClosesAt, chatState, explainNoChat } from "@fourways/domain/chat";
 import { isAwaitingArrival, STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { useLocalSearchParams } from "expo-router";
 import { useMemo, useRef } from "react";
@@ -87,7 +87,7 @@ function Chat({ request, query, older }) {
         />
       </>
     ) : (
-      <Notice tone="muted" icon="lock" message={WHY_NO_CHAT[state]} />
+      <Notice tone="muted" icon="lock" message={explainNoChat(request)} />
     );
 
   return (

@@ -51,6 +51,7 @@ export function Composer({ request, onSent }) {
               role="button"
               label={reply}
               grow={false}
+              guardKey={reply}
               spokenLabel={`Send: ${reply}`}
               onPress={() => sendMessage({ text: reply })}
             />

@@ -9,10 +9,12 @@ import { Tap } from "#src/components/tap";
 import { Text } from "#src/components/text";
 import { formatClock } from "#src/design/format";
 import { colors, radius, space, tint } from "#src/design/tokens";
-import { retryMessage, useDropMessage } from "#src/hooks/use-chat-outbox";
+import { retryMessage } from "#src/hooks/use-chat-outbox";
 import { useIsOffline } from "#src/hooks/use-connection";
+import { usePorts } from "#src/hooks/use-ports";
 import { useLink } from "#src/hooks/use-realtime";
 import { PhotoThumb } from "#src/screens/photos/photo-thumb";
+import { removeFromOutbox } from "#src/state/chat-outbox";
 
 import { dayLabel } from "./thread-rows.js";
 
@@ -44,6 +46,8 @@ export const MessageRow = memo(function MessageRow({ message, otherName, now, on
         </View>
       )}
       {failure ? <Failure message={message} /> : endsRun && <Standing message={message} />}
+      {/* Later messages wait behind this one, so there must be a way to give up on it. */}
+      {message.isDelayed && !failure && <DeleteButton message={message} />}
     </Column>
   );
 });
@@ -58,13 +62,13 @@ const DaySeparator = ({ label }) => (
   </Row>
 );
 
-function Standing({ message: { seq, isOwn, created_at } }) {
+function Standing({ message: { seq, isOwn, isDelayed, created_at } }) {
   const isOffline = useIsOffline();
   const isStuck = !useLink() || isOffline;
   const sent = { words: formatClock(created_at), icon: isOwn && "check", tone: "muted" };
   const unsent = isStuck
     ? { words: "Sends when you have signal", icon: "wifi-off", tone: "amber" }
-    : { words: "Sending…", icon: "clock", tone: "muted" };
+    : { words: isDelayed ? "Sending… still trying" : "Sending…", icon: "clock", tone: "muted" };
   const { words, icon, tone } = seq ? sent : unsent;
 
   return (
@@ -77,8 +81,20 @@ function Standing({ message: { seq, isOwn, created_at } }) {
   );
 }
 
+function DeleteButton({ message }) {
+  const { camera } = usePorts();
+  return (
+    <Button
+      label="Delete"
+      icon="trash-2"
+      variant="link"
+      guardKey={message.id}
+      onPress={() => removeFromOutbox(camera, message)}
+    />
+  );
+}
+
 function Failure({ message }) {
-  const drop = useDropMessage();
   const errorText = `Not sent. ${message.failure}`;
   useAnnouncement(errorText);
   return (
@@ -87,7 +103,7 @@ function Failure({ message }) {
         {errorText}
       </Text>
       <Row gap="lg">
-        <Button label="Delete" icon="trash-2" variant="link" onPress={() => drop(message)} />
+        <DeleteButton message={message} />
         <Button
           label="Retry"
           icon="refresh-cw"

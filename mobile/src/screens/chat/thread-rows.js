@@ -15,6 +15,7 @@ const runsOn = (earlier, later) =>
   earlier.isOwn === later.isOwn &&
   Boolean(earlier.seq) === Boolean(later.seq) &&
   !earlier.failure &&
+  !earlier.isDelayed &&
   !later.failure &&
   isSameDay(earlier.created_at, later.created_at) &&
   new Date(later.created_at) - new Date(earlier.created_at) < SAME_BREATH;

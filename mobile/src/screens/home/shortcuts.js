@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "#src/components/icon";
@@ -8,7 +7,7 @@ import { Text } from "#src/components/text";
 import { colors, radius, space } from "#src/design/tokens";
 import { useServiceTypes } from "#src/hooks/use-service-types";
 
-export function Shortcuts() {
+export function Shortcuts({ onSelect }) {
   const types = useServiceTypes()
     .filter(({ active, shortcut }) => active && shortcut != null)
     .sort((a, b) => a.shortcut - b.shortcut);
@@ -16,12 +15,7 @@ export function Shortcuts() {
   return (
     <Row gap="xs" align="stretch" wrap>
       {types.map(({ code, icon, short_label }) => (
-        <Tap
-          key={code}
-          label={short_label}
-          onPress={() => router.push(`/new-request?type=${code}`)}
-          style={styles.tile}
-        >
+        <Tap key={code} label={short_label} onPress={() => onSelect(code)} style={styles.tile}>
           <Icon name={icon} tone="accent" size={22} />
           <Text variant="caption" weight="semibold" tone="text">
             {short_label}

@@ -5,9 +5,14 @@ import { clearDraft, useRequestDraft } from "#src/state/request-draft";
 const MAY_HAVE_ARRIVED =
   " An earlier try may have reached us. If so, it will show under Active, where you can cancel it.";
 
+export function useDiscardWarning() {
+  const mayHaveArrived = useRequestDraft((state) => state.mayHaveArrived);
+  return `What you entered, and its photos, will be gone.${mayHaveArrived ? MAY_HAVE_ARRIVED : ""}`;
+}
+
 export function DiscardDraftSheet({ confirmLabel = "Discard request", onDiscarded, onClose }) {
   const { camera } = usePorts();
-  const mayHaveArrived = useRequestDraft((state) => state.mayHaveArrived);
+  const warning = useDiscardWarning();
 
   function discard() {
     onClose();
@@ -18,7 +23,7 @@ export function DiscardDraftSheet({ confirmLabel = "Discard request", onDiscarde
   return (
     <ConfirmSheet
       title="Discard your unsent request?"
-      message={`What you entered, and its photos, will be gone.${mayHaveArrived ? MAY_HAVE_ARRIVED : ""}`}
+      message={warning}
       confirm={{ label: confirmLabel, variant: "danger", onPress: discard }}
       dismissLabel="Keep it"
       onClose={onClose}

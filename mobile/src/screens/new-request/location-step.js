@@ -9,6 +9,7 @@ import { PinPicker, UNPICKED_SEARCH_MESSAGE } from "#src/screens/places/pin-pick
 import { RoadQuestions } from "#src/screens/questions/road-questions";
 import { isOldFix } from "#src/services/pin";
 
+import { changePlace } from "./place-change.js";
 import { StepScreen } from "./step-screen.js";
 
 const TRUCK = { icon: "truck", tone: "amber", label: "Your truck" };
@@ -34,7 +35,7 @@ function getLocationError({ pin, search }) {
 export function LocationStep({ draft: { place, answers }, update, onNext, errors }) {
   const [searchText, setSearchText] = useState("");
   const search = { value: searchText, onChange: setSearchText };
-  const picker = usePin(place, (pin) => update({ place: pin }), search);
+  const picker = usePin(place, (pin) => update((draft) => changePlace(draft, pin)), search);
   const scroller = useRef(null);
   const [wasTried, setTried] = useState(false);
   const [isChecking, setChecking] = useState(false);

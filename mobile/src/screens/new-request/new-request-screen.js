@@ -9,6 +9,7 @@ import { useServiceType } from "#src/hooks/use-service-types";
 import { chooseService } from "#src/screens/questions/draft-changes";
 import {
   addDraftPhoto,
+  hasEntries,
   resumeDraft,
   STEP,
   updateDraft,
@@ -39,6 +40,7 @@ export function NewRequestScreen() {
       setOpen(true);
       if (useRequestDraft.getState().submission) return;
       resumeDraft();
+      if (hasEntries(useRequestDraft.getState().draft)) return;
       if (type) updateDraft((open) => ({ ...chooseService(open, type), step: STEP.location }));
     }, [type]),
   );

@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 
 import { Button } from "#src/components/button";
+import { useActiveRepost } from "#src/hooks/use-requests";
 import { useServiceType } from "#src/hooks/use-service-types";
 import { hasEntries, startDraft, STEP, useRequestDraft } from "#src/state/request-draft";
 
@@ -16,7 +17,15 @@ function draftLike(request, type) {
   return {
     step: STEP.review,
     service_type,
-    place: { lat, lng, address, source: "hand" },
+    repost_of: request.repost_of ?? request.id,
+    // An emergency was wherever the truck was, and the truck may have moved since.
+    place: {
+      lat,
+      lng,
+      address,
+      source: "hand",
+      anchor: urgency === "emergency" ? { lat, lng } : null,
+    },
     answers,
     description,
     isDescriptionEdited: description !== descriptionOf(type, readAnswers(type, answers).answers),
@@ -29,11 +38,17 @@ function draftLike(request, type) {
   };
 }
 
-/** Opens a new draft with the answers, place and photos of an ended `request`. */
+/** Opens a new draft with the answers, place and photos of an ended `request`, or its live copy. */
 export function PostAgainButton({ request, ...button }) {
   const type = useServiceType(request.service_type);
   const hasDraft = useRequestDraft(({ draft }) => hasEntries(draft));
   const [isAsking, setAsking] = useState(false);
+  const repost = useActiveRepost(request);
+
+  if (repost) {
+    const openRepost = () => router.replace(`/request/${repost.id}`);
+    return <Button label="See the new request" icon="radar" onPress={openRepost} {...button} />;
+  }
 
   function postAgain() {
     startDraft(draftLike(request, type));

@@ -3,8 +3,8 @@ import { use } from "react";
 import { Button } from "#src/components/button";
 import { ErrorNotice, Footnote } from "#src/components/notice";
 import { useIsOffline } from "#src/hooks/use-connection";
-import { usePosition } from "#src/hooks/use-position";
 import { MapCard } from "#src/screens/places/map-card";
+import { getPinAnchor } from "#src/services/pin";
 import { submitDraft } from "#src/state/draft-submission";
 import { photosThatAre, useRequestDraft } from "#src/state/request-draft";
 
@@ -51,12 +51,10 @@ function readiness(draft, { isOffline, isPreparing }) {
 
 function Submit({ draft, isSending }) {
   const { picker } = use(StepFrame);
-  const { position } = usePosition();
   const { isBlocked, note, ...look } = readiness(draft, {
     isOffline: useIsOffline(),
     isPreparing: picker.preparing > 0,
   });
-  const phoneAt = position ?? (draft.place.source === "gps" ? draft.place : null);
 
   return (
     <>
@@ -66,7 +64,7 @@ function Submit({ draft, isSending }) {
         icon="send"
         busy={isSending}
         disabled={isBlocked}
-        onPress={() => submitDraft(phoneAt)}
+        onPress={() => submitDraft(getPinAnchor(draft.place))}
       />
     </>
   );

@@ -1,5 +1,4 @@
 import { milesBetween } from "@fourways/domain/geo";
-import { omitRoadAnswers } from "@fourways/domain/service-types/common-questions";
 
 import { Button } from "#src/components/button";
 import { Summary } from "#src/components/list-row";
@@ -10,15 +9,11 @@ import { countOf, formatMiles } from "#src/design/format";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { usePorts } from "#src/hooks/use-ports";
 import { pinFromFix } from "#src/services/pin";
-import { amendSubmission } from "#src/state/draft-submission";
-import {
-  photosThatAre,
-  removeDraftPhotos,
-  updateDraft,
-  useRequestDraft,
-} from "#src/state/request-draft";
+import { confirmPlace } from "#src/state/draft-submission";
+import { photosThatAre, removeDraftPhotos, useRequestDraft } from "#src/state/request-draft";
 
 import { FailedPhotos } from "./failed-photos.js";
+import { changePlace } from "./place-change.js";
 
 /** Why a submitted draft has not gone out, and what the trucker can do about it. */
 export function SubmissionStatus({ caption, children }) {
@@ -44,7 +39,7 @@ function Holdup({ draft, submission }) {
   const isOffline = useIsOffline();
   const waiting = photosThatAre("waiting", draft);
 
-  if (submission.movedTo) return <MovedQuestion {...submission} />;
+  if (submission.movedTo) return <MovedQuestion draft={draft} submission={submission} />;
   if (photosThatAre("failed", draft).length > 0) return <FailedPhotos draft={draft} isSubmitted />;
   if (isOffline) {
     return <Text tone="soft">Keep Fourways open. It goes out as soon as you have signal.</Text>;
@@ -63,25 +58,27 @@ function Holdup({ draft, submission }) {
   );
 }
 
-function MovedQuestion({ from, movedTo }) {
-  const send = () => amendSubmission({ from: movedTo, movedTo: null });
-
-  function sendFromHere() {
-    updateDraft(({ answers }) => ({
-      answers: omitRoadAnswers(answers),
-      place: pinFromFix(movedTo),
-    }));
-    send();
-  }
+function MovedQuestion({ draft, submission: { from, movedTo } }) {
+  const miles = milesBetween(from ?? draft.place, movedTo);
+  const choice = { size: "compact", guardKey: draft.id };
 
   return (
     <Notice
       icon="map-pin"
-      title={`You've moved ${formatMiles(milesBetween(from, movedTo))} since you wrote it`}
+      title={`You've moved ${formatMiles(miles)} since you wrote it`}
       message="Where should help come?"
     >
-      <Button label="Where I am now" size="compact" onPress={sendFromHere} />
-      <Button label="The original spot" variant="secondary" size="compact" onPress={send} />
+      <Button
+        {...choice}
+        label="Where I am now"
+        onPress={() => confirmPlace(changePlace(draft, pinFromFix(movedTo)))}
+      />
+      <Button
+        {...choice}
+        label="The original spot"
+        variant="secondary"
+        onPress={() => confirmPlace()}
+      />
     </Notice>
   );
 }

@@ -1,5 +1,6 @@
 import { formatPhone } from "@fourways/domain/phone";
 import {
+  BASE_FIELDS,
   CALLOUT_FEE_CENTS,
   NEW_PROVIDER,
   providerProfileSchema,
@@ -10,6 +11,7 @@ import { typedMoney } from "@fourways/domain/schemas/fields";
 import * as z from "zod";
 
 import { UNPICKED_SEARCH_MESSAGE } from "#src/screens/places/pin-picker";
+import { pickChangedFields } from "#src/services/changed-fields";
 
 const { base_lat, base_lng, base_address, ...providerFields } = providerProfileSchema.shape;
 
@@ -64,4 +66,13 @@ export function startingValues(user, role) {
     ...(role === "trucker" ? truckerValues(user) : providerValues(user)),
     ...(!user.role && { alerts_enabled: user.alerts_enabled }),
   };
+}
+
+/** The body of `PATCH /me/profile` that turns `user` into `profile`. A base changes as a whole. */
+export function getProfileChanges(profile, user) {
+  const changes = pickChangedFields(profile, { ...user, ...user.provider });
+  if (BASE_FIELDS.some((field) => field in changes)) {
+    for (const field of BASE_FIELDS) changes[field] = profile[field];
+  }
+  return { ...changes, role: profile.role };
 }

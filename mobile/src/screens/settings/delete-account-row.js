@@ -86,6 +86,7 @@ export function DeleteAccountRow() {
       <ListRow
         icon="trash-2"
         iconTone="danger"
+        label="Delete account"
         title="Delete account"
         onPress={() => setAsking(true)}
       />

@@ -9,7 +9,7 @@ import { usePorts } from "#src/hooks/use-ports";
 import { buzz } from "#src/services/haptics";
 import { queryKeys } from "#src/services/query-keys";
 import { storeRequest } from "#src/services/request-cache";
-import { startSending } from "#src/services/send-draft";
+import { startDraftSender } from "#src/services/send-draft";
 import { clearDraft } from "#src/state/request-draft";
 
 /** Sends the draft from whichever screen is open, and shows the request that it became. */
@@ -29,7 +29,7 @@ export function DraftSender() {
     if (pathname === "/new-request") router.replace(`/request/${request.id}`);
     else if (pathname === "/home") router.push(`/request/${request.id}`);
   });
-  useEffect(() => startSending(ports, (...saved) => onSaved(...saved)), [ports]);
+  useEffect(() => startDraftSender(ports, (...saved) => onSaved(...saved)), [ports]);
 
   if (!wasSentEarlier) return null;
   const close = () => setSentEarlier(false);

@@ -1,8 +1,8 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { announceMessage } from "#src/components/announce";
-import { useOutboxSender } from "#src/hooks/use-chat-outbox";
 import { useIsForeground } from "#src/hooks/use-is-foreground";
 import { useLiveQueries } from "#src/hooks/use-live-queries";
 import { screenOf, useMarkRead, useNotifications } from "#src/hooks/use-notifications";
@@ -11,6 +11,8 @@ import { usePushPermission } from "#src/hooks/use-push-permission";
 import { useStayConnected } from "#src/hooks/use-realtime";
 import { formatAnnouncement, PushBanner } from "#src/screens/notifications/push-banner";
 import { buzz } from "#src/services/haptics";
+import { startReadMarkSender } from "#src/services/read-marks";
+import { startMessageSender } from "#src/services/send-messages";
 
 /** From a request's chat, payment or receipt, this returns to the request without stacking a copy. */
 function openNotification(notification, pathname) {
@@ -23,9 +25,16 @@ function openNotification(notification, pathname) {
 export function LiveUpdates() {
   useLiveQueries();
   useStayConnected();
-  useOutboxSender();
+  useSenders();
   useReadOnSight();
   return <Pushes />;
+}
+
+function useSenders() {
+  const ports = usePorts();
+  const queryClient = useQueryClient();
+  useEffect(() => startMessageSender(ports), [ports]);
+  useEffect(() => startReadMarkSender({ ...ports, queryClient }), [ports, queryClient]);
 }
 
 function Pushes() {

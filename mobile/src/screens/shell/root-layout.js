@@ -7,11 +7,12 @@ import { KeyboardAvoider } from "#src/components/keyboard-avoider";
 import { ShowingCache } from "#src/components/last-updated";
 import { OverlayHost } from "#src/components/overlay";
 import { colors } from "#src/design/tokens";
-import { useTokenRevocation, useUser } from "#src/hooks/use-account";
+import { useSessionCleanup, useUser } from "#src/hooks/use-account";
 import { useIsOffline } from "#src/hooks/use-connection";
 
 import { AccountSync } from "./account-sync.js";
 import { DraftSender } from "./draft-sender.js";
+import { JobSync } from "./job-sync.js";
 import { LiveUpdates } from "./live-updates.js";
 import { OfflineBanner } from "./offline-banner.js";
 
@@ -46,7 +47,7 @@ export function RootLayout() {
   const user = useUser();
   const isOffline = useIsOffline();
   const paddingTop = useSafeAreaInsets().top;
-  useTokenRevocation();
+  useSessionCleanup();
 
   return (
     <ThemeProvider value={THEME}>
@@ -67,6 +68,7 @@ export function RootLayout() {
             </Stack>
             {user && <AccountSync />}
             {user?.role && <LiveUpdates />}
+            {user?.role && <JobSync />}
             {user?.role === "trucker" && <DraftSender />}
           </KeyboardAvoider>
         </OverlayHost>
