@@ -2,7 +2,7 @@ import { ShowingCache } from "@fourways/mobile/components/last-updated";
 import { QueryList } from "@fourways/mobile/components/query-list";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 const ITEMS = [{ id: "first" }];
 const OFFLINE_FAILURE = { hasNextPage: true, isError: true, error: { code: "offline" } };
@@ -18,7 +18,7 @@ async function renderList(queryFields, { isOffline = false } = {}) {
     <ShowingCache value={isOffline}>
       <QueryList query={query} items={ITEMS} renderItem={({ id }) => <Text>{id}</Text>} />
     </ShowingCache>,
-    { wrapper: SafeAreaProvider },
+    { wrapper: (props) => <SafeAreaInsetsContext value={{ bottom: 0 }} {...props} /> },
   );
   await screen.findByText("first");
   return query;
