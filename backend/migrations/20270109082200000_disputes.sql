@@ -6,6 +6,7 @@ alter table earning_entries alter column available_at drop default;
 drop index unpaid_entries;
 create index unpaid_entries on earning_entries (provider_id)
   include (net_cents, available_at, request_id, payment_id) where payout_id is null;
+create index refund_entries on earning_entries (provider_id, created_at) where kind = 'refund';
 
 -- A new account takes over the unpaid entries of a deleted one that was in debt.
 drop trigger entries_are_append_only on earning_entries;
@@ -61,6 +62,7 @@ create table deleted_addresses (
   address_hmac bytea not null,
   -- The account of the same role that has since signed up with the address.
   successor_id uuid references users,
+  suspension_inherited boolean not null default false,
   expires_at timestamptz(3) not null
 );
 create index deleted_addresses_by_hmac on deleted_addresses (address_hmac);

@@ -16,6 +16,8 @@ import { findStored } from "#test/support/stored-text";
 
 const world = await worldForFile();
 
+const LONGEST_EARNINGS_HOLD = 7 * DAY;
+
 const isOnDisk = async (photo) => (await storedPhotos(world)).files.includes(photo.storage_key);
 
 /** Deletes an account, and shows that each of `details` was in the database and no longer is. */
@@ -27,7 +29,7 @@ async function assertErased(person, details) {
   );
 
   await person.delete("/me");
-  await world.sweep();
+  await sweepAfter(world, person.kind === "provider" ? LONGEST_EARNINGS_HOLD : 0);
 
   assert.deepEqual(await findStored(world.databaseUrl, details), []);
   await assert.rejects(person.get("/me"), { status: 401 });
@@ -144,15 +146,16 @@ test("nothing personal is left of a provider, whose earnings are still paid out"
   assert.equal((await provider.get("/me/deletion")).pending_quotes, 1);
 
   await assertErased(provider, [
-    ...["yyBusiness", "yyBase", "yyQuote", "yyChat", "yyRefund", "yyExcuse"],
+    ...["yyBase", "yyQuote", "yyChat", "yyRefund", "yyExcuse"],
     ...["41.7012345", "90.7054321", provider.phone, photo.storage_key],
   ]);
 
+  assert.deepEqual(await findStored(world.databaseUrl, ["yyBusiness"]), ["receipts: yyBusiness"]);
   await socket.closed;
   assert.equal((await reread(pending.trucker, pending.request)).quotes[0].status, "withdrawn");
   const receipt = await job.trucker.send("GET", `/requests/${job.request.id}/receipt`);
   assert.equal(receipt.status, 200);
-  await sweepAfter(world, 8 * DAY);
+  await sweepAfter(world, DAY);
   assert.deepEqual(
     await world.db.first(
       sql`select sum(amount_cents) from payouts where provider_id = ${provider.id}`,

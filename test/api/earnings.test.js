@@ -3,10 +3,19 @@ import { test } from "node:test";
 
 import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { sql } from "@fourways/backend/platform/database";
+import { monthOf } from "@fourways/domain/earnings";
+import { HOUR } from "@fourways/domain/time";
 import { parse } from "csv-parse/sync";
 
 import { worldForFile } from "#test/support/api-world";
-import { giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
+import { sweepAfter } from "#test/support/books";
+import {
+  createPayableJob,
+  giveRefund,
+  paidJob,
+  runPayoutAfter,
+  setUpPayouts,
+} from "#test/support/earnings";
 import { advanceTo, bookJob, cancel } from "#test/support/jobs";
 
 const world = await worldForFile();
@@ -65,7 +74,7 @@ test("jobs of 25000 and 10005 cents give numbers, not strings: fee 3501, net 315
 });
 
 test("215 jobs at $100,000 overflow nothing, and neither does a payout of 300", async () => {
-  const job = await paidJob(world, { quote: { price_cents: 10_000_000 } });
+  const job = await createPayableJob(world, { quote: { price_cents: 10_000_000 } });
   await copyJob(job, 214);
   assert.deepEqual(
     totals(await job.provider.get("/earnings")),
@@ -205,4 +214,28 @@ test("a bad month, year or zone is named, and a blank one is as if left out", as
 test("the database refuses to rewrite or remove an entry", async () => {
   await assert.rejects(world.db.run(sql`update earning_entries set fee_cents = 0`), /append-only/);
   await assert.rejects(world.db.run(sql`delete from earning_entries`), /append-only/);
+});
+
+test("a job refunded after its payout stays paid out in its row and in the CSV", async () => {
+  const job = await createPayableJob(world, { quote: { price_cents: 98_050 } });
+  await runPayoutAfter(world, job, 0);
+  await sweepAfter(world, HOUR);
+  await createPayableJob(world, { provider: job.provider });
+
+  await giveRefund(job, 2000);
+
+  const query = `?month=${monthOf(job.request.ended_at)}&tz=UTC`;
+  const row = (await job.provider.get(`/earnings${query}`)).items.at(-1);
+  assert.equal(row.payout_status, "paid");
+  assert.equal((await exported(job.provider, query))[0].Payout, "Paid out, $18.00 to come off");
+});
+
+test("a month's gross and refunds add up to the CSV's Charged column", async () => {
+  const job = await paidJob(world, { quote: { price_cents: 40_000 } });
+  await giveRefund(job, 40_000);
+
+  const { month_gross_cents, month_refunded_cents } = await job.provider.get("/earnings");
+
+  assert.equal(month_gross_cents + month_refunded_cents, 40_000);
+  assert.equal((await exported(job.provider))[0].Charged, "400.00");
 });

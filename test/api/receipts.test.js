@@ -6,7 +6,7 @@ import { extractText } from "unpdf";
 
 import { worldForFile } from "#test/support/api-world";
 import { giveRefund, paidJob } from "#test/support/earnings";
-import { addCard, advanceTo, bookJob, cancel } from "#test/support/jobs";
+import { addCard, addExtra, advanceTo, bookJob, cancel } from "#test/support/jobs";
 
 const world = await worldForFile();
 
@@ -174,4 +174,22 @@ test("one account cannot fill the PDF queue", async () => {
   }
 
   assert.deepEqual(statuses, [...Array(60).fill(409), 429]);
+});
+
+test("a part-paid receipt lists the whole job, and what is still due", async () => {
+  const job = await bookJob(world);
+  await advanceTo(job, "on_site");
+  await addCard(job.trucker, TEST_CARDS.captureFails);
+  await addExtra(job, { description: "Valve stem", amount_cents: 3000 });
+  await advanceTo(job, "completed");
+
+  const { lines, total, mark } = await onScreen(job.trucker, job);
+
+  assert.deepEqual(pairs([...lines, total]), [
+    "Towing: $250.00",
+    "Valve stem: $30.00",
+    "Still due: -$30.00",
+    "Total paid: $250.00",
+  ]);
+  assert.equal(mark.label, "Partly paid");
 });

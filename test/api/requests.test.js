@@ -6,6 +6,7 @@ import { MAX_OPEN_REQUESTS } from "@fourways/domain/limits";
 import { after, DAY, HOUR } from "@fourways/domain/time";
 
 import { worldForFile } from "#test/support/api-world";
+import { bookJob } from "#test/support/jobs";
 import { postRequest, requestBody, reread, sendQuote } from "#test/support/requests";
 
 const world = await worldForFile();
@@ -99,4 +100,17 @@ test("open requests are capped for each trucker, and page newest first", async (
     ids,
   );
   await assert.rejects(listed(trucker, "cursor=nonsense"), { status: 422 });
+});
+
+test("order=due pages a provider's jobs from the soonest promised arrival", async () => {
+  const { provider, request: emergency } = await bookJob(world);
+  const scheduled = { urgency: "scheduled", scheduled_for: after(world.clock.now(), 3 * DAY) };
+  const { request: later } = await bookJob(world, { provider, request: scheduled });
+
+  const first = await provider.get("/requests?group=active&order=due&limit=1");
+
+  assert.equal(first.items[0].id, emergency.id);
+  assert.deepEqual(await listed(provider, `group=active&order=due&cursor=${first.next}`), [
+    later.id,
+  ]);
 });

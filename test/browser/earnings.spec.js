@@ -4,7 +4,7 @@ import { DAY, HOUR } from "@fourways/domain/time";
 import { extractText } from "unpdf";
 
 import { sweepAfter } from "#test/support/books";
-import { giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
+import { createPayableJob, giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
 
 import { detailPath, loseResponse } from "./support/checkout.js";
 import { expect, test } from "./support/fixtures.js";
@@ -68,9 +68,9 @@ test("the trucker's job and receipt show a refund", async ({ world, openPhone })
 /** Resolves to a provider with one paid job in February 2026 and one in March. */
 async function createProviderWithEarnings(world) {
   world.clock.set("2026-02-25T18:00:00Z");
-  const { provider } = await paidJob(world, { quote: { price_cents: 10_005 } });
+  const { provider } = await createPayableJob(world, { quote: { price_cents: 10_005 } });
   world.clock.set("2026-03-05T18:00:00Z");
-  await paidJob(world, { provider });
+  await createPayableJob(world, { provider });
   return provider;
 }
 

@@ -2,10 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 
-import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { waiveDebt } from "@fourways/backend/features/resolutions/waive-debt";
 import { COMMAND_LINE_ACTOR } from "@fourways/backend/platform/actors";
-import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { DAY, HOUR, MINUTE } from "@fourways/domain/time";
 
 import { chargesOf, newsFor, sweepAfter } from "#test/support/books";
@@ -18,12 +16,12 @@ import {
 } from "#test/support/disputes";
 import {
   createPayableJob,
-  getPaidOutCents,
+  createUnpaidJob,
   giveRefund,
   paidJob,
-  setUpPayouts,
+  runPayoutAfter,
 } from "#test/support/earnings";
-import { advanceTo, bookJob, cancel } from "#test/support/jobs";
+import { advanceTo, answerArrival, bookJob, cancel } from "#test/support/jobs";
 import { startMultiDayWorld } from "#test/support/money-world";
 import { reread } from "#test/support/requests";
 import { openSocket } from "#test/support/socket";
@@ -38,23 +36,9 @@ async function readOutcome(job) {
   return [disputes[0].outcome, refunded_cents];
 }
 
-/** Resolves to all that the provider has been paid, once a payout has run after `delay`. */
-async function runPayoutAfter({ provider }, delay) {
-  await setUpPayouts(provider);
-  await sweepAfter(world, delay);
-  await runPayouts(world.context);
-  return getPaidOutCents(world, provider);
-}
-
 async function createOnSiteJob(given) {
   const job = await bookJob(world, given);
   await advanceTo(job, "on_site");
-  return job;
-}
-
-async function createUnpaidJob() {
-  const job = await bookJob(world, { card: TEST_CARDS.captureFails });
-  await advanceTo(job, "completed");
   return job;
 }
 
@@ -62,8 +46,27 @@ describe("held earnings", () => {
   test("an unverified provider's unauthorized work is payable seven days after its capture", async () => {
     const job = await paidJob(world);
 
-    assert.equal(await runPayoutAfter(job, 7 * DAY - MINUTE), 0);
-    assert.equal(await runPayoutAfter(job, MINUTE), 22_500);
+    assert.equal(await runPayoutAfter(world, job, 7 * DAY - MINUTE), 0);
+    assert.equal(await runPayoutAfter(world, job, MINUTE), 22_500);
+  });
+
+  async function getHoldHours({ provider }) {
+    const [{ available_at, earned_at }] = (await provider.get("/earnings")).items;
+    return (new Date(available_at) - new Date(earned_at)) / HOUR;
+  }
+
+  test("a verified provider's earnings are held for 48 hours", async () => {
+    const job = await paidJob(world, { provider: await world.verifiedProvider() });
+
+    assert.equal(await getHoldHours(job), 48);
+  });
+
+  test("authorized work is held for 48 hours", async () => {
+    const job = await createOnSiteJob();
+    await answerArrival(job, true);
+    await advanceTo(job, "paid");
+
+    assert.equal(await getHoldHours(job), 48);
   });
 
   test("held earnings cover their own job's refund", async () => {
@@ -74,7 +77,7 @@ describe("held earnings", () => {
 
   test("held earnings do not cover another job's refund", async () => {
     const job = await createPayableJob(world);
-    await runPayoutAfter(job, 0);
+    await runPayoutAfter(world, job, 0);
     await paidJob(world, { provider: job.provider });
 
     await assert.rejects(giveRefund(job, 100), { code: "balance_too_low" });
@@ -84,7 +87,7 @@ describe("held earnings", () => {
     const job = await createPayableJob(world);
     await giveRefund(await paidJob(world, { provider: job.provider }), 10_000);
 
-    assert.equal(await runPayoutAfter(job, 0), 22_500);
+    assert.equal(await runPayoutAfter(world, job, 0), 22_500);
   });
 
   test("the balance is split into held, frozen and payable cents", async () => {
@@ -106,7 +109,7 @@ describe("reporting a problem", () => {
     const job = await createPayableJob(world);
     await reportProblem(job);
 
-    assert.equal(await runPayoutAfter(job, DAY), 0);
+    assert.equal(await runPayoutAfter(world, job, DAY), 0);
   });
 
   test("the provider is notified", async () => {
@@ -173,12 +176,37 @@ describe("reporting a problem", () => {
   });
 });
 
+describe('Complete over a standing "Nobody\'s here"', () => {
+  async function completeAbsentJob() {
+    const job = await createOnSiteJob();
+    await answerArrival(job, false);
+    const { disputes } = await advanceTo(job, "paid");
+    return { ...job, dispute: disputes[0] };
+  }
+
+  test("captures, and opens a nobody_came dispute", async () => {
+    const { request, dispute } = await completeAbsentJob();
+
+    assert.deepEqual(
+      [request.status, dispute.reason, dispute.status],
+      ["paid", "nobody_came", "open"],
+    );
+  });
+
+  test("does not use up the driver's own report", async () => {
+    const job = await completeAbsentJob();
+    await withdrawDispute(job);
+
+    assert.equal((await reportProblem(job)).status, "open");
+  });
+});
+
 describe("closing a dispute", () => {
   test("a withdrawal unfreezes the earnings", async () => {
     const job = await createDisputedJob(world);
     await withdrawDispute(job);
 
-    assert.equal(await runPayoutAfter(job, 7 * DAY), 22_500);
+    assert.equal(await runPayoutAfter(world, job, 7 * DAY), 22_500);
   });
 
   test("a refund in full closes it", async () => {
@@ -213,7 +241,7 @@ describe("closing a dispute", () => {
       const job = await createDisputedJob(world);
       await resolveDispute(world, job, refund);
 
-      assert.equal(await runPayoutAfter(job, 7 * DAY), expectedCents);
+      assert.equal(await runPayoutAfter(world, job, 7 * DAY), expectedCents);
     });
   }
 
@@ -258,7 +286,7 @@ describe("closing a dispute", () => {
 
     await assert.rejects(resolveDispute(world, job, "250"), { code: "refund_failed" });
 
-    assert.equal(await runPayoutAfter(job, 8 * DAY), 0);
+    assert.equal(await runPayoutAfter(world, job, 8 * DAY), 0);
     assert.deepEqual(await readOutcome(job), [null, 0]);
   });
 });
@@ -275,7 +303,7 @@ describe("timeouts", () => {
 
   test("72 silent hours refund nothing that was paid out", async () => {
     const job = await createPayableJob(world);
-    await runPayoutAfter(job, 0);
+    await runPayoutAfter(world, job, 0);
     await reportProblem(job);
     await sweepAfter(world, 72 * HOUR);
 
@@ -292,7 +320,7 @@ describe("timeouts", () => {
   });
 
   test("72 silent hours waive a charge that had failed", async () => {
-    const job = await createUnpaidJob();
+    const job = await createUnpaidJob(world);
     await reportProblem(job);
     await sweepAfter(world, 72 * HOUR);
 
@@ -303,8 +331,8 @@ describe("timeouts", () => {
     const job = await createDisputedJob(world);
     await respondToDispute(job);
 
-    assert.equal(await runPayoutAfter(job, 14 * DAY - MINUTE), 0);
-    assert.equal(await runPayoutAfter(job, MINUTE), 22_500);
+    assert.equal(await runPayoutAfter(world, job, 14 * DAY - MINUTE), 0);
+    assert.equal(await runPayoutAfter(world, job, MINUTE), 22_500);
     assert.deepEqual(await readOutcome(job), ["expired", 0]);
   });
 });
@@ -314,7 +342,7 @@ describe("waiving a debt", () => {
     waiveDebt(world.context, COMMAND_LINE_ACTOR, request.id, { reason: "Paid in cash" });
 
   test("the driver can book again", async () => {
-    const job = await createUnpaidJob();
+    const job = await createUnpaidJob(world);
 
     assert.equal(await waiveJobDebt(job), 25_000);
 
@@ -322,7 +350,7 @@ describe("waiving a debt", () => {
   });
 
   test("the job moves to the provider's Past", async () => {
-    const job = await createUnpaidJob();
+    const job = await createUnpaidJob(world);
     await waiveJobDebt(job);
 
     assert.equal((await job.provider.get("/requests?group=past")).items[0].id, job.request.id);

@@ -1,6 +1,9 @@
+import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { sql } from "@fourways/backend/platform/database";
+import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { sumOf } from "@fourways/domain/earnings";
 
+import { sweepAfter } from "./books.js";
 import { addExtra, advanceTo, answerPage, bookJob } from "./jobs.js";
 
 /** As `bookJob`, taken all the way to paid. `extras` are the fields of extra work to approve. */
@@ -20,6 +23,13 @@ export async function createPayableJob(world, given) {
   return job;
 }
 
+/** As `bookJob`, completed with a capture that fails. */
+export async function createUnpaidJob(world, given) {
+  const job = await bookJob(world, { card: TEST_CARDS.captureFails, ...given });
+  await advanceTo(job, "completed");
+  return job;
+}
+
 export const giveRefund = ({ provider, request }, amount_cents, fields) =>
   provider.post(`/requests/${request.id}/refunds`, {
     amount_cents,
@@ -32,10 +42,18 @@ export async function setUpPayouts(provider) {
   await answerPage(url, "finish");
 }
 
-/** What the processor has sent to the provider's bank. */
-export async function getPaidOutCents({ processor }, provider) {
-  const payouts = (await processor.books.payouts()).filter(
+/** Resolves to all that the provider's bank has been sent, once payouts have run after `delay`. */
+export async function getPaidOutCentsAfter(world, provider, delay) {
+  await sweepAfter(world, delay);
+  await runPayouts(world.context);
+  const payouts = (await world.processor.books.payouts()).filter(
     ({ account_ref, state }) => account_ref.includes(provider.id) && state !== "failed",
   );
   return sumOf(payouts, "amount_cents");
+}
+
+/** As `getPaidOutCentsAfter`, for a job's provider that may have no payout account yet. */
+export async function runPayoutAfter(world, { provider }, delay) {
+  await setUpPayouts(provider);
+  return getPaidOutCentsAfter(world, provider, delay);
 }

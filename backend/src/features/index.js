@@ -12,6 +12,7 @@ import { disputes } from "./disputes/index.js";
 import { earnings } from "./earnings/index.js";
 import { erasures } from "./erasures/index.js";
 import { map } from "./map/index.js";
+import { liabilities } from "./liabilities/index.js";
 import { notifications } from "./notifications/index.js";
 import { operators } from "./operators/index.js";
 import { authenticateOperator, isOperatorToken } from "./operators/sessions.js";
@@ -49,6 +50,7 @@ const features = [
   reports,
   deletion,
   erasures,
+  liabilities,
   serviceTypes,
   payments,
   disputes,

@@ -2,16 +2,14 @@ import { notification } from "@fourways/domain/events";
 import { QUOTE_STATUSES } from "@fourways/domain/schemas/quotes";
 import * as z from "zod";
 
-import { requestRowResponse } from "#src/features/request-views/responses";
+import { requestCore } from "#src/features/request-views/responses";
 import { pageOf } from "#src/platform/paging";
 
 const notificationResponse = notification
   .extend({ service_label: z.string(), service_icon: z.string() })
   .meta({ id: "Notification" });
 
-const request = requestRowResponse
-  .omit({ quote_count: true, total_cents: true })
-  .extend({ request_id: z.guid() });
+const request = requestCore.extend({ request_id: z.guid() });
 
 const pendingResponse = request.extend({
   reason: z.enum(["quotes", "extras", "payment_failed", "lead", "quoted"]),

@@ -1,4 +1,4 @@
-import { isParty } from "#src/features/requests/predicates-sql";
+import { isParty, isRetained } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
 const messageColumns = sql`id, request_id, seq, sender_id, text, image_key, created_at`;
@@ -76,5 +76,5 @@ export const eraseMessages = (db, userId) =>
   db.run(sql`
     update messages m set text = null, image_key = null, body_hash = null
     from service_requests r
-    where ${isParty(sql`r`, userId)}
+    where ${isParty(sql`r`, userId)} and not ${isRetained(sql`r.id`, userId)}
       and m.request_id = r.id and m.sender_id = ${userId}`);

@@ -2,8 +2,13 @@ import { after, MINUTE } from "@fourways/domain/time";
 
 import { lockUser } from "#src/features/accounts/account-sql";
 import { endRequest } from "#src/features/bookings/end-request";
-import { getUnpayableBalance } from "#src/features/earnings/balance-sql";
+import { getUnpayableBalance, selectBalance } from "#src/features/earnings/balance-sql";
+import {
+  getAddressRetentionDays,
+  recordLiabilities,
+} from "#src/features/liabilities/inherit-liabilities";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
+import { insertUnpaidJobReceipts } from "#src/features/receipts/receipt-sql";
 import { selectOpenRequests } from "#src/features/requests/request-sql";
 import { transact } from "#src/platform/context";
 import { conflict } from "#src/platform/errors";
@@ -18,6 +23,12 @@ import {
   selectUsersToErase,
 } from "./deletion-sql.js";
 import { eraseAccount } from "./erase-account.js";
+import {
+  countJobsToRetain,
+  deleteReleasableEvidence,
+  insertRetainedEvidence,
+  selectUsersWithReleasableEvidence,
+} from "./evidence-sql.js";
 
 const MAX_CALL_DURATION = MINUTE;
 
@@ -25,6 +36,9 @@ const MAX_CALL_DURATION = MINUTE;
 export const previewDeletion = async ({ db, clock }, actor) => ({
   ...(await selectUnfinished(db, actor.id, clock.now())),
   unpayable_cents: await getUnpayableBalance(db, actor.id),
+  ...(await selectBalance(db, actor.id, clock.now())),
+  retained_jobs: await countJobsToRetain(db, actor.id, clock.now()),
+  address_retention_days: await getAddressRetentionDays(db, actor.id),
 });
 
 export const deleteAccount = (context, actor) =>
@@ -35,6 +49,7 @@ export const deleteAccount = (context, actor) =>
     // An accept needs both the request and the quote. Once these are held, it has either committed
     // and is counted below, or it will be refused and its hold voided.
     await lockRequestsOfUser(tx.db, actor.id);
+    await insertUnpaidJobReceipts(tx.db, actor.id, now);
     await markDeleted(tx.db, actor.id, now, after(now, MAX_CALL_DURATION));
     await withdrawUnmatchedQuotes(tx, actor, actor.id);
 
@@ -46,6 +61,8 @@ export const deleteAccount = (context, actor) =>
     for (const request of await selectOpenRequests(tx.db, actor.id, now)) {
       await endRequest(tx, actor, request, "cancel");
     }
+    await recordLiabilities(tx, actor.id);
+    await insertRetainedEvidence(tx.db, actor.id, now);
     await eraseAccount(tx, actor.id);
     closeSockets(tx, { userId: actor.id });
   });
@@ -58,5 +75,18 @@ export const repeatErasures = (context) =>
     ({ id }) =>
       transact(context, async (tx) => {
         if (await claimErasure(tx.db, id, tx.clock.now())) await eraseAccount(tx, id);
+      }),
+  );
+
+/** Erases deleted accounts' evidence on each job whose hold has passed or whose dispute has closed. */
+export const eraseReleasedEvidence = (context) =>
+  sweepRows(
+    context,
+    (page) => selectUsersWithReleasableEvidence(context.db, context.clock.now(), page),
+    ({ id }) =>
+      transact(context, async (tx) => {
+        // A report takes its request's lock, so it either counts here or finds the evidence gone.
+        await lockRequestsOfUser(tx.db, id);
+        if (await deleteReleasableEvidence(tx.db, id, tx.clock.now())) await eraseAccount(tx, id);
       }),
   );

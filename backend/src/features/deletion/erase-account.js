@@ -17,8 +17,12 @@ import {
   eraseComments,
 } from "./erase-sql.js";
 import { eraseTrustRecords } from "./erase-trust-sql.js";
+import { eraseDisputeStatements } from "./evidence-sql.js";
 
-/** Idempotent. Sweeps then remove the photo files, and the cards at the processor. */
+/**
+ * Idempotent. It skips the evidence on retained jobs, and runs again as each is released. Sweeps
+ * then remove the photo files, and the cards at the processor.
+ */
 export async function eraseAccount(tx, userId) {
   const { db, clock } = tx;
   await incrementVersionsOfUser(db, userId);
@@ -26,6 +30,7 @@ export async function eraseAccount(tx, userId) {
   await anonymizeQuotes(db, userId);
   await anonymizeExtras(db, userId);
   await erasePositions(db, userId);
+  await eraseDisputeStatements(db, userId);
   await eraseComments(db, userId);
   await deletePhotosOfUploader(db, userId);
   await eraseMessages(db, userId);

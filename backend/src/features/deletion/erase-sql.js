@@ -1,7 +1,7 @@
 import { ENTRY_LABELS } from "@fourways/domain/earnings";
 import { CALLOUT_PRESET } from "@fourways/domain/service-types/presets";
 
-import { isParty } from "#src/features/requests/predicates-sql";
+import { isParty, isRetained } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
 const NO_NAME = "Deleted account";
@@ -13,12 +13,13 @@ export const anonymizeRequests = (db, userId) =>
     with ended_by_provider as (
       update service_requests set ending_note = null
       where provider_id = ${userId} and ending in ('back_out', 'truck_gone', 'cannot_repair')
+        and not ${isRetained(sql`id`, userId)}
     )
     update service_requests
     set description = 'The driver has deleted their account.', address = ${NO_PLACE},
       lat = round(lat), lng = round(lng), answers = '{}', facts = '[]', summary = '',
       ending_note = null, body_hash = null
-    where trucker_id = ${userId}`);
+    where trucker_id = ${userId} and not ${isRetained(sql`id`, userId)}`);
 
 // Amounts are kept, and labels revert to the preset's.
 const buildAnonymousLineItems = (quote, serviceType) => sql`(
@@ -39,12 +40,14 @@ export const anonymizeQuotes = (db, userId) =>
     with deleted_defaults as (delete from quote_defaults where provider_id = ${userId})
     update quotes q set note = null, body_hash = null, line_items = ${buildAnonymousLineItems(sql`q`, sql`t`)}
     from service_requests r join service_types t on t.code = r.service_type
-    where q.provider_id = ${userId} and r.id = q.request_id`);
+    where q.provider_id = ${userId} and r.id = q.request_id
+      and not ${isRetained(sql`r.id`, userId)}`);
 
 export const anonymizeExtras = (db, userId) =>
   db.run(sql`
     update extras e set description = ${ENTRY_LABELS.extra}, body_hash = null
-    from service_requests r where r.provider_id = ${userId} and e.request_id = r.id`);
+    from service_requests r where r.provider_id = ${userId} and e.request_id = r.id
+      and not ${isRetained(sql`r.id`, userId)}`);
 
 /** A comment can name either party. The stars stay, so that no average moves. */
 export const eraseComments = (db, userId) =>

@@ -1,9 +1,12 @@
 import { MINUTE } from "@fourways/domain/time";
 
-import { repeatErasures } from "./delete-account.js";
+import { eraseReleasedEvidence, repeatErasures } from "./delete-account.js";
 import { routes } from "./routes.js";
 
 export const deletion = {
   routes,
-  sweeps: [{ name: "erase deleted accounts again", every: MINUTE, run: repeatErasures }],
+  sweeps: [
+    { name: "erase deleted accounts again", every: MINUTE, run: repeatErasures },
+    { name: "erase released evidence", every: MINUTE, run: eraseReleasedEvidence },
+  ],
 };

@@ -8,6 +8,14 @@ const deletionResponse = z.strictObject({
   pending_quotes: z.int(),
   due_cents: z.int().describe("What a trucker still owes"),
   unpayable_cents: z.int().describe("What a provider is owed, with no payout account to take it"),
+  balance_cents: z.int().describe("A provider's, as in `GET /payouts`"),
+  held_cents: z.int(),
+  frozen_cents: z.int(),
+  retained_jobs: z.int().describe("Jobs whose evidence stays until their hold or dispute ends"),
+  address_retention_days: z
+    .int()
+    .nullable()
+    .describe("For how long a new account on this address would inherit a debt or a suspension"),
 });
 
 export const routes = [

@@ -59,9 +59,10 @@ export const debitRefundPart = createRefundEntryWriter(-1);
 export const creditRefundPart = createRefundEntryWriter(1);
 
 /** What was charged for the job's earnings that no payout has taken. */
-export async function getUnpaidGross(db, requestId) {
-  const { cents } = await db.first(sql`
-    select greatest(sum(gross_cents), 0) as cents from earning_entries
-    where request_id = ${requestId} and payout_id is null`);
-  return cents;
-}
+export const buildUnpaidGross = (requestId) => sql`(
+  select greatest(sum(gross_cents), 0) from earning_entries
+  where request_id = ${requestId} and payout_id is null
+)`;
+
+export const getUnpaidGross = async (db, requestId) =>
+  (await db.first(sql`select ${buildUnpaidGross(requestId)} as cents`)).cents;

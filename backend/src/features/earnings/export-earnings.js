@@ -1,6 +1,8 @@
 import { pipeline } from "node:stream/promises";
 
-import { monthOf, PAYOUT_STATUS_LABELS } from "@fourways/domain/earnings";
+import { monthOf } from "@fourways/domain/earnings";
+import { summarizeJobEarnings } from "@fourways/domain/job-money";
+import { formatMoney } from "@fourways/domain/money";
 import { stringify } from "csv-stringify";
 
 import { batchesOf } from "#src/platform/batches";
@@ -9,6 +11,9 @@ import { formatDate, getMonthRange, getYearRange } from "#src/platform/calendar"
 import { selectJobsForExport } from "./job-earnings-sql.js";
 
 const dollars = (cents) => (cents / 100).toFixed(2);
+
+const describePayout = ({ label, deductionCents }) =>
+  deductionCents > 0 ? `${label}, ${formatMoney(deductionCents)} to come off` : label;
 
 const COLUMNS = {
   Date: (job, zone) => formatDate(job.earned_at, zone),
@@ -21,7 +26,7 @@ const COLUMNS = {
   Refunded: (job) => dollars(job.refunded_cents),
   Fee: (job) => dollars(job.fee_cents),
   Net: (job) => dollars(job.net_cents),
-  Payout: (job) => PAYOUT_STATUS_LABELS[job.payout_status],
+  Payout: (job, _zone, now) => describePayout(summarizeJobEarnings(job, now)),
 };
 
 // Excel reads UTF-8 only after a byte order mark, and would run a name that starts like a formula.
@@ -41,7 +46,7 @@ export async function exportEarnings({ db, clock }, provider, { year, month, tz 
     for await (const jobs of batchesOf((page) =>
       selectJobsForExport(db, provider.id, span, page),
     )) {
-      yield* jobs.map((job) => Object.values(COLUMNS).map((cell) => cell(job, tz)));
+      yield* jobs.map((job) => Object.values(COLUMNS).map((cell) => cell(job, tz, clock.now())));
     }
   }
 

@@ -1,9 +1,10 @@
 import { empty, sql } from "#src/platform/database";
 
-// Statuses are declared from the least settled to the most, so a job has the least of its entries'.
 const entrySummary = sql`
-  min(payout_status) as payout_status,
-  max(greatest(available_at, created_at)) filter (where kind <> 'refund') as available_at,
+  json_agg(json_build_object('kind', kind, 'gross_cents', gross_cents, 'fee_cents', fee_cents,
+    'net_cents', net_cents, 'payout_status', payout_status, 'created_at', iso_time(created_at))
+    order by id) as entries,
+  greatest(max(available_at), min(created_at)) as available_at,
   coalesce(-sum(gross_cents) filter (where kind = 'refund'), 0) as refunded_cents`;
 
 const jobColumns = sql`
@@ -22,10 +23,7 @@ export const selectNewestJobs = (db, providerId, span, { cursor, limit }) =>
         ${cursor ? sql`and (earned_at, request_id) < (${cursor[0]}, ${cursor[1]})` : empty}
       order by earned_at desc, request_id desc limit ${limit}
     ) j join service_requests r on r.id = j.request_id, lateral (
-      select ${entrySummary},
-        json_agg(json_build_object('kind', kind, 'gross_cents', gross_cents, 'fee_cents', fee_cents,
-          'net_cents', net_cents, 'payout_status', payout_status, 'created_at', iso_time(created_at))
-          order by id) as entries
+      select ${entrySummary}
       from earning_entries where request_id = j.request_id
     ) e
     order by j.earned_at desc, j.request_id desc`);
@@ -55,6 +53,15 @@ export const sumJobsByDay = (db, providerId, days) =>
       where provider_id = ${providerId} and earned_at >= day.since and earned_at < day.until
     ) sums
     order by day.date`);
+
+/** What has been refunded, at any time, of the jobs that were first captured in `span`. */
+export async function sumRefunds(db, providerId, span) {
+  const { cents } = await db.first(sql`
+    select coalesce(-sum(e.gross_cents), 0) as cents
+    from earning_entries e join (${jobsWithin(providerId, span)}) j using (request_id)
+    where e.provider_id = ${providerId} and e.kind = 'refund' and e.created_at >= ${span.from}`);
+  return cents;
+}
 
 export const selectFirstJob = (db, providerId) =>
   db.first(sql`

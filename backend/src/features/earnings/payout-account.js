@@ -48,6 +48,7 @@ export async function listPayouts(context, provider, { cursor, limit }) {
   return {
     ...toPage(payouts, limit, (payout) => [payout.created_at, payout.id]),
     setup: await setupOf(context, account),
+    payout_failed: account.payout_failed,
     ...balance,
     next_payout_at,
     next_payout_cents: Math.max(account.payable_cents, 0),

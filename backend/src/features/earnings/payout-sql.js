@@ -1,6 +1,6 @@
 import { empty, sql } from "#src/platform/database";
 
-import { buildPayableBalance, isPayable } from "./balance-sql.js";
+import { buildPayableBalance, hasFailedPayout, isPayable } from "./balance-sql.js";
 
 const buildAccountColumns = (now) => sql`
   p.user_id as provider_id, p.payout_account_ref as account_ref, p.payouts_ready as is_ready,
@@ -8,7 +8,9 @@ const buildAccountColumns = (now) => sql`
 
 export const selectPayoutAccount = (db, providerId, now) =>
   db.first(
-    sql`select ${buildAccountColumns(now)} from provider_profiles p where p.user_id = ${providerId}`,
+    sql`
+    select ${buildAccountColumns(now)}, ${hasFailedPayout(sql`p`)} as payout_failed
+    from provider_profiles p where p.user_id = ${providerId}`,
   );
 
 export const selectDueAccounts = (db, dueBy, now, { after, limit }) =>

@@ -28,7 +28,7 @@ const jobEarningsResponse = z
     refunded_cents: z.int(),
     fee_cents: z.int(),
     net_cents: z.int(),
-    payout_status: payoutStatus.describe("That of the least settled entry"),
+    payout_status: payoutStatus.describe("That of the least settled earnings"),
     entries: z.array(entryResponse),
   })
   .meta({ id: "JobEarnings" });
@@ -36,7 +36,8 @@ const jobEarningsResponse = z
 export const earningsResponse = pageOf(jobEarningsResponse).extend({
   month: z.string(),
   month_total_cents: z.int().describe("After fees and refunds"),
-  month_gross_cents: z.int(),
+  month_gross_cents: z.int().describe("What was charged, less refunds"),
+  month_refunded_cents: z.int(),
   month_fee_cents: z.int(),
   job_count: z.int(),
   days: z.array(z.strictObject({ date: z.iso.date(), net_cents: z.int() })),
@@ -51,6 +52,7 @@ export const payoutsResponse = pageOf(
 ).extend({
   setup: z.enum(["not_started", "unfinished", "ready"]),
   balance_cents: z.int().describe("Not yet paid out. An operator's refund can make it negative"),
+  payout_failed: z.boolean().describe("A payout has failed, and has not been sent again"),
   held_cents: z.int().describe("The part of the balance that is not payable yet"),
   frozen_cents: z.int().describe("The part of the balance that waits for a dispute to close"),
   next_payout_at: time,

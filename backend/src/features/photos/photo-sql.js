@@ -1,4 +1,5 @@
 import { isMatch } from "#src/features/requests/matching-sql";
+import { isRetained } from "#src/features/requests/predicates-sql";
 import { buildRequestJson } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
 
@@ -52,4 +53,6 @@ export const deleteFinalPhoto = (db, requestId) =>
   db.run(sql`delete from request_photos where request_id = ${requestId} and kind = 'completion'`);
 
 export const deletePhotosOfUploader = (db, userId) =>
-  db.run(sql`delete from request_photos where uploaded_by = ${userId}`);
+  db.run(sql`
+    delete from request_photos f
+    where uploaded_by = ${userId} and not ${isRetained(sql`f.request_id`, userId)}`);

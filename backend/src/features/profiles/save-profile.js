@@ -11,6 +11,7 @@ import {
 } from "#src/features/accounts/account-sql";
 import { publishPartyChange } from "#src/features/chat/party-change";
 import { addressOf } from "#src/features/places/address-of";
+import { inheritLiabilities } from "#src/features/liabilities/inherit-liabilities";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
 import { incrementVersionsOfUser } from "#src/features/requests/request-sql";
 import { assertServicesOffered } from "#src/features/service-types/offered-services";
@@ -37,6 +38,7 @@ export const saveProfile = (context, actor, changes) =>
 
     await updateUser(tx.db, actor.id, profile);
     if (profile.role === "provider") await saveBusiness(tx, actor, account, profile);
+    if (!account.role) await inheritLiabilities(tx, { ...account, role: profile.role });
     if (FIELDS_IN_REQUEST_VIEW.some((field) => profile[field] !== stored[field])) {
       await incrementVersionsOfUser(tx.db, actor.id);
       if (account.role) await publishPartyChange(tx, { id: actor.id, kind: account.role });

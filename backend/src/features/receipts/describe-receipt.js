@@ -1,4 +1,5 @@
 import { sumOf } from "@fourways/domain/earnings";
+import { summarizeJobMoney } from "@fourways/domain/job-money";
 import { formatInZone } from "@fourways/domain/job-time";
 import { STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { describeRate, formatMoney, lineAmount } from "@fourways/domain/money";
@@ -9,6 +10,10 @@ const CALLOUT_CAPTIONS = {
   call_off: "Called off after the provider had left",
   truck_gone: "The provider arrived, and the truck was gone",
   cannot_repair: "The provider arrived, and could not do the repair",
+};
+const MARKS_BY_STATE = {
+  paid: { label: "Paid", tone: "success" },
+  processing: { label: "Partly paid", tone: "amber" },
 };
 
 const dotted = (...parts) => parts.filter(Boolean).join(" · ");
@@ -22,25 +27,22 @@ export function describeReceipt(record) {
   const format = (time, style) => formatInZone(time, record.time_zone, style);
   const moment = (time) => `${format(time, "date")}, ${format(time, "clockWithZone")}`;
   const { provider, trucker, facts, captures, refunds } = record;
-  const charged = sumOf(captures, "amount_cents");
-  const refunded = sumOf(refunds, "amount_cents");
-  const approvals = [...captures, ...record.waived_extras];
-  const loweredBy = sumOf(approvals, "approved_cents") - charged;
+  const money = summarizeJobMoney({ status: record.status, ...record.money });
 
   return {
     number: String(record.number),
     date: format(record.issued_at, "date"),
     service: record.service_label,
     business_name: nameOf(provider),
-    mark: markOf(record.status, charged, refunded),
+    mark: money.mark ?? MARKS_BY_STATE[money.state],
     lines: [
-      ...approvals.flatMap((approval) => chargeRows(approval, record, moment)),
-      ...(loweredBy > 0 ? [moneyRow("Price lowered", -loweredBy, "By the provider")] : []),
+      ...listChargeRows(record, moment),
+      ...listUncollectedRows(record.money),
       ...refunds.map((refund) => refundRow(refund, moment)),
     ],
     total: moneyRow(
-      refunded > 0 ? "Total after refunds" : "Total paid",
-      charged - refunded,
+      refunds.length > 0 ? "Total after refunds" : "Total paid",
+      money.paidCents,
       dotted(...cardsOf(captures), "Tax included"),
     ),
     sections: [
@@ -83,25 +85,35 @@ function cardsOf(captures) {
   });
 }
 
-function markOf(status, charged, refunded) {
-  if (status === "completed") return { label: "Partly paid", tone: "amber" };
-  if (refunded === charged) return { label: "Refunded", tone: "violet" };
-  return { label: "Paid", tone: "success" };
+/** What the payer approved, which adds up to what was billed. */
+function listChargeRows(record, moment) {
+  const billedCents = record.money.total_cents + record.money.waived_cents;
+  if (record.status === "cancelled") {
+    return [moneyRow("Callout fee", billedCents, CALLOUT_CAPTIONS[record.ending])];
+  }
+  const loweredCents = record.price_cents + sumOf(record.extras, "amount_cents") - billedCents;
+  return [
+    ...listQuoteRows(record),
+    ...record.extras.map(({ description, amount_cents, answered_at }) =>
+      moneyRow(description, amount_cents, `Extra, approved ${moment(answered_at)}`),
+    ),
+    ...listDeductionRow("Price lowered", loweredCents, "By the provider"),
+  ];
 }
 
-function chargeRows({ kind, approved_cents, description, approved_at }, record, moment) {
-  if (kind === "extra") {
-    return moneyRow(description, approved_cents, `Extra, approved ${moment(approved_at)}`);
-  }
-  if (kind === "callout_fee") {
-    return moneyRow("Callout fee", approved_cents, CALLOUT_CAPTIONS[record.ending]);
-  }
-  if (record.line_items.length === 0)
-    return moneyRow(record.service_label, approved_cents, "As quoted");
-  return record.line_items.map((line) =>
-    moneyRow(line.label, lineAmount(line), describeRate(line)),
-  );
+function listQuoteRows({ line_items, service_label, price_cents }) {
+  if (line_items.length === 0) return [moneyRow(service_label, price_cents, "As quoted")];
+  return line_items.map((line) => moneyRow(line.label, lineAmount(line), describeRate(line)));
 }
+
+const listUncollectedRows = ({ total_cents, captured_cents, due_cents, waived_cents }) => [
+  ...listDeductionRow("Still due", due_cents, "This charge did not go through"),
+  ...listDeductionRow("Processing", total_cents - captured_cents - due_cents, "Not charged yet"),
+  ...listDeductionRow("Waived", waived_cents, "By Fourways"),
+];
+
+const listDeductionRow = (label, cents, caption) =>
+  cents > 0 ? [moneyRow(label, -cents, caption)] : [];
 
 const refundRow = ({ status, amount_cents, reason, created_at }, moment) =>
   moneyRow(

@@ -22,8 +22,7 @@ export async function showReceipt({ db }, actor, requestId) {
   const record = await selectReceiptRecord(db, requestId);
   if (!record) throw notFound("request");
   assertPermission(actor, record, "view");
-  if (!record.issued_at)
-    throw conflict("no_receipt", "There is a receipt once the job is charged.");
+  if (!record.captures) throw conflict("no_receipt", "There is a receipt once the job is charged.");
   return describeReceipt(record);
 }
 

@@ -28,13 +28,19 @@ export async function createRefund(tx, actor, request, fields) {
   const created_at = clock.now();
   if (isByProvider) assertCovered(planned, await getRefundCover(db, request, created_at));
 
-  const refund = { ...fields, request_id: request.id, issued_by: actor.id, created_at };
+  const amount_cents = sumOf(planned, "amount_cents");
+  const refund = {
+    ...fields,
+    amount_cents,
+    request_id: request.id,
+    issued_by: actor.id,
+    created_at,
+  };
   const parts = await insertRefund(db, refund, planned);
   if (parts.length === 0) return null;
 
   for (const part of parts) await debitRefundPart(db, request, part, created_at);
-  const details = { refund_id: refund.id, amount_cents: sumOf(parts, "amount_cents") };
-  await recordEvent(tx, actor, request, "refund", details);
+  await recordEvent(tx, actor, request, "refund", { refund_id: refund.id, amount_cents });
   publishChange(tx, request, "money");
   return refund;
 }

@@ -4,6 +4,7 @@ import { sumOf } from "@fourways/domain/earnings";
 
 import { selectOpenDisputes } from "#src/features/disputes/dispute-sql";
 import { closeDisputes, markAnswered } from "#src/features/disputes/dispute-state";
+import { logOperatorAction } from "#src/features/operators/activity-log";
 import { findCharged } from "#src/features/payments/payment-sql";
 import { isCollected } from "#src/features/payments/payment-state";
 import { lockRequestAs } from "#src/features/requests/request-access";
@@ -26,7 +27,15 @@ export async function issueRefund(context, actor, requestId, { id = randomUUID()
       findExisting: () => findExistingRefund(tx.db, id),
       async insert(body_hash) {
         const refund = await createRefund(tx, actor, request, { ...body, id, body_hash });
-        if (refund && request.disputed) await applyToDisputes(tx, actor, request, id);
+        if (!refund) return null;
+
+        const details = { amount_cents: refund.amount_cents };
+        await logOperatorAction(tx, actor, "refund_job", {
+          reason: body.reason,
+          requestId,
+          details,
+        });
+        if (request.disputed) await applyToDisputes(tx, actor, request, id);
         return refund;
       },
     });

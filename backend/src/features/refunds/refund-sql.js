@@ -1,3 +1,4 @@
+import { isRetained } from "#src/features/requests/predicates-sql";
 import { empty, sql } from "#src/platform/database";
 
 // Pending refunds count, and failed ones do not.
@@ -12,12 +13,10 @@ export const buildRefundList = (request) => sql`(
   select coalesce(json_agg(refund order by created_at), '[]') from (${buildRefundQuery(request)}) refund
 )`;
 
-export const buildRefundedTotal = (request) => sql`(
-  select coalesce(sum(amount_cents), 0) from (${buildRefundQuery(request)}) refund
-)`;
-
 export const eraseRefundReasons = (db, userId) =>
-  db.run(sql`update refunds set reason = '', body_hash = null where issued_by = ${userId}`);
+  db.run(sql`
+    update refunds f set reason = '', body_hash = null
+    where issued_by = ${userId} and not ${isRetained(sql`f.request_id`, userId)}`);
 
 export const findExistingRefund = (db, id) =>
   db.first(sql`select issued_by as owner_id, body_hash from refunds where id = ${id}`);

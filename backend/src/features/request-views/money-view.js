@@ -1,13 +1,12 @@
+import { buildUnpaidGross } from "#src/features/earnings/entry-sql";
 import { buildExtraList } from "#src/features/extras/extra-sql";
 import { buildAttemptList } from "#src/features/payments/attempt-sql";
+import { buildMoneyTotalFields, buildPaymentSum } from "#src/features/payments/money-totals-sql";
 import { isStateIn } from "#src/features/payments/state-groups";
-import { buildRefundedTotal, buildRefundList } from "#src/features/refunds/refund-sql";
+import { buildRefundList } from "#src/features/refunds/refund-sql";
 import { sql } from "#src/platform/database";
 
-const buildSum = (condition) => sql`coalesce(sum(amount_cents) filter (where ${condition}), 0)`;
-
 const isApproved = isStateIn(sql`state`, "approved");
-const approvedCents = buildSum(isApproved);
 
 const buildNetCents = (request) => sql`
   coalesce(sum(amount_cents - platform_fee_cents) filter (where ${isApproved}), 0)
@@ -18,10 +17,6 @@ const chargedCards = sql`coalesce(
   jsonb_agg(distinct jsonb_build_object('brand', card_brand, 'last4', card_last4))
     filter (where ${isApproved} and state <> 'uncollected' and card_last4 is not null),
   '[]')`;
-
-/** What the job costs as it stands, before refunds. Null until a quote is accepted. */
-export const buildTotal = (request) => sql`case when ${request}.provider_id is not null
-  then (select ${approvedCents} from payments where request_id = ${request}.id) end`;
 
 const buildQuotePayment = (request) => sql`(
   select to_json(payment) from (
@@ -41,13 +36,13 @@ export const buildMoney = (request, viewerId) => sql`(
     'payment_pending', bool_or(${isStateIn(sql`state`, "processing")}),
     'payment_attempts', ${buildAttemptList(request, viewerId)},
     'extras', ${buildExtraList(request)},
-    'total_cents', case when ${request}.provider_id is not null then ${approvedCents} end,
-    'held_cents', ${buildSum(sql`status = 'authorized'`)},
-    'captured_cents', ${buildSum(isStateIn(sql`state`, "collected"))},
+    ${buildMoneyTotalFields(request)},
+    'held_cents', ${buildPaymentSum(sql`status = 'authorized'`)},
     'captured_at', iso_time(max(captured_at)),
-    'due_cents', ${buildSum(sql`state = 'uncollected'`)},
+    'available_at', iso_time(greatest(max(captured_at),
+      (select max(available_at) from earning_entries where request_id = ${request}.id))),
+    'frozen_cents', case when ${request}.disputed then ${buildUnpaidGross(sql`${request}.id`)} else 0 end,
     'refunds', ${buildRefundList(request)},
-    'refunded_cents', ${buildRefundedTotal(request)},
     'net_cents', ${buildNetCents(request)},
     'cards', ${chargedCards})
   from payments where request_id = ${request}.id having count(*) > 0
@@ -63,6 +58,10 @@ export const NO_MONEY = {
   captured_cents: 0,
   captured_at: null,
   due_cents: 0,
+  waived_cents: 0,
+  unpaid_reason: null,
+  available_at: null,
+  frozen_cents: 0,
   refunds: [],
   refunded_cents: 0,
   net_cents: 0,

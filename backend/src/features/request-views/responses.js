@@ -29,13 +29,20 @@ const moneyFields = {
   captured_cents: z.int(),
   captured_at: time.nullable().describe("The latest capture"),
   due_cents: z.int().describe("What failed to capture, for the trucker to pay again"),
+  waived_cents: z.int().describe("What was due, and no longer is"),
+  unpaid_reason: z
+    .enum(["account_deleted", "waived"])
+    .nullable()
+    .describe("Why the job ended without being paid in full"),
+  available_at: time.nullable().describe("When the provider's earnings become payable"),
+  frozen_cents: z.int().describe("The part of the charge that an open dispute keeps from a payout"),
   refunds: z.array(refundResponse),
   refunded_cents: z.int(),
   net_cents: z.int().describe("The provider's share of the total, after fees and refunds"),
   cards: z.array(cardResponse).describe("Each card that holds or paid part of the total"),
 };
 
-const requestCore = z.strictObject({
+export const requestCore = z.strictObject({
   id: z.guid(),
   number: z.int().describe("The job number, which support asks for. The receipt has the same"),
   version: z.int().describe("Rises with every change. Of two copies, keep the higher"),
@@ -76,7 +83,16 @@ const requestCore = z.strictObject({
 });
 
 export const requestRowResponse = requestCore
-  .extend({ quote_count: z.int(), total_cents: z.int().nullable() })
+  .extend({
+    quote_count: z.int(),
+    trucker_name: z.string(),
+    total_cents: moneyFields.total_cents,
+    captured_cents: moneyFields.captured_cents,
+    due_cents: moneyFields.due_cents,
+    refunded_cents: moneyFields.refunded_cents,
+    waived_cents: moneyFields.waived_cents,
+    unpaid_reason: moneyFields.unpaid_reason,
+  })
   .meta({ id: "RequestRow" });
 
 export const leadResponse = requestCore

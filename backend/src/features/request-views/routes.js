@@ -14,9 +14,15 @@ export const routes = [
     path: "/requests",
     summary: "A trucker's requests or a provider's jobs, newest first",
     actors: ["trucker", "provider"],
-    query: pageQuery(timeAndId).extend({
-      group: z.enum(["active", "past"], "Choose active or past.").optional(),
-    }),
+    query: pageQuery(timeAndId)
+      .extend({
+        group: z.enum(["active", "past"], "Choose active or past.").optional(),
+        order: z.enum(["newest", "due"], "Choose newest or due.").optional(),
+      })
+      .refine(({ group, order }) => order !== "due" || group === "active", {
+        path: ["order"],
+        error: "Only the active group can be ordered by due time.",
+      }),
     response: pageOf(requestRowResponse.extend({ payment_action: paymentActionResponse })),
     handle: (context, { actor, query }) => listOwnRequests(context, actor, query),
   },

@@ -6,6 +6,7 @@ import {
 } from "#src/features/chat/message-sql";
 import { buildPaymentAction } from "#src/features/payments/attempt-sql";
 import { buildDisputeList } from "#src/features/disputes/dispute-sql";
+import { buildMoneyTotals } from "#src/features/payments/money-totals-sql";
 import { buildPhotoList } from "#src/features/photos/photo-sql";
 import {
   buildPendingQuote,
@@ -20,7 +21,7 @@ import { buildProviderPosition } from "#src/features/tracking/position-sql";
 import { empty, sql } from "#src/platform/database";
 
 import { buildLeadContext } from "./lead-view.js";
-import { buildMoney, buildTotal } from "./money-view.js";
+import { buildMoney } from "./money-view.js";
 
 // Each view is one statement, to which the other features contribute their own part.
 
@@ -59,7 +60,17 @@ export const selectRequestDetail = (db, id, viewerId, now) =>
     from service_requests r left join provider_profiles p on p.user_id = ${viewerId}
     where r.id = ${id}`);
 
-export function selectOwnRequests(db, actor, { group, cursor, limit, now }) {
+// A job that only waits for its payment needs nobody on the road, so it is due last.
+const dueAt = sql`case when r.status = 'completed' then '9999-01-01Z'
+  else coalesce(r.promised_at, r.scheduled_for, r.created_at) end`;
+
+const LIST_ORDERS = {
+  newest: { sortKey: sql`r.created_at`, direction: sql`desc`, comparison: sql`<` },
+  due: { sortKey: dueAt, direction: sql`asc`, comparison: sql`>` },
+};
+
+export function selectOwnRequests(db, actor, { group, order = "newest", cursor, limit, now }) {
+  const { sortKey, direction, comparison } = LIST_ORDERS[order];
   const groupFilters = {
     active: sql`and ${isActive(r, now)}`,
     past: sql`and not ${isActive(r, now)}`,
@@ -67,12 +78,13 @@ export function selectOwnRequests(db, actor, { group, cursor, limit, now }) {
   return db.all(sql`
     select ${viewColumns}, ${buildPendingQuoteCount(r, now)} as quote_count,
       ${buildPaymentAction(r, actor.id)} as payment_action,
-      ${buildTotal(r)} as total_cents
+      (select display_name from users where id = r.trucker_id) as trucker_name,
+      ${buildMoneyTotals(r)} as money, ${sortKey} as sort_key
     from service_requests r
     where ${isListedFor(r, actor)}
       ${groupFilters[group] ?? empty}
-      ${cursor ? sql`and (r.created_at, r.id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    order by r.created_at desc, r.id desc
+      ${cursor ? sql`and (${sortKey}, r.id) ${comparison} (${cursor[0]}, ${cursor[1]})` : empty}
+    order by ${sortKey} ${direction}, r.id ${direction}
     limit ${limit}`);
 }
 

@@ -28,11 +28,12 @@ export async function showRequest({ db, clock }, actor, id) {
   throw notFound("request");
 }
 
-export async function listOwnRequests({ db, clock }, actor, { group, cursor, limit }) {
+export async function listOwnRequests({ db, clock }, actor, { limit, ...query }) {
   const now = clock.now();
-  const rows = await selectOwnRequests(db, actor, { group, cursor, limit: limit + 1, now });
-  const requests = rows.map((row) => asOf(row, now));
-  return toPage(requests, limit, (request) => [request.created_at, request.id]);
+  const rows = await selectOwnRequests(db, actor, { ...query, limit: limit + 1, now });
+  const { items, next } = toPage(rows, limit, (row) => [row.sort_key, row.id]);
+  const toRequestRow = ({ sort_key: _sortKey, money, ...row }) => asOf({ ...row, ...money }, now);
+  return { items: items.map(toRequestRow), next };
 }
 
 export async function listLeads({ db, clock }, actor, { cursor, limit }) {

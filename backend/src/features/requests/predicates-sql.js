@@ -20,6 +20,10 @@ export const isOpenRequestOf = (request, truckerId, now) => sql`(
 export const isParty = (request, userId) =>
   sql`(${request}.trucker_id = ${userId} or ${request}.provider_id = ${userId})`;
 
+/** Whether account deletion must, for now, leave what the user wrote or sent on the request. */
+export const isRetained = (requestId, userId) =>
+  sql`${requestId} in (select request_id from retained_evidence where user_id = ${userId})`;
+
 const LIST_COLUMNS = { trucker: sql`trucker_id`, provider: sql`provider_id` };
 
 /** Whether the request is in the lists of `actor`: a trucker's requests or a provider's jobs. */

@@ -1,4 +1,4 @@
-import { isParty } from "#src/features/requests/predicates-sql";
+import { isParty, isRetained } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
 /** The service truck's newest position while it is en route, or null. */
@@ -33,7 +33,9 @@ export const upsertPosition = (db, requestId, providerId, position) =>
 /** A position locates the provider, and near the pin the trucker too, so either party's deletion erases it. */
 export const erasePositions = (db, userId) =>
   db.run(sql`
-    with jobs as (select id from service_requests r where ${isParty(sql`r`, userId)}),
-      newest as (delete from provider_positions where request_id in (select id from jobs))
+    with jobs as (
+      select id from service_requests r
+      where ${isParty(sql`r`, userId)} and not ${isRetained(sql`r.id`, userId)}
+    ), newest as (delete from provider_positions where request_id in (select id from jobs))
     update request_events set position = null
     where request_id in (select id from jobs) and position is not null`);
