@@ -16,7 +16,6 @@ const PAGE_COLOR = "#060A13";
 const UNUSED_PERMISSIONS = [
   "ACCESS_WIFI_STATE",
   "READ_EXTERNAL_STORAGE",
-  "RECEIVE_BOOT_COMPLETED",
   "SYSTEM_ALERT_WINDOW",
   "USE_BIOMETRIC",
   "USE_FINGERPRINT",
@@ -57,6 +56,8 @@ export default {
       monochromeImage: "./assets/icon-foreground.png",
       backgroundImage: "./assets/icon-background.png",
     },
+    // expo-task-manager delivers each position as a persisted job, which Android refuses without this.
+    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
@@ -72,7 +73,10 @@ export default {
       "expo-location",
       {
         locationWhenInUsePermission:
-          "Fourways uses your location to show providers where your truck is, or to set your shop's base.",
+          "Fourways uses your location to show providers where your truck is, to set your shop's base, or to show a waiting driver that you are on the way.",
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/notification-icon.png",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         // expo-location links CoreMotion, and App Store Connect rejects the build without this.

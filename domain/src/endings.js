@@ -107,13 +107,3 @@ function getProviderEndingFee(request, quote) {
   if (getArrivalFault(request)) return 0;
   return Math.min(quote.callout_fee_cents, MAX_PROVIDER_ENDING_FEE_CENTS);
 }
-
-/** Spreads a final amount over `holdCents`, given oldest first, so that the newest gives way first. */
-export function allocateFinalAmount(holdCents, finalCents) {
-  let remainingCents = finalCents;
-  return holdCents.map((cents) => {
-    const share = Math.min(cents, remainingCents);
-    remainingCents -= share;
-    return share;
-  });
-}

@@ -4,6 +4,7 @@ const STYLES = {
   clock: { hour: "numeric", minute: "2-digit" },
   clockWithZone: { hour: "numeric", minute: "2-digit", timeZoneName: "short" },
   weekday: { weekday: "short" },
+  weekdayAndDay: { weekday: "short", month: "short", day: "numeric" },
   day: { month: "short", day: "numeric" },
   date: { month: "short", day: "numeric", year: "numeric" },
 };
@@ -24,11 +25,18 @@ export function formatInZone(time, timeZone, style) {
 export const isSameDayInZone = (first, second, timeZone) =>
   formatInZone(first, timeZone, "date") === formatInZone(second, timeZone, "date");
 
+/** The zone's abbreviation at `time`, like "CST", or null where a clock in `viewerZone` reads the same. */
+export function getZoneLabel(time, timeZone, viewerZone) {
+  const clock = formatInZone(time, timeZone, "clock");
+  if (viewerZone && formatInZone(time, viewerZone, "clock") === clock) return null;
+  return formatInZone(time, timeZone, "clockWithZone").split(" ").at(-1);
+}
+
 /** "10:58 PM CST", or "10:58 PM" where a clock in `viewerZone` reads the same. */
 export function formatJobClock(time, timeZone, { viewerZone } = {}) {
   const clock = formatInZone(time, timeZone, "clock");
-  const isViewersClock = viewerZone && formatInZone(time, viewerZone, "clock") === clock;
-  return isViewersClock ? clock : formatInZone(time, timeZone, "clockWithZone");
+  const zoneLabel = getZoneLabel(time, timeZone, viewerZone);
+  return zoneLabel ? `${clock} ${zoneLabel}` : clock;
 }
 
 /**

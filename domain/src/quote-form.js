@@ -14,6 +14,7 @@ export const BLANK_LINE = { preset: null, label: "", quantity: "1", unit: null, 
 // A quantity is written as dollars are, with a period and two decimals at most.
 const readQuantity = (typed) => parseMoney(typed).cents / 100;
 const readMinutes = (typed) => readQuantity(typed.replace(/\s*m(in(ute)?s?)?\.?\s*$/i, ""));
+export const typedMinutes = z.preprocess(readMinutes, newQuoteSchema.shape.eta_minutes);
 
 const typedLine = lineItemSchema.extend({
   quantity: z.preprocess(readQuantity, lineItemSchema.shape.quantity),
@@ -37,7 +38,7 @@ export const quoteFormSchema = z.preprocess(
   z.object({
     price_cents: typedMoney(PRICE_CENTS),
     line_items: z.array(typedLine),
-    eta_minutes: z.preprocess(readMinutes, newQuoteSchema.shape.eta_minutes),
+    eta_minutes: typedMinutes,
     note: newQuoteSchema.shape.note,
   }),
 );

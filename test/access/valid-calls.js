@@ -57,6 +57,7 @@ const INPUTS = {
 
   "POST /geocode": () => ({ body: { query: "Walcott, IA", near: WALCOTT } }),
   "GET /reverse": () => ({ query: WALCOTT }),
+  "GET /time-zone": () => ({ query: WALCOTT }),
   "GET /coverage": () => ({ query: WALCOTT }),
 
   "POST /requests (tow)": () =>

@@ -59,7 +59,7 @@ test("two newcomers take a tow from request to paid and rated, with no reload", 
   await trucker.enter("Billing ZIP", "52773");
   await trucker.tapOn("Save card");
   await trucker.tapOn("Confirm and hold $1,250.50");
-  await trucker.sees("Held on Visa");
+  await trucker.sees("$1,250.50 held on Visa");
 
   for (const name of ["En route", "On site", "Complete", "Complete job"]) await shop.tapOn(name);
 

@@ -27,6 +27,7 @@ test("the app takes its server and Maps keys from settings, and asks only for wh
   assert.equal(ios.infoPlist.GMSApiKey, "ios-key");
   assert.match(JSON.stringify(manifest.application), /geo\.API_KEY","android:value":"android-key"/);
 
+  assert.ok(ios.infoPlist.UIBackgroundModes.includes("location"));
   assert.deepEqual(ios.entitlements, {});
   assert.deepEqual(
     Object.keys(ios.infoPlist)
@@ -42,7 +43,10 @@ test("the app takes its server and Maps keys from settings, and asks only for wh
     [
       "ACCESS_COARSE_LOCATION",
       "ACCESS_FINE_LOCATION",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_LOCATION",
       "INTERNET",
+      "RECEIVE_BOOT_COMPLETED",
       "VIBRATE",
       "WRITE_EXTERNAL_STORAGE",
     ],

@@ -32,6 +32,9 @@ export async function bookJob(world, given) {
 export const takeStep = ({ provider, request }, status, fields) =>
   provider.post(`/requests/${request.id}/status`, { status, ...fields });
 
+export const sendPosition = ({ provider, request }, position) =>
+  provider.post(`/requests/${request.id}/position`, position);
+
 /** The trucker's answer to On site: true authorizes the work, and false is "Nobody's here". */
 export const answerArrival = ({ trucker, request }, present) =>
   trucker.post(`/requests/${request.id}/arrival`, { present });

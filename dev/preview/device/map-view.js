@@ -12,7 +12,7 @@ const FILL = { position: "absolute", inset: 0, width: "100%", height: "100%", zI
 const loadLand = async (bounds) => (await fetch(`/dev/map?bounds=${bounds}`)).json();
 const toCssFont = ({ fontFamily, fontSize }) => `${fontSize}px ${fontFamily}`;
 
-function Marker({ map, marker: { lat, lng, icon, tone, label, onPress }, onPlace }) {
+function Marker({ map, marker: { lat, lng, label, onPress, ...look }, onPlace }) {
   const [element] = useState(() => document.createElement("div"));
   const draggable = Boolean(onPlace);
   const dropped = useEffectEvent(({ target }) => onPlace({ ...target.getLatLng().wrap() }));
@@ -24,7 +24,7 @@ function Marker({ map, marker: { lat, lng, icon, tone, label, onPress }, onPlace
     return () => void marker.remove();
   }, [map, element, lat, lng, draggable]);
 
-  const face = <MapMarker icon={icon} tone={tone} />;
+  const face = <MapMarker {...look} />;
   return createPortal(
     onPress ? (
       <Tap label={label} onPress={onPress}>
@@ -56,9 +56,9 @@ function Circle({ map, lat, lng, miles, isRough }) {
 }
 
 /** The map port in a browser: Leaflet, over land that is drawn from our own data. */
-export function MapView({ frame: { lat, lng, scale, key }, markers, circle, onPlace }) {
+export function MapView({ frame: { lat, lng, scale, key }, markers, circle, onPlace, onMove }) {
   const [map, setMap] = useState(null);
-  const isMovable = Boolean(onPlace);
+  const isMovable = Boolean(onPlace || onMove);
 
   const mount = useCallback(
     (root) => {
@@ -75,6 +75,8 @@ export function MapView({ frame: { lat, lng, scale, key }, markers, circle, onPl
 
   const tapped = useEffectEvent(({ latlng }) => onPlace?.({ ...latlng.wrap() }));
   useEffect(() => void map?.on("click", (event) => tapped(event)), [map]);
+  const dragged = useEffectEvent(() => onMove?.());
+  useEffect(() => void map?.on("dragstart", () => dragged()), [map]);
 
   return (
     <div ref={mount} style={FILL}>

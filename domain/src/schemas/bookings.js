@@ -2,18 +2,10 @@ import * as z from "zod";
 
 import { ENDINGS } from "../endings.js";
 import { STEP_STATUSES } from "../lifecycle.js";
-import { ETA_MINUTES, NOTE_LENGTH, PRICE_CENTS } from "../limits.js";
-import {
-  cents,
-  id,
-  instant,
-  latitude,
-  longitude,
-  optionalText,
-  text,
-  wholeNumber,
-} from "./fields.js";
+import { NOTE_LENGTH, PRICE_CENTS } from "../limits.js";
+import { cents, id, instant, latitude, longitude, optionalText, text } from "./fields.js";
 import { paymentChoiceSchema } from "./payments.js";
+import { etaMinutes } from "./quotes.js";
 
 const EXTRA_DESCRIPTION_LENGTH = { min: 1, max: NOTE_LENGTH.max };
 export const MAX_EXTRAS = 20;
@@ -46,9 +38,7 @@ export const stepSchema = z
 
 export const arrivalSchema = z.object({ present: z.boolean("Answer with true or false.") });
 
-export const etaSchema = z.object({
-  eta_minutes: wholeNumber(ETA_MINUTES, `Enter ${ETA_MINUTES.min} to ${ETA_MINUTES.max} minutes.`),
-});
+export const etaSchema = z.object({ eta_minutes: etaMinutes });
 
 const REASONS = Object.values(ENDINGS).flatMap(({ reason }) => reason ?? []);
 

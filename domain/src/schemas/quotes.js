@@ -29,7 +29,7 @@ export const lineItemSchema = z.object({
   rate_cents: cents(RATE_CENTS),
 });
 
-const etaMinutes = wholeNumber(
+export const etaMinutes = wholeNumber(
   ETA_MINUTES,
   `Enter an arrival from ${ETA_MINUTES.min} to ${ETA_MINUTES.max} minutes.`,
 );

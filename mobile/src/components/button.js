@@ -27,6 +27,7 @@ export function Button({
   icon,
   variant = "primary",
   size = variant === "link" ? "compact" : "main",
+  tone: labelTone,
   busy,
   offline,
   disabled,
@@ -36,7 +37,7 @@ export function Button({
 }) {
   const isUnavailable = offline || (disabled && !busy);
   const appearance = isUnavailable && variant === "primary" ? "secondary" : variant;
-  const tone = isUnavailable ? "muted" : TONES[appearance];
+  const tone = isUnavailable ? "muted" : (labelTone ?? TONES[appearance]);
   const { minHeight, text, icon: iconSize } = SIZES[size];
 
   return (

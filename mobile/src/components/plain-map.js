@@ -13,7 +13,7 @@ const RING_RADII = [50, 100, 150, 200];
 function PlacedMarker({ frame, marker }) {
   const { x, y } = toScreen(frame, marker);
   const spot = { position: "absolute", left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2 };
-  const face = <MapMarker icon={marker.icon} tone={marker.tone} />;
+  const face = <MapMarker {...marker} />;
   return marker.onPress ? (
     <Tap label={marker.label} onPress={marker.onPress} style={spot}>
       {face}

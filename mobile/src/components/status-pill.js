@@ -1,6 +1,6 @@
 import { STATUS_LABELS } from "@fourways/domain/lifecycle";
 
-import { formatMoment } from "#src/design/format";
+import { formatJobMoment } from "#src/design/format";
 import { statusTones } from "#src/design/tokens";
 
 import { Pill } from "./pill.js";
@@ -9,11 +9,12 @@ export const StatusPill = ({ status }) => (
   <Pill label={STATUS_LABELS[status]} tone={statusTones[status]} />
 );
 
-export function UrgencyPill({ request: { urgency, scheduled_for } }) {
+export function UrgencyPill({ request }) {
+  const { urgency, scheduled_for } = request;
   if (urgency === "emergency") return <Pill label="Emergency" icon="siren" tone="amber" />;
   return (
     <Pill
-      label={scheduled_for ? formatMoment(scheduled_for) : "Scheduled"}
+      label={scheduled_for ? formatJobMoment(scheduled_for, request) : "Scheduled"}
       icon="calendar"
       tone="violet"
     />

@@ -1,8 +1,9 @@
+import { formatJobClock, getZoneLabel } from "@fourways/domain/job-time";
 import { MAIN_PATH, STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { StyleSheet, View } from "react-native";
 
 import { useIsNarrow } from "#src/design/breakpoints";
-import { formatClock } from "#src/design/format";
+import { currentTimeZone } from "#src/design/time-zone";
 import { colors, radius, space, tint } from "#src/design/tokens";
 
 import { Icon } from "./icon.js";
@@ -24,8 +25,12 @@ function stepsOf(timeline) {
   ];
 }
 
-export function Timeline({ timeline }) {
-  const steps = stepsOf(timeline);
+export function Timeline({ request: { timeline, time_zone } }) {
+  const viewerZone = currentTimeZone();
+  const steps = stepsOf(
+    timeline.map((step) => ({ ...step, time: formatJobClock(step.at, time_zone, { viewerZone }) })),
+  );
+  const zoneLabel = getZoneLabel(timeline.at(-1).at, time_zone, viewerZone);
   return (
     <Panel style={styles.panel}>
       <Row role="list" aria-label="Timeline" gap="none" align="flex-start">
@@ -33,12 +38,16 @@ export function Timeline({ timeline }) {
           <Step key={step.status} {...step} isFirst={index === 0} next={steps[index + 1]} />
         ))}
       </Row>
+      {zoneLabel && (
+        <Text variant="tiny" weight="medium" tone="muted" align="center">
+          Times are {zoneLabel}, where the truck is
+        </Text>
+      )}
     </Panel>
   );
 }
 
-function Step({ status, at, state, isFirst, next }) {
-  const time = at && formatClock(at);
+function Step({ status, at, time, state, isFirst, next }) {
   const isLatest = at && !next?.at;
   const isNarrow = useIsNarrow();
   return (

@@ -1,4 +1,7 @@
+import { formatJobTime } from "@fourways/domain/job-time";
 import { DAY, HOUR, MINUTE } from "@fourways/domain/time";
+
+import { currentTimeZone } from "./time-zone.js";
 
 const createFormatter = (options) => (time) => {
   // Not cached: a DateTimeFormat keeps the time zone it was created in, and trucks cross zones.
@@ -22,6 +25,10 @@ export function formatMoment(time, now = Date.now()) {
   if (new Date(time) > now) return `${formatWeekday(time)} ${formatClock(time)}`;
   return `${formatDay(time)}, ${formatClock(time)}`;
 }
+
+/** As `formatMoment`, in the zone of `request`, which is named if the phone's clock differs. */
+export const formatJobMoment = (time, request, now = Date.now()) =>
+  formatJobTime(time, request.time_zone, { now, viewerZone: currentTimeZone() });
 
 /** "just now", "4 min ago", "2 h ago", then the day. */
 export function formatAge(time, now) {

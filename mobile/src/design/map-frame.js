@@ -21,10 +21,10 @@ function extent(values) {
   return { middle: (low + high) / 2, span: high - low };
 }
 
-function fit(size, points, milesAcross, { top = 0, right = 0 }) {
+function fit(size, points, { milesAcross, margin }, { top = 0, right = 0 }) {
   const lat = extent(points.map((point) => point.lat));
   const lng = extent(points.map((point) => point.lng));
-  const room = (length) => Math.max(length - 2 * MARKER_MARGIN, 1);
+  const room = (length) => Math.max(length - 2 * margin, 1);
   const scale = Math.min(
     (size.width * MILES_IN_A_DEGREE) / milesAcross,
     room(size.height - top) / lat.span,
@@ -35,15 +35,27 @@ function fit(size, points, milesAcross, { top = 0, right = 0 }) {
   return { ...centered, ...fromScreen(centered, center) };
 }
 
-/** The closest frame, at least `milesAcross`, that keeps `points` out of the top right `corner`. */
-export function frameOfPoints(size, points, { milesAcross, corner }) {
-  const whole = fit(size, points, milesAcross, {});
-  const isCovered = ({ x, y }) =>
-    x > size.width - corner.width - MARKER_MARGIN / 2 && y < corner.height + MARKER_MARGIN / 2;
-  if (!corner || !points.some((point) => isCovered(toScreen(whole, point)))) return whole;
+function isUnderCorner(frame, point, { corner, margin }) {
+  if (!corner) return false;
+  const { x, y } = toScreen(frame, point);
+  return x > frame.width - corner.width - margin / 2 && y < corner.height + margin / 2;
+}
 
-  const below = fit(size, points, milesAcross, { top: corner.height - CIRCLE_MARGIN });
-  const beside = fit(size, points, milesAcross, { right: corner.width - CIRCLE_MARGIN });
+/** Whether `point` is `margin` inside the frame's edges, and clear of its top right `corner`. */
+export function isInView(frame, point, { corner, margin }) {
+  const { x, y } = toScreen(frame, point);
+  const edgeDistance = Math.min(x, y, frame.width - x, frame.height - y);
+  return edgeDistance >= margin && !isUnderCorner(frame, point, { corner, margin });
+}
+
+/** The closest frame, at least `milesAcross`, that keeps `points` out of the top right `corner`. */
+export function frameOfPoints(size, points, { milesAcross, corner, margin = MARKER_MARGIN }) {
+  const limits = { milesAcross, margin };
+  const whole = fit(size, points, limits, {});
+  if (!points.some((point) => isUnderCorner(whole, point, { corner, margin }))) return whole;
+
+  const below = fit(size, points, limits, { top: corner.height - CIRCLE_MARGIN });
+  const beside = fit(size, points, limits, { right: corner.width - CIRCLE_MARGIN });
   return below.scale >= beside.scale ? below : beside;
 }
 

@@ -17,3 +17,4 @@ const ROUGH_AREA_STYLE = { stroke: colors.amber, fill: tint("amber", 0.14), dash
 export const getCircleStyle = ({ isRough }) => (isRough ? ROUGH_AREA_STYLE : SERVICE_AREA_STYLE);
 
 export const MARKER_SIZE = 52;
+export const MARKER_CAPTION_SIZE = { width: 180, height: 26 };

@@ -1,13 +1,13 @@
 import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import Constants from "expo-constants";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import NativeMap, { Circle, Marker, PROVIDER_GOOGLE } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { MapMarker } from "#src/components/map-marker";
 import { PlainMap } from "#src/components/plain-map";
-import { getCircleStyle, mapColors } from "#src/design/map";
+import { getCircleStyle, mapColors, MARKER_CAPTION_SIZE, MARKER_SIZE } from "#src/design/map";
 import { fromScreen } from "#src/design/map-frame";
 
 const ANIMATION_MS = 250;
@@ -45,7 +45,7 @@ function regionOf(frame) {
   };
 }
 
-function StreetMap({ frame, markers, circle, onPlace }) {
+function StreetMap({ frame, markers, circle, onPlace, onMove }) {
   const mapRef = useRef(null);
   const [isReady, setReady] = useState(false);
   const isMotionReduced = useReducedMotion();
@@ -61,7 +61,7 @@ function StreetMap({ frame, markers, circle, onPlace }) {
     if (action !== "marker-press")
       onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude });
   };
-  const isMovable = Boolean(onPlace);
+  const isMovable = Boolean(onPlace || onMove);
   const circleStyle = circle && getCircleStyle(circle);
 
   return (
@@ -74,6 +74,7 @@ function StreetMap({ frame, markers, circle, onPlace }) {
       onMapReady={() => setReady(true)}
       onPress={placePin}
       onPoiClick={placePin}
+      onTouchMove={onMove}
       scrollEnabled={isMovable}
       zoomEnabled={isMovable}
       rotateEnabled={false}
@@ -97,11 +98,13 @@ function StreetMap({ frame, markers, circle, onPlace }) {
           accessibilityLabel={marker.label}
           coordinate={coordinateOf(marker)}
           anchor={CENTER}
-          draggable={isMovable}
+          draggable={Boolean(onPlace)}
           onDragEnd={placePin}
           onPress={() => marker.onPress?.()}
         >
-          <MapMarker icon={marker.icon} tone={marker.tone} />
+          <View collapsable={false} style={marker.caption && styles.captionRoom}>
+            <MapMarker {...marker} />
+          </View>
         </Marker>
       ))}
     </NativeMap>
@@ -112,10 +115,19 @@ function StreetMap({ frame, markers, circle, onPlace }) {
  * The map port, a component that fills its parent:
  *
  *   frame     what to show (see design/map-frame); it moves only when that, or its `key`, changes
- *   markers   `[{ id, lat, lng, icon, tone, label, onPress? }]`
+ *   markers   `[{ id, lat, lng, icon, tone, label, isStale?, caption?, onPress? }]`
  *   circle    `{ lat, lng, miles, isRough? }`: a service area, or where a truck roughly is
  *   onPlace({ lat, lng })   makes it pan and zoom, and is told of a tap or of a dragged marker
+ *   onMove()   makes it pan and zoom, and is told when a finger does so
  *
  * Without a key, iOS shows the system's own map. Android has none, and Google's would crash.
  */
 export const MapView = hasGoogleKey || Platform.OS === "ios" ? StreetMap : PlainMap;
+
+const styles = StyleSheet.create({
+  // A native marker is clipped to its view. Equal room on each side keeps the disc on the spot.
+  captionRoom: {
+    paddingHorizontal: (MARKER_CAPTION_SIZE.width - MARKER_SIZE) / 2,
+    paddingVertical: MARKER_CAPTION_SIZE.height,
+  },
+});

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useCallback } from "react";
 
 import { queryKeys } from "#src/services/query-keys";
-import { currentTimeZone } from "#src/services/time-zone";
+import { currentTimeZone } from "#src/design/time-zone";
 
 import { usePagedQuery } from "./use-paged-query.js";
 import { usePorts } from "./use-ports.js";

@@ -1,7 +1,7 @@
+import { ENDINGS } from "@fourways/domain/endings";
+
 import { usePorts } from "./use-ports.js";
 import { useRequestMutation } from "./use-requests.js";
-
-const REASONS = { no_show: "no_show", back_out: "backed_out" };
 
 /** Ends a request for the fee that was shown. The server refuses if it would now cost more. */
 export function useEndJob({ id, status }) {
@@ -10,7 +10,7 @@ export function useEndJob({ id, status }) {
     action === "cancel" && status === "assigned"
       ? paymentGateway.void(id)
       : api.post(`/requests/${id}/cancel`, {
-          reason: REASONS[action],
+          reason: ENDINGS[action].reason,
           note,
           expected_fee_cents: feeCents,
         }),

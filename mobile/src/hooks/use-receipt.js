@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "#src/services/query-keys";
-import { currentTimeZone } from "#src/services/time-zone";
 
 import { usePorts } from "./use-ports.js";
 
@@ -11,6 +10,6 @@ export function useReceipt(requestId) {
   const { api } = usePorts();
   return useQuery({
     queryKey: queryKeys.receipt(requestId),
-    queryFn: () => api.get(`${receiptPath(requestId)}.json`, { tz: currentTimeZone() }),
+    queryFn: () => api.get(`${receiptPath(requestId)}.json`),
   });
 }

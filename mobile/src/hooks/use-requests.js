@@ -1,18 +1,23 @@
+import { isEnded } from "@fourways/domain/lifecycle";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { queryKeys } from "#src/services/query-keys";
 import { fetchRequest, refetchRequest, storeRequest } from "#src/services/request-cache";
 
+import { useOfflineExpiry } from "./use-offline-expiry.js";
 import { usePagedQuery } from "./use-paged-query.js";
 import { usePorts } from "./use-ports.js";
 
 export function useRequest(id, queryOptions) {
   const { api } = usePorts();
-  return useQuery({
+  const applyExpiry = useOfflineExpiry();
+  const query = useQuery({
     queryKey: queryKeys.request(id),
     queryFn: ({ client }) => fetchRequest({ api, queryClient: client }, id),
     ...queryOptions,
   });
+  const request = applyExpiry(query.data);
+  return request === query.data ? query : { ...query, data: request };
 }
 
 const useGroup = (group) =>
@@ -31,9 +36,17 @@ export function useOwnRequests() {
   const active = useGroup("active");
   const past = useGroup("past");
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = active.hasNextPage ? active : past;
+  const applyExpiry = useOfflineExpiry();
+  const activeRequests = active.data?.items.map(applyExpiry);
   return {
-    data: active.data &&
-      past.data && { active: active.data.items, past: active.hasNextPage ? [] : past.data.items },
+    data: activeRequests &&
+      past.data && {
+        active: activeRequests.filter(({ status }) => !isEnded(status)),
+        past: [
+          ...activeRequests.filter(({ status }) => isEnded(status)),
+          ...(active.hasNextPage ? [] : past.data.items),
+        ],
+      },
     dataUpdatedAt: Math.min(active.dataUpdatedAt, past.dataUpdatedAt),
     isError: active.isError || past.isError,
     error: active.error ?? past.error,
@@ -48,7 +61,15 @@ export function useOwnRequests() {
   };
 }
 
-export const useLeads = () => usePagedQuery({ queryKey: queryKeys.leads, path: "/leads" });
+export function useLeads() {
+  const query = usePagedQuery({ queryKey: queryKeys.leads, path: "/leads" });
+  const applyExpiry = useOfflineExpiry();
+  if (!query.data) return query;
+
+  const items = query.data.items.filter((lead) => applyExpiry(lead).status === "open");
+  const total = query.data.total - (query.data.items.length - items.length);
+  return { ...query, data: { ...query.data, items, total } };
+}
 
 /**
  * A write that changes request `id`, pending until the screen shows the change. A failure refreshes

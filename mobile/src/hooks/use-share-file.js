@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { currentTimeZone } from "#src/services/time-zone";
+import { currentTimeZone } from "#src/design/time-zone";
 import { useSession } from "#src/state/session";
 
 import { usePorts } from "./use-ports.js";

@@ -3,6 +3,7 @@ import { useSession } from "#src/state/session";
 import { createApiClient } from "./api-client.js";
 import { createAuth } from "./auth.js";
 import { createPaymentGateway } from "./payment-gateway.js";
+import { createPositionSharing } from "./position-sharing.js";
 import { createPushService } from "./push-service.js";
 import { createRealtime } from "./realtime.js";
 import { createSession } from "./session.js";
@@ -27,6 +28,7 @@ export function createPorts(apiUrl, device) {
     realtime,
     auth: createAuth(api),
     paymentGateway: createPaymentGateway(api),
+    positionSharing: createPositionSharing({ ...device, api, realtime }),
     push: createPushService({ ...device, api, realtime }),
   };
 }

@@ -13,6 +13,7 @@ export const queryKeys = {
 
   coverage: (point) => ["coverage", point],
   geocode: (query) => ["geocode", query],
+  timeZone: (lat, lng) => ["time-zone", lat, lng],
   reverse: (lat, lng) => ["reverse", lat, lng],
 
   leads: ["leads"],

@@ -1,4 +1,4 @@
-import { tapControls, waitForText } from "../support/actions.js";
+import { fillField, tapControls, waitForText } from "../support/actions.js";
 import {
   addApprovedExtra,
   addPartialRefund,
@@ -8,9 +8,12 @@ import {
   createPastJobs,
   createQuotedRequest,
   createRepairRequest,
+  createScheduledJob,
   createTireRequest,
   createTowRequest,
   rateJob,
+  reportAbsence,
+  runLate,
   saveCards,
   sendMessages,
   setUnavailable,
@@ -71,12 +74,31 @@ export const PROVIDER_CASES = [
     substates: { "back-out": [tapControls("Back out")] },
   },
   {
+    name: "job-late",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("en_route"), runLate],
+    substates: { "update-arrival": [tapControls("Update arrival", "20 minutes")] },
+  },
+  {
+    name: "job-scheduled",
+    path: DETAIL_PATH,
+    setup: [saveCards, createScheduledJob],
+    substates: { "leave-early": [tapControls("En route")] },
+  },
+  {
+    name: "job-nobody-here",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("on_site"), reportAbsence],
+    substates: { "truck-gone": [tapControls("Truck is gone")] },
+  },
+  {
     name: "job-on-site",
     path: DETAIL_PATH,
     setup: [saveCards, createJob("on_site"), addApprovedExtra, addPendingExtra],
     substates: {
       "add-extra": [tapControls("Add extra work")],
-      complete: [tapControls("Close", "Complete")],
+      complete: [tapControls("Close", "Complete"), fillField("Final amount", "640")],
+      "cannot-repair": [tapControls("Close", "Can't repair it")],
     },
   },
   {

@@ -26,6 +26,7 @@ import {
   createTireRequest,
   expireRequest,
   passArrivalDeadline,
+  runLate,
   saveCards,
   saveUncapturableCard,
   setUnavailable,
@@ -132,10 +133,24 @@ export const TRUCKER_CASES = [
     },
   },
   {
+    name: "request-late",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("en_route"), runLate],
+  },
+  {
     name: "request-overdue",
     path: DETAIL_PATH,
-    setup: [saveCards, createJob("en_route"), passArrivalDeadline],
+    setup: [saveCards, createJob("en_route"), runLate, passArrivalDeadline],
     substates: { "no-show": [tapControls("Report no-show")] },
+  },
+  {
+    name: "request-arrived",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("on_site")],
+    substates: {
+      "nobody-here": [tapControls("Nobody's here"), waitForText("You said nobody's here")],
+      authorized: [tapControls("They're here, start work"), waitForText("Work authorized")],
+    },
   },
   {
     name: "request-on-site",

@@ -5,10 +5,19 @@ import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { drawBlowout } from "@fourways/dev/seed/blowout-picture";
 import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { NO_SHOW_GRACE, QUOTING_WINDOW } from "@fourways/domain/limits";
-import { DAY, MINUTE } from "@fourways/domain/time";
+import { DAY, MINUTE, SECOND } from "@fourways/domain/time";
 
 import { createPayableJob, giveRefund, setUpPayouts } from "#test/support/earnings";
-import { accept, addCard, addExtra, advanceTo, cancel, proposeExtra } from "#test/support/jobs";
+import {
+  accept,
+  addCard,
+  addExtra,
+  advanceTo,
+  answerArrival,
+  cancel,
+  proposeExtra,
+  sendPosition,
+} from "#test/support/jobs";
 import { addPhoto } from "#test/support/photos";
 import { postRequest, sendQuote } from "#test/support/requests";
 import { openSocket } from "#test/support/socket";
@@ -122,6 +131,23 @@ export const expireRequest = ({ world }) => world.clock.advance(QUOTING_WINDOW.e
 
 export const passArrivalDeadline = ({ world, request }) =>
   world.clock.set(Date.parse(request.promised_at) + NO_SHOW_GRACE + MINUTE);
+
+export async function createScheduledJob(fixture) {
+  await createTowRequest(fixture);
+  fixture.quote = await sendQuote(fixture.provider, fixture.request, fixture.data.quote);
+  fixture.request = await accept(fixture);
+}
+
+/** Moves to 12 minutes past the promise, with a new expected arrival and a position. */
+export async function runLate(fixture) {
+  const { world, provider, request } = fixture;
+  world.clock.set(Date.parse(request.promised_at) + 12 * MINUTE);
+  await provider.post(`/requests/${request.id}/eta`, { eta_minutes: 7 });
+  await sendPosition(fixture, { lat: 41.597, lng: -90.686, recorded_at: world.clock.now() });
+  world.clock.advance(20 * SECOND);
+}
+
+export const reportAbsence = (fixture) => answerArrival(fixture, false);
 
 export const setUnavailable = ({ provider }) =>
   provider.put("/me/availability", { available: false });

@@ -1,5 +1,5 @@
 import { sumOf } from "@fourways/domain/earnings";
-import { allocateFinalAmount } from "@fourways/domain/endings";
+import { allocateFinalAmount, describeFinalAmountLimit } from "@fourways/domain/final-amount";
 import { formatMoney } from "@fourways/domain/money";
 
 import { openNobodyCameDispute } from "#src/features/disputes/report-problem";
@@ -27,9 +27,7 @@ export async function completeJob(tx, actor, request, action, { finalAmountCents
   const final_amount_cents = totalCents < approvedCents ? totalCents : null;
   await transitionRequest(tx, actor, request, action, { position, final_amount_cents });
   if (totalCents > approvedCents) {
-    throw invalid({
-      final_amount_cents: `You can go lower, but not over ${formatMoney(approvedCents)}.`,
-    });
+    throw invalid({ final_amount_cents: describeFinalAmountLimit(approvedCents) });
   }
 
   const voiding = await lowerHolds(tx, holds, totalCents);

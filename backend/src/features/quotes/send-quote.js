@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 
+import { describeArrival } from "@fourways/domain/arrival-text";
+import { formatJobTime } from "@fourways/domain/job-time";
 import { MAX_QUOTES_EACH } from "@fourways/domain/limits";
 import { calloutWithin, formatMoney, lineAmount } from "@fourways/domain/money";
 import { getPermissions } from "@fourways/domain/permissions";
-import { formatMinutes } from "@fourways/domain/time";
 
 import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
@@ -50,11 +51,13 @@ async function createQuote(tx, actor, request, offer) {
   const { id: quote_id, price_cents, eta_minutes } = quote;
   await recordEvent(tx, actor, request, "send_quote", { quote_id, price_cents, eta_minutes });
   publishQuote(tx, request, quote);
+  const formatTime = (time) => formatJobTime(time, request.time_zone);
+  const arrival = describeArrival(request, quote, tx.clock.now(), formatTime);
   await notifyUsers(tx, request, [request.trucker_id], {
     type: "quote_received",
     quoteId: quote.id,
     title: `${quote.provider.business_name} sent a quote`,
-    body: `${formatMoney(price_cents)}, arrives in ${formatMinutes(eta_minutes)}`,
+    body: `${formatMoney(price_cents)}, arrives ${arrival}`,
     alert: alertText`You have a quote: ${{ cents: price_cents }}.`,
     alertStatuses: ["open"],
     alertKey: "quote",

@@ -5,7 +5,7 @@ import { Summary } from "#src/components/list-row";
 import { Footnote } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
-import { formatMoment } from "#src/design/format";
+import { formatJobMoment } from "#src/design/format";
 import { useUser } from "#src/hooks/use-account";
 
 const HEADLINES = {
@@ -14,6 +14,8 @@ const HEADLINES = {
     cancel: "You cancelled this request",
     call_off: "You called off this job",
     no_show: "You reported a no-show",
+    truck_gone: "The provider couldn't find your truck",
+    cannot_repair: "The provider couldn't do the repair",
     back_out: "The provider backed out",
     operator_cancel: "Fourways support cancelled this job",
   },
@@ -21,13 +23,15 @@ const HEADLINES = {
     cancel: "The driver cancelled before you left",
     call_off: "The driver called off this job",
     no_show: "The driver reported a no-show",
+    truck_gone: "You reported the truck gone",
+    cannot_repair: "You couldn't do the repair",
     back_out: "You backed out",
     operator_cancel: "Fourways support cancelled this job",
   },
 };
 
-function costOf({ ending, total_cents, accepted_quote_id }, role) {
-  const fee = ending === "call_off" && total_cents > 0 && formatMoney(total_cents);
+function costOf({ total_cents, accepted_quote_id }, role) {
+  const fee = total_cents > 0 && formatMoney(total_cents);
   if (role === "provider") {
     return fee ? `Your ${fee} callout fee applies.` : "The driver was not charged.";
   }
@@ -49,7 +53,7 @@ export function EndedCard({ request }) {
         icon={request.ending === "expire" ? "hourglass" : "circle-x"}
         iconTone="muted"
         title={headline}
-        caption={formatMoment(request.ended_at)}
+        caption={formatJobMoment(request.ended_at, request)}
       />
       {request.ending_note && <Text tone="soft">“{request.ending_note}”</Text>}
       <Divider />

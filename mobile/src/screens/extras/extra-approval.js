@@ -46,6 +46,11 @@ export function ExtraApproval({ request, extra, index }) {
         </Text>
         <Text variant="section">{formatMoney(extra.amount_cents)}</Text>
       </Row>
+      {!request.work_authorized_at && (
+        <Text variant="caption">
+          Approving also starts the work, so you can&apos;t call off the job.
+        </Text>
+      )}
       <ChargeNotice charge={approval} />
       <ErrorNotice error={decline.error} />
       {!methods && <QueryFallback query={query} rows={1} />}

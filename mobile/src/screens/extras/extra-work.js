@@ -6,7 +6,7 @@ import { Column, Row } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
 import { Pill } from "#src/components/pill";
 import { Text } from "#src/components/text";
-import { formatMoment } from "#src/design/format";
+import { formatJobMoment } from "#src/design/format";
 import { useUser } from "#src/hooks/use-account";
 
 import { ExtraApproval } from "./extra-approval.js";
@@ -20,11 +20,13 @@ const STATUS_PILLS = {
   voided: { label: "Not charged", tone: "muted" },
 };
 
-const ExtraRow = ({ extra }) => (
+const ExtraRow = ({ request, extra }) => (
   <Row align="flex-start" gap="md">
     <Column gap="xxs" grow>
       <Text tone="soft">{extra.description}</Text>
-      <Text variant="caption">{formatMoment(extra.answered_at ?? extra.created_at)}</Text>
+      <Text variant="caption">
+        {formatJobMoment(extra.answered_at ?? extra.created_at, request)}
+      </Text>
     </Column>
     <Column gap="xxs" align="flex-end">
       <Text weight="semibold" figures>
@@ -67,7 +69,7 @@ export function ExtraWork({ request }) {
             Extra work
           </Text>
           {listed.map((extra) => (
-            <ExtraRow key={extra.id} extra={extra} />
+            <ExtraRow key={extra.id} request={request} extra={extra} />
           ))}
         </Panel>
       )}

@@ -1,12 +1,16 @@
-import { stepFrom, TRANSITIONS } from "@fourways/domain/lifecycle";
+import { getFreeCallOffEnd } from "@fourways/domain/endings";
+import { getAcceptedQuote, stepFrom, TRANSITIONS } from "@fourways/domain/lifecycle";
 import { useState } from "react";
 
 import { Button } from "#src/components/button";
 import { ErrorNotice } from "#src/components/notice";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useJobStep } from "#src/hooks/use-job-step";
+import { useNow } from "#src/hooks/use-now";
+import { usePorts } from "#src/hooks/use-ports";
 
 import { CompleteSheet } from "./complete-sheet.js";
+import { EarlyDepartureSheet } from "./early-departure-sheet.js";
 
 const BUTTONS = {
   depart: { label: "En route", icon: "navigation" },
@@ -15,32 +19,45 @@ const BUTTONS = {
 };
 
 export function NextStepButton({ request }) {
+  const { positionSharing } = usePorts();
   const step = useJobStep(request.id);
+  const isOffline = useIsOffline();
+  const now = useNow();
   const [isConfirming, setConfirming] = useState(false);
-  const action = stepFrom(request.status);
-  const take = {
-    busy: step.isPending,
-    offline: useIsOffline(),
-    onPress: () => step.mutate(TRANSITIONS[action].to),
-  };
+  // Held here, so that closing the sheet does not lose it.
+  const [typedAmount, setTypedAmount] = useState(null);
 
-  if (action !== "complete") {
+  const action = stepFrom(request.status);
+  const freeUntil =
+    action === "depart" && getFreeCallOffEnd(request, getAcceptedQuote(request), now);
+  const takeStep = (fields) => step.mutate({ status: TRANSITIONS[action].to, ...fields });
+  const confirm = { busy: step.isPending, offline: isOffline, onPress: () => takeStep() };
+
+  if (action !== "complete" && !freeUntil) {
     return (
       <>
         <ErrorNotice error={step.error} />
-        <Button {...BUTTONS[action]} {...take} />
+        <Button {...BUTTONS[action]} {...confirm} />
       </>
     );
   }
+
+  function openSheet() {
+    positionSharing.prepareStepPosition();
+    setConfirming(true);
+  }
+
+  const sheet = { request, confirm, error: step.error, onClose: () => setConfirming(false) };
   return (
     <>
-      <Button {...BUTTONS[action]} offline={take.offline} onPress={() => setConfirming(true)} />
-      {isConfirming && (
+      <Button {...BUTTONS[action]} offline={isOffline} onPress={openSheet} />
+      {isConfirming && freeUntil && <EarlyDepartureSheet {...sheet} freeUntil={freeUntil} />}
+      {isConfirming && !freeUntil && (
         <CompleteSheet
-          request={request}
-          confirm={take}
-          error={step.error}
-          onClose={() => setConfirming(false)}
+          {...sheet}
+          typedAmount={typedAmount}
+          onTypeAmount={setTypedAmount}
+          onComplete={takeStep}
         />
       )}
     </>

@@ -11,11 +11,13 @@ import { Panel } from "#src/components/panel";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Text } from "#src/components/text";
 import { useServiceType } from "#src/hooks/use-service-types";
+import { useDraftTimeZone } from "#src/hooks/use-time-zone";
 import { STEP } from "#src/state/request-draft";
 
 /** The draft as providers will read it. With `onEdit(step)` each part has an Edit button. */
 export function DraftSummary({ draft, onEdit }) {
   const type = useServiceType(draft.service_type);
+  const time_zone = useDraftTimeZone(draft);
   const { answers } = readAnswers(type, draft.answers, draft.place);
   const { headline, detail } = describePlace({ ...draft.place, answers });
   // The place's own lines already say where on the road the truck is.
@@ -39,7 +41,7 @@ export function DraftSummary({ draft, onEdit }) {
       </Summary>
       <Divider />
       <Row justify="space-between">
-        <UrgencyPill request={draft} />
+        <UrgencyPill request={{ ...draft, time_zone }} />
         {edit(STEP.details, "details")}
       </Row>
       {facts.map(({ key, label, value }) => (

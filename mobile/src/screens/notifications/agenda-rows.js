@@ -9,7 +9,7 @@ import { ListRow } from "#src/components/list-row";
 import { Pill } from "#src/components/pill";
 import { StatusPill } from "#src/components/status-pill";
 import { Text } from "#src/components/text";
-import { countOf, dotted, formatAge, formatMiles, formatMoment } from "#src/design/format";
+import { countOf, dotted, formatAge, formatMiles, formatJobMoment } from "#src/design/format";
 
 const PENDING = {
   quotes: ({ count, service_label, service_icon }) => ({
@@ -77,7 +77,10 @@ export const PendingRow = memo(function PendingRow({ item, role, now }) {
 
 export const ActiveJobRow = memo(function ActiveJobRow({ item: job, now }) {
   const isComing = isAwaitingArrival(job.status);
-  const caption = dotted(isComing && `Due ${formatMoment(job.promised_at, now)}`, job.other_party);
+  const caption = dotted(
+    isComing && `Due ${formatJobMoment(job.promised_at, job, now)}`,
+    job.other_party,
+  );
   const unread = job.unread_messages > 0 && `${job.unread_messages} new`;
 
   return (

@@ -8,8 +8,8 @@ const quoteLine = (item) => line(item.label, item.amount_cents, describeRate(ite
 
 const cancellationTerms = ({ callout_fee_cents }) =>
   callout_fee_cents > 0
-    ? `Cancelling is free until the provider leaves; after that the callout fee is ${formatMoney(callout_fee_cents)}.`
-    : "Cancelling is free: this provider has no callout fee.";
+    ? `Cancelling is free until the provider leaves; then it costs the ${formatMoney(callout_fee_cents)} callout fee, and once work starts you can't cancel.`
+    : "Cancelling is free until work starts; after that you can't cancel.";
 
 /** What booking `quote` costs. */
 export const quoteBill = (request, quote) => ({

@@ -7,6 +7,8 @@ import { frameOfCircle, frameOfCountry, frameOfPoints } from "#src/design/map-fr
 import { colors, radius, space, tint } from "#src/design/tokens";
 import { usePorts } from "#src/hooks/use-ports";
 
+import { SteadyMap } from "./steady-map.js";
+
 const NEIGHBORHOOD_MILES = 21;
 
 /** A view's size. A screen behind another can measure zero, and then keeps the size that it had. */
@@ -27,6 +29,7 @@ function frameFor(size, { points, circle, milesAcross, corner }) {
 /**
  * A map with one fact in its corner. It fits its markers, or the circle around a lone one, or else
  * the country. With `onPlace` a person moves it, and it goes to `focus.point` when `focus` changes.
+ * One that `isLive` has markers that move.
  */
 export function MapCard({
   markers = [],
@@ -35,6 +38,7 @@ export function MapCard({
   height = 190,
   milesAcross,
   focus,
+  isLive,
   onPlace,
   style,
   children,
@@ -49,7 +53,10 @@ export function MapCard({
 
   return (
     <View role="group" aria-label="Map" onLayout={measure} style={[styles.card, { height }, style]}>
-      {frame && <MapView frame={{ ...frame, key: focus?.key }} {...{ markers, circle, onPlace }} />}
+      {size && isLive && <SteadyMap size={size} corner={badge && corner} markers={markers} />}
+      {frame && !isLive && (
+        <MapView frame={{ ...frame, key: focus?.key }} {...{ markers, circle, onPlace }} />
+      )}
       {badge && (
         <View onLayout={measureCorner} style={styles.corner}>
           <View style={styles.badge}>

@@ -1,37 +1,30 @@
-import { MAX_SCHEDULE_AHEAD } from "@fourways/domain/limits";
-import { MINUTE } from "@fourways/domain/time";
-import { useState } from "react";
+import {
+  formatInZone,
+  formatJobClock,
+  getZoneLabel,
+  isSameDayInZone,
+} from "@fourways/domain/job-time";
+import { listScheduleSlots } from "@fourways/domain/schedule-slots";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "#src/components/button";
 import { Chip, ChipGroup } from "#src/components/chip";
+import { Footnote } from "#src/components/notice";
 import { Segmented } from "#src/components/segmented";
 import { Sheet } from "#src/components/sheet";
 import { EmptyState } from "#src/components/states";
-import { formatClock, formatDay, formatWeekday, isSameDay } from "#src/design/format";
+import { currentTimeZone } from "#src/design/time-zone";
 import { space, touch } from "#src/design/tokens";
 import { useNow } from "#src/hooks/use-now";
 
-const SLOT_MINUTES = 30;
 const SLOTS_IN_HALF_A_DAY = 24;
 const TIME_COLUMNS = 4;
-// Time to finish the form, so that the slot is still ahead when it is sent.
-const SOONEST = 15 * MINUTE;
 
 const HALVES = [
-  { value: 0, label: "AM", tone: "violet" },
-  { value: 12, label: "PM", tone: "violet" },
+  { value: "AM", label: "AM", tone: "violet" },
+  { value: "PM", label: "PM", tone: "violet" },
 ];
-
-// By the wall clock, so a day on which the clocks change still has its usual slots.
-const onDay = (day, days, hours = 0, minutes = 0) =>
-  new Date(day.getFullYear(), day.getMonth(), day.getDate() + days, hours, minutes);
-
-function daysBetween(first, last) {
-  const days = [];
-  while (onDay(first, days.length) <= last) days.push(onDay(first, days.length));
-  return days;
-}
 
 const Grid = ({ label, columns, chips }) => (
   <ChipGroup label={label} gap="none" style={styles.grid}>
@@ -43,31 +36,37 @@ const Grid = ({ label, columns, chips }) => (
   </ChipGroup>
 );
 
-/** Offers only what the server takes. `onPick` gets an ISO time, or null for no set time. */
-export function ScheduleSheet({ value, onPick, onClose }) {
+/**
+ * Offers the times that the server takes, as a clock in `timeZone` reads them. `onPick` gets an ISO
+ * time, or null for no set time.
+ */
+export function ScheduleSheet({ value, timeZone, onPick, onClose }) {
   const now = useNow();
-  const first = new Date(now + SOONEST);
-  const last = new Date(now + MAX_SCHEDULE_AHEAD - SOONEST);
+  const slots = useMemo(() => listScheduleSlots(now, timeZone), [now, timeZone]);
+  const initialSlot = slots.find(({ time }) => time === value) ?? slots[0];
+  const [date, setDate] = useState(initialSlot.date);
+  const [half, setHalf] = useState(initialSlot.meridiem);
+  const viewerZone = currentTimeZone();
 
-  const opensAt = new Date(Math.max(new Date(value ?? 0), +first + SLOT_MINUTES * MINUTE));
-  const [day, setDay] = useState(opensAt);
-  const [half, setHalf] = useState(opensAt.getHours() < 12 ? 0 : 12);
-
-  const days = daysBetween(first, last).map((each) => ({
-    label: isSameDay(each, now) ? "Today" : `${formatWeekday(each)}, ${formatDay(each)}`,
-    selected: isSameDay(each, day),
-    onPress: () => setDay(each),
-  }));
-  const times = Array.from({ length: SLOTS_IN_HALF_A_DAY }, (_, index) =>
-    onDay(day, 0, half, index * SLOT_MINUTES),
-  )
-    .filter((time) => time >= first && time <= last)
-    .map((time) => ({
-      label: formatClock(time).split(" ")[0],
-      spokenLabel: formatClock(time),
-      selected: time.toISOString() === value,
-      onPress: () => onPick(time.toISOString()),
+  const days = slots
+    .filter((slot, index) => slot.date !== slots[index - 1]?.date)
+    .map((slot) => ({
+      label: isSameDayInZone(slot.time, now, timeZone)
+        ? "Today"
+        : formatInZone(slot.time, timeZone, "weekdayAndDay"),
+      selected: slot.date === date,
+      onPress: () => setDate(slot.date),
     }));
+  const daySlots = slots.filter((slot) => slot.date === date);
+  const times = daySlots
+    .filter(({ meridiem }) => meridiem === half)
+    .map(({ time, clock, isAmbiguous }) => ({
+      label: isAmbiguous ? `${clock} ${getZoneLabel(time, timeZone)}` : clock,
+      spokenLabel: formatJobClock(time, timeZone, isAmbiguous ? {} : { viewerZone }),
+      selected: time === value,
+      onPress: () => onPick(time),
+    }));
+  const zoneLabel = getZoneLabel(daySlots.at(-1)?.time ?? now, timeZone, viewerZone);
 
   return (
     <Sheet
@@ -75,6 +74,11 @@ export function ScheduleSheet({ value, onPick, onClose }) {
       onClose={onClose}
       footer={<Button label="No set time" variant="link" onPress={() => onPick(null)} />}
     >
+      {zoneLabel && (
+        <Footnote icon="clock" tone="violet">
+          Times are {zoneLabel}, where the truck is.
+        </Footnote>
+      )}
       <Grid label="Day" columns={3} chips={days} />
       <Segmented label="Half of the day" options={HALVES} value={half} onChange={setHalf} />
       <View style={styles.times}>

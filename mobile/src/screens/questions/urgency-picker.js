@@ -1,9 +1,11 @@
+import { formatInZone, formatJobClock } from "@fourways/domain/job-time";
 import { useState } from "react";
 
 import { ListRow } from "#src/components/list-row";
 import { Segmented } from "#src/components/segmented";
 import { Field } from "#src/components/text-field";
-import { formatClock, formatDay, formatWeekday } from "#src/design/format";
+import { currentTimeZone } from "#src/design/time-zone";
+import { useDraftTimeZone } from "#src/hooks/use-time-zone";
 
 import { ScheduleSheet } from "./schedule-sheet.js";
 
@@ -12,9 +14,14 @@ const URGENCIES = [
   { value: "scheduled", label: "Scheduled", icon: "calendar", tone: "violet" },
 ];
 
-const spell = (time) => `${formatWeekday(time)}, ${formatDay(time)} at ${formatClock(time)}`;
+function formatSchedule(time, timeZone) {
+  const clock = formatJobClock(time, timeZone, { viewerZone: currentTimeZone() });
+  return `${formatInZone(time, timeZone, "weekdayAndDay")} at ${clock}`;
+}
 
-export function UrgencyPicker({ draft: { urgency, scheduled_for }, update, error }) {
+export function UrgencyPicker({ draft, update, error }) {
+  const { urgency, scheduled_for } = draft;
+  const timeZone = useDraftTimeZone(draft);
   const [isPicking, setPicking] = useState(false);
 
   function pick(time) {
@@ -35,14 +42,19 @@ export function UrgencyPicker({ draft: { urgency, scheduled_for }, update, error
           <ListRow
             icon="clock"
             iconTone="violet"
-            title={scheduled_for ? spell(scheduled_for) : "Pick a day and time"}
+            title={scheduled_for ? formatSchedule(scheduled_for, timeZone) : "Pick a day and time"}
             caption={scheduled_for ? "Tap to change" : "Or leave it to the provider"}
             onPress={() => setPicking(true)}
           />
         </Field>
       )}
       {isPicking && (
-        <ScheduleSheet value={scheduled_for} onPick={pick} onClose={() => setPicking(false)} />
+        <ScheduleSheet
+          value={scheduled_for}
+          timeZone={timeZone}
+          onPick={pick}
+          onClose={() => setPicking(false)}
+        />
       )}
     </>
   );

@@ -87,7 +87,7 @@ export function QuoteBuilder({ request, control, offeredLines, isStraightLine, s
           <Text variant="caption">{calloutTerms({ callout_fee_cents })}</Text>
         )}
       </Panel>
-      <ArrivalField control={control} scheduledFor={request.scheduled_for} scrollRef={scrollRef} />
+      <ArrivalField control={control} request={request} scrollRef={scrollRef} />
       <FormField
         control={control}
         name="note"

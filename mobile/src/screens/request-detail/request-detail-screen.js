@@ -1,18 +1,21 @@
 import { describePlace } from "@fourways/domain/address";
-import { isRunning } from "@fourways/domain/lifecycle";
+import { isAwaitingArrival, isRunning } from "@fourways/domain/lifecycle";
+import { after, DAY, hasPassed } from "@fourways/domain/time";
 import { router } from "expo-router";
 
 import { Button } from "#src/components/button";
 import { SectionTitle } from "#src/components/header";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Timeline } from "#src/components/timeline";
-import { EndJobButtons } from "#src/screens/endings/end-job-buttons";
+import { dotted } from "#src/design/format";
+import { DriverEndingLink } from "#src/screens/endings/driver-ending-link";
 import { EndedCard } from "#src/screens/endings/ended-card";
 import { ExtraWork } from "#src/screens/extras/extra-work";
 import { JobRecords } from "#src/screens/jobs/job-records";
 import { PostAgainButton } from "#src/screens/new-request/post-again-button";
 import { PushPrompt } from "#src/screens/notifications/push-prompt";
 import { PaymentStanding } from "#src/screens/payment/payment-standing";
+import { FinalPhotoCard } from "#src/screens/photos/final-photo-card";
 import { MapCard } from "#src/screens/places/map-card";
 import { AcceptedQuote } from "#src/screens/quotes/accepted-quote";
 import { QuoteList } from "#src/screens/quotes/quote-list";
@@ -22,7 +25,10 @@ import { RequestPage } from "#src/screens/request/request-page";
 import { SafetyActions } from "#src/screens/request/safety-actions";
 import { SupportRow } from "#src/screens/support/support-row";
 
+import { ArrivalQuestion } from "./arrival-question.js";
+import { MissedScheduleNotice } from "./missed-schedule-notice.js";
 import { ProviderCard } from "./provider-card.js";
+import { ProviderMap } from "./provider-map.js";
 import { WaitingCard } from "./waiting-card.js";
 
 const awaitsRating = (request) =>
@@ -32,40 +38,78 @@ function offerRating(request) {
   if (awaitsRating(request)) router.push(`/request/${request.id}/rate`);
 }
 
-const isStranded = ({ status }) => status === "open" || isRunning(status);
+const isActive = ({ status }) => status === "open" || isRunning(status);
+const isUnserved = ({ status }) => ["cancelled", "expired"].includes(status);
+
+/** A request that ended without help leaves the truck where it was, for a while at least. */
+const mayBeStranded = (request) =>
+  isActive(request) ||
+  (isUnserved(request) && !hasPassed(after(request.ended_at, DAY), Date.now()));
 
 function nextStepOf(request) {
-  if (isStranded(request)) return <EndJobButtons request={request} />;
+  if (isActive(request)) return <DriverEndingLink request={request} />;
   if (awaitsRating(request))
     return <Button label="Rate provider" icon="star" onPress={() => offerRating(request)} />;
-  return ["cancelled", "expired"].includes(request.status) && <PostAgainButton request={request} />;
+  return isUnserved(request) && <PostAgainButton request={request} />;
 }
+
+/** While help is on its way, the page leads with where it is and when it is due. */
+const AwaitedJob = ({ request }) => (
+  <>
+    <PaymentStanding request={request} />
+    {request.status === "en_route" && <ProviderMap request={request} />}
+    <ProviderCard request={request} />
+    <Timeline request={request} />
+  </>
+);
+
+/** An extra comes before the question about the arrival, since approving it answers both. */
+function OnSiteQuestions({ request }) {
+  const hasPendingExtra = request.extras.some(({ status }) => status === "pending");
+  return (
+    <>
+      {!hasPendingExtra && <ArrivalQuestion request={request} isLeading />}
+      <ExtraWork request={request} />
+      {hasPendingExtra && <ArrivalQuestion request={request} />}
+    </>
+  );
+}
+
+const RequestProgress = ({ request }) => (
+  <>
+    <Timeline request={request} />
+    <EndedCard request={request} />
+    <PaymentStanding request={request} />
+    {request.status === "open" && (
+      <>
+        <WaitingCard request={request} />
+        <MissedScheduleNotice request={request} />
+        <QuoteList request={request} />
+        <PushPrompt />
+      </>
+    )}
+    {request.status === "on_site" && <OnSiteQuestions request={request} />}
+    <FinalPhotoCard request={request} />
+    {request.status !== "on_site" && <ExtraWork request={request} />}
+    {request.provider && <ProviderCard request={request} />}
+  </>
+);
 
 export function RequestDetailScreen({ query }) {
   const request = query.data;
+  const LeadingCards = isAwaitingArrival(request.status) ? AwaitedJob : RequestProgress;
 
   return (
     <RequestPage
       query={query}
       onStatusChange={offerRating}
-      subtitle={describePlace(request).headline}
+      subtitle={dotted(`Job ${request.number}`, describePlace(request).headline)}
       footer={nextStepOf(request)}
     >
-      <Timeline timeline={request.timeline} />
-      <EndedCard request={request} />
-      <PaymentStanding request={request} />
-      <ExtraWork request={request} />
-      {request.status === "open" && (
-        <>
-          <WaitingCard request={request} />
-          <QuoteList request={request} />
-          <PushPrompt />
-        </>
-      )}
-      {request.provider && <ProviderCard request={request} />}
+      <LeadingCards request={request} />
       <JobRecords request={request} />
-      <MapCard markers={[truckMarker(request)]} height={150} />
-      {isStranded(request) && <SafetyActions request={request} />}
+      {request.status !== "en_route" && <MapCard markers={[truckMarker(request)]} height={150} />}
+      {mayBeStranded(request) && <SafetyActions request={request} />}
       <SectionTitle title="Your request">
         <UrgencyPill request={request} />
       </SectionTitle>

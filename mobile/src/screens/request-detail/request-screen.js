@@ -35,7 +35,7 @@ function ForProvider({ query }) {
   const awaitsDefaults =
     request?.status === "open" && defaults.isLoading && defaults.failureCount === 0;
 
-  if (!request || isGone(query) || awaitsDefaults)
+  if (!request || isGone(query) || request.status === "expired" || awaitsDefaults)
     return <RequestFallback title="Job" query={query} />;
   if (request.status !== "open") return <JobDetailScreen query={query} />;
   return (

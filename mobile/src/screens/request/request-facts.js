@@ -11,7 +11,7 @@ import { PhotoStrip } from "#src/screens/photos/photo-strip";
 /** What the trucker said: their answers, description and photos. */
 export function RequestFacts({ request, withPlace }) {
   const { headline, detail } = describePlace(request);
-  const { photos } = request;
+  const photos = request.photos.filter(({ kind }) => kind === "request");
   const hasLeadingPhoto = withPlace && photos.length === 1;
   // `describePlace` already includes the road answers.
   const facts = request.facts.filter(({ key }) => !isRoadKey(key));

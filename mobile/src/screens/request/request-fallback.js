@@ -12,7 +12,7 @@ export const isGone = (query) => query.error?.status === 404;
 export function RequestFallback({ title, query }) {
   return (
     <Screen header={<Header title={title} />}>
-      {isGone(query) ? (
+      {isGone(query) || query.data?.status === "expired" ? (
         <EmptyState
           icon="ban"
           tone="muted"

@@ -10,7 +10,7 @@ import { Pill } from "#src/components/pill";
 import { QueryList, section } from "#src/components/query-list";
 import { StatusPill } from "#src/components/status-pill";
 import { Text } from "#src/components/text";
-import { countOf, dotted, formatAge, formatMoment } from "#src/design/format";
+import { countOf, dotted, formatAge, formatJobMoment } from "#src/design/format";
 import { useNow } from "#src/hooks/use-now";
 import { useOwnRequests } from "#src/hooks/use-requests";
 
@@ -38,7 +38,7 @@ function toneOf({ status, urgency }) {
 
 const RequestRow = memo(function RequestRow({ request, now }) {
   const time = isAwaitingArrival(request.status)
-    ? `Due ${formatMoment(request.promised_at, now)}`
+    ? `Due ${formatJobMoment(request.promised_at, request, now)}`
     : formatAge(request.created_at, now);
   const caption = dotted(time, describePlace(request).short);
   const quotes =

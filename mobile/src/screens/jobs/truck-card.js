@@ -1,0 +1,123 @@
+import { describePlace } from "@fourways/domain/address";
+import { getMinutesLate, getNoShowTime } from "@fourways/domain/endings";
+import { isAwaitingArrival, isRunning } from "@fourways/domain/lifecycle";
+import { formatMinutes, hasPassed } from "@fourways/domain/time";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "#src/components/button";
+import { Column, Divider, Row } from "#src/components/layout";
+import { Summary } from "#src/components/list-row";
+import { Panel } from "#src/components/panel";
+import { Text } from "#src/components/text";
+import { useIsNarrow } from "#src/design/breakpoints";
+import { formatJobMoment } from "#src/design/format";
+import { useNow } from "#src/hooks/use-now";
+import { ContactButtons } from "#src/screens/chat/contact-buttons";
+import { describeExpectedArrival } from "#src/screens/request/describe-expected-arrival";
+import { openDirections } from "#src/services/directions";
+
+import { UpdateArrivalSheet } from "./update-arrival-sheet.js";
+
+/** Where the provider drives next: to the truck, and from there to a tow's drop-off. */
+function getNextStop(request) {
+  const { destination } = request.answers;
+  if (request.status === "on_site" && destination?.address) {
+    return {
+      point: destination,
+      headline: destination.address,
+      detail: `Drop-off · ${destination.miles} mi in a straight line`,
+      spokenLabel: "Directions to the drop-off",
+    };
+  }
+  return { point: request, ...describePlace(request) };
+}
+
+function describeFreeExit(request, now) {
+  const freeTime = getNoShowTime(request);
+  if (request.status === "assigned" || hasPassed(freeTime, now)) {
+    return "The driver can cancel free.";
+  }
+  return `The driver can cancel free at ${formatJobMoment(freeTime, request, now)}.`;
+}
+
+function ArrivalTimes({ request }) {
+  const [isUpdating, setUpdating] = useState(false);
+  const now = useNow();
+  const { expected, promised } = describeExpectedArrival(request, now);
+  const minutesLate = getMinutesLate(request, now);
+
+  return (
+    <>
+      <Divider />
+      <Row wrap>
+        <Column gap="none" style={styles.times}>
+          <Text variant="heading">{expected}</Text>
+          <Text variant="caption">{promised}</Text>
+        </Column>
+        <Button
+          label="Update arrival"
+          variant="secondary"
+          size="compact"
+          style={styles.update}
+          onPress={() => setUpdating(true)}
+        />
+      </Row>
+      {minutesLate > 0 && (
+        <Text variant="label" weight="medium" tone="soft">
+          <Text variant="label" tone="amber">
+            {formatMinutes(minutesLate)} late.
+          </Text>{" "}
+          {describeFreeExit(request, now)}
+        </Text>
+      )}
+      {isUpdating && (
+        <UpdateArrivalSheet request={request} now={now} onClose={() => setUpdating(false)} />
+      )}
+    </>
+  );
+}
+
+/** How the provider gets to the trucker: by road while the job runs, and by phone or chat. */
+export function TruckCard({ request }) {
+  const isNarrow = useIsNarrow();
+  const { display_name, phone, truck_unit } = request.trucker;
+  const contactButtons = <ContactButtons request={request} name={display_name} phone={phone} />;
+
+  if (!isRunning(request.status)) {
+    return (
+      <Panel>
+        <Summary title={display_name} caption={truck_unit} lines={2}>
+          {contactButtons}
+        </Summary>
+      </Panel>
+    );
+  }
+
+  const { point, headline, detail, spokenLabel } = getNextStop(request);
+  const isAwaited = isAwaitingArrival(request.status);
+  return (
+    <Panel leading={isAwaited}>
+      <Summary title={headline} caption={detail} />
+      <Row gap="xs">
+        <Button
+          label="Directions"
+          spokenLabel={spokenLabel}
+          icon={!isNarrow && "navigation"}
+          variant="secondary"
+          size="compact"
+          grow
+          onPress={() => openDirections(point)}
+        />
+        {contactButtons}
+      </Row>
+      {isAwaited && <ArrivalTimes request={request} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The times take the spare width until the button wraps, and then the button takes its line.
+  times: { flexGrow: 100, flexShrink: 1 },
+  update: { flexGrow: 1 },
+});
