@@ -37,6 +37,7 @@ export function createClient(apiUrl, token, inspect = () => {}) {
     get: succeeding("GET"),
     post: succeeding("POST"),
     put: succeeding("PUT"),
+    patch: succeeding("PATCH"),
     delete: succeeding("DELETE"),
   };
 }

@@ -5,7 +5,9 @@ alter table service_types
 
 alter table service_requests
   -- The description without the sentences that its answers generated. Null means all of it.
-  add column own_words text;
+  add column own_words text,
+  -- The version of the driver's last edit that can affect a price.
+  add column edited_version integer not null default 0;
 
 alter table quotes
   add column grade text,
@@ -14,6 +16,8 @@ alter table quotes
   add column later_facts jsonb not null default '[]',
   -- The { lat, lng } that was quoted for. Null until the request is edited.
   add column quoted_position jsonb;
+
+alter table quote_defaults add column grade text;
 
 -- One prompt for the driver, however many providers asked it.
 create table inquiries (

@@ -52,7 +52,7 @@ export function describePlace({ address, answers, lat, lng }) {
       " · ",
       !highway && direction && initial + direction.slice(1),
       ROAD_POSITIONS[road_position],
-      (mile_marker || mile_marker === 0) && `Mile ${mile_marker}`,
+      typeof mile_marker === "number" ? `Mile ${mile_marker}` : mile_marker,
       spot && locality,
     ),
     short: joined(", ", highway && joined(" ", highway, initial), town ?? words),

@@ -5,6 +5,7 @@ export const ADDRESS_LENGTH = { min: 1, max: 200 };
 export const DESCRIPTION_LENGTH = { min: 10, max: 1000 };
 export const NOTE_LENGTH = { max: 300 };
 export const COMMENT_LENGTH = { max: 500 };
+export const INQUIRY_LENGTH = { min: 1, max: 200 };
 export const MESSAGE_LENGTH = { min: 1, max: 2000 };
 
 export const RADIUS_MILES = { min: 10, max: 150, default: 50 };
@@ -14,7 +15,9 @@ export const STARS = { min: 1, max: 5 };
 export const PAGE_SIZE = { min: 1, max: 100, default: 20 };
 
 export const MAX_LINE_ITEMS = 20;
-export const MAX_LINE_QUANTITY = 10_000;
+export const MAX_LINE_QUANTITY = 1_000_000;
+// Of a line's quantity, and of its rate in cents.
+export const LINE_DECIMALS = 4;
 export const MAX_REQUEST_PHOTOS = 6;
 export const MAX_PHOTO_BYTES = 2 * 1024 * 1024;
 export const MAX_JSON_BYTES = 64 * 1024;
@@ -24,6 +27,15 @@ export const MAX_DAILY_AREA_CHANGES = 10;
 export const MAX_DAILY_REPORTS = 20;
 // From one provider on one request, withdrawn ones included.
 export const MAX_QUOTES_EACH = 20;
+// From one provider on one request.
+export const MAX_INQUIRIES_EACH = 3;
+// From all providers on one request, counting only those in their own words.
+export const MAX_WAITING_TEXT_INQUIRIES = 10;
+// How far the pin can move from where it was when a quote was sent.
+export const MAX_PIN_DRIFT_MILES = 1;
+// Each move past that distance notifies more providers.
+export const MAX_RELOCATIONS = 5;
+export const MAX_REQUEST_EDITS = 100;
 // GET /coverage stops counting here, so that its cost does not grow with a city's providers.
 export const MAX_COVERAGE_COUNT = 100;
 

@@ -57,6 +57,7 @@ export function toRoughRequest(request, townsByAddress) {
     location_approximate: true,
     address: describeRoughPlace(request),
     description: replaceAddresses(request.description, townsByAddress),
+    own_words: request.own_words && replaceAddresses(request.own_words, townsByAddress),
     answers: Object.fromEntries(Object.entries(request.answers).filter(([key]) => isShown(key))),
     facts: request.facts.filter(({ key }) => isShown(key)),
   };

@@ -2,7 +2,7 @@ import { reportProblem } from "#test/support/disputes";
 import { accept, addCard, advanceTo, proposeExtra } from "#test/support/jobs";
 import { newPhone, northOf, WALCOTT } from "#test/support/people";
 import { addPhoto } from "#test/support/photos";
-import { postRequest, sendQuote } from "#test/support/requests";
+import { postRequest, sendInquiry, sendQuote } from "#test/support/requests";
 
 /** Every kind of caller, by its column in the table. */
 export async function castEveryone(world) {
@@ -29,6 +29,7 @@ export const STAGES = {
     Object.assign(job, { trucker: owner, provider: winner, request, card, photo });
   },
   async quoted(job, { winner, loser }) {
+    job.inquiry = await sendInquiry(winner, job.request, { text: "Air ride or springs?" });
     [job.quote, job.rivalQuote] = await Promise.all([
       sendQuote(winner, job.request, { price_cents: 61_237, note: "Rotator is ready" }),
       sendQuote(loser, job.request, { price_cents: 74_419, note: "Two trucks free" }),

@@ -67,6 +67,13 @@ GET /photos/:key (chat)                en_route 401    403      200   404   200 
 
 POST /requests/:id/quotes              open     401    403      403   403   201    201   404 401
 POST /requests/:id/quotes              assigned 401    403      403   403   409    409   404 401
+POST /requests/:id/inquiries           open     401    403      403   403   201    201   404 401
+POST /requests/:id/inquiries           assigned 401    403      403   403   409    409   404 401
+POST /inquiries/:id/answer             quoted   401    403      200   404   403    403   403 401
+PATCH /requests/:id                    open     401    403      200   404   403    403   403 401
+PATCH /requests/:id                    assigned 401    403      409   404   403    403   403 401
+POST /requests/:id/pass                open     401    403      403   403   204    204   404 401
+DELETE /requests/:id/pass              open     401    403      403   403   204    204   404 401
 POST /quotes/:id/withdraw              quoted   401    403      403   403   200    404   404 401
 GET /quote-defaults                    -        401    403      403   403   200    200   200 401
 GET /providers/:id/comments            open     401    403      200   200   200    200   200 401

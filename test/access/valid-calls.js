@@ -94,6 +94,9 @@ const INPUTS = {
       line_items: [{ preset: "miles", label: "Miles", quantity: 20, unit: "mi", rate_cents: 875 }],
     }),
   }),
+  "POST /requests/:id/inquiries": () => ({ body: withId({ text: "Are the keys in it?" }) }),
+  "POST /inquiries/:id/answer": (job) => ({ ...at(job.inquiry), body: { answer: "Air ride" } }),
+  "PATCH /requests/:id": () => ({ body: { answers: { load: "empty" }, ...WALCOTT } }),
   "POST /quotes/:id/withdraw": (job) => at(job.quote),
   "GET /providers/:id/comments": (job) => at(job.provider),
 

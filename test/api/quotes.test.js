@@ -5,6 +5,7 @@ import { test } from "node:test";
 import { MAX_QUOTES_EACH } from "@fourways/domain/limits";
 
 import { worldForFile } from "#test/support/api-world";
+import { advanceTo, bookJob } from "#test/support/jobs";
 import { postRequest, reread, sendQuote } from "#test/support/requests";
 
 const world = await worldForFile();
@@ -59,6 +60,71 @@ test("the callout fee is copied onto the quote, capped at its price, and outlive
   await provider.put("/me/profile", { ...provider.profile, callout_fee_cents: 5000 });
 
   assert.equal((await quotesSeenBy(trucker, request))[0].callout_fee_cents, 9000);
+});
+
+test("a callout line must be the fee that calling off would charge", async () => {
+  const { provider, request } = await openLead({ callout_fee_cents: 20_000 });
+
+  for (const callout of [{ preset: "callout", label: "Trip" }, { label: "Call-out fee" }]) {
+    const line_items = [
+      { ...callout, rate_cents: 7550 },
+      { label: "Hookup", rate_cents: 17_450 },
+    ];
+    await assert.rejects(sendQuote(provider, request, { line_items }), {
+      fields: { line_items: "The callout line must be $200.00, the fee in your profile." },
+    });
+  }
+});
+
+test("a quote is refused if the provider was shown an outdated callout fee", async () => {
+  const { provider, request } = await openLead({ callout_fee_cents: 20_000 });
+  await assert.rejects(sendQuote(provider, request, { expected_callout_fee_cents: 7550 }), {
+    code: "fee_changed",
+  });
+});
+
+test("per-pound rates, credits and tax reach the receipt", async () => {
+  const line_items = [
+    { label: "Recovery", quantity: 78_000, unit: "lb", rate_cents: 3.5 },
+    { label: "Labor", quantity: 1.333, unit: "hr", rate_cents: 14_500 },
+    { label: "Discount", rate_cents: -6000 },
+    { label: "Sales tax", quantity: 8.25, unit: "%", rate_cents: 2863.29 },
+  ];
+  const job = await bookJob(world, { quote: { line_items, price_cents: 309_951 } });
+  await advanceTo(job, "paid");
+
+  const { lines } = await job.trucker.get(`/requests/${job.request.id}/receipt.json`);
+  assert.deepEqual(
+    lines.map(({ caption, value }) => [caption, value]),
+    [
+      ["78,000 lb × $0.035", "$2,730.00"],
+      ["1.333 hr × $145.00", "$193.29"],
+      [null, "-$60.00"],
+      ["8.25% of $2,863.29", "$236.22"],
+    ],
+  );
+});
+
+test("a percent line's percentage is remembered, and not its base", async () => {
+  const { provider, request } = await openLead();
+  const line_items = [
+    { preset: "recovery", label: "Recovery", quantity: 10_000, rate_cents: 3.5 },
+    { preset: "sales_tax", label: "Sales tax", quantity: 7, unit: "%", rate_cents: 350 },
+  ];
+  await sendQuote(provider, request, { line_items, price_cents: 37_450 });
+
+  assert.deepEqual((await provider.get("/quote-defaults")).items[0].rates, {
+    recovery: 3.5,
+    sales_tax: 7,
+  });
+});
+
+test("a tire quote names one of its type's grades", async () => {
+  const provider = await world.provider();
+  const request = await postRequest(await world.trucker(), { service_type: "tire" });
+
+  await assert.rejects(sendQuote(provider, request, { grade: "bald" }), { status: 422 });
+  assert.equal((await sendQuote(provider, request, { grade: "used" })).grade_label, "Used tire");
 });
 
 test("a provider has one pending quote, and withdraws it to send another", async () => {

@@ -83,6 +83,7 @@ async function requestHelp(phone, { service, answers, fact }) {
 
 async function quoteByLines(phone, { summary, fact, lines, warning }) {
   await phone.text(summary).click();
+  await phone.tapOn(/^Details: /);
   await phone.sees(fact);
   for (const [preset, quantity, rate] of lines) {
     await phone.tapOn("Add line");
@@ -171,7 +172,7 @@ test("a type added while the app runs is offered, requested, quoted and paid", a
     service: "Liftgate repair",
     answers: ["Stuck", ["Weight on it", "1200 lbs"]],
     summary: "Stuck · 1,200 lb",
-    fact: "The liftgate is stuck with 1,200 lb on it.",
+    fact: "1,200 lb",
     lines: [["Labor", "1", "140"]],
   };
   await requestHelp(cab, job);
@@ -202,5 +203,5 @@ test("an icon or a kind of question from a later release is done without", async
   }));
   const cab = await openPhone(await world.trucker(), "/", answeringTypesWith({ json }));
 
-  await requestHelp(cab, { service: "New tire", answers: ["Slow leak"], fact: "Got a slow leak." });
+  await requestHelp(cab, { service: "New tire", answers: ["Slow leak"], fact: "Slow leak" });
 });

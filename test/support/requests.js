@@ -18,3 +18,12 @@ export const sendQuote = (provider, request, fields) =>
   });
 
 export const reread = (person, request) => person.get(`/requests/${request.id}`);
+
+export const editRequest = (trucker, request, changes) =>
+  trucker.patch(`/requests/${request.id}`, changes);
+
+export const sendInquiry = (provider, request, body) =>
+  provider.post(`/requests/${request.id}/inquiries`, body);
+
+export const answerInquiry = (trucker, inquiry, answer) =>
+  trucker.post(`/inquiries/${inquiry.id}/answer`, { answer });

@@ -11,11 +11,13 @@ import { deletion } from "./deletion/index.js";
 import { disputes } from "./disputes/index.js";
 import { earnings } from "./earnings/index.js";
 import { erasures } from "./erasures/index.js";
+import { editing } from "./editing/index.js";
 import { map } from "./map/index.js";
 import { liabilities } from "./liabilities/index.js";
 import { notifications } from "./notifications/index.js";
 import { operators } from "./operators/index.js";
 import { authenticateOperator, isOperatorToken } from "./operators/sessions.js";
+import { passes } from "./passes/index.js";
 import { payments } from "./payments/index.js";
 import { photos } from "./photos/index.js";
 import { places } from "./places/index.js";
@@ -37,6 +39,8 @@ const features = [
   posting,
   requestViews,
   quotes,
+  editing,
+  passes,
   bookings,
   tracking,
   ratings,

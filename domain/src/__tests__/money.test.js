@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import * as fc from "fast-check";
 
-import { formatMoney, lineAmount, netOf, parseMoney, platformFee } from "../money.js";
+import { formatMoney, lineAmount, netOf, parseMoney, parseRate, platformFee } from "../money.js";
 
 test("the fee is 10%, rounded half up", () => {
   assert.deepEqual([25_000, 10_005, 10_004].map(platformFee), [2500, 1001, 1000]);
@@ -13,6 +13,21 @@ test("the fee is 10%, rounded half up", () => {
 test("a line's amount is exact where floating point is not", () => {
   assert.equal(lineAmount({ quantity: 1.15, rate_cents: 10 }), 12);
   assert.equal(lineAmount({ quantity: 2.5, rate_cents: 14_500 }), 36_250);
+});
+
+test("a line's amount equals that of integer arithmetic, for any quantity and rate", () => {
+  const tenThousandths = fc.bigInt({ min: 1n, max: 10n ** 10n });
+  const property = fc.property(tenThousandths, tenThousandths, (quantity, rate) => {
+    const expected = Number((quantity * rate + 50_000_000n) / 100_000_000n);
+    const line = { quantity: Number(quantity) / 10_000, rate_cents: Number(rate) / 10_000 };
+    assert.equal(lineAmount(line), expected);
+    assert.equal(lineAmount({ ...line, rate_cents: -line.rate_cents }), 0 - expected);
+  });
+  fc.assert(property, { seed: 80 });
+});
+
+test("a rate that could be dollars or cents is refused with its reason", () => {
+  assert.match(parseRate(".04¢").problem, /0\.04 for four cents/);
 });
 
 test("dollars are read as people type them", () => {

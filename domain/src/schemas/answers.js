@@ -18,8 +18,7 @@ const keyed = (value, message) =>
 const single = z.union([text({ max: MAX_JSON_BYTES }), z.number(), z.boolean()]).nullish();
 const part = z.union([single, keyed(single, UNREADABLE)]);
 
+export const anyAnswer = z.union([part, z.array(part).max(MAX_PARTS, UNREADABLE)], UNREADABLE);
+
 /** The most that any answers can be, asked for or not. `readAnswers` holds them to their type. */
-export const anyAnswers = keyed(
-  z.union([part, z.array(part).max(MAX_PARTS, UNREADABLE)], UNREADABLE),
-  BY_KEY,
-);
+export const anyAnswers = keyed(anyAnswer, BY_KEY);

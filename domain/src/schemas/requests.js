@@ -30,6 +30,23 @@ export const newRequestSchema = z.object({
     .optional(),
 });
 
+export const requestEditSchema = z
+  .object({
+    answers: anyAnswers.describe("Merged into the request's. A null removes one"),
+    photo_ids: newRequestSchema.shape.photo_ids,
+    lat: latitude,
+    lng: longitude,
+    address: optionalText(ADDRESS_LENGTH),
+    keep_quotes: z
+      .boolean("Use true or false.")
+      .describe("If true, an edit that would withdraw pending quotes is refused with their count"),
+  })
+  .partial()
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+    path: ["lat"],
+    error: "Give both lat and lng, or neither.",
+  });
+
 /** Why a request cannot be booked for `scheduledFor`, or null if it can. */
 export function scheduleProblem(scheduledFor, now) {
   if (!scheduledFor) return null;

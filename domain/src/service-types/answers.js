@@ -1,12 +1,18 @@
-import { COMMON_QUESTIONS } from "./common-questions.js";
+import { COMMON_QUESTIONS, isRoadKey } from "./common-questions.js";
+import { isConditionMet } from "./conditions.js";
 import { KINDS } from "./kinds.js";
+
+const MAX_SUGGESTED_QUESTIONS = 2;
 
 const isBlank = (given) =>
   given == null ||
   (typeof given === "string" ? !given.trim() : Array.isArray(given) && !given.length);
 
-const applies = ({ when }, answers) =>
-  !when || [answers[when.key]].flat().some((answer) => when.is.includes(answer));
+const isAsked = ({ kind, when }, answers) =>
+  Object.hasOwn(KINDS, kind) && (!when || isConditionMet(when, answers));
+
+const isQuantitySource = ({ presets = [] }, key) =>
+  presets.some(({ quantity_from }) => quantity_from === key);
 
 /**
  * Reads what was tapped and typed for a request of `type` from a truck at `origin`. Returns the
@@ -22,11 +28,13 @@ export function readAnswers(type, given, origin) {
 
   for (const question of [...type.questions, ...COMMON_QUESTIONS]) {
     const { key, kind } = question;
-    if (!Object.hasOwn(KINDS, kind) || !applies(question, answers)) continue;
+    if (!isAsked(question, answers)) continue;
     asked.push(question);
     if (isBlank(given[key])) continue;
 
-    const { answer, problem } = KINDS[kind].read(given[key], question, origin);
+    const isCalculated = isRoadKey(key) || isQuantitySource(type, key);
+    const context = { answers, isCalculated };
+    const { answer, problem } = KINDS[kind].read(given[key], question, origin, context);
     if (problem) problems[fieldOf(question)] = problem;
     else answers[key] = answer;
   }
@@ -35,3 +43,20 @@ export function readAnswers(type, given, origin) {
 
 /** The name that a question's problem goes by, on the phone and in the server's 422. */
 export const fieldOf = (question) => `answers.${question.key}`;
+
+/** The type's own questions that the clean `answers` lead to, but leave open. */
+export const listUnansweredQuestions = (type, answers) =>
+  type.questions.filter(
+    (question) => isAsked(question, answers) && !Object.hasOwn(answers, question.key),
+  );
+
+/**
+ * The unanswered questions that most affect the price: those marked `sets_price` or, in a type that
+ * marks none, those that are not folded.
+ */
+export function listSuggestedQuestions(type, answers) {
+  const hasMarks = type.questions.some((question) => question.sets_price);
+  return listUnansweredQuestions(type, answers)
+    .filter((question) => (hasMarks ? question.sets_price : !question.folded))
+    .slice(0, MAX_SUGGESTED_QUESTIONS);
+}

@@ -14,10 +14,10 @@ const MILE_MARKER = {
   key: "mile_marker",
   kind: "number",
   label: "Mile marker",
-  spellings: ["mm", "mp", "mi", "mile", "marker", "mile marker", "milepost", "#"],
+  spellings: ["mm", "mp", "mi", "mile", "marker", "mile marker", "milepost", "mile post", "#"],
   min: 0,
   max: 1500,
-  decimals: 2,
+  decimals: 3,
   example: 284,
 };
 

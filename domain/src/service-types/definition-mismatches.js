@@ -4,7 +4,7 @@ import { KINDS } from "./kinds.js";
 const COUNTABLE_KINDS = ["number", "place", "wheels", "choices"];
 
 /** Yields `[path, sentence]` wherever the well-formed parts of a type do not fit together. */
-export function* mismatchesIn({ questions, presets }) {
+export function* mismatchesIn({ questions, presets, grades }) {
   yield* repeats(questions, "key", ["questions"]);
   for (const [index, question] of questions.entries()) {
     for (const [path, message] of inQuestion(question, questions.slice(0, index))) {
@@ -20,12 +20,23 @@ export function* mismatchesIn({ questions, presets }) {
       yield [["presets", index, "quantity_from"], message];
     }
   }
+  if (grades) yield* findGradeMismatches(grades, questions);
+}
+
+function* findGradeMismatches({ options, default_from }, questions) {
+  yield* repeats(options, "value", ["grades", "options"]);
+  yield* repeats(options, "label", ["grades", "options"]);
+  if (default_from && questions.find(({ key }) => key === default_from)?.kind !== "choice") {
+    yield [["grades", "default_from"], "Name a choice question."];
+  }
 }
 
 function* inQuestion(question, earlier) {
-  const { key, kind, when, options = [], suggestions = [] } = question;
+  const { key, kind, options = [], suggestions = [] } = question;
   if (isCommonKey(key)) yield [["key"], `Every type already asks for ${key}.`];
-  if (when) yield* inCondition(when, earlier);
+  for (const field of ["when", "verbatim_when"]) {
+    if (question[field]) yield* inCondition(field, question[field], earlier);
+  }
   yield* repeats(options, "value", ["options"]);
   yield* repeats(options, "label", ["options"]);
 
@@ -38,21 +49,23 @@ function* inQuestion(question, earlier) {
   }
 }
 
-function* inCondition(when, earlier) {
+function* inCondition(field, when, earlier) {
   const source = earlier.find(({ key }) => key === when.key);
   const values =
     source?.kind === "yes_no" ? [true, false] : source?.options?.map(({ value }) => value);
-  if (!values) yield [["when", "key"], "Name an earlier choice, choices or yes_no question."];
+  if (!values) yield [[field, "key"], "Name an earlier choice, choices or yes_no question."];
   else if (!when.is.every((value) => values.includes(value))) {
-    yield [["when", "is"], `Use answers of ${when.key}: ${values.join(", ")}.`];
+    yield [[field, "is"], `Use answers of ${when.key}: ${values.join(", ")}.`];
   }
 }
 
 function* unlessAnswer(value, question, path) {
-  const { answer, problem } = KINDS[question.kind].read(value, {
-    ...question,
-    example: question.min,
-  });
+  const { answer, problem } = KINDS[question.kind].read(
+    value,
+    { ...question, example: question.min },
+    null,
+    {},
+  );
   if (answer !== value) yield [path, problem ?? `Write it as ${answer}.`];
 }
 

@@ -2,6 +2,7 @@ import * as z from "zod";
 
 import { MAX_LINE_ITEMS } from "../limits.js";
 import { code, text, wholeNumber } from "../schemas/fields.js";
+import { urgency } from "../schemas/requests.js";
 import { mismatchesIn } from "./definition-mismatches.js";
 import { KINDS } from "./kinds.js";
 
@@ -31,6 +32,15 @@ const options = listOf(
   MAX_OPTIONS,
 );
 
+const condition = z
+  .strictObject({ key, is: listOf(z.union([key, z.boolean()]), 1, MAX_OPTIONS) })
+  .optional();
+
+const conversion = z.strictObject({
+  spellings: listOf(words(20), 1, MAX_OPTIONS),
+  factor: figure.positive("Use more than 0."),
+});
+
 const FIELDS_OF_KIND = {
   choice: { options },
   choices: { options },
@@ -42,11 +52,14 @@ const FIELDS_OF_KIND = {
     max: figure,
     decimals: wholeNumber({ min: 0, max: 4 }, "Use 0 to 4.").optional(),
     fractions: flag,
+    dash_sizes: flag,
+    conversions: listOf(conversion, 0, MAX_OPTIONS).optional(),
     example: figure,
     suggestions: listOf(figure, 1, MAX_OPTIONS).optional(),
   },
   text: { example: words(40).optional() },
   tire_size: { suggestions: listOf(words(20), 1, MAX_OPTIONS).optional() },
+  fault_codes: { verbatim_when: condition },
 };
 
 const question = z.discriminatedUnion(
@@ -57,10 +70,9 @@ const question = z.discriminatedUnion(
       kind: z.literal(kind),
       label: words(40),
       prompt: words(80).optional(),
-      when: z
-        .strictObject({ key, is: listOf(z.union([key, z.boolean()]), 1, MAX_OPTIONS) })
-        .optional(),
+      when: condition,
       folded: flag,
+      sets_price: flag,
       ...FIELDS_OF_KIND[kind],
       says: pattern,
     }),
@@ -73,6 +85,13 @@ const preset = z.strictObject({
   label: words(40),
   unit: words(12).optional(),
   quantity_from: key.optional(),
+  credit: flag,
+});
+
+const grades = z.strictObject({
+  label: words(40),
+  options: listOf(z.strictObject({ value: key, label: words(40) }), 2, MAX_OPTIONS),
+  default_from: key.optional(),
 });
 
 /** A service type as an operator writes it. Unknown fields are refused, since most are typos. */
@@ -84,8 +103,10 @@ export const definitionSchema = z
     icon: code("Use the name of a Lucide icon, like snowflake.").default("wrench"),
     hint: text({ max: 60 }, "Give this as text.").default(""),
     shortcut: wholeNumber({ min: 1, max: 4 }, "Use 1 to 4, or null.").nullable().default(null),
+    default_urgency: urgency.default("emergency"),
     questions: listOf(question, 0, MAX_QUESTIONS).default([]),
     presets: listOf(preset, 0, MAX_LINE_ITEMS).default([]),
+    grades: grades.nullable().default(null),
   })
   .transform((type, context) => {
     for (const [path, message] of mismatchesIn(type)) context.addIssue({ path, message });

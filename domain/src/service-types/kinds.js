@@ -9,8 +9,9 @@ import { wheels } from "./kinds/wheels.js";
 /**
  * Every kind of question has two functions:
  *
- *   read(given, question, origin)   `{ answer }` as it is stored, or `{ problem }` as a sentence.
- *       It takes its own answers too, so a stored request can become a draft again.
+ *   read(given, question, origin, context)   `{ answer }` as it is stored, or `{ problem }` as a
+ *       sentence. It takes its own answers too, so a stored request can become a draft again.
+ *       `context` has the earlier `answers`, and whether this one `isCalculated` with.
  *   readBack(answer, question)   `{ value }` for a list of facts and, where they differ from it,
  *       `brief` for a lead card, and `words` for the `{}` of the question's `says` or a whole
  *       `sentence` in its place.

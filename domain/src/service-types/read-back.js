@@ -37,8 +37,11 @@ export const summaryOf = (type, answers) =>
     .map(({ brief }) => brief)
     .join(" · ");
 
+/** Makes up the length of a description that would be too short. */
+export const FILLER_SENTENCE = "Need help.";
+
 /** Each answer is a sentence, except that one worded in lower case runs on from the one before. */
-export function descriptionOf(type, answers) {
+export function listSentences(type, answers) {
   const clauses = [];
   for (const { phrase, runsOn } of answered(type.questions, answers)) {
     clauses.push(runsOn && clauses.length > 0 ? `${clauses.pop()} ${phrase}` : capitalize(phrase));
@@ -48,6 +51,8 @@ export function descriptionOf(type, answers) {
   // Whatever a type's wording, taps alone must give a description that can be sent.
   const length = () => characterCount(sentences.join(" "));
   while (length() > DESCRIPTION_LENGTH.max) sentences.pop();
-  if (sentences.length > 0 && length() < DESCRIPTION_LENGTH.min) sentences.push("Need help.");
-  return sentences.join(" ");
+  if (sentences.length > 0 && length() < DESCRIPTION_LENGTH.min) sentences.push(FILLER_SENTENCE);
+  return sentences;
 }
+
+export const descriptionOf = (type, answers) => listSentences(type, answers).join(" ");

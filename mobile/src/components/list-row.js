@@ -6,7 +6,16 @@ import { Panel } from "./panel.js";
 import { Text } from "./text.js";
 
 /** An icon (or any `picture`), a title over a caption, and whatever trails them. */
-export function Summary({ icon, iconTone, picture, title, caption, lines, children }) {
+export function Summary({
+  icon,
+  iconTone,
+  picture,
+  title,
+  caption,
+  lines,
+  captionLines = lines,
+  children,
+}) {
   return (
     <Row>
       {picture || (icon && <IconBadge name={icon} tone={iconTone} />)}
@@ -15,7 +24,7 @@ export function Summary({ icon, iconTone, picture, title, caption, lines, childr
           {title}
         </Text>
         {caption ? (
-          <Text variant="caption" numberOfLines={lines}>
+          <Text variant="caption" numberOfLines={captionLines}>
             {caption}
           </Text>
         ) : null}

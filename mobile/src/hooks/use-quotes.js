@@ -18,7 +18,11 @@ export function useSendQuote(requestId) {
   const { api } = usePorts();
   const queryClient = useQueryClient();
   return useRequestMutation(requestId, async (offer) => {
-    await api.post(`/requests/${requestId}/quotes`, offer);
+    await api.post(`/requests/${requestId}/quotes`, offer).catch((error) => {
+      if (error.code === "fee_changed")
+        queryClient.invalidateQueries({ queryKey: queryKeys.account });
+      throw error;
+    });
     queryClient.invalidateQueries({ queryKey: queryKeys.quoteDefaults });
   });
 }

@@ -9,6 +9,14 @@ import { usePorts } from "./use-ports.js";
 // Long enough that the steps of one form share a call.
 const FRESH_FOR = 30 * SECOND;
 
+const UNKNOWN_TYPE = {
+  label: "Roadside service",
+  icon: "wrench",
+  default_urgency: "emergency",
+  questions: [],
+  presets: [],
+};
+
 /**
  * Every type, retired ones too: as the server last gave them, or else the bundled six. A screen that
  * offers the choice of them passes `refresh`, so that a type just added is there.
@@ -25,10 +33,4 @@ export function useServiceTypes({ refresh } = {}) {
 
 /** A type that this phone has yet to hear of asks nothing, and can still be requested and quoted. */
 export const useServiceType = (code) =>
-  useServiceTypes().find((type) => type.code === code) ?? {
-    code,
-    label: "Roadside service",
-    icon: "wrench",
-    questions: [],
-    presets: [],
-  };
+  useServiceTypes().find((type) => type.code === code) ?? { ...UNKNOWN_TYPE, code };

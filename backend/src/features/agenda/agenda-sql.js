@@ -3,6 +3,7 @@ import { PAGE_SIZE } from "@fourways/domain/limits";
 import { buildUnreadCount } from "#src/features/chat/message-sql";
 import { buildLeadContext } from "#src/features/request-views/lead-view";
 import { buildLeadDistance, isMatch } from "#src/features/requests/matching-sql";
+import { isPassed } from "#src/features/requests/pass-sql";
 import { isListedFor, isOpen, isOpenRequestOf } from "#src/features/requests/predicates-sql";
 import { buildRequestViewColumns } from "#src/features/requests/request-sql";
 import { sql } from "#src/platform/database";
@@ -35,6 +36,7 @@ const buildProviderItems = (providerId, now) => sql`
     from provider_profiles p join service_requests r on ${isMatch(p, r)}
       left join quotes q on q.request_id = r.id and q.provider_id = p.user_id and q.status = 'pending'
     where p.user_id = ${providerId} and ${isOpen(r, now)}
+      and not ${isPassed(providerId, sql`r.id`)}
     order by since desc limit ${PAGE_SIZE.default}
   )
   union all

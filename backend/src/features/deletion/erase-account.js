@@ -1,11 +1,13 @@
 import { eraseMessages } from "#src/features/chat/message-sql";
 import { recordErasure } from "#src/features/erasures/record-erasure";
+import { deleteInquiriesOfUser } from "#src/features/inquiries/inquiry-sql";
 import { eraseNotifications } from "#src/features/notifications/notification-sql";
 import { markMethodsRemoved } from "#src/features/payments/method-sql";
 import { clearCardsFromPayments } from "#src/features/payments/payment-sql";
 import { deletePhotosOfUploader } from "#src/features/photos/photo-sql";
 import { eraseReceiptParty } from "#src/features/receipts/receipt-sql";
 import { eraseRefundReasons } from "#src/features/refunds/refund-sql";
+import { deletePassesOfProvider } from "#src/features/requests/pass-sql";
 import { incrementVersionsOfUser } from "#src/features/requests/request-sql";
 import { erasePositions } from "#src/features/tracking/position-sql";
 
@@ -26,6 +28,8 @@ import { eraseDisputeStatements } from "./evidence-sql.js";
 export async function eraseAccount(tx, userId) {
   const { db, clock } = tx;
   await incrementVersionsOfUser(db, userId);
+  await deleteInquiriesOfUser(db, userId);
+  await deletePassesOfProvider(db, userId);
   await anonymizeRequests(db, userId);
   await anonymizeQuotes(db, userId);
   await anonymizeExtras(db, userId);

@@ -1,5 +1,5 @@
 import { ENTRY_LABELS } from "@fourways/domain/earnings";
-import { CALLOUT_PRESET } from "@fourways/domain/service-types/presets";
+import { COMMON_PRESETS } from "@fourways/domain/service-types/presets";
 
 import { isParty, isRetained } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
@@ -17,7 +17,7 @@ export const anonymizeRequests = (db, userId) =>
     )
     update service_requests
     set description = 'The driver has deleted their account.', address = ${NO_PLACE},
-      lat = round(lat), lng = round(lng), answers = '{}', facts = '[]', summary = '',
+      lat = round(lat), lng = round(lng), answers = '{}', facts = '[]', summary = '', own_words = null,
       ending_note = null, body_hash = null
     where trucker_id = ${userId} and not ${isRetained(sql`id`, userId)}`);
 
@@ -29,7 +29,7 @@ const buildAnonymousLineItems = (quote, serviceType) => sql`(
     order by index), '[]')
   from jsonb_array_elements(${quote}.line_items) with ordinality as line (item, index)
     left join lateral (
-      select * from jsonb_to_recordset(${serviceType}.presets::jsonb || ${JSON.stringify(CALLOUT_PRESET)}::jsonb)
+      select * from jsonb_to_recordset(${serviceType}.presets::jsonb || ${JSON.stringify(COMMON_PRESETS)}::jsonb)
         as (key text, label text, unit text)
       where key = item ->> 'preset' limit 1
     ) preset on true

@@ -3,6 +3,7 @@ import { hash, randomUUID } from "node:crypto";
 import { after, HOUR } from "@fourways/domain/time";
 
 import { lockUser } from "#src/features/accounts/account-sql";
+import { publishNewPhoto } from "#src/features/inquiries/publish-details";
 import { incrementVersion, publishChange } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 import { unauthenticated } from "#src/platform/errors";
@@ -52,7 +53,8 @@ async function createPhoto(tx, actor, photo, { bodyHash, draftPhotoIds }) {
   await deleteLooseFiles(tx.db, [photo.storage_key]);
   if (request && photo.kind !== "chat") {
     await incrementVersion(tx, request);
-    publishChange(tx, request, "photos");
+    if (request.status === "open") await publishNewPhoto(tx, request);
+    else publishChange(tx, request, "photos");
   }
   return photo;
 }

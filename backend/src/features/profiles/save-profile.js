@@ -12,7 +12,10 @@ import {
 import { publishPartyChange } from "#src/features/chat/party-change";
 import { addressOf } from "#src/features/places/address-of";
 import { inheritLiabilities } from "#src/features/liabilities/inherit-liabilities";
-import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
+import {
+  createQuotesAtStakeError,
+  withdrawUnmatchedQuotes,
+} from "#src/features/quotes/withdraw-quote";
 import { incrementVersionsOfUser } from "#src/features/requests/request-sql";
 import { assertServicesOffered } from "#src/features/service-types/offered-services";
 import { clearVerifiedUntil, replacePendingId } from "#src/features/verification/verification-sql";
@@ -62,9 +65,7 @@ async function saveBusiness(tx, actor, account, profile) {
 
   const withdrawnCount = await withdrawUnmatchedQuotes(tx, actor, account.id);
   if (profile.keep_quotes && withdrawnCount > 0) {
-    throw conflict("quotes_at_stake", "This change would withdraw quotes that are still pending.", {
-      quotes: withdrawnCount,
-    });
+    throw createQuotesAtStakeError(withdrawnCount);
   }
 }
 

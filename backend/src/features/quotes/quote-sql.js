@@ -1,5 +1,6 @@
 import { buildProviderSummary } from "#src/features/accounts/provider-summary-sql";
 import { isMatch } from "#src/features/requests/matching-sql";
+import { buildPassDelete } from "#src/features/requests/pass-sql";
 import { isOpen } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
@@ -7,7 +8,8 @@ import { buildDefaultsUpsert } from "./defaults-sql.js";
 
 const quoteColumns = sql`
   q.id, q.request_id, q.provider_id, q.price_cents, q.callout_fee_cents, q.eta_minutes, q.note,
-  q.line_items, q.status, iso_time(q.created_at) as created_at,
+  q.line_items, q.grade, q.grade_label, q.later_facts, q.status,
+  iso_time(q.created_at) as created_at,
   ${buildProviderSummary(sql`q.provider_id`)} as provider`;
 
 export const buildQuoteList = (request) => sql`(
@@ -27,6 +29,11 @@ export const buildPendingQuote = (request, providerId) => sql`(
 export const findQuote = (db, id) =>
   db.first(sql`select ${quoteColumns} from quotes q where id = ${id}`);
 
+export const findPendingQuote = (db, requestId, providerId) =>
+  db.first(sql`
+    select id from quotes
+    where provider_id = ${providerId} and request_id = ${requestId} and status = 'pending'`);
+
 export const findExistingQuote = (db, id) =>
   db.first(sql`
     select ${quoteColumns}, q.provider_id as owner_id, q.body_hash from quotes q where id = ${id}`);
@@ -41,14 +48,16 @@ export const insertQuote = (db, quote, maxCount) =>
   db.first(sql`
     with quote as (
       insert into quotes as q (id, request_id, provider_id, price_cents, callout_fee_cents,
-        eta_minutes, note, line_items, body_hash, created_at)
+        eta_minutes, note, grade, grade_label, line_items, body_hash, created_at)
       select ${quote.id}, ${quote.request_id}, ${quote.provider_id}, ${quote.price_cents},
         ${quote.callout_fee_cents}, ${quote.eta_minutes}, ${quote.note},
+        ${quote.grade}, ${quote.grade_label},
         ${JSON.stringify(quote.line_items)}, ${quote.body_hash}, ${quote.created_at}
       where (${quoteCount(quote)}) < ${maxCount}
       on conflict do nothing
       returning ${quoteColumns}
-    ), defaults as (${buildDefaultsUpsert(sql`quote`, quote.service_type)})
+    ), defaults as (${buildDefaultsUpsert(sql`quote`, quote.service_type)}),
+    pass as (${buildPassDelete(quote.provider_id, quote.request_id)})
     select * from quote`);
 
 export const updatePendingQuote = (db, id, status) =>

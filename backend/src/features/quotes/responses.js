@@ -22,7 +22,8 @@ const lineItem = z.strictObject({
   label: z.string(),
   quantity: z.number(),
   unit: z.string().nullish(),
-  rate_cents: z.int(),
+  rate_cents: z.number().describe("Can be negative or fractional"),
+  exempt: z.array(z.string().nullable()).optional(),
   amount_cents: z.int(),
 });
 
@@ -36,6 +37,11 @@ export const quoteResponse = z
     eta_minutes: z.int(),
     note: z.string().nullable(),
     line_items: z.array(lineItem),
+    grade: z.string().nullable().describe("One of the service's grades, such as a retread"),
+    grade_label: z.string().nullable(),
+    later_facts: z
+      .array(z.strictObject({ key: z.string(), label: z.string() }))
+      .describe("What the driver added or changed after the quote was sent"),
     status: z.enum(QUOTE_STATUSES),
     created_at: z.iso.datetime(),
     provider: providerSummary,
@@ -43,5 +49,10 @@ export const quoteResponse = z
   .meta({ id: "Quote" });
 
 export const quoteDefaultsResponse = quoteResponse
-  .pick({ price_cents: true, eta_minutes: true, line_items: true })
-  .extend({ service_type: z.string(), rates: z.record(z.string(), z.int()) });
+  .pick({ price_cents: true, eta_minutes: true, grade: true, line_items: true })
+  .extend({
+    service_type: z.string(),
+    rates: z
+      .record(z.string(), z.number())
+      .describe("By preset: cents, or a percent line's percentage"),
+  });

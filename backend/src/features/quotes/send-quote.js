@@ -3,28 +3,29 @@ import { randomUUID } from "node:crypto";
 import { describeArrival } from "@fourways/domain/arrival-text";
 import { formatJobTime } from "@fourways/domain/job-time";
 import { MAX_QUOTES_EACH } from "@fourways/domain/limits";
-import { calloutWithin, formatMoney, lineAmount } from "@fourways/domain/money";
-import { getPermissions } from "@fourways/domain/permissions";
+import { formatMoney } from "@fourways/domain/money";
 
 import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
-import { lockMatchingProvider } from "#src/features/requests/matching-sql";
+import { lockBidder } from "#src/features/requests/lead-access";
 import { lockRequest } from "#src/features/requests/request-access";
 import { recordEvent } from "#src/features/requests/request-state";
 import { assertNotSuspended } from "#src/platform/actors";
 import { transact } from "#src/platform/context";
-import { conflict, notFound } from "#src/platform/errors";
+import { conflict } from "#src/platform/errors";
 import { insertOnce } from "#src/platform/idempotency";
 
 import { countQuotes, findExistingQuote, insertQuote } from "./quote-sql.js";
 import { publishQuote } from "./quote-state.js";
+import { resolveTerms } from "./quote-terms.js";
 
 export const sendQuote = (context, actor, requestId, { id = randomUUID(), ...offer }) =>
   transact(context, async (tx) => {
     const request = await lockRequest(tx, requestId);
     return insertOnce(actor, {
       name: "quote",
-      body: { requestId, ...offer },
+      // A retry can come from a screen that has since fetched a later version.
+      body: { requestId, ...offer, request_version: undefined },
       findExisting: () => findExistingQuote(tx.db, id),
       insert: (body_hash) => createQuote(tx, actor, request, { ...offer, id, body_hash }),
     });
@@ -32,19 +33,13 @@ export const sendQuote = (context, actor, requestId, { id = randomUUID(), ...off
 
 async function createQuote(tx, actor, request, offer) {
   assertNotSuspended(actor);
-  const profile = await lockMatchingProvider(tx.db, actor.id, request);
-  if (!profile) throw notFound("request");
-  if (!getPermissions(actor, request, { isMatch: true }).has("quote")) {
-    throw conflict("wrong_status", "This job is no longer available.");
-  }
-
+  const profile = await lockBidder(tx, actor, request);
   const quote = await insertWithinLimits(tx, {
     ...offer,
+    ...(await resolveTerms(tx, offer, request, profile)),
     request_id: request.id,
     service_type: request.service_type,
     provider_id: actor.id,
-    callout_fee_cents: calloutWithin(offer.price_cents, profile.callout_fee_cents),
-    line_items: offer.line_items.map((line) => ({ ...line, amount_cents: lineAmount(line) })),
     created_at: tx.clock.now(),
   });
 

@@ -6,9 +6,13 @@ import { conflict, notFound } from "#src/platform/errors";
 import { findQuote, selectUnmatchedQuotes, updatePendingQuote } from "./quote-sql.js";
 import { publishQuote } from "./quote-state.js";
 
-/** Resolves to whether the quote was still pending. */
-async function withdrawIfPending(tx, actor, { id, request_id }) {
-  const request = await lockRequest(tx, request_id);
+export const createQuotesAtStakeError = (quoteCount) =>
+  conflict("quotes_at_stake", "This change would withdraw quotes that are still pending.", {
+    quotes: quoteCount,
+  });
+
+/** Withdraws quote `id` of the locked `request`. Resolves to whether it was still pending. */
+export async function withdrawPendingQuote(tx, actor, request, id) {
   const quote = request.status === "open" && (await updatePendingQuote(tx.db, id, "withdrawn"));
   if (!quote) return false;
 
@@ -16,6 +20,9 @@ async function withdrawIfPending(tx, actor, { id, request_id }) {
   publishQuote(tx, request, quote);
   return true;
 }
+
+const withdrawIfPending = async (tx, actor, { id, request_id }) =>
+  withdrawPendingQuote(tx, actor, await lockRequest(tx, request_id), id);
 
 export const withdrawQuote = (context, actor, quoteId) =>
   transact(context, async (tx) => {

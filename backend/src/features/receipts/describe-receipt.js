@@ -67,7 +67,7 @@ export function describeReceipt(record) {
         record.timeline.map(({ status, at }) => row(STEP_LABELS[status], moment(at))),
       ),
     ],
-    report: row("As reported", record.description),
+    report: row("As reported", record.own_words ?? record.description),
   };
 }
 

@@ -19,12 +19,9 @@ export function drawReceipt(receipt) {
     ...receipt.lines.map((line) => stacked(rule(doc, PAGE), amountRow(doc, line, { size: 10.5 }))),
     stacked(rule(doc, PAGE, INK.text), amountRow(doc, receipt.total, { size: 14, font: "bold" })),
     ...inTwoColumns(doc, receipt.sections),
-    stacked(
-      sectionTitle(doc, receipt.report.label, PAGE),
-      gap(3),
-      text(doc, receipt.report.value, PAGE),
-    ),
   ];
+  const { label, value } = receipt.report;
+  if (value) blocks.push(stacked(sectionTitle(doc, label, PAGE), gap(3), text(doc, value, PAGE)));
   flow(doc, blocks, (page, count) =>
     beside(
       text(doc, `${title} · Amounts are in US dollars`, { ...PAGE, ...CAPTION }),

@@ -43,7 +43,7 @@ export const eraseReceiptParty = (db, userId) =>
 export const selectReceiptRecord = (db, requestId) =>
   db.first(sql`
     select receipt.issued_at, receipt.trucker, receipt.provider,
-      ${buildRequestViewColumns(sql`r`)}, r.payer_id, r.debtor_id, r.facts,
+      ${buildRequestViewColumns(sql`r`)}, r.payer_id, r.debtor_id, r.facts, r.own_words,
       ${buildTimeline(sql`r`)} as timeline,
       quote.line_items, quote.price_cents, ${buildMoneyTotals(sql`r`)} as money,
       (

@@ -5,6 +5,7 @@ import * as z from "zod";
 
 import { disputeResponse } from "#src/features/disputes/responses";
 import { extraResponse } from "#src/features/extras/responses";
+import { inquiryResponse } from "#src/features/inquiries/responses";
 import {
   cardResponse,
   paymentAttemptResponse,
@@ -124,6 +125,8 @@ export const requestResponse = requestCore
       .describe("The service truck, while it is en route. It changes without the version"),
     photos: z.array(photoResponse),
     quotes: z.array(quoteResponse),
+    inquiries: z.array(inquiryResponse),
+    own_words: z.string().describe("The description, less what it repeats of the facts"),
     rating: ratingResponse.or(z.null()),
     disputes: z.array(disputeResponse),
     rating_removed: z.boolean().describe("An operator removed the rating, and no other can follow"),

@@ -4,6 +4,7 @@ import {
   buildUnreadCount,
   hasDeletedParty,
 } from "#src/features/chat/message-sql";
+import { buildInquiryList } from "#src/features/inquiries/inquiry-sql";
 import { buildPaymentAction } from "#src/features/payments/attempt-sql";
 import { buildDisputeList } from "#src/features/disputes/dispute-sql";
 import { buildMoneyTotals } from "#src/features/payments/money-totals-sql";
@@ -15,6 +16,7 @@ import {
 } from "#src/features/quotes/quote-sql";
 import { buildRating, isRatingRemoved } from "#src/features/ratings/rating-sql";
 import { buildDistance, buildLeadDistance, isMatch } from "#src/features/requests/matching-sql";
+import { isPassed } from "#src/features/requests/pass-sql";
 import { isActive, isListedFor, isOpen } from "#src/features/requests/predicates-sql";
 import { buildRequestViewColumns, buildTimeline } from "#src/features/requests/request-sql";
 import { buildProviderPosition } from "#src/features/tracking/position-sql";
@@ -40,6 +42,7 @@ const detailColumns = sql`
   ${buildMessageCount(r)} as message_count, ${hasDeletedParty(r)} as party_deleted,
   ${buildPhotoList(r)} as photos,
   ${buildQuoteList(r)} as quotes,
+  ${buildInquiryList(r)} as inquiries, coalesce(r.own_words, r.description) as own_words,
   r.debtor_id, ${buildDisputeList(r)} as disputes,
   ${isRatingRemoved(sql`r.id`)} as rating_removed,
   ${buildRating(r)} as rating`;
@@ -96,6 +99,7 @@ export const selectLeads = (db, providerId, { cursor, limit, now }) =>
         count(*) over () as total
       from provider_profiles p join service_requests r on ${isMatch(p, r)}
       where p.user_id = ${providerId} and ${isOpen(r, now)}
+        and not ${isPassed(providerId, sql`r.id`)}
     ), page as (
       select * from matches
       ${cursor ? sql`where (urgency, distance_miles, id) > (${cursor[0]}, ${cursor[1]}, ${cursor[2]})` : empty}

@@ -1,6 +1,7 @@
 import { asOf } from "@fourways/domain/lifecycle";
 import { getPermissions } from "@fourways/domain/permissions";
 
+import { withInquiries } from "#src/features/inquiries/inquiry-view";
 import { notFound } from "#src/platform/errors";
 import { toPage } from "#src/platform/paging";
 
@@ -9,7 +10,10 @@ import { NO_MONEY } from "./money-view.js";
 import { selectLeads, selectOwnRequests, selectRequestDetail } from "./view-sql.js";
 
 /** One request, with as much of it as `actor` may see. */
-export async function showRequest({ db, clock }, actor, id) {
+export const showRequest = async (context, actor, id) =>
+  withInquiries(await getPermittedView(context, actor, id), actor);
+
+async function getPermittedView({ db, clock }, actor, id) {
   const row = await selectRequestDetail(db, id, actor.id, clock.now());
   if (!row) throw notFound("request");
 

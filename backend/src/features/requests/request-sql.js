@@ -27,7 +27,7 @@ export function buildRequestViewColumns({ text: alias }) {
 /** The request as operations read it. pg decodes one JSON column faster than twenty plain ones. */
 export const buildRequestJson = (request) => sql`(
   select to_json(fields) from (select ${buildRequestViewColumns(request)}, ${request}.payer_id,
-    ${request}.debtor_id) fields
+    ${request}.debtor_id, ${request}.edited_version) fields
 )`;
 
 export const buildTimeline = (request) => sql`(
@@ -87,10 +87,11 @@ export const insertRequest = (db, request, event) =>
     db,
     sql`
       insert into service_requests (id, trucker_id, service_type, service_label, service_icon,
-        description, urgency, scheduled_for, lat, lng, address, answers, facts, summary, status,
-        providers_notified, body_hash, created_at, updated_at, expires_at, repost_of, time_zone)
+        description, own_words, urgency, scheduled_for, lat, lng, address, answers, facts, summary,
+        status, providers_notified, body_hash, created_at, updated_at, expires_at, repost_of, time_zone)
       values (${request.id}, ${request.trucker_id}, ${request.service_type}, ${request.service_label},
-        ${request.service_icon}, ${request.description}, ${request.urgency}, ${request.scheduled_for},
+        ${request.service_icon}, ${request.description}, ${request.own_words},
+        ${request.urgency}, ${request.scheduled_for},
         ${request.lat}, ${request.lng}, ${request.address}, ${JSON.stringify(request.answers)},
         ${JSON.stringify(request.facts)}, ${request.summary}, ${request.status},
         ${request.providers_notified}, ${request.body_hash}, ${request.created_at},

@@ -1,4 +1,5 @@
 import { readAnswers } from "@fourways/domain/service-types/answers";
+import { getOwnWords } from "@fourways/domain/service-types/description";
 import { factsOf, summaryOf } from "@fourways/domain/service-types/read-back";
 
 import { invalid } from "#src/platform/errors";
@@ -22,5 +23,6 @@ export async function resolveService({ db }, form) {
     answers,
     facts: factsOf(type, answers),
     summary: summaryOf(type, answers),
+    own_words: getOwnWords(type, answers, form.description),
   };
 }

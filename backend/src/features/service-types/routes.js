@@ -1,3 +1,4 @@
+import { urgency } from "@fourways/domain/schemas/requests";
 import * as z from "zod";
 
 import { selectServiceTypes } from "./service-type-sql.js";
@@ -9,8 +10,16 @@ const formResponse = typeResponse.extend({
   icon: z.string(),
   hint: z.string(),
   shortcut: z.int().nullable().describe("Its place among the shortcuts on Home"),
+  default_urgency: urgency,
   questions: z.array(z.looseObject({ key: z.string(), kind: z.string(), label: z.string() })),
   presets: z.array(z.looseObject({ key: z.string(), label: z.string() })),
+  grades: z
+    .looseObject({
+      label: z.string(),
+      options: z.array(z.strictObject({ value: z.string(), label: z.string() })),
+    })
+    .nullable()
+    .describe("What a quote can state about the part that it supplies"),
 });
 
 export const routes = [

@@ -1,6 +1,7 @@
 import { sql } from "#src/platform/database";
 
-const definitionColumns = sql`code, label, short_label, icon, hint, shortcut, questions, presets`;
+const definitionColumns = sql`
+  code, label, short_label, icon, hint, shortcut, default_urgency, questions, presets, grades`;
 
 export const selectServiceTypes = (db) =>
   db.all(sql`select ${definitionColumns}, active from service_types order by position`);
@@ -14,11 +15,13 @@ export const selectActiveCodes = async (db) =>
 const upsert = (type, edited) => sql`
   insert into service_types (${definitionColumns}, edited)
   values (${type.code}, ${type.label}, ${type.short_label}, ${type.icon}, ${type.hint},
-    ${type.shortcut}, ${JSON.stringify(type.questions)}, ${JSON.stringify(type.presets)}, ${edited})
+    ${type.shortcut}, ${type.default_urgency}, ${JSON.stringify(type.questions)},
+    ${JSON.stringify(type.presets)}, ${type.grades && JSON.stringify(type.grades)}, ${edited})
   on conflict (code) do update
   set label = excluded.label, short_label = excluded.short_label, icon = excluded.icon,
     hint = excluded.hint, shortcut = excluded.shortcut, questions = excluded.questions,
-    presets = excluded.presets, edited = excluded.edited`;
+    presets = excluded.presets, default_urgency = excluded.default_urgency,
+    grades = excluded.grades, edited = excluded.edited`;
 
 /** Leaves an operator's version alone, and a retired type retired. */
 export const upsertStartingType = (db, type) =>

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { newRequestSchema } from "../../schemas/requests.js";
-import { readAnswers } from "../answers.js";
+import { listSuggestedQuestions, readAnswers } from "../answers.js";
 import { directionsAt } from "../directions.js";
 import { WHEELS } from "../kinds/wheels.js";
 import { getPresetQuantity } from "../presets.js";
@@ -29,7 +29,7 @@ for (const [type, given, description, summary] of [
       replacement: "retread",
     },
     "Had a blowout on the right outer tire of the trailer's rear axle. Size 295/75R22.5. A retread is fine.",
-    "Blowout · 1 trailer tire · 295/75R22.5",
+    "Blowout · 1 trailer tire · 295/75R22.5 · Retread",
   ],
   [
     towing,
@@ -133,11 +133,30 @@ test("a quote starts from the miles, tires and gallons that were asked for", () 
   const quantities = (type, given) =>
     type.presets.map((preset) => getPresetQuantity(preset, clean(type, given)));
 
-  assert.deepEqual(quantities(towing, { destination: { ...DAVENPORT, miles: 1 } }), [1, 12, 1, 1]);
-  assert.deepEqual(quantities(tire, { positions: ["steer_left", "steer_right"] }), [2, 2, 2, 2]);
+  assert.deepEqual(quantities(towing, { destination: { ...DAVENPORT, miles: 1 } }), [
+    1,
+    12,
+    1,
+    1,
+    null,
+  ]);
+  assert.deepEqual(quantities(tire, { positions: ["steer_left", "steer_right"] }), [2, 2, 2, 2, 2]);
   assert.deepEqual(quantities(other, { problem: "fuel", gallons: 2.5 }), [1, 2.5]);
   assert.deepEqual(quantities(other, {}), [1, null]);
-  assert.deepEqual(quantities(tire, {}), [1, 1, 1, 1]);
+  assert.deepEqual(quantities(tire, {}), [1, 1, 1, 1, 1]);
+});
+
+const listSuggestedKeys = (type, answers) =>
+  listSuggestedQuestions(type, answers).map(({ key }) => key);
+
+test("a waiting driver is offered a tow's destination and load, until they are answered", () => {
+  assert.deepEqual(listSuggestedKeys(towing, { problem: "wont_move" }), ["destination", "load"]);
+  assert.deepEqual(listSuggestedKeys(towing, { load: "empty" }), ["destination"]);
+});
+
+test("a type that marks no question offers its first two that are open", () => {
+  const questions = towing.questions.map((question) => ({ ...question, sets_price: undefined }));
+  assert.deepEqual(listSuggestedKeys({ questions }, { problem: "stuck" }), ["destination", "unit"]);
 });
 
 test("only a main interstate narrows the directions", () => {

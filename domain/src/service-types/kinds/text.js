@@ -1,13 +1,18 @@
 import { NAME_LENGTH } from "../../limits.js";
 import { text } from "../../schemas/fields.js";
 
-const shortText = text(NAME_LENGTH, "Use text here.");
+/** Returns a `read` function that keeps text of up to `max` characters as it was typed. */
+export function createVerbatimReader({ max }) {
+  const schema = text({ min: 1, max }, "Use text here.");
+  return (given) => {
+    const { data, error } = schema.safeParse(typeof given === "number" ? String(given) : given);
+    return error ? { problem: error.issues[0].message } : { answer: data.replace(/\s+/g, " ") };
+  };
+}
+
+export const readVerbatim = createVerbatimReader(NAME_LENGTH);
 
 export const freeText = {
-  read(given) {
-    const { data, error } = shortText.safeParse(typeof given === "number" ? String(given) : given);
-    return error ? { problem: error.issues[0].message } : { answer: data.replace(/\s+/g, " ") };
-  },
-
+  read: readVerbatim,
   readBack: (answer) => ({ value: answer }),
 };

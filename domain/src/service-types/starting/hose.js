@@ -5,6 +5,7 @@ export const hose = {
   icon: "cable",
   hint: "Air, coolant, hydraulic",
   shortcut: 4,
+  default_urgency: "emergency",
   questions: [
     {
       key: "problem",
@@ -23,6 +24,7 @@ export const hose = {
       kind: "choice",
       label: "Where",
       prompt: "Where on the rig?",
+      sets_price: true,
       options: [
         { value: "engine", label: "Under the hood", says: "under the hood" },
         { value: "behind_cab", label: "Behind the cab", says: "behind the cab" },
@@ -35,6 +37,7 @@ export const hose = {
       kind: "yes_no",
       label: "Brakes locked",
       prompt: "Are the brakes locked?",
+      sets_price: true,
       when: { key: "problem", is: ["air_line"] },
       says_yes: "Brakes are locked",
       says_no: "Brakes aren't locked",
@@ -50,6 +53,7 @@ export const hose = {
       max: 8,
       decimals: 4,
       fractions: true,
+      dash_sizes: true,
       example: 0.625,
       suggestions: [0.375, 0.5, 0.75],
       says: "The hose is {} across",
@@ -87,4 +91,5 @@ export const hose = {
     { key: "fluid", label: "Fluid", unit: "gal" },
     { key: "labor", label: "Labor", unit: "hr" },
   ],
+  grades: null,
 };

@@ -5,6 +5,7 @@ export const mechanical = {
   icon: "wrench",
   hint: "No start, derate, air",
   shortcut: 3,
+  default_urgency: "emergency",
   questions: [
     {
       key: "problem",
@@ -24,6 +25,7 @@ export const mechanical = {
       kind: "yes_no",
       label: "Cranks",
       prompt: "Does it crank?",
+      sets_price: true,
       when: { key: "problem", is: ["no_start"] },
       says_yes: "but it cranks",
       says_no: "and doesn't crank",
@@ -33,6 +35,7 @@ export const mechanical = {
       kind: "choice",
       label: "Engine",
       prompt: "Which engine?",
+      sets_price: true,
       options: [
         { value: "cummins", label: "Cummins" },
         { value: "detroit", label: "Detroit" },
@@ -44,7 +47,14 @@ export const mechanical = {
       ],
       says: "{} engine",
     },
-    { key: "fault_codes", kind: "fault_codes", label: "Fault codes", says: "Dash shows {}" },
+    {
+      key: "fault_codes",
+      kind: "fault_codes",
+      label: "Fault codes",
+      // A Cat's own codes are also two numbers, but the first is a CID.
+      verbatim_when: { key: "engine", is: ["cat"] },
+      says: "Dash shows {}",
+    },
     {
       key: "leaks",
       kind: "choices",
@@ -74,4 +84,5 @@ export const mechanical = {
     { key: "labor", label: "Labor", unit: "hr" },
     { key: "parts", label: "Parts" },
   ],
+  grades: null,
 };

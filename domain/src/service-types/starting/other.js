@@ -7,6 +7,7 @@ export const other = {
   icon: "life-buoy",
   hint: "Jump, lockout, fuel",
   shortcut: null,
+  default_urgency: "emergency",
   questions: [
     {
       key: "problem",
@@ -38,6 +39,7 @@ export const other = {
       kind: "choice",
       label: "Out of",
       prompt: "Which one?",
+      sets_price: true,
       when: FUEL,
       options: [
         { value: "diesel", label: "Diesel", says: "diesel" },
@@ -50,6 +52,7 @@ export const other = {
       kind: "number",
       label: "Amount",
       prompt: "How much?",
+      sets_price: true,
       when: FUEL,
       unit: "gal",
       spellings: ["gals", "gallon", "gallons", "g"],
@@ -65,4 +68,5 @@ export const other = {
     { key: "service", label: "Service" },
     { key: "fuel", label: "Fuel or DEF", unit: "gal", quantity_from: "gallons" },
   ],
+  grades: null,
 };

@@ -5,6 +5,7 @@ export const tire = {
   icon: "disc-3",
   hint: "Blowout, flat, leak",
   shortcut: 1,
+  default_urgency: "emergency",
   questions: [
     {
       key: "problem",
@@ -17,12 +18,20 @@ export const tire = {
         { value: "rim", label: "Rim", says: "Damaged a rim" },
       ],
     },
-    { key: "positions", kind: "wheels", label: "Position", prompt: "Which tire?", says: "on {}" },
+    {
+      key: "positions",
+      kind: "wheels",
+      label: "Position",
+      prompt: "Which tire?",
+      sets_price: true,
+      says: "on {}",
+    },
     {
       key: "size",
       kind: "tire_size",
       label: "Size",
       prompt: "Tire size",
+      sets_price: true,
       suggestions: [
         "295/75R22.5",
         "11R22.5",
@@ -40,11 +49,21 @@ export const tire = {
       key: "replacement",
       kind: "choice",
       label: "Replace with",
-      folded: true,
       options: [
         { value: "new", label: "New tire", says: "Bring a new tire" },
         { value: "retread", label: "Retread", says: "A retread is fine" },
         { value: "own_spare", label: "Own spare", says: "I have a spare" },
+      ],
+    },
+    {
+      key: "load",
+      kind: "choice",
+      label: "Load",
+      prompt: "Empty or loaded?",
+      folded: true,
+      options: [
+        { value: "empty", label: "Empty", says: "Running empty" },
+        { value: "loaded", label: "Loaded", says: "Loaded" },
       ],
     },
   ],
@@ -53,5 +72,16 @@ export const tire = {
     { key: "mounting", label: "Mounting", quantity_from: "positions" },
     { key: "repair", label: "Tire repair", quantity_from: "positions" },
     { key: "disposal", label: "Disposal", quantity_from: "positions" },
+    { key: "casing_credit", label: "Casing credit", quantity_from: "positions", credit: true },
   ],
+  grades: {
+    label: "Tire condition",
+    options: [
+      { value: "new", label: "New tire" },
+      { value: "retread", label: "Retread" },
+      { value: "used", label: "Used tire" },
+      { value: "none", label: "No tire" },
+    ],
+    default_from: "replacement",
+  },
 };

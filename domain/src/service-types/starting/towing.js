@@ -5,6 +5,7 @@ export const towing = {
   icon: "truck",
   hint: "Tow, winch-out",
   shortcut: 2,
+  default_urgency: "emergency",
   questions: [
     {
       key: "problem",
@@ -22,6 +23,7 @@ export const towing = {
       kind: "place",
       label: "Tow to",
       prompt: "Where to?",
+      sets_price: true,
       says: "Take it to {}",
     },
     {
@@ -40,6 +42,7 @@ export const towing = {
       kind: "choice",
       label: "Load",
       prompt: "Empty or loaded?",
+      sets_price: true,
       options: [
         { value: "empty", label: "Empty", says: "Running empty" },
         { value: "loaded", label: "Loaded", says: "Loaded" },
@@ -51,7 +54,8 @@ export const towing = {
       label: "Gross weight",
       when: { key: "load", is: ["loaded"] },
       unit: "lb",
-      spellings: ["lbs", "pound", "pounds", "#"],
+      spellings: ["lbs", "pound", "pounds", "#", "total", "gross", "gvw", "gcw"],
+      conversions: [{ spellings: ["ton", "tons"], factor: 2000 }],
       min: 1000,
       max: 300_000,
       example: 78_000,
@@ -85,5 +89,7 @@ export const towing = {
     { key: "miles", label: "Towed miles", unit: "mi", quantity_from: "destination" },
     { key: "driveline", label: "Driveline pull" },
     { key: "winching", label: "Winching", unit: "hr" },
+    { key: "recovery", label: "Recovery by weight", unit: "lb", quantity_from: "gross_weight" },
   ],
+  grades: null,
 };

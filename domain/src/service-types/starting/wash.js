@@ -7,6 +7,7 @@ export const wash = {
   icon: "droplets",
   hint: "Washout, exterior",
   shortcut: null,
+  default_urgency: "scheduled",
   questions: [
     {
       key: "problem",
@@ -24,6 +25,7 @@ export const wash = {
       kind: "choice",
       label: "Trailer",
       prompt: "What kind of trailer?",
+      sets_price: true,
       when: { key: "problem", is: ["washout", "food_grade", "both"] },
       options: [
         { value: "dry_van", label: "Dry van", says: "dry van" },
@@ -48,6 +50,7 @@ export const wash = {
       key: "last_cargo",
       kind: "text",
       label: "Last cargo",
+      sets_price: true,
       when: WASHOUT,
       example: "frozen chicken",
       says: "Last load was {}",
@@ -58,4 +61,5 @@ export const wash = {
     { key: "sanitizing", label: "Sanitizing" },
     { key: "exterior", label: "Exterior wash" },
   ],
+  grades: null,
 };

@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 
 import { Button } from "#src/components/button";
 import { goBack, SectionTitle } from "#src/components/header";
-import { ErrorNotice, Footnote } from "#src/components/notice";
+import { ErrorNotice, Footnote, Notice } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
 import { Pill } from "#src/components/pill";
 import { ConfirmSheet } from "#src/components/sheet";
@@ -16,34 +16,44 @@ import { useWithdrawQuote } from "#src/hooks/use-quotes";
 import { QuoteBuilder, QuoteRecap } from "#src/screens/quotes/quote-builder";
 import { netTerms, QuoteTerms } from "#src/screens/quotes/quote-terms";
 import { ReportButton } from "#src/screens/reports/report-button";
-import { RequestFacts } from "#src/screens/request/request-facts";
 import { RequestPage } from "#src/screens/request/request-page";
 
 import { formatLeadDistance } from "./format-lead-distance.js";
+import { LeadActions } from "./lead-actions.js";
+import { LeadFacts } from "./lead-facts.js";
 import { LeadPlace } from "./lead-place.js";
+import { useRequestChanges } from "./use-request-changes.js";
 
-export function LeadDetailScreen({ query, ...pricing }) {
+export function LeadDetailScreen({ query, type, lastQuote }) {
   const { quotes } = query.data;
   const pending = quotes.find(({ status }) => status === "pending");
   return pending ? (
-    <QuotedLead query={query} quote={pending} />
+    <QuotedLead query={query} type={type} quote={pending} />
   ) : (
-    <UnquotedLead key={quotes.length} query={query} {...pricing} />
+    <UnquotedLead key={quotes.length} query={query} type={type} lastQuote={lastQuote} />
   );
 }
 
-function UnquotedLead({ query, presets, lastQuote }) {
-  const { form, offeredLines, submit } = useQuoteForm({ request: query.data, presets, lastQuote });
+function UnquotedLead({ query, type, lastQuote }) {
+  const { form, offeredLines, submit } = useQuoteForm({ request: query.data, type, lastQuote });
   const scrollRef = useRef(null);
   const { answers } = query.data;
-  const isStraightLine = (line) => hasStraightLineMiles(line, { presets, answers });
+  const isStraightLine = (line) => hasStraightLineMiles(line, { presets: type.presets, answers });
+  const changes = useRequestChanges(query.data);
   const footer = (
     <>
+      {changes && <Notice icon="pencil" title="The driver updated the request" message={changes} />}
       <ErrorNotice error={form.formState.errors.root} />
-      <QuoteRecap request={query.data} control={form.control} isStraightLine={isStraightLine} />
+      <QuoteRecap
+        request={query.data}
+        grades={type.grades}
+        control={form.control}
+        isStraightLine={isStraightLine}
+      />
       <Button
         label="Send quote"
         icon="send"
+        guardKey={changes}
         busy={form.formState.isSubmitting}
         offline={useIsOffline()}
         onPress={submit}
@@ -51,11 +61,12 @@ function UnquotedLead({ query, presets, lastQuote }) {
     </>
   );
   return (
-    <LeadPage query={query} footer={footer} scrollRef={scrollRef}>
+    <LeadPage query={query} type={type} footer={footer} scrollRef={scrollRef}>
       <QuoteBuilder
         request={query.data}
         scrollRef={scrollRef}
-        control={form.control}
+        grades={type.grades}
+        form={form}
         offeredLines={offeredLines}
         isStraightLine={isStraightLine}
       />
@@ -63,7 +74,7 @@ function UnquotedLead({ query, presets, lastQuote }) {
   );
 }
 
-function QuotedLead({ query, quote }) {
+function QuotedLead({ query, type, quote }) {
   const withdraw = useWithdrawQuote(quote);
   const offline = useIsOffline();
   const [isConfirming, setConfirming] = useState(false);
@@ -71,6 +82,8 @@ function QuotedLead({ query, quote }) {
   return (
     <LeadPage
       query={query}
+      type={type}
+      isQuoted
       footer={
         <Button
           label="Withdraw or change"
@@ -106,7 +119,7 @@ function QuotedLead({ query, quote }) {
   );
 }
 
-function LeadPage({ query, children, ...page }) {
+function LeadPage({ query, type, isQuoted, children, ...page }) {
   const request = query.data;
   const miles = formatLeadDistance(request);
   const age = formatAge(request.created_at, useNow());
@@ -118,8 +131,10 @@ function LeadPage({ query, children, ...page }) {
       badge={<UrgencyPill request={request} />}
       {...page}
     >
-      <LeadPlace request={request} />
-      <RequestFacts request={request} />
+      <LeadPlace request={request}>
+        <LeadFacts request={request} />
+        <LeadActions request={request} type={type} isQuoted={isQuoted} />
+      </LeadPlace>
       {children}
       <ReportButton subject="request" id={request.id} onBlocked={goBack} />
     </RequestPage>

@@ -9,6 +9,7 @@ import { countOf, formatMiles } from "#src/design/format";
 import { useUser } from "#src/hooks/use-account";
 import { useNow } from "#src/hooks/use-now";
 import { useLeads } from "#src/hooks/use-requests";
+import { PassedNotice } from "#src/screens/inquiries/passed-notice";
 import { PushPrompt } from "#src/screens/notifications/push-prompt";
 import { MapCard } from "#src/screens/places/map-card";
 import { baseMarker } from "#src/screens/request/markers";
@@ -74,6 +75,7 @@ function LeadList({ provider }) {
               badge={{ title: formatMiles(provider.radius_miles), caption: "service radius" }}
               height={170}
             />
+            <PassedNotice />
             <PushPrompt />
             {total > 0 && (
               <SectionTitle title={countOf(total, "lead")}>

@@ -9,7 +9,7 @@ import { Footnote } from "#src/components/notice";
 import { FieldError, TextField } from "#src/components/text-field";
 import { useNow } from "#src/hooks/use-now";
 import { useServiceType } from "#src/hooks/use-service-types";
-import { giveAnswer } from "#src/screens/questions/draft-changes";
+import { getTypedWords, giveAnswer, setOwnWords } from "#src/screens/questions/draft-changes";
 import { MoreDetails } from "#src/screens/questions/more-details";
 import { Question } from "#src/screens/questions/question";
 import { questionStates } from "#src/screens/questions/question-states";
@@ -70,17 +70,17 @@ export function DetailsStep({ draft, update, onNext, errors }) {
         <Question
           key={state.question.key}
           state={state}
-          hideTitle={index === 0 && !state.question.prompt}
+          hideTitle={index === 0 && state.question.kind === "choice" && !state.question.prompt}
         />
       ))}
       <MoreDetails states={states.filter(({ question }) => question.folded)} />
       <TextField
         label="Description"
         multiline
-        placeholder={ASK_FOR_WORDS}
+        placeholder={draft.description ? "Anything to add? (optional)" : ASK_FOR_WORDS}
         limit={DESCRIPTION_LENGTH.max}
-        value={draft.description}
-        onChangeText={(text) => update({ description: text, isDescriptionEdited: text !== "" })}
+        value={getTypedWords(draft, type)}
+        onChangeText={(text) => update((current) => setOwnWords(current, type, text))}
         error={(hasTried && description) || errors.description}
       />
       <DraftPhotos />

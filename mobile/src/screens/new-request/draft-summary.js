@@ -12,6 +12,7 @@ import { UrgencyPill } from "#src/components/status-pill";
 import { Text } from "#src/components/text";
 import { useServiceType } from "#src/hooks/use-service-types";
 import { useDraftTimeZone } from "#src/hooks/use-time-zone";
+import { getTypedWords } from "#src/screens/questions/draft-changes";
 import { STEP } from "#src/state/request-draft";
 
 /** The draft as providers will read it. With `onEdit(step)` each part has an Edit button. */
@@ -22,6 +23,7 @@ export function DraftSummary({ draft, onEdit }) {
   const { headline, detail } = describePlace({ ...draft.place, answers });
   // The place's own lines already say where on the road the truck is.
   const facts = factsOf(type, answers).filter((fact) => fact.private || !isCommonKey(fact.key));
+  const ownWords = getTypedWords(draft, type).trim();
 
   const edit = (step, part) =>
     onEdit && (
@@ -47,7 +49,7 @@ export function DraftSummary({ draft, onEdit }) {
       {facts.map(({ key, label, value }) => (
         <Fact key={key} label={label} value={value} />
       ))}
-      <Text>{draft.description}</Text>
+      {ownWords !== "" && <Text>{ownWords}</Text>}
     </Panel>
   );
 }

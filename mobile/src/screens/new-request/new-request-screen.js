@@ -32,6 +32,7 @@ const STEP_SCREENS = {
 
 export function NewRequestScreen() {
   const { type } = useLocalSearchParams();
+  const { default_urgency } = useServiceType(type);
   const { draft, errors, submission } = useRequestDraft();
   const [isOpen, setOpen] = useState(false);
 
@@ -41,8 +42,9 @@ export function NewRequestScreen() {
       if (useRequestDraft.getState().submission) return;
       resumeDraft();
       if (hasEntries(useRequestDraft.getState().draft)) return;
-      if (type) updateDraft((open) => ({ ...chooseService(open, type), step: STEP.location }));
-    }, [type]),
+      const service = { code: type, default_urgency };
+      if (type) updateDraft((open) => ({ ...chooseService(open, service), step: STEP.location }));
+    }, [type, default_urgency]),
   );
 
   if (!isOpen || !draft) return <Screen />;

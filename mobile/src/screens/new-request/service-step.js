@@ -15,8 +15,8 @@ import { StepScreen } from "./step-screen.js";
 export function ServiceStep({ draft, update, onNext, errors }) {
   const types = useServiceTypes({ refresh: true }).filter((type) => type.active);
 
-  function choose({ code }) {
-    update((current) => chooseService(current, code));
+  function choose(type) {
+    update((current) => chooseService(current, type));
     onNext();
   }
 

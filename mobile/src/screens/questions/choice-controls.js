@@ -5,7 +5,7 @@ import { Text } from "#src/components/text";
 import { Field } from "#src/components/text-field";
 import { touch } from "#src/design/tokens";
 
-const YES_AND_NO = [
+export const YES_AND_NO = [
   { value: true, label: "Yes" },
   { value: false, label: "No" },
 ];

@@ -6,12 +6,12 @@ import { SearchField } from "#src/screens/places/place-search";
 import { useTyping } from "./use-typing.js";
 
 /** A search stays in the draft until a place is picked, so it cannot be mistaken for an answer. */
-export function PlaceControl({ state }) {
+export function PlaceControl({ state, hideTitle }) {
   const { title, given, answer, origin, onChange } = state;
   const { error, onBlur, onChangeText } = useTyping(state);
 
   return (
-    <Field label={title} error={error}>
+    <Field label={hideTitle ? undefined : title} error={error}>
       {answer ? (
         <ListRow
           icon="flag"
@@ -32,7 +32,7 @@ export function PlaceControl({ state }) {
           onType={onChangeText}
           onBlur={onBlur}
           near={origin}
-          otherwise="Or clear it, and name the place in the description."
+          otherwise="Or clear it. This answer is optional."
           onPick={({ lat, lng, address }) => onChange({ lat, lng, address })}
         />
       )}

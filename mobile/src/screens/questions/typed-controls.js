@@ -12,16 +12,17 @@ import { useTyping } from "./use-typing.js";
 const SIZES_UP_FRONT = 2;
 
 /** Keeps what was typed as it was typed, and says how it reads where that differs. */
-function TypedField({ state, spell, ...input }) {
+function TypedField({ state, hideTitle, spell, ...input }) {
   const { question, title, given, answer } = state;
   const typing = useTyping(state);
   const reading = answer === undefined ? "" : readBack(question, answer).value;
-  const spelled = reading && spell ? spell(answer) : reading;
+  const spelled = typeof answer === "number" ? spell(answer) : reading;
   const typed = typeof given === "string" ? given : spelled;
 
   return (
     <TextField
       label={title}
+      hideLabel={hideTitle}
       value={typed}
       {...typing}
       hint={spelled && spelled !== typed.trim() && `Read as ${reading}`}
@@ -32,20 +33,20 @@ function TypedField({ state, spell, ...input }) {
   );
 }
 
-export function TextControl({ state }) {
-  const { example, private: isReference } = state.question;
+export function TextControl(field) {
+  const { example, private: isReference } = field.state.question;
   return isReference ? (
-    <TypedField state={state} placeholder="Goes on your receipt" autoCapitalize="characters" />
+    <TypedField {...field} placeholder="Goes on your receipt" autoCapitalize="characters" />
   ) : (
-    <TypedField state={state} placeholder={example && `Like ${example}`} autoCapitalize="none" />
+    <TypedField {...field} placeholder={example && `Like ${example}`} autoCapitalize="none" />
   );
 }
 
-export const FaultCodesControl = ({ state }) => (
+export const FaultCodesControl = (field) => (
   <TypedField
-    state={state}
+    {...field}
     icon="gauge"
-    placeholder="Like SPN 3364 FMI 9 or 3364-9"
+    placeholder="As the dash shows them"
     autoCapitalize="characters"
   />
 );
@@ -53,13 +54,15 @@ export const FaultCodesControl = ({ state }) => (
 export function NumberField(field) {
   const { question } = field.state;
   const spell = (number) => formatFigure(number, question);
+  // Beside a dash size or text that goes as typed, the unit would say what the answer does not.
+  const showsUnit = !question.dash_sizes && typeof field.state.answer !== "string";
   return (
     <TypedField
       spell={spell}
-      placeholder={`Like ${spell(question.example)}`}
+      placeholder={question.dash_sizes ? "Like 5/8 in or -10" : `Like ${spell(question.example)}`}
       // The number pad has no slash.
       inputMode={question.fractions ? "text" : "decimal"}
-      trailing={question.unit && <Text tone="muted">{question.unit}</Text>}
+      trailing={showsUnit && question.unit && <Text tone="muted">{question.unit}</Text>}
       {...field}
     />
   );
@@ -76,10 +79,10 @@ const TireSizeField = (field) => (
 );
 
 /** The usual answers are one tap each. `otherLabel` opens those past `upFront`, and a field. */
-function Suggested({ state, TypedAnswer, otherLabel, upFront = Infinity }) {
+function Suggested({ state, hideTitle, TypedAnswer, otherLabel, upFront = Infinity }) {
   const { question, title, given, answer, error } = state;
   const [isAskedFor, setAskedFor] = useState(false);
-  if (!question.suggestions) return <TypedAnswer state={state} />;
+  if (!question.suggestions) return <TypedAnswer state={state} hideLabel={hideTitle} />;
 
   const isOpen = isAskedFor || (Boolean(given) && !question.suggestions.includes(given));
   const options = question.suggestions
@@ -92,7 +95,7 @@ function Suggested({ state, TypedAnswer, otherLabel, upFront = Infinity }) {
   };
 
   return (
-    <Field label={title} error={isOpen ? undefined : error}>
+    <Field label={hideTitle ? undefined : title} error={isOpen ? undefined : error}>
       <ChipGroup label={title}>
         <OptionChips state={{ answer, onChange: change(false) }} options={options} />
         {!isOpen && (
@@ -115,13 +118,13 @@ function Suggested({ state, TypedAnswer, otherLabel, upFront = Infinity }) {
   );
 }
 
-export const NumberControl = ({ state }) => (
-  <Suggested state={state} TypedAnswer={NumberField} otherLabel="Other" />
+export const NumberControl = (control) => (
+  <Suggested {...control} TypedAnswer={NumberField} otherLabel="Other" />
 );
 
-export const TireSizeControl = ({ state }) => (
+export const TireSizeControl = (control) => (
   <Suggested
-    state={state}
+    {...control}
     TypedAnswer={TireSizeField}
     otherLabel="Other size"
     upFront={SIZES_UP_FRONT}

@@ -24,7 +24,7 @@ const ROWS = ["right", "left"].map((side) => ({
   })),
 }));
 
-export function WheelsControl({ state }) {
+export function WheelsControl({ state, hideTitle }) {
   const { question, title, answer: picked = [], error, onChange } = state;
   const [tapped, setTapped] = useState(null);
   const hasPick = (end) => end.wheels.some(({ id }) => picked.includes(id));
@@ -42,7 +42,7 @@ export function WheelsControl({ state }) {
   return (
     <Panel role="group" aria-label={title} style={styles.panel}>
       <Row align="flex-start">
-        <Text tone="soft">{title}</Text>
+        {!hideTitle && <Text tone="soft">{title}</Text>}
         <Text
           aria-live="polite"
           weight="semibold"

@@ -45,6 +45,12 @@ export function ArrivalField({
     onChange(minutes);
   }
 
+  // The field has to stay open when its text passes through one of the usual values.
+  function typeMinutes(text) {
+    setChoseOther(true);
+    onChange(text);
+  }
+
   return (
     <Field
       onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}
@@ -78,7 +84,7 @@ export function ArrivalField({
           autoFocus={choseOther}
           selectTextOnFocus
           value={value}
-          onChangeText={onChange}
+          onChangeText={typeMinutes}
         />
       )}
     </Field>

@@ -1,6 +1,7 @@
 import { MAX_LINE_ITEMS, NOTE_LENGTH } from "@fourways/domain/limits";
 import { calloutWithin, formatMoney } from "@fourways/domain/money";
-import { BLANK_LINE, isCallout, quoteFormSchema, typedTotal } from "@fourways/domain/quote-form";
+import { getInitialLines, getTypedTotal, quoteFormSchema } from "@fourways/domain/quote-form";
+import { BLANK_LINE, getInsertionIndex, isCallout } from "@fourways/domain/quote-lines";
 import { useState } from "react";
 import { useFieldArray, useFormState, useWatch } from "react-hook-form";
 
@@ -16,24 +17,31 @@ import { useUser } from "#src/hooks/use-account";
 
 import { ArrivalField } from "./arrival-field.js";
 import { formatArrival } from "./format-arrival.js";
+import { GradeField } from "./grade-field.js";
 import { LineEditor } from "./line-editor.js";
 import { calloutTerms, netTerms, PriceRow } from "./quote-terms.js";
 
 /** One price, or lines that add up to it; then the arrival and a note. */
-export function QuoteBuilder({ request, control, offeredLines, isStraightLine, scrollRef }) {
-  const { fields: lines, append, remove } = useFieldArray({ control, name: "line_items" });
+export function QuoteBuilder({ request, grades, form, offeredLines, isStraightLine, scrollRef }) {
+  const { control, getValues, setValue } = form;
+  const { fields: lines, insert, remove, replace } = useFieldArray({ control, name: "line_items" });
   const [isAdding, setAdding] = useState(false);
   const { errors } = useFormState({ control });
-  const total = typedTotal(useWatch({ control }));
+  // Renders on each edit. Its result is not used, as that trails `lines` by one render.
+  useWatch({ control });
+  const typed = getValues();
+  const total = getTypedTotal(typed);
   const callout_fee_cents = calloutWithin(total, useUser().provider.callout_fee_cents);
   const unused = offeredLines.filter(({ preset }) => !lines.some((line) => line.preset === preset));
 
-  function add(line) {
-    const startsWithCallout = lines.length === 0 && !isCallout(line);
-    append([...(startsWithCallout ? offeredLines.filter(isCallout) : []), line], {
-      shouldFocus: false,
-    });
+  function addLine(line) {
     setAdding(false);
+    if (lines.length > 0)
+      return insert(getInsertionIndex(lines, line), line, { shouldFocus: false });
+
+    const initialLines = getInitialLines(typed.price_cents, offeredLines);
+    replace([...initialLines.filter(({ preset }) => preset !== line.preset), line]);
+    setValue("price_cents", "");
   }
 
   return (
@@ -53,9 +61,14 @@ export function QuoteBuilder({ request, control, offeredLines, isStraightLine, s
         {isAdding && (
           <ChipGroup label="Lines to add">
             {unused.map((line) => (
-              <Chip key={line.preset} role="button" label={line.label} onPress={() => add(line)} />
+              <Chip
+                key={line.preset}
+                role="button"
+                label={line.label}
+                onPress={() => addLine(line)}
+              />
             ))}
-            <Chip role="button" label="Something else" onPress={() => add(BLANK_LINE)} />
+            <Chip role="button" label="Something else" onPress={() => addLine(BLANK_LINE)} />
           </ChipGroup>
         )}
         {lines.length === 0 ? (
@@ -72,6 +85,7 @@ export function QuoteBuilder({ request, control, offeredLines, isStraightLine, s
                 <LineEditor
                   key={line.id}
                   control={control}
+                  typedLines={typed.line_items}
                   index={index}
                   isStraightLine={isStraightLine}
                   onRemove={() => remove(index)}
@@ -79,14 +93,15 @@ export function QuoteBuilder({ request, control, offeredLines, isStraightLine, s
               ))}
             </Column>
             <Divider />
-            <PriceRow cents={total} caption={netTerms(total)} />
-            <FieldError message={errors.price_cents?.message} />
+            <PriceRow cents={total} caption={total > 0 && netTerms(total)} />
+            <FieldError message={errors.price_cents?.message ?? errors.line_items?.message} />
           </>
         )}
         {callout_fee_cents > 0 && !lines.some(isCallout) && (
           <Text variant="caption">{calloutTerms({ callout_fee_cents })}</Text>
         )}
       </Panel>
+      {grades && <GradeField control={control} grades={grades} />}
       <ArrivalField control={control} request={request} scrollRef={scrollRef} />
       <FormField
         control={control}
@@ -101,13 +116,15 @@ export function QuoteBuilder({ request, control, offeredLines, isStraightLine, s
 }
 
 /** Sits by the Send button, since a filled-in price or arrival can be scrolled out of sight. */
-export function QuoteRecap({ request, control, isStraightLine }) {
+export function QuoteRecap({ request, grades, control, isStraightLine }) {
   const values = useWatch({ control });
   const { data: quote } = quoteFormSchema.safeParse(values);
   if (!quote) return null;
+  const grade = grades?.options.find(({ value }) => value === quote.grade);
   return (
     <Text variant="label" tone="soft" align="center">
       {formatMoney(quote.price_cents)} firm, arriving {formatArrival(request, quote)}
+      {grade && ` · ${grade.label}`}
       {values.line_items.some(isStraightLine) && (
         <Text variant="label" tone="amber">
           {"\nPriced on straight-line miles"}

@@ -15,6 +15,7 @@ import { TrackRecordLine } from "#src/screens/reviews/track-record-line";
 
 import { formatArrival } from "./format-arrival.js";
 import { QuoteDetailsSheet } from "./quote-details-sheet.js";
+import { QuoteNotes } from "./quote-notes.js";
 import { calloutTerms } from "./quote-terms.js";
 
 export function QuoteCard({ request, quote, marks }) {
@@ -48,6 +49,7 @@ export function QuoteCard({ request, quote, marks }) {
         </Column>
       </Row>
       <TrackRecordLine provider={quote.provider} />
+      <QuoteNotes request={request} quote={quote} />
       <Row wrap>
         <Tap
           label={`Details and reviews of ${name}`}

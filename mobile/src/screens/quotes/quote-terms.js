@@ -6,6 +6,7 @@ import { Summary } from "#src/components/list-row";
 import { Text } from "#src/components/text";
 
 import { formatArrival } from "./format-arrival.js";
+import { QuoteNotes } from "./quote-notes.js";
 
 export const calloutTerms = ({ callout_fee_cents }) =>
   callout_fee_cents ? `${formatMoney(callout_fee_cents)} callout included.` : "No callout fee.";
@@ -43,6 +44,7 @@ export const QuoteTerms = ({ request, quote, priceCaption }) => (
         value={formatMoney(quote.callout_fee_cents)}
       />
     )}
+    <QuoteNotes request={request} quote={quote} />
     {quote.note && <Text tone="soft">“{quote.note}”</Text>}
   </>
 );

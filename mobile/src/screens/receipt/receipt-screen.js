@@ -59,9 +59,11 @@ export function ReceiptScreen() {
           <Facts rows={rows} />
         </Section>
       ))}
-      <Section title={receipt.report.label}>
-        <Text tone="soft">{receipt.report.value}</Text>
-      </Section>
+      {receipt.report.value !== "" && (
+        <Section title={receipt.report.label}>
+          <Text tone="soft">{receipt.report.value}</Text>
+        </Section>
+      )}
       <SupportRow jobNumber={receipt.number} />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { SectionTitle } from "#src/components/header";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Timeline } from "#src/components/timeline";
 import { dotted } from "#src/design/format";
+import { EditRequestButton } from "#src/screens/edit-request/edit-request-button";
 import { DriverEndingLink } from "#src/screens/endings/driver-ending-link";
 import { EndedCard } from "#src/screens/endings/ended-card";
 import { ExtraWork } from "#src/screens/extras/extra-work";
@@ -18,7 +19,6 @@ import { PaymentStanding } from "#src/screens/payment/payment-standing";
 import { FinalPhotoCard } from "#src/screens/photos/final-photo-card";
 import { MapCard } from "#src/screens/places/map-card";
 import { AcceptedQuote } from "#src/screens/quotes/accepted-quote";
-import { QuoteList } from "#src/screens/quotes/quote-list";
 import { truckMarker } from "#src/screens/request/markers";
 import { RequestFacts } from "#src/screens/request/request-facts";
 import { RequestPage } from "#src/screens/request/request-page";
@@ -26,10 +26,9 @@ import { SafetyActions } from "#src/screens/request/safety-actions";
 import { SupportRow } from "#src/screens/support/support-row";
 
 import { ArrivalQuestion } from "./arrival-question.js";
-import { MissedScheduleNotice } from "./missed-schedule-notice.js";
+import { OpenRequestCards } from "./open-request-cards.js";
 import { ProviderCard } from "./provider-card.js";
 import { ProviderMap } from "./provider-map.js";
-import { WaitingCard } from "./waiting-card.js";
 
 const awaitsRating = (request) =>
   request.status === "paid" && !request.rating && !request.rating_removed;
@@ -82,9 +81,7 @@ const RequestProgress = ({ request }) => (
     <PaymentStanding request={request} />
     {request.status === "open" && (
       <>
-        <WaitingCard request={request} />
-        <MissedScheduleNotice request={request} />
-        <QuoteList request={request} />
+        <OpenRequestCards request={request} />
         <PushPrompt />
       </>
     )}
@@ -114,6 +111,7 @@ export function RequestDetailScreen({ query }) {
         <UrgencyPill request={request} />
       </SectionTitle>
       <RequestFacts request={request} withPlace />
+      <EditRequestButton request={request} />
       <AcceptedQuote request={request} />
       <SupportRow jobNumber={request.number} />
     </RequestPage>

@@ -28,7 +28,7 @@ function ForTrucker({ query }) {
 }
 
 function ForProvider({ query }) {
-  const { presets } = useServiceType(query.data?.service_type);
+  const type = useServiceType(query.data?.service_type);
   const defaults = useQuoteDefaults();
   const request = query.data;
   // The quote form is filled in once, so it waits for the first answer about last-used rates.
@@ -41,7 +41,7 @@ function ForProvider({ query }) {
   return (
     <LeadDetailScreen
       query={query}
-      presets={presets}
+      type={type}
       lastQuote={defaults.data?.find(({ service_type }) => service_type === request.service_type)}
     />
   );

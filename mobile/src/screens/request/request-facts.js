@@ -8,13 +8,34 @@ import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
 import { PhotoStrip } from "#src/screens/photos/photo-strip";
 
+import { InquiryList } from "./inquiry-list.js";
+
+// `describePlace` already includes the road answers.
+export const listFacts = ({ facts }) => facts.filter(({ key }) => !isRoadKey(key));
+
+/** The inquiries whose answers are not among the facts or the photos. */
+export const listReplies = ({ inquiries }) =>
+  inquiries.filter(({ kind, status }) => kind === "text" && status === "answered");
+
+export const FactList = ({ request, replies = listReplies(request) }) => (
+  <>
+    {listFacts(request).map(({ key, label, value }) => (
+      <Fact key={key} label={label} value={value} />
+    ))}
+    {request.own_words !== "" && (
+      <Text variant="label" weight="medium" tone="soft">
+        “{request.own_words}”
+      </Text>
+    )}
+    <InquiryList request={request} inquiries={replies} />
+  </>
+);
+
 /** What the trucker said: their answers, description and photos. */
 export function RequestFacts({ request, withPlace }) {
   const { headline, detail } = describePlace(request);
   const photos = request.photos.filter(({ kind }) => kind === "request");
   const hasLeadingPhoto = withPlace && photos.length === 1;
-  // `describePlace` already includes the road answers.
-  const facts = request.facts.filter(({ key }) => !isRoadKey(key));
 
   return (
     <Panel>
@@ -29,12 +50,7 @@ export function RequestFacts({ request, withPlace }) {
           <Divider />
         </>
       )}
-      {facts.map(({ key, label, value }) => (
-        <Fact key={key} label={label} value={value} />
-      ))}
-      <Text variant="label" weight="medium" tone="soft">
-        “{request.description}”
-      </Text>
+      <FactList request={request} />
       {photos.length > 0 && !hasLeadingPhoto && <PhotoStrip photos={photos} />}
     </Panel>
   );

@@ -39,7 +39,13 @@ const guardedRoutes = (user) => [
   [user?.role === "provider", ["verification"]],
   [
     user?.role === "trucker",
-    ["new-request", "payment-methods", "request/[id]/pay", "request/[id]/rate"],
+    [
+      "new-request",
+      "payment-methods",
+      "request/[id]/edit",
+      "request/[id]/pay",
+      "request/[id]/rate",
+    ],
   ],
 ];
 
