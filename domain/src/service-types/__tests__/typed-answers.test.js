@@ -131,8 +131,8 @@ test("a dash size is sixteenths of an inch", () => {
   diameter.shows("3/8 in", "dash 6", "Dash-6");
 });
 
-test("a bare whole number is called neither inches nor a dash size", () => {
-  diameter.keeps("6", "12", "about 4");
+test("a bare number that could be a dash size or millimeters is not called inches", () => {
+  diameter.keeps("6", "12", "about 4", "6.4");
   diameter.shows("6 in", '6"');
 });
 

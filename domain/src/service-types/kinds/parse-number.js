@@ -58,8 +58,8 @@ export function parseNumber(typed, question) {
   if (!factor) return null;
 
   const hasUnit = words.some((word) => !APPROXIMATION_WORDS.includes(word));
-  const canBeDashSize = question.dash_sizes && /^\d+$/.test(figure) && figure >= SMALLEST_DASH_SIZE;
-  if (canBeDashSize && !hasUnit) return NaN;
+  // A bare 6 can be inches, a dash size or millimeters. A fraction is always inches.
+  if (question.dash_sizes && !hasUnit && Number(figure) >= SMALLEST_DASH_SIZE) return NaN;
   // The rounding removes only the floating-point error of the multiplication.
   return Number((parseFigure(figure) * factor).toPrecision(15));
 }
