@@ -40,7 +40,6 @@ export const MAX_REQUEST_EDITS = 100;
 export const MAX_COVERAGE_COUNT = 100;
 
 export const QUOTING_WINDOW = { emergency: 2 * HOUR, scheduled: 48 * HOUR };
-// Card holds lapse after about seven days.
 export const MAX_SCHEDULE_AHEAD = 5 * DAY;
 export const NO_SHOW_GRACE = 30 * MINUTE;
 export const VERIFIED_ARRIVAL_MILES = 1;

@@ -94,6 +94,7 @@ POST /extras/:id/decline               on_site  401    403      200   404   403 
 POST /requests/:id/rating              paid     401    403      201   404   403    403   403 401
 
 POST /payments/authorize               quoted   401    403      200   404   403    403   403 401
+POST /requests/:id/hold                assigned 401    403      200   404   403    403   403 401
 POST /payments/void                    assigned 401    403      200   404   403    403   403 401
 POST /payments/capture                 paid     401    403      200   404   200    404   404 401
 GET /payment-methods                   -        401    403      200   200   403    403   403 401

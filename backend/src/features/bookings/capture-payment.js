@@ -3,6 +3,7 @@ import { formatMoney } from "@fourways/domain/money";
 
 import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
+import { recordProcessorChange } from "#src/features/payments/findings";
 import {
   checkLater,
   isCollected,
@@ -20,7 +21,8 @@ import {
 import { SYSTEM_ACTOR } from "#src/platform/actors";
 import { transact } from "#src/platform/context";
 
-import { creditCapture } from "./capture-sql.js";
+import { creditCapture, insertShortfall } from "./capture-sql.js";
+import { lowerHold } from "./complete-sql.js";
 import { describeJob } from "./describe-job.js";
 
 /** Collects a payment that was committed as `capturing`. */
@@ -53,7 +55,9 @@ const recordCapture = (context, payment, charge) =>
     const captured = await transitionPayment(tx, payment, "captured", charge);
     if (!captured) return;
 
-    const charged = await creditCapture(tx.db, request, payment, tx.clock.now());
+    const isShort = charge.capturedCents < captured.amount_cents;
+    const credited = isShort ? await recordShortfall(tx, request, captured, charge) : captured;
+    const charged = await creditCapture(tx.db, request, credited, tx.clock.now());
     const isJobPaid = request.status === "completed" && charged.every(isCollected);
     if (isJobPaid) {
       await transitionRequest(tx, SYSTEM_ACTOR, request, "settle");
@@ -75,6 +79,16 @@ const recordCapture = (context, payment, charge) =>
     }
   });
 
+/** Lowers the payment to what was captured, and makes the rest due. Resolves to the payment. */
+async function recordShortfall(tx, request, payment, { capturedCents }) {
+  const amount_cents = payment.amount_cents - capturedCents;
+  await lowerHold(tx.db, payment.id, capturedCents);
+  await insertShortfall(tx.db, payment.id, amount_cents);
+  await recordProcessorChange(tx, request, payment, { kind: "short_capture", amount_cents });
+  await notifyOfAmountDue(tx, request, { ...payment, amount_cents });
+  return { ...payment, amount_cents: capturedCents };
+}
+
 const recordFailure = (context, payment, charge) =>
   transact(context, async (tx) => {
     const request = await lockRequest(tx, payment.request_id);
@@ -84,7 +98,11 @@ const recordFailure = (context, payment, charge) =>
     const details = { payment_id: payment.id, amount_cents: payment.amount_cents };
     await recordEvent(tx, SYSTEM_ACTOR, request, "fail_capture", details);
     publishChange(tx, request, "money");
+    await notifyOfAmountDue(tx, request, payment);
+    return uncollected;
+  });
 
+export async function notifyOfAmountDue(tx, request, payment) {
     const amount = formatMoney(payment.amount_cents);
     await notifyUsers(tx, request, [payment.payer_id], {
       title: "Your payment didn't go through",
@@ -95,5 +113,4 @@ const recordFailure = (context, payment, charge) =>
       title: "The driver's payment didn't go through",
       body: `We've asked them to pay ${amount} again.`,
     });
-    return uncollected;
-  });
+}

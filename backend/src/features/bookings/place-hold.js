@@ -28,8 +28,9 @@ const PAYMENT_STATE_BY_CHARGE_STATE = {
  * call the processor with no transaction open, and commit its response. A purchase is
  *
  *   permission                  what the actor needs on the request
- *   item                        { kind, request_id, quote_id, extra_id }
+ *   item                        { kind, request_id, quote_id, extra_id, part?, renews_id? }
  *   getPrice(tx, request)       its cents, or null if it is paid for; throws if it is unavailable
+ *   prepare(tx, request, attempt)  optional; runs just before the attempt becomes a hold
  *   fulfill(tx, request, hold)  applies what the hold pays for; throws if it is unavailable
  *
  * `choice` is the caller's `{ payment_method_id, return_to }`.
@@ -37,12 +38,15 @@ const PAYMENT_STATE_BY_CHARGE_STATE = {
  */
 export async function placeHold(context, actor, purchase, choice) {
   const returnUrl = getReturnUrl(context.config, choice.return_to);
-  const { attempt, isShared } = await transact(context, (tx) =>
+  const opened = await transact(context, (tx) =>
     openAttempt(tx, actor, purchase, choice.payment_method_id),
   );
-  if (!attempt) return;
+  if (opened.attempt) return finishAttempt(context, purchase, opened, returnUrl && { returnUrl });
+}
 
-  const charge = await requestHold(context, attempt, returnUrl && { returnUrl });
+/** The last two steps of `placeHold`. `options` are added to the arguments of `authorize`. */
+export async function finishAttempt(context, purchase, { attempt, isShared }, options) {
+  const charge = await requestHold(context, attempt, options);
   // The call that began the attempt may yet get its response, so this one must not abandon it.
   if (isShared && !PAYMENT_STATE_BY_CHARGE_STATE[charge.state]) throw paymentInProgress();
 
@@ -56,7 +60,9 @@ export async function placeHold(context, actor, purchase, choice) {
   return result;
 }
 
-async function openAttempt(tx, actor, { permission, item, getPrice }, methodId) {
+async function openAttempt(tx, actor, purchase, methodId) {
+  const { permission, getPrice } = purchase;
+  const item = { part: 0, renews_id: null, ...purchase.item };
   const request = await lockRequestAs(tx, actor, item.request_id, permission);
   const { card, earlier, unpaid_request_id } = await selectPayerStanding(
     tx.db,
@@ -68,7 +74,7 @@ async function openAttempt(tx, actor, { permission, item, getPrice }, methodId) 
   const isInFlight = isLive && earlier.state === "authorizing";
 
   // A repeated call continues under the same ref, so it cannot place a second hold.
-  if (isLive && earlier.quote_id === item.quote_id && earlier.method_ref === card?.method_ref) {
+  if (isLive && isSameItem(earlier, item) && earlier.method_ref === card?.method_ref) {
     if (isInFlight) return { attempt: earlier, isShared: true };
     await incrementVersion(tx, request);
     return { attempt: await transitionPayment(tx, earlier, "authorizing") };
@@ -84,6 +90,9 @@ async function openAttempt(tx, actor, { permission, item, getPrice }, methodId) 
   return { attempt: await startPayment(tx, { ...item, payer_id: actor.id, amount_cents }, card) };
 }
 
+const isSameItem = (attempt, item) =>
+  ["quote_id", "part", "renews_id"].every((field) => attempt[field] === item[field]);
+
 function requestHold(context, attempt, options) {
   const isBackFromBank = attempt.action_url !== null;
   if (isBackFromBank) return askAboutCharge(context, "lookup", attempt);
@@ -96,9 +105,10 @@ function requestHold(context, attempt, options) {
 }
 
 // A returned `error` commits what was written. A thrown one abandons the attempt.
-async function recordCharge(tx, { getPrice, fulfill }, attempt, charge) {
+async function recordCharge(tx, { getPrice, prepare, fulfill }, attempt, charge) {
   const state = PAYMENT_STATE_BY_CHARGE_STATE[charge.state] ?? "abandoned";
   const request = await lockRequest(tx, attempt.request_id);
+  if (state === "authorized") await prepare?.(tx, request, attempt);
   const payment = await transitionPayment(tx, attempt, state, charge);
   if (payment?.state === "authorized") return { result: await fulfill(tx, request, payment) };
   if (payment) await incrementVersion(tx, request);

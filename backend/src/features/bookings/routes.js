@@ -18,6 +18,7 @@ import { answerArrival } from "./answer-arrival.js";
 import { approveExtra, declineExtra } from "./answer-extra.js";
 import { cancelRequest } from "./cancel-request.js";
 import { proposeExtra } from "./propose-extra.js";
+import { replaceHolds } from "./replace-holds.js";
 import { updateEta } from "./update-eta.js";
 
 export const routes = [
@@ -30,6 +31,18 @@ export const routes = [
     response: requestResponse,
     async handle(context, { actor, params, body }) {
       await acceptQuote(context, actor, params.id, body.quote_id, body);
+      return showRequest(context, actor, params.id);
+    },
+  },
+  {
+    method: "post",
+    path: "/requests/:id/hold",
+    summary: "Hold a running job's `unheld_cents` on a card",
+    actors: ["trucker"],
+    body: paymentChoiceSchema,
+    response: requestResponse,
+    async handle(context, { actor, params, body }) {
+      await replaceHolds(context, actor, params.id, body);
       return showRequest(context, actor, params.id);
     },
   },

@@ -4,15 +4,19 @@ import { UNKNOWN } from "#src/features/payments/processor";
 import { sweepRows } from "#src/platform/sweeps";
 
 import { capturePayment, releaseUncollected } from "./capture-payment.js";
-import { abandonAttempt, voidPayment } from "./void-payment.js";
+import { expireBankCheck } from "./expire-bank-check.js";
+import { maintainHold } from "./renew-hold.js";
+import { abandonAttempt, releaseReplaced, voidPayment } from "./void-payment.js";
 
 const CONCURRENCY = 50;
 
 /** What finishes a payment in each unfinished state. Any of them can safely run twice at once. */
 const NEXT_STEP = {
   authorizing: abandonAttempt,
-  awaiting_bank: abandonAttempt,
+  awaiting_bank: expireBankCheck,
   abandoned: voidPayment,
+  authorized: maintainHold,
+  replaced: releaseReplaced,
   voiding: voidPayment,
   capturing: capturePayment,
   uncollected: releaseUncollected,

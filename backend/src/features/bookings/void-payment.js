@@ -1,4 +1,5 @@
-import { checkLater, transitionPayment } from "#src/features/payments/payment-state";
+import { findPayment } from "#src/features/payments/payment-sql";
+import { checkLater, stopChecking, transitionPayment } from "#src/features/payments/payment-state";
 import { askAboutCharge, isReleased, UNKNOWN } from "#src/features/payments/processor";
 import { lockRequest } from "#src/features/requests/request-access";
 import { incrementVersion, publishChange } from "#src/features/requests/request-state";
@@ -20,6 +21,16 @@ const commitPaymentState = (context, payment, state, charge) =>
 export async function voidPayment(context, payment) {
   const charge = await askAboutCharge(context, "void", payment);
   if (isReleased(charge)) await commitPaymentState(context, payment, "voided", charge);
+  else await checkLater(context, payment, charge);
+}
+
+/** Releases a hold that a renewal has replaced. */
+export async function releaseReplaced(context, { id }) {
+  const payment = await findPayment(context.db, id);
+  if (payment.state !== "replaced") return;
+
+  const charge = await askAboutCharge(context, "void", payment);
+  if (isReleased(charge)) await stopChecking(context, payment);
   else await checkLater(context, payment, charge);
 }
 

@@ -1,5 +1,6 @@
 import { sql } from "#src/platform/database";
 
+import { isUnheld } from "./hold-sql.js";
 import { isStateIn } from "./state-groups.js";
 
 // Only whoever started a bank check can finish it.
@@ -19,6 +20,8 @@ export const buildPaymentAction = (
   request,
   viewerId,
 ) => sql`case when ${request}.ended_at is null then (
-  select 'bank_check' from payments
-  where request_id = ${request}.id and ${isBankCheckOf(viewerId)} limit 1
+  select case when ${isUnheld} then 'new_card' else 'bank_check' end
+  from payments where request_id = ${request}.id
+    and (${isBankCheckOf(viewerId)} or (${isUnheld} and ${request}.trucker_id = ${viewerId}))
+  order by position limit 1
 ) end`;

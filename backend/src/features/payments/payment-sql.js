@@ -9,7 +9,8 @@ import { isStateIn } from "./state-groups.js";
 
 export const paymentColumns = sql`
   id, request_id, payer_id, kind, quote_id, extra_id, amount_cents, currency, method_ref, state,
-  status, processor_txn_id, decline_code, action_url, check_at, created_at, updated_at`;
+  status, processor_txn_id, decline_code, action_url, check_at, created_at, updated_at, part,
+  renews_id`;
 
 /** An item is what one payment pays for: a request's job, or one of its extras. */
 const isFor = (item) =>
@@ -26,7 +27,8 @@ export const findUndecidedAttempt = (db, item) => db.first(undecidedAttemptFor(i
 
 export const findUncollected = (db, item) =>
   db.first(sql`
-    select ${paymentColumns} from payments where ${isFor(item)} and state = 'uncollected'`);
+    select ${paymentColumns} from payments
+    where ${isFor(item)} and part = ${item.part} and state = 'uncollected'`);
 
 /** The payments of a request that have come due, collected or not. The job's own is first. */
 export const buildChargedQuery = (requestId) => sql`
@@ -53,18 +55,20 @@ export const insertPayment = (db, payment, card) =>
     with request as (${buildVersionUpdate(payment.request_id)})
     insert into payments (request_id, payer_id, kind, quote_id, extra_id, held_cents,
       amount_cents, platform_fee_cents, currency, method_ref, card_brand, card_last4, state,
-      check_at, created_at, updated_at)
+      check_at, created_at, updated_at, part, renews_id)
     values (${payment.request_id}, ${payment.payer_id}, ${payment.kind}, ${payment.quote_id},
       ${payment.extra_id}, ${payment.amount_cents}, ${payment.amount_cents},
       ${platformFee(payment.amount_cents)}, ${CURRENCY}, ${card.method_ref}, ${card.brand},
       ${card.last4}, ${payment.state}, ${payment.check_at}, ${payment.updated_at},
-      ${payment.updated_at})
+      ${payment.updated_at}, ${payment.part}, ${payment.renews_id})
     returning ${paymentColumns}`);
 
 const updateWhere = (condition, fromStates, changes) => sql`
   update payments
   set state = ${changes.state}, updated_at = ${changes.updated_at}, check_at = ${changes.check_at},
     captured_at = coalesce(${changes.captured_at}, captured_at),
+    hold_expires_at = coalesce(${changes.hold_expires_at}, hold_expires_at),
+    recheck_at = coalesce(${changes.recheck_at}, recheck_at),
     processor_txn_id = coalesce(${changes.processor_txn_id}, processor_txn_id),
     decline_code = coalesce(${changes.decline_code}, decline_code),
     action_url = coalesce(${changes.action_url}, action_url)

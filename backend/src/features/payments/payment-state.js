@@ -1,5 +1,6 @@
 import { after, DAY, MINUTE, SECOND } from "@fourways/domain/time";
 
+import { getHoldExpiry, getNextCaptureRecheckTime, getNextHoldCheckTime } from "./payment-schedule.js";
 import { insertPayment, updateCheckTime, updatePayment, updatePaymentsOf } from "./payment-sql.js";
 import { STATE_GROUPS } from "./state-groups.js";
 
@@ -11,7 +12,8 @@ const shortly = within(5 * SECOND);
 
 /**
  * Every state of a payment, and those that it can follow. A state with `checkAt` is unfinished:
- * unless something moves the payment on first, the sweep takes it up at that time.
+ * unless something moves the payment on first, the sweep takes it up at that time. `getColumns`
+ * gives what else a payment gets on entering the state.
  */
 const STATES = {
   // We are asking for a hold.
@@ -25,8 +27,8 @@ const STATES = {
   // We gave up on the attempt. It can never be captured, and any hold that turns up is voided.
   abandoned: { from: [...STATE_GROUPS.undecided, "abandoned"], checkAt: within(0) },
 
-  // The hold stands behind a running job.
-  authorized: { from: STATE_GROUPS.undecided },
+  // The hold stands behind a running job. The sweep checks it, and renews it before it expires.
+  authorized: { from: STATE_GROUPS.undecided, getColumns: getHoldColumns },
   voiding: { from: ["authorized"], checkAt: shortly },
   // An uncollected payment is voided when its debt is waived.
   voided: { from: ["voiding", "abandoned", "uncollected"] },
@@ -34,12 +36,21 @@ const STATES = {
   capturing: { from: ["authorized"], checkAt: shortly },
   // The capture failed, so the trucker owes this. What is left of the hold is released.
   uncollected: { from: ["capturing"], checkAt: shortly },
-  // The trucker paid again, and a newer payment has taken this one's place.
+  // A newer payment has taken its place: it was paid again, or renewed (see `markHoldReplaced`).
   replaced: { from: ["uncollected"] },
   // Of two tries at once, one can be refused and the other go through.
-  captured: { from: ["capturing", "uncollected"] },
+  captured: { from: ["capturing", "uncollected"], getColumns: getCaptureColumns },
   refunded: { from: ["captured"] },
 };
+
+function getHoldColumns(now, { created_at }, charge) {
+  const hold_expires_at = getHoldExpiry(charge, created_at);
+  return { hold_expires_at, check_at: getNextHoldCheckTime({ created_at, hold_expires_at }, now) };
+}
+
+function getCaptureColumns(now) {
+  return { captured_at: now, recheck_at: getNextCaptureRecheckTime(now, now) };
+}
 
 export const isCollected = (payment) => STATE_GROUPS.collected.includes(payment.state);
 
@@ -48,10 +59,10 @@ const changesFor = (state, now, payment, charge = {}) => ({
   state,
   updated_at: now,
   check_at: STATES[state].checkAt?.(now, payment),
-  captured_at: state === "captured" ? now : null,
   processor_txn_id: charge.txnId,
   decline_code: charge.declineCode,
   action_url: charge.actionUrl,
+  ...STATES[state].getColumns?.(now, payment, charge),
 });
 
 /** Records the intent to ask for a hold on `card`. */

@@ -31,6 +31,6 @@ export const paymentAttemptResponse = z.strictObject({
 });
 
 export const paymentActionResponse = z
-  .enum(["bank_check"])
+  .enum(["bank_check", "new_card"])
   .nullable()
   .describe("What the caller must do before a payment can go on");

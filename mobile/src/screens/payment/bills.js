@@ -48,3 +48,19 @@ export function balanceBill(request) {
     pay: ({ paymentGateway }, choice) => paymentGateway.capture(request.id, choice),
   };
 }
+
+/** What needs a new hold, after one could not be renewed. */
+export function createHoldBill(request) {
+  const { total_cents, unheld_cents } = request;
+  const heldCents = total_cents - unheld_cents;
+  return {
+    payee: request.provider.business_name,
+    summary: request.service_label,
+    title: "Needs a new hold",
+    amountCents: unheld_cents,
+    lines: [line("Job total", total_cents), ...(heldCents > 0 ? [line("Still held", -heldCents)] : [])],
+    terms: "This replaces the earlier hold. You're charged once, when the job is done.",
+    verb: "Confirm and hold",
+    pay: ({ api }, choice) => api.post(`/requests/${request.id}/hold`, choice),
+  };
+}

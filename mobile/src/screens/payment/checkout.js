@@ -61,7 +61,7 @@ function useBillCharge(request, bill) {
 
   const { code } = charge.error;
   const message = describePartialPayment({ chargedCents, dueCents: request.due_cents, code });
-  return { ...charge, error: { code, message } };
+  return { ...charge, error: { message } };
 }
 
 /** Shows a bill from bills.js, and takes a card or the wallet for it. */

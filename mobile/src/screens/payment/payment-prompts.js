@@ -9,6 +9,11 @@ const PROMPTS = {
     title: status === "open" ? "Finish your booking" : "Finish your payment",
     caption: `${service_label} is waiting for you to confirm`,
   }),
+  new_card: ({ service_label }) => ({
+    icon: "credit-card",
+    title: "Your job needs a card",
+    caption: `${service_label} waits until you pick one`,
+  }),
 };
 
 /** Leads back to a payment that waits on the driver. `action` is a row's `payment_action`. */

@@ -9,7 +9,7 @@ import { usePaymentMethods } from "#src/hooks/use-payment-methods";
 import { useRequest } from "#src/hooks/use-requests";
 import { RequestFallback } from "#src/screens/request/request-fallback";
 
-import { balanceBill, quoteBill } from "./bills.js";
+import { balanceBill, createHoldBill, quoteBill } from "./bills.js";
 import { Checkout } from "./checkout.js";
 import { LeavePayment, returnToRequest } from "./leave-payment.js";
 
@@ -43,6 +43,7 @@ export function PaymentScreen() {
   const request = query.data;
   if (!request) return <RequestFallback title="Payment" query={query} />;
   if (request.due_cents > 0) return <Checkout request={request} bill={balanceBill(request)} />;
+  if (request.unheld_cents > 0) return <Checkout request={request} bill={createHoldBill(request)} />;
 
   const quoteId = chosenQuoteId ?? findBankCheck(request)?.quote_id;
   if (request.accepted_quote_id || !quoteId) return <LeavePayment />;
