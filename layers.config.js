@@ -10,7 +10,7 @@ export const LAYERS = {
     ["chat", "suspension", "verification", "reports", "refunds"],
     ["receipts", "request-views", "audit"],
     ["posting", "editing", "passes", "bookings", "agenda", "profiles"],
-    ["resolutions"],
+    ["resolutions", "reconciliation"],
     ["sign-in", "deletion", "admin"],
     ["console"],
   ],

@@ -8,6 +8,12 @@ export const ENTRY_LABELS = {
   refund: "Refund",
 };
 
+export const ENTRY_CAUSE_LABELS = {
+  chargeback: "Chargeback",
+  failed_capture: "Payment failed",
+  carried_forward: "Moved to a later payout",
+};
+
 export const PAYOUT_STATUS_LABELS = {
   pending: "Pending",
   in_transit: "In transit",

@@ -14,6 +14,7 @@ export const OPERATOR_ACTION_LABELS = {
   complete_job: "Completed a job",
   open_chat: "Opened a chat",
   run_payouts: "Ran payouts",
+  resolve_finding: "Recorded a money finding",
   add_operator: "Added an operator",
   remove_operator: "Removed an operator",
 };

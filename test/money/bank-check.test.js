@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { MINUTE } from "@fourways/domain/time";
 
-import { chargesOf, sweepAfter } from "#test/support/books";
+import { chargesOf, newsFor, sweepAfter } from "#test/support/books";
 import { accept, addCard, answerPage, cancel, quotedJob } from "#test/support/jobs";
 import { auditedWorld } from "#test/support/money-world";
 import { reread, sendQuote } from "#test/support/requests";
@@ -50,6 +50,12 @@ test("the sweep never assigns: a passed check with no repeat is voided at 15 min
   await sweepAfter(world, 5 * MINUTE);
   assert.equal((await reread(job.trucker, job.request)).status, "open");
   assert.deepEqual(await chargesOf(world, job.request), ["voided 25000"]);
+});
+
+test("a driver who never finishes is told that nothing was booked", async () => {
+  const job = await jobAtBank();
+  await sweepAfter(world, 15 * MINUTE);
+  assert.deepEqual(await newsFor(job.trucker, job.request), ["Your booking wasn't finished"]);
 });
 
 test("another card abandons the check", async () => {

@@ -44,3 +44,9 @@ export const createTestDatabase = () =>
     await refreshTemplate(client);
     await client.query(`create database ${name} template ${template}`);
   });
+
+/** A backup of `database`, which must have no connections. */
+export const copyDatabase = (database) =>
+  createDatabase((client, name) =>
+    client.query(`create database ${name} template ${new URL(database.url).pathname.slice(1)}`),
+  );

@@ -42,14 +42,19 @@ export async function setUpPayouts(provider) {
   await answerPage(url, "finish");
 }
 
-/** Resolves to all that the provider's bank has been sent, once payouts have run after `delay`. */
-export async function getPaidOutCentsAfter(world, provider, delay) {
-  await sweepAfter(world, delay);
-  await runPayouts(world.context);
+/** Resolves to all that the provider's bank has been sent. */
+export async function getPaidOutCents(world, provider) {
   const payouts = (await world.processor.books.payouts()).filter(
     ({ account_ref, state }) => account_ref.includes(provider.id) && state !== "failed",
   );
   return sumOf(payouts, "amount_cents");
+}
+
+/** As `getPaidOutCents`, once payouts have run after `delay`. */
+export async function getPaidOutCentsAfter(world, provider, delay) {
+  await sweepAfter(world, delay);
+  await runPayouts(world.context);
+  return getPaidOutCents(world, provider);
 }
 
 /** As `getPaidOutCentsAfter`, for a job's provider that may have no payout account yet. */

@@ -28,8 +28,8 @@ async function cancelRunningJobs(world) {
 }
 
 /** For tests that let days pass. The clock never goes back, and the audit runs once, at the end. */
-export async function startMultiDayWorld() {
-  const world = await startWorld({ config: { rateLimitFactor: 100 } });
+export async function startMultiDayWorld(options) {
+  const world = await startWorld({ config: { rateLimitFactor: 100 }, ...options });
   afterEach(async () => {
     await cancelRunningJobs(world);
     const now = world.clock.now();

@@ -26,6 +26,7 @@ import { profiles } from "./profiles/index.js";
 import { quotes } from "./quotes/index.js";
 import { ratings } from "./ratings/index.js";
 import { receipts } from "./receipts/index.js";
+import { reconciliation } from "./reconciliation/index.js";
 import { refunds } from "./refunds/index.js";
 import { reports } from "./reports/index.js";
 import { requestViews } from "./request-views/index.js";
@@ -60,6 +61,7 @@ const features = [
   disputes,
   resolutions,
   refunds,
+  reconciliation,
   earnings,
   receipts,
   photos,

@@ -1,7 +1,8 @@
 import * as z from "zod";
 
+import { NOTE_LENGTH } from "../limits.js";
 import { formatMoney } from "../money.js";
-import { id, text } from "./fields.js";
+import { cents, id, optionalText, text } from "./fields.js";
 
 export const MAX_PAYMENT_METHODS = 20;
 
@@ -48,3 +49,10 @@ export const requestPaymentSchema = z.object({ request_id: id });
 export const captureSchema = requestPaymentSchema.extend(paymentChoiceSchema.shape);
 
 export const authorizeSchema = captureSchema.extend({ quote_id: id });
+
+export const PAYOUT_CENTS = { min: 1, max: 100_000_000_000 };
+
+export const findingResolutionSchema = z.object({
+  reason: optionalText(NOTE_LENGTH),
+  amount_cents: cents(PAYOUT_CENTS).nullish(),
+});

@@ -1,3 +1,5 @@
+import { sweepPayments } from "@fourways/backend/features/bookings/settle-payments";
+import { readChanges } from "@fourways/backend/features/reconciliation/read-changes";
 import { sql } from "@fourways/backend/platform/database";
 import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { MINUTE } from "@fourways/domain/time";
@@ -76,6 +78,8 @@ const MOVES = {
     const holds = await world.db.all(sql`
       select id from payments where request_id = ${request.id} and state = 'authorized'`);
     for (const { id } of holds) await world.processor.books.lapseHold(id);
+    await readChanges(world.context);
+    await sweepPayments(world.context);
   },
 };
 

@@ -32,7 +32,8 @@ function tryHold({ card }, cents, { fault, bank }) {
 
 function placeHold(model, cents, action) {
   const outcome = tryHold(model, cents, action);
-  if (outcome === OK) model.holds.push({ cents, isDoomed: model.card === "captureFails" });
+  const { card } = model;
+  if (outcome === OK) model.holds.push({ cents, card, isDoomed: card === "captureFails" });
   return outcome;
 }
 
@@ -56,7 +57,8 @@ export const RULES = {
   },
 
   lapseHolds(model) {
-    for (const hold of model.holds) hold.isDoomed = true;
+    // Each is renewed, unless its bank wants the cardholder.
+    for (const hold of model.holds) hold.isDoomed ||= hold.card === "bankCheck";
     return OK;
   },
 

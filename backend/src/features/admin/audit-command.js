@@ -1,32 +1,21 @@
 import { formatMoney } from "@fourways/domain/money";
-import { wholeNumber } from "@fourways/domain/schemas/fields";
-import { after, DAY } from "@fourways/domain/time";
-import * as z from "zod";
 
 import { auditEarnings } from "#src/features/audit/audit-earnings";
 import { auditPayments } from "#src/features/audit/audit-payments";
+import { DAYS_OPTION, getAuditStart } from "#src/features/audit/audit-period";
 import { selectDebts } from "#src/features/audit/payments-sql";
-import { numberInQuery, validate } from "#src/platform/validate";
-
-const auditOptions = z.object({
-  days: numberInQuery(
-    wholeNumber({ min: 1, max: 36_500 }, "--days takes a number of days."),
-  ).optional(),
-});
 
 export const auditCommand = {
   group: "payments",
   usage: "audit",
   summary: "compare our records with the processor's; exits 1 if anything is stuck or differs",
-  options: [["--days <days>", "leave out payments that were settled longer ago"]],
+  options: [DAYS_OPTION],
   needsProcessor: true,
   run: runAudit,
 };
 
 async function runAudit(context, { options, print }) {
-  const { days } = validate(auditOptions, options);
-  const since = days && after(context.clock.now(), -days * DAY);
-  const payments = await auditPayments(context, since);
+  const payments = await auditPayments(context, getAuditStart(options, context.clock.now()));
   const problems = [...payments.problems, ...(await auditEarnings(context))];
 
   // Both sets of books agree on a debt, so it is listed without failing the audit.

@@ -44,8 +44,9 @@ export const moneyCommands = [
     async run(context, { print }) {
       await logOperatorAction(context, COMMAND_LINE_ACTOR, "run_payouts");
       const payouts = await runPayouts(context);
-      for (const { provider_id, amount_cents, status } of payouts) {
+      for (const { provider_id, amount_cents, status, delayReason } of payouts) {
         print(`${formatMoney(amount_cents)} to ${provider_id}: ${PAYOUT_STATUS_LABELS[status]}`);
+        if (delayReason) print(`  ${delayReason} Run payments reconcile.`);
       }
       const sent = payouts.filter(({ status }) => ["in_transit", "paid"].includes(status));
       const total = formatMoney(sumOf(sent, "amount_cents"));

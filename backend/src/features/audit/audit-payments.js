@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { isDeepStrictEqual } from "node:util";
 
 import { formatMoney } from "@fourways/domain/money";
 import { SECOND } from "@fourways/domain/time";
 
-import { askAboutCharge, UNKNOWN } from "#src/features/payments/processor";
+import { findLedgerPayment } from "#src/features/payments/ledger-sql";
+import { hasSameLedger } from "#src/features/payments/payment-state";
+import { askAboutCharge, isReleased, UNKNOWN } from "#src/features/payments/processor";
 import { forEachRow } from "#src/platform/batches";
 
 import {
-  findPaymentToAudit,
   selectPaymentsToAudit,
   selectPaymentsWithWrongFee,
   selectUnbalancedRequests,
@@ -29,7 +29,7 @@ const EXPECTED_CHARGE_STATES = {
   uncollected: NO_HOLD,
   replaced: NO_HOLD,
   captured: ["captured"],
-  refunded: ["captured"],
+  refunded: ["captured", "declined"],
 };
 
 const describePayment = (payment) => `Payment ${payment.id} of request ${payment.request_id}`;
@@ -38,7 +38,7 @@ const describePayment = (payment) => `Payment ${payment.id} of request ${payment
  * Compares our payments with the processor's charges, with their requests and with the earnings.
  * Resolves to how many were `checked`, and a sentence for each of the `problems`. Changes nothing.
  */
-export async function auditPayments(context, since = new Date(0)) {
+export async function auditPayments(context, since) {
   const { checked, mismatches } = await findMismatches(context, since);
   const unbalanced = await selectUnbalancedRequests(context.db, since);
   const wrongFees = await selectPaymentsWithWrongFee(context.db, since);
@@ -69,20 +69,15 @@ async function findMismatches(context, since) {
   return { checked, mismatches };
 }
 
-const getProgress = (payment) => [
-  payment.state,
-  payment.min_refunded_cents,
-  payment.max_refunded_cents,
-];
-
 // On a live system, a payment that changes within CONFIRMATION_DELAY was only read mid-operation.
 async function confirmMismatches({ db }, mismatches) {
   if (mismatches.length > 0) await sleep(CONFIRMATION_DELAY);
   const problems = [];
   for (const { payment, problem } of mismatches) {
-    const current = await findPaymentToAudit(db, payment.id);
-    const isUnchanged = isDeepStrictEqual(getProgress(current), getProgress(payment));
-    if (isUnchanged) problems.push(`${describePayment(payment)} ${problem}.`);
+    const current = await findLedgerPayment(db, payment.id);
+    const hasFinished = payment.check_at && !current.check_at;
+    if (hasSameLedger(current, payment) && !hasFinished)
+      problems.push(`${describePayment(payment)} ${problem}.`);
   }
   return problems;
 }
@@ -92,6 +87,8 @@ function describeMismatch(payment, charge) {
   if (!EXPECTED_CHARGE_STATES[state])
     return `has been stuck ${state} since ${updated_at.toISOString()}`;
   if (charge === UNKNOWN) return "could not be checked, because the processor did not answer";
+  // Both parties know of a hold that could not be renewed.
+  if (state === "authorized" && payment.renewal_failed_at && isReleased(charge)) return null;
   if (!EXPECTED_CHARGE_STATES[state].includes(charge.state)) {
     return `is ${state} here, but ${charge.state} at the processor`;
   }
@@ -99,10 +96,13 @@ function describeMismatch(payment, charge) {
 }
 
 /** An amount that the processor omits is not compared. */
-function describeAmountMismatch(payment, { capturedCents, refundedCents }) {
-  const { amount_cents, min_refunded_cents, max_refunded_cents } = payment;
-  if ((capturedCents ?? amount_cents) !== amount_cents) {
+function describeAmountMismatch(payment, { capturedCents, refundedCents, chargebackCents }) {
+  const { amount_cents, min_refunded_cents, max_refunded_cents, chargeback_cents } = payment;
+  if (capturedCents !== amount_cents) {
     return `is for ${formatMoney(amount_cents)}, but the processor captured ${formatMoney(capturedCents)}`;
+  }
+  if ((chargebackCents ?? chargeback_cents) !== chargeback_cents) {
+    return `has ${formatMoney(chargeback_cents)} charged back here, but ${formatMoney(chargebackCents)} at the processor`;
   }
 
   const refunded = refundedCents ?? min_refunded_cents;

@@ -10,16 +10,16 @@ export const selectStrandedBalances = (db) =>
     where u.deleted_at is not null
       and (balance.cents < 0 or (balance.cents > 0 and ${isUnpayable(sql`p`)}))`);
 
-/** Payments whose entries do not add up to what was captured, less the refunds that stand. */
+/** Payments whose entries do not add up to what was captured, less chargebacks and standing refunds. */
 export const selectMiscreditedPayments = (db) =>
   db.all(sql`
-    select id, sum(kept) as kept_cents, sum(credited) as credited_cents from (
-      select id, amount_cents as kept, 0 as credited from payments
+    select id, greatest(sum(kept), 0) as kept_cents, sum(credited) as credited_cents from (
+      select id, amount_cents - chargeback_cents as kept, 0 as credited from payments
       where ${isStateIn(sql`state`, "collected")}
       union all select payment_id, -amount_cents, 0 from refund_parts where status <> 'failed'
       union all select payment_id, 0, gross_cents from earning_entries
     ) moves
-    group by id having sum(kept) <> sum(credited)`);
+    group by id having greatest(sum(kept), 0) <> sum(credited)`);
 
 export const selectPayoutsToCompare = (db, since, { after, limit }) =>
   db.all(sql`

@@ -1,26 +1,16 @@
 import { ENDINGS } from "@fourways/domain/endings";
 import { RUNNING_STATUSES } from "@fourways/domain/lifecycle";
 
-import { paymentColumns } from "#src/features/payments/payment-sql";
+import { ledgerQuery } from "#src/features/payments/ledger-sql";
 import { isStateIn } from "#src/features/payments/state-groups";
 import { empty, sql } from "#src/platform/database";
 
 const ENDINGS_WITH_FEE = Object.keys(ENDINGS).filter((action) => ENDINGS[action].getFee);
 
-// A pending refund may or may not have reached the processor, hence the range.
-const auditedPayments = sql`
-  select ${paymentColumns}, refunded.* from payments, lateral (
-    select coalesce(sum(amount_cents) filter (where status = 'refunded'), 0) as min_refunded_cents,
-      coalesce(sum(amount_cents) filter (where status <> 'failed'), 0) as max_refunded_cents
-    from refund_parts where payment_id = payments.id
-  ) refunded`;
-
-export const findPaymentToAudit = (db, id) => db.first(sql`${auditedPayments} where id = ${id}`);
-
 /** A page of the payments that are unsettled, or were updated or refunded after `since`. */
 export const selectPaymentsToAudit = (db, since, { after, limit }) =>
   db.all(sql`
-    ${auditedPayments}
+    ${ledgerQuery}
     where (updated_at >= ${since} or check_at is not null or state = 'authorized'
         or request_id in (select request_id from refunds where created_at >= ${since}))
       ${after ? sql`and id > ${after.id}` : empty}
@@ -40,13 +30,15 @@ export const selectUnbalancedRequests = (db, since) =>
       lateral (
         select coalesce(sum(amount_cents) filter (where state = 'authorized'), 0) as held,
           coalesce(sum(amount_cents) filter (where ${isStateIn(sql`state`, "collected")}), 0) as collected,
-          coalesce(sum(amount_cents) filter (where ${isStateIn(sql`state`, "charged")}), 0) as charged
+          coalesce(sum(amount_cents) filter (where ${isStateIn(sql`state`, "charged")}), 0) as charged,
+          bool_or(captured_at is not null and not ${isStateIn(sql`state`, "collected")}) as has_failed_capture
         from payments where request_id = r.id) money
     where r.updated_at >= ${since} and not case
       when r.status = any (${RUNNING_STATUSES}) then held = approved and charged = 0
       when r.status = 'completed'
         then held = 0 and charged = approved and collected < approved + r.waived_cents
-      when r.status = 'paid' then held = 0 and charged = approved and collected = approved
+      when r.status = 'paid'
+        then held = 0 and charged = approved and (collected = approved or has_failed_capture)
       else held = 0 and charged = approved end`);
 
 export const selectPaymentsWithWrongFee = (db, since) =>

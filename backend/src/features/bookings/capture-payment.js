@@ -103,14 +103,14 @@ const recordFailure = (context, payment, charge) =>
   });
 
 export async function notifyOfAmountDue(tx, request, payment) {
-    const amount = formatMoney(payment.amount_cents);
-    await notifyUsers(tx, request, [payment.payer_id], {
-      title: "Your payment didn't go through",
-      body: `${amount} is still due. Pick a card and pay again.`,
-      alert: alertText`Your payment of ${{ cents: payment.amount_cents }} didn't go through.`,
-    });
-    await notifyUsers(tx, request, [request.provider_id], {
-      title: "The driver's payment didn't go through",
-      body: `We've asked them to pay ${amount} again.`,
-    });
+  const amount = formatMoney(payment.amount_cents);
+  await notifyUsers(tx, request, [payment.payer_id], {
+    title: "Your payment didn't go through",
+    body: `${amount} is still due. Pick a card and pay again.`,
+    alert: alertText`Your payment of ${{ cents: payment.amount_cents }} didn't go through.`,
+  });
+  await notifyUsers(tx, request, [request.provider_id], {
+    title: "The driver's payment didn't go through",
+    body: `We've asked them to pay ${amount} again.`,
+  });
 }

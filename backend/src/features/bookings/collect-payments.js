@@ -51,8 +51,8 @@ function createPartialError({ status, code, details }, paid, unpaid) {
   return new ApiError(status, code, message, { ...details, charged_cents: chargedCents });
 }
 
-async function payAgain(context, actor, { kind, request_id, quote_id, extra_id }, choice) {
-  const item = { kind, request_id, quote_id, extra_id };
+async function payAgain(context, actor, { kind, request_id, quote_id, extra_id, part }, choice) {
+  const item = { kind, request_id, quote_id, extra_id, part };
   const purchase = {
     permission: "pay",
     item,

@@ -20,7 +20,8 @@ export async function expireBankCheck(context, attempt) {
     publishChange(tx, request, "money");
     const cents = attempt.amount_cents;
     await notifyUsers(tx, request, [attempt.payer_id], {
-      title: request.status === "open" ? "Your booking wasn't finished" : "Your payment wasn't finished",
+      title:
+        request.status === "open" ? "Your booking wasn't finished" : "Your payment wasn't finished",
       body: `${formatMoney(cents)} stopped at your bank's check, and wasn't charged.`,
       alert: alertText`Your payment of ${{ cents }} stopped at the bank's check, and wasn't charged.`,
     });

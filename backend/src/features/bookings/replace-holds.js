@@ -7,7 +7,11 @@ import { notifyUsers } from "#src/features/notifications/notify-users";
 import { findUnheld, markHoldReplaced, markRenewalFailed } from "#src/features/payments/hold-sql";
 import { findPayment } from "#src/features/payments/payment-sql";
 import { readRequestAs } from "#src/features/requests/request-access";
-import { createStatusError, publishChange, recordEvent } from "#src/features/requests/request-state";
+import {
+  createStatusError,
+  publishChange,
+  recordEvent,
+} from "#src/features/requests/request-state";
 import { SYSTEM_ACTOR } from "#src/platform/actors";
 
 import { describeJob } from "./describe-job.js";
@@ -46,7 +50,8 @@ export function createRenewal(actor, hold) {
     async fulfill(tx, request, { id: payment_id }) {
       await recordEvent(tx, actor, request, "renew_hold", { payment_id, amount_cents });
       publishChange(tx, request, "money");
-      const isHeldAgain = hold.renewal_failed_at && (await findUnheld(tx.db, request_id)).length === 0;
+      const isHeldAgain =
+        hold.renewal_failed_at && (await findUnheld(tx.db, request_id)).length === 0;
       if (isHeldAgain) await notifyOfNewHold(tx, request);
     },
   };

@@ -32,10 +32,11 @@ export const buildPayableBalance = (profile, now) => sql`(
   where ${isPayable(sql`payable`, sql`${profile}.user_id`, now)}
 )`;
 
-/** Whether a payout has failed, and no later one has taken its entries. */
+/** Whether a payout is returned, or has failed and no later one has taken its entries. */
 export const hasFailedPayout = (profile) => sql`exists (
   select from earning_entries
   where provider_id = ${profile}.user_id and payout_id is null and payout_status = 'failed'
+  union all select from payouts where provider_id = ${profile}.user_id and is_returned
 )`;
 
 export const isUnpayable = (profile) =>

@@ -66,3 +66,12 @@ export const buildUnpaidGross = (requestId) => sql`(
 
 export const getUnpaidGross = async (db, requestId) =>
   (await db.first(sql`select ${buildUnpaidGross(requestId)} as cents`)).cents;
+
+/** Changes a capture's earnings for a `cause` other than a refund. */
+export const insertAdjustment = (db, request, entry, now) =>
+  db.run(sql`
+    insert into earning_entries (provider_id, request_id, payment_id, kind, cause, gross_cents,
+      fee_cents, payout_id, available_at, created_at)
+    values (${request.provider_id}, ${request.id}, ${entry.payment_id}, 'refund', ${entry.cause},
+      ${entry.gross_cents}, ${entry.fee_cents}, ${entry.payout_id},
+      ${buildCaptureHoldEnd(request.id, entry.payment_id)}, ${now})`);

@@ -1,9 +1,9 @@
 import { empty, sql } from "#src/platform/database";
 
 const entrySummary = sql`
-  json_agg(json_build_object('kind', kind, 'gross_cents', gross_cents, 'fee_cents', fee_cents,
-    'net_cents', net_cents, 'payout_status', payout_status, 'created_at', iso_time(created_at))
-    order by id) as entries,
+  json_agg(json_build_object('kind', kind, 'cause', cause, 'gross_cents', gross_cents,
+    'fee_cents', fee_cents, 'net_cents', net_cents, 'payout_status', payout_status,
+    'created_at', iso_time(created_at)) order by id) as entries,
   greatest(max(available_at), min(created_at)) as available_at,
   coalesce(-sum(gross_cents) filter (where kind = 'refund'), 0) as refunded_cents`;
 

@@ -1,10 +1,12 @@
+import { hasUnrecordedMoney } from "#src/features/payments/finding-sql";
 import { empty, sql } from "#src/platform/database";
 
 import { buildPayableBalance, hasFailedPayout, isPayable } from "./balance-sql.js";
 
 const buildAccountColumns = (now) => sql`
   p.user_id as provider_id, p.payout_account_ref as account_ref, p.payouts_ready as is_ready,
-  p.payout_due_at as due_at, ${buildPayableBalance(sql`p`, now)} as payable_cents`;
+  p.payout_due_at as due_at, ${buildPayableBalance(sql`p`, now)} as payable_cents,
+  ${hasUnrecordedMoney(sql`p`)} as is_stopped`;
 
 export const selectPayoutAccount = (db, providerId, now) =>
   db.first(
@@ -38,13 +40,14 @@ export const takePayoutTurn = (db, account, nextDueAt) =>
     where user_id = ${account.provider_id} and payout_due_at = ${account.due_at}`);
 
 /** One statement, so that the amount is the sum of exactly the entries that it takes. */
-export const insertPayoutOfBalance = (db, { provider_id, account_ref }, now) =>
+export const insertPayoutOfBalance = (db, { id, provider_id, account_ref }, now) =>
   db.first(sql`
     with payout as (
-      insert into payouts (provider_id, account_ref, amount_cents, created_at)
-      select p.user_id, ${account_ref}, balance.cents, ${now}
+      insert into payouts (id, provider_id, account_ref, amount_cents, created_at)
+      select ${id}, p.user_id, ${account_ref}, balance.cents, ${now}
       from provider_profiles p, lateral (select ${buildPayableBalance(sql`p`, now)} as cents) balance
       where p.user_id = ${provider_id} and not p.suspended and balance.cents > 0
+      on conflict (id) do nothing
       returning *
     ), taken as (
       update earning_entries e set payout_id = payout.id, payout_status = payout.status
@@ -71,13 +74,24 @@ export const updateRecheckTime = (db, id, recheckAt) =>
 export const updatePayoutStatus = (db, id, status, recheckAt = null) =>
   db.run(sql`
     with payout as (
-      update payouts set status = ${status}, recheck_at = ${recheckAt}
+      update payouts set status = ${status}, recheck_at = ${recheckAt}, is_returned = false
       where id = ${id} and (status in ('pending', 'in_transit') or ${status === "failed"})
       returning id, status
     )
     update earning_entries e
     set payout_status = payout.status, payout_id = case when payout.status <> 'failed' then payout.id end
     from payout where e.payout_id = payout.id`);
+
+/** The payout is in transit again, and keeps its entries. Resolves to 0 if it was already marked. */
+export const markPayoutReturned = (db, id) =>
+  db.run(sql`
+    with payout as (
+      update payouts set status = 'in_transit', recheck_at = null, is_returned = true
+      where id = ${id} and status <> 'failed' and not is_returned returning id, status
+    ), entries as (
+      update earning_entries e set payout_status = payout.status from payout where e.payout_id = payout.id
+    )
+    select from payout`);
 
 export const selectPayouts = (db, providerId, { cursor, limit }) =>
   db.all(sql`

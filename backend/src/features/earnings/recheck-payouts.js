@@ -3,7 +3,7 @@ import { after, DAY } from "@fourways/domain/time";
 import { askProcessor, UNKNOWN } from "#src/features/payments/processor";
 import { sweepRows } from "#src/platform/sweeps";
 
-import { failPayout } from "./fail-payout.js";
+import { failPayout, recordReturnedPayout } from "./fail-payout.js";
 import { selectPayoutsToRecheck, updateRecheckTime } from "./payout-sql.js";
 
 // Days after a payout's creation. Banks return most within a week, and a few much later.
@@ -27,5 +27,6 @@ async function recheckPayout(context, payout) {
   if (response === UNKNOWN) return;
 
   if (response.state === "failed") await failPayout(context, payout);
+  else if (response.state === "returned") await recordReturnedPayout(context, payout);
   else await updateRecheckTime(db, payout.id, getNextRecheckTime(payout, clock.now()));
 }

@@ -1,4 +1,4 @@
-import { ENTRY_LABELS, PAYOUT_STATUS_LABELS } from "@fourways/domain/earnings";
+import { ENTRY_CAUSE_LABELS, ENTRY_LABELS, PAYOUT_STATUS_LABELS } from "@fourways/domain/earnings";
 import * as z from "zod";
 
 import { pageOf } from "#src/platform/paging";
@@ -9,6 +9,10 @@ const payoutStatus = z.enum(Object.keys(PAYOUT_STATUS_LABELS));
 
 const entryResponse = z.strictObject({
   kind: z.enum(Object.keys(ENTRY_LABELS)),
+  cause: z
+    .enum(Object.keys(ENTRY_CAUSE_LABELS))
+    .nullable()
+    .describe("Set on a `refund` entry that nobody issued"),
   gross_cents: z.int().describe("Negative for a refund, and positive again for one that failed"),
   fee_cents: z.int(),
   net_cents: z.int(),

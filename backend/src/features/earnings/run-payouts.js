@@ -1,22 +1,20 @@
 import { nextPayoutAfter } from "@fourways/domain/earnings";
 
-import { askProcessor } from "#src/features/payments/processor";
 import { transact } from "#src/platform/context";
 import { sweepRows } from "#src/platform/sweeps";
 
 import { lockBalance } from "./balance-sql.js";
-import { failPayout } from "./fail-payout.js";
 import { checkReadiness } from "./payout-account.js";
+import { getNextPayoutRef } from "./payout-refs.js";
 import {
   insertPayoutOfBalance,
   selectDueAccounts,
   selectUnsettledPayouts,
   takePayoutTurn,
-  updatePayoutStatus,
 } from "./payout-sql.js";
-import { getNextRecheckTime, recheckPaidPayouts } from "./recheck-payouts.js";
-
-const OUTCOMES = ["in_transit", "paid", "failed"];
+import { recheckPaidPayouts } from "./recheck-payouts.js";
+import { followPayout, sendPayout } from "./send-payout.js";
+import { verifyPayableCaptures } from "./verify-captures.js";
 
 /** Pays each provider whose turn has come today. */
 export function payDueProviders(context) {
@@ -25,7 +23,7 @@ export function payDueProviders(context) {
   return payAccounts(context, now, takeTurn);
 }
 
-/** Pays every provider now, out of turn. Resolves to each `{ provider_id, amount_cents, status }`. */
+/** Pays every provider now, out of turn. Resolves to each payout, with a `delayReason` if it waits. */
 export async function runPayouts(context) {
   await recheckPaidPayouts(context, "infinity");
   await followPayouts(context);
@@ -37,7 +35,7 @@ export const followPayouts = (context) =>
   sweepRows(
     context,
     (page) => selectUnsettledPayouts(context.db, page),
-    (payout) => advancePayout(context, payout),
+    (payout) => followPayout(context, payout),
   );
 
 async function payAccounts(context, dueBy, takeTurn) {
@@ -54,30 +52,33 @@ async function payAccounts(context, dueBy, takeTurn) {
 }
 
 async function payAccount(context, account, takeTurn) {
-  const isPayable = account.payable_cents > 0 && (await checkReadiness(context, account));
-  // With no word from the processor, the provider keeps their turn for the next sweep.
-  if (isPayable === undefined) return { amount_cents: account.payable_cents, status: "pending" };
+  const { ref, isPayable, delayReason } = await preparePayout(context, account);
+  // The provider keeps their turn for the next sweep.
+  if (delayReason) {
+    const delayed = { amount_cents: account.payable_cents, status: "pending", delayReason };
+    return account.payable_cents > 0 ? delayed : null;
+  }
 
   const payout = await transact(context, async ({ db, clock }) => {
     await lockBalance(db, account.provider_id);
     const hasTurn = await takeTurn(db, account);
-    return hasTurn && isPayable ? insertPayoutOfBalance(db, account, clock.now()) : null;
+    return hasTurn && isPayable
+      ? insertPayoutOfBalance(db, { ...account, id: ref }, clock.now())
+      : null;
   });
-  return payout && { ...payout, status: await advancePayout(context, payout) };
+  return payout && { ...payout, status: await sendPayout(context, payout) };
 }
 
-async function advancePayout(context, payout) {
-  const { id: ref, account_ref, amount_cents, status } = payout;
-  let response = status === "in_transit" && (await askProcessor(context, "lookupPayout", { ref }));
-  if (!response || response.state === "not_found") {
-    const args = { ref, accountRef: account_ref, amountCents: amount_cents };
-    response = await askProcessor(context, "payOut", args);
-  }
-  const { state } = response;
-  if (state === status || !OUTCOMES.includes(state)) return status;
+/** The ref is looked up even with nothing to pay, so that a lost payout is found within a day. */
+async function preparePayout(context, account) {
+  if (account.is_stopped) return { delayReason: "A finding is not recorded." };
+  const ref = await getNextPayoutRef(context, account.provider_id);
+  if (!ref) return { delayReason: "The processor may have a payout that our records lack." };
 
-  const recheckAt = state === "paid" ? getNextRecheckTime(payout, context.clock.now()) : null;
-  if (state === "failed") await failPayout(context, payout);
-  else await updatePayoutStatus(context.db, ref, state, recheckAt);
-  return state;
+  const isPayable = account.payable_cents > 0 && (await checkReadiness(context, account));
+  if (isPayable === undefined) return { delayReason: "The processor did not respond." };
+  if (isPayable && !(await verifyPayableCaptures(context, account.provider_id))) {
+    return { delayReason: "The processor did not confirm every capture." };
+  }
+  return { ref, isPayable };
 }

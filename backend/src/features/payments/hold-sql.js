@@ -35,3 +35,6 @@ export const markHoldReplaced = (db, attempt, now) =>
     from payments attempt
     where attempt.id = ${attempt.id} and ${isStateIn(sql`attempt.state`, "undecided")}
       and hold.id = attempt.renews_id and hold.state = 'authorized'`);
+
+export const findHolds = (db, requestId) =>
+  db.all(sql`select id from payments where request_id = ${requestId} and state = 'authorized'`);

@@ -1,6 +1,10 @@
 import { after, DAY, MINUTE, SECOND } from "@fourways/domain/time";
 
-import { getHoldExpiry, getNextCaptureRecheckTime, getNextHoldCheckTime } from "./payment-schedule.js";
+import {
+  getHoldExpiry,
+  getNextCaptureRecheckTime,
+  getNextHoldCheckTime,
+} from "./payment-schedule.js";
 import { insertPayment, updateCheckTime, updatePayment, updatePaymentsOf } from "./payment-sql.js";
 import { STATE_GROUPS } from "./state-groups.js";
 
@@ -53,6 +57,12 @@ function getCaptureColumns(now) {
 }
 
 export const isCollected = (payment) => STATE_GROUPS.collected.includes(payment.state);
+
+const LEDGER_FIELDS = ["state", "chargeback_cents", "min_refunded_cents", "max_refunded_cents"];
+
+/** Compares two readings of one payment from ledger-sql.js. */
+export const hasSameLedger = (first, second) =>
+  LEDGER_FIELDS.every((field) => first[field] === second[field]);
 
 /** The columns that change when `payment` enters `state`, on the word of the processor's `charge`. */
 const changesFor = (state, now, payment, charge = {}) => ({

@@ -39,5 +39,14 @@ export function askAboutCharge(context, method, payment, args) {
   return askProcessor(context, method, { ref, ...(txnId && { txnId }), ...args });
 }
 
+/** With the optional `lookupRefund`, a refund that the processor knows is never sent again. */
+export async function sendRefund(context, args) {
+  if (context.processor.lookupRefund) {
+    const response = await askProcessor(context, "lookupRefund", args);
+    if (response.state !== "not_found") return response;
+  }
+  return askProcessor(context, "refund", args);
+}
+
 /** Whether the charge holds no money, and never will. `not_found` does not prove that. */
 export const isReleased = (charge) => ["voided", "expired", "declined"].includes(charge.state);

@@ -1,7 +1,7 @@
 import { reopenDisputes } from "#src/features/disputes/dispute-state";
 import { creditRefundPart } from "#src/features/earnings/entry-sql";
 import { transitionPayment } from "#src/features/payments/payment-state";
-import { askProcessor } from "#src/features/payments/processor";
+import { sendRefund } from "#src/features/payments/processor";
 import { lockRequest } from "#src/features/requests/request-access";
 import { incrementVersion, publishChange } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
@@ -24,7 +24,7 @@ export async function settleRefund(context, id) {
   const refund = await selectRefund(context.db, id);
   await Promise.all(
     refund.parts.filter(isPending).map(async (part) => {
-      const { state } = await askProcessor(context, "refund", {
+      const { state } = await sendRefund(context, {
         ref: part.payment_id,
         txnId: part.processor_txn_id,
         refundRef: part.id,
@@ -44,14 +44,13 @@ export const settlePendingRefunds = (context) =>
     ({ id }) => settleRefund(context, id),
   );
 
-async function recordOutcome(tx, { id, request_id }, part, outcome) {
-  const { db, clock } = tx;
+export async function recordOutcome(tx, { id, request_id }, part, outcome) {
+  const { db } = tx;
   const request = await lockRequest(tx, request_id);
   if (!(await updatePartStatus(db, part.id, outcome))) return;
 
   if (outcome === "failed") {
-    await creditRefundPart(db, request, part, clock.now());
-    await reopenDisputes(tx, request, { id, request_id });
+    await undoRefundPart(tx, request, part);
   } else {
     const payment = await findFullyRefundedPayment(db, part.payment_id);
     if (payment) await transitionPayment(tx, payment, "refunded");
@@ -61,4 +60,10 @@ async function recordOutcome(tx, { id, request_id }, part, outcome) {
   publishChange(tx, request, "money");
   const refund = await selectRefund(db, id);
   if (!refund.parts.some(isPending)) await notifyOfRefund(tx, request, refund);
+}
+
+/** For a part that has failed, at once or after it was reported as refunded. */
+export async function undoRefundPart(tx, request, part) {
+  await creditRefundPart(tx.db, request, part, tx.clock.now());
+  await reopenDisputes(tx, request, { id: part.refund_id, request_id: request.id });
 }

@@ -1,6 +1,7 @@
 import { buildUnpaidGross } from "#src/features/earnings/entry-sql";
 import { buildExtraList } from "#src/features/extras/extra-sql";
 import { buildAttemptList } from "#src/features/payments/attempt-sql";
+import { isUnheld } from "#src/features/payments/hold-sql";
 import { buildMoneyTotalFields, buildPaymentSum } from "#src/features/payments/money-totals-sql";
 import { isStateIn } from "#src/features/payments/state-groups";
 import { buildRefundList } from "#src/features/refunds/refund-sql";
@@ -11,13 +12,14 @@ const isApproved = isStateIn(sql`state`, "approved");
 const buildNetCents = (request) => sql`
   coalesce(sum(amount_cents - platform_fee_cents) filter (where ${isApproved}), 0)
   + (select coalesce(sum(net_cents), 0) from earning_entries
-     where request_id = ${request}.id and kind = 'refund')`;
+     where request_id = ${request}.id and kind = 'refund' and cause is distinct from 'failed_capture')`;
 
 const chargedCards = sql`coalesce(
   jsonb_agg(distinct jsonb_build_object('brand', card_brand, 'last4', card_last4))
     filter (where ${isApproved} and state <> 'uncollected' and card_last4 is not null),
   '[]')`;
 
+// A renewal that never became a hold is left out.
 const buildQuotePayment = (request) => sql`(
   select to_json(payment) from (
     select id, request_id, amount_cents, platform_fee_cents, currency, processor_txn_id, status,
@@ -25,6 +27,7 @@ const buildQuotePayment = (request) => sql`(
       case when card_last4 is not null
         then json_build_object('brand', card_brand, 'last4', card_last4) end as card
     from payments where request_id = ${request}.id and extra_id is null and status is not null
+      and (renews_id is null or hold_expires_at is not null)
     order by position desc limit 1
   ) payment
 )`;
@@ -37,7 +40,9 @@ export const buildMoney = (request, viewerId) => sql`(
     'payment_attempts', ${buildAttemptList(request, viewerId)},
     'extras', ${buildExtraList(request)},
     ${buildMoneyTotalFields(request)},
-    'held_cents', ${buildPaymentSum(sql`status = 'authorized'`)},
+    'held_cents', ${buildPaymentSum(sql`status = 'authorized' and not ${isUnheld}`)},
+    'unheld_cents', ${buildPaymentSum(isUnheld)},
+    'chargeback_cents', sum(chargeback_cents),
     'captured_at', iso_time(max(captured_at)),
     'available_at', iso_time(greatest(max(captured_at),
       (select max(available_at) from earning_entries where request_id = ${request}.id))),
@@ -55,6 +60,8 @@ export const NO_MONEY = {
   extras: [],
   total_cents: null,
   held_cents: 0,
+  unheld_cents: 0,
+  chargeback_cents: 0,
   captured_cents: 0,
   captured_at: null,
   due_cents: 0,

@@ -27,6 +27,8 @@ const moneyFields = {
   extras: z.array(extraResponse),
   total_cents: z.int().nullable().describe("What the job costs as it stands, before refunds"),
   held_cents: z.int(),
+  unheld_cents: z.int().describe("What needs a card, because its hold could not be renewed"),
+  chargeback_cents: z.int().describe("What the cardholder's bank has taken back"),
   captured_cents: z.int(),
   captured_at: time.nullable().describe("The latest capture"),
   due_cents: z.int().describe("What failed to capture, for the trucker to pay again"),

@@ -58,7 +58,10 @@ export function createHoldBill(request) {
     summary: request.service_label,
     title: "Needs a new hold",
     amountCents: unheld_cents,
-    lines: [line("Job total", total_cents), ...(heldCents > 0 ? [line("Still held", -heldCents)] : [])],
+    lines: [
+      line("Job total", total_cents),
+      ...(heldCents > 0 ? [line("Still held", -heldCents)] : []),
+    ],
     terms: "This replaces the earlier hold. You're charged once, when the job is done.",
     verb: "Confirm and hold",
     pay: ({ api }, choice) => api.post(`/requests/${request.id}/hold`, choice),

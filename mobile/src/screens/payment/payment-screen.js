@@ -43,7 +43,8 @@ export function PaymentScreen() {
   const request = query.data;
   if (!request) return <RequestFallback title="Payment" query={query} />;
   if (request.due_cents > 0) return <Checkout request={request} bill={balanceBill(request)} />;
-  if (request.unheld_cents > 0) return <Checkout request={request} bill={createHoldBill(request)} />;
+  if (request.unheld_cents > 0)
+    return <Checkout request={request} bill={createHoldBill(request)} />;
 
   const quoteId = chosenQuoteId ?? findBankCheck(request)?.quote_id;
   if (request.accepted_quote_id || !quoteId) return <LeavePayment />;

@@ -10,6 +10,7 @@ import { useUser } from "#src/hooks/use-account";
 
 import { formatCards } from "./card-text.js";
 import { PaymentPrompt } from "./payment-prompts.js";
+import { UnheldCard } from "./unheld-card.js";
 
 function Failed({ request, isTrucker }) {
   const due = formatMoney(request.due_cents);
@@ -89,6 +90,7 @@ export function PaymentStanding({ request }) {
   if (request.status === "open" && findBankCheck(request)) {
     return <PaymentPrompt request={request} action="bank_check" />;
   }
+  if (request.unheld_cents > 0) return <UnheldCard request={request} isTrucker={isTrucker} />;
   const Card = CARDS[standingOf(request, isTrucker)];
   return Card ? <Card request={request} isTrucker={isTrucker} /> : null;
 }

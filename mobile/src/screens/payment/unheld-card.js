@@ -1,0 +1,35 @@
+import { formatMoney } from "@fourways/domain/money";
+import { UNHELD_WARNINGS } from "@fourways/domain/payment-attempts";
+import { router } from "expo-router";
+
+import { Button } from "#src/components/button";
+import { Summary } from "#src/components/list-row";
+import { Panel } from "#src/components/panel";
+
+/** For a running job with a hold that could not be renewed. */
+export function UnheldCard({ request, isTrucker }) {
+  const amount = formatMoney(request.unheld_cents);
+  if (!isTrucker) {
+    return (
+      <Panel leading tone="danger">
+        <Summary
+          icon="circle-alert"
+          iconTone="danger"
+          title={UNHELD_WARNINGS[request.status]}
+          caption={`${amount} isn't held. We've asked for a card, and will tell you when it's held.`}
+        />
+      </Panel>
+    );
+  }
+  return (
+    <Panel leading tone="amber">
+      <Summary
+        icon="credit-card"
+        iconTone="amber"
+        title="Your job needs a card"
+        caption={`The ${amount} hold couldn't be renewed, so the provider is waiting.`}
+      />
+      <Button label="Pick a card" onPress={() => router.push(`/request/${request.id}/pay`)} />
+    </Panel>
+  );
+}
