@@ -66,7 +66,7 @@ export const serverEvent = z.discriminatedUnion("type", [
   defineEvent("position", { request_id, ...providerPosition.shape }),
   defineEvent("notification", { request_id, notification }),
   defineEvent("message", chatMessage.shape),
-  defineEvent("account"),
+  defineEvent("account", { change: z.enum(["account", "cards"]) }),
   defineEvent("posted", { request_id }),
   // What one of the account's phones has marked as read: a chat, or some notifications.
   defineEvent("read", {

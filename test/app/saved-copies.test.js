@@ -2,6 +2,7 @@ import { queueMessage } from "@fourways/mobile/hooks/use-chat-outbox";
 import { queryKeys } from "@fourways/mobile/services/query-keys";
 import { useSession } from "@fourways/mobile/state/session";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { enter, getApi, openApp, sees, tapOn } from "./support/phone.js";
 import { createQuote, createTowRequest } from "./support/requests.js";
@@ -67,6 +68,21 @@ describe("a job that is won while Leads is open", () => {
 
   test("is saved", () => {
     expect(getCached(queryKeys.request(request.id)).status).toBe("assigned");
+  });
+
+  test("shows no error for a step that went through without a response", async () => {
+    await act(async () => router.push(`/request/${request.id}`));
+    const { post } = ports.api;
+    jest.spyOn(ports.api, "post").mockImplementation(async (path, body) => {
+      const response = await post(path, body);
+      if (path.endsWith("/status")) throw Object.assign(new Error("No connection."), { status: 0 });
+      return response;
+    });
+
+    await tapOn("En route");
+    await screen.findByRole("button", { name: "On site" });
+
+    expect(screen.queryByText("No connection.")).toBeNull();
   });
 
   test("has its messages saved and counted as they arrive", async () => {

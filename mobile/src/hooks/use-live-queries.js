@@ -17,7 +17,10 @@ const EVENT_HANDLERS = {
   status: handleRequestEvent,
   message: receiveMessage,
   read: applyReadMark,
-  account: (queryClient) => refreshQueries(queryClient),
+  account(queryClient, { change }) {
+    if (change === "cards") refreshQueries(queryClient, [queryKeys.paymentMethods]);
+    else refreshQueries(queryClient);
+  },
   posted(queryClient, { request_id }) {
     // The phone that posted it refreshes its lists on the response.
     const isOwnDraft = request_id === useRequestDraft.getState().draft?.id;

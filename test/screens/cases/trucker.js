@@ -67,6 +67,12 @@ export const TRUCKER_CASES = [
     },
   },
   {
+    name: "home-no-fix",
+    path: "/home",
+    device: { position: { mode: "silent" } },
+    actions: [waitForText("No GPS fix yet")],
+  },
+  {
     name: "new-request-no-gps",
     path: "/home",
     device: { position: { mode: "denied" } },

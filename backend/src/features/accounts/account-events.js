@@ -1,3 +1,3 @@
-/** Has every phone of these users fetch its account again. */
-export const publishAccountChange = ({ events }, userIds) =>
-  events.publish(userIds, { type: "account" });
+/** Has every phone of these users refetch. `change` is one of the `account` event's values. */
+export const publishAccountChange = ({ events }, userIds, change = "account") =>
+  events.publish(userIds, { type: "account", change });

@@ -41,7 +41,8 @@ async function addMessage(tx, sender, request, draft) {
   const job = { ...request, ...(await selectPartyState(tx.db, request.id)) };
   // A running job needs its chat, whatever the parties think of each other.
   const isBlocked = request.ended_at && (await isPairBlocked(tx.db, request));
-  const state = isBlocked ? "closed" : chatState(job, created_at);
+  if (isBlocked) throw conflict("chat_closed", "This chat is closed.");
+  const state = chatState(job, created_at);
   if (state !== "open") throw conflict(`chat_${state}`, explainNoChat(job));
   if (draft.image_key) await assertChatImage(tx.db, sender, request.id, draft.image_key);
 

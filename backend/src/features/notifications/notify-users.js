@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 import { ALERT_DELAY } from "@fourways/domain/alerts";
 import { after } from "@fourways/domain/time";
 
+import { publishAccountChange } from "#src/features/accounts/account-events";
+
 import { unwrapAlertText } from "./alert-text.js";
 import { insertNotifications } from "./notification-sql.js";
 import { publishNotifications } from "./push-notification.js";
@@ -23,8 +25,10 @@ export const notifyUsers = (tx, request, userIds, content) =>
   recordNotifications(tx, { request_id: request.id }, userIds, content);
 
 /** As `notifyUsers`, about one of the NOTIFICATION_TOPICS instead of a request. */
-export const notifyAccount = (tx, userId, { topic, ...content }) =>
-  recordNotifications(tx, { topic }, [userId], content);
+export async function notifyAccount(tx, userId, { topic, ...content }) {
+  await recordNotifications(tx, { topic }, [userId], content);
+  publishAccountChange(tx, [userId]);
+}
 
 async function recordNotifications(tx, subject, userIds, content) {
   if (userIds.length === 0) return;

@@ -1,5 +1,6 @@
 import { MAX_PAYMENT_METHODS } from "@fourways/domain/schemas/payments";
 
+import { publishAccountChange } from "#src/features/accounts/account-events";
 import { conflict, invalid, notFound } from "#src/platform/errors";
 import { sweepRows } from "#src/platform/sweeps";
 
@@ -46,18 +47,21 @@ export async function savePaymentMethod(context, user, token) {
   if (!card) throw invalid({ token: "That card couldn't be saved. Enter it again." });
   const method = await upsertMethod(db, user.id, card, clock.now());
   await markDuplicatesRemoved(db, method.id, clock.now());
+  publishAccountChange(context, [user.id], "cards");
   return method;
 }
 
-export async function selectPaymentMethod({ db }, user, id) {
-  const method = await markMethodSelected(db, user.id, id);
+export async function selectPaymentMethod(context, user, id) {
+  const method = await markMethodSelected(context.db, user.id, id);
   if (!method) throw notFound("card");
+  publishAccountChange(context, [user.id], "cards");
   return method;
 }
 
 export async function removePaymentMethod(context, user, id) {
   const { db, clock } = context;
   if (!(await markMethodRemoved(db, user.id, id, clock.now()))) throw notFound("card");
+  publishAccountChange(context, [user.id], "cards");
 
   const unused = await findUnusedRemovedMethod(db, id);
   if (unused) await removeFromProcessor(context, unused);

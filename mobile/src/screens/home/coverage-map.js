@@ -1,8 +1,10 @@
 import { MAX_COVERAGE_COUNT } from "@fourways/domain/limits";
+import { StyleSheet } from "react-native";
 
 import { ListRow } from "#src/components/list-row";
 import { ImageSkeleton } from "#src/components/skeleton";
 import { countOf } from "#src/design/format";
+import { space } from "#src/design/tokens";
 import { useCoverage } from "#src/hooks/use-coverage";
 import { usePosition } from "#src/hooks/use-position";
 import { MapCard } from "#src/screens/places/map-card";
@@ -27,6 +29,7 @@ export function CoverageMap() {
       title="Who covers this spot?"
       caption={NO_POSITION[status]}
       onPress={request}
+      style={[styles.prompt, status === "unavailable" && styles.mapSized]}
     />
   );
 }
@@ -45,3 +48,9 @@ function MapAround({ position }) {
         };
   return <MapCard markers={[truckMarker(position)]} badge={badge} height={HEIGHT} />;
 }
+
+const styles = StyleSheet.create({
+  prompt: { padding: space.sm },
+  // A fix can fail or arrive at any moment, and Get Help must not move when it does.
+  mapSized: { minHeight: HEIGHT, justifyContent: "center" },
+});

@@ -32,12 +32,14 @@ export function NextStepButton({ request }) {
     action === "depart" && getFreeCallOffEnd(request, getAcceptedQuote(request), now);
   const takeStep = (fields) => step.mutate({ status: TRANSITIONS[action].to, ...fields });
   const confirm = { busy: step.isPending, offline: isOffline, onPress: () => takeStep() };
+  // A step whose response was lost may have gone through.
+  const error = step.variables?.status === request.status ? null : step.error;
 
   if (action !== "complete" && !freeUntil) {
     return (
       <>
-        <ErrorNotice error={step.error} />
-        <Button {...BUTTONS[action]} {...confirm} />
+        <ErrorNotice error={error} />
+        <Button {...BUTTONS[action]} {...confirm} guardKey={action} />
       </>
     );
   }
@@ -47,7 +49,7 @@ export function NextStepButton({ request }) {
     setConfirming(true);
   }
 
-  const sheet = { request, confirm, error: step.error, onClose: () => setConfirming(false) };
+  const sheet = { request, confirm, error, onClose: () => setConfirming(false) };
   return (
     <>
       <Button {...BUTTONS[action]} offline={isOffline} onPress={openSheet} />
