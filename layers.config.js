@@ -20,7 +20,7 @@ export const LAYERS = {
     ["verification"],
     ["request", "questions", "profile", "receipt", "quotes"],
     ["chat", "new-request", "earnings", "payment"],
-    ["settings", "home", "inquiries", "extras", "rating"],
+    ["settings", "disputes", "home", "inquiries", "extras", "rating"],
     ["leads", "jobs", "edit-request", "onboarding"],
     ["request-detail", "shell"],
   ],

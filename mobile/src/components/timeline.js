@@ -59,11 +59,7 @@ function Step({ status, at, time, state, isFirst, next }) {
     >
       <Row gap="none" style={styles.rail}>
         <View style={[styles.line, at && styles.travelled, isFirst && styles.absent]} />
-        <View style={[styles.dot, styles[state]]}>
-          {state === "current" && <View style={styles.core} />}
-          {state === "done" && <Icon name="check" tone="ink" size={14} />}
-          {state === "stopped" && <Icon name="x" tone="ink" size={14} />}
-        </View>
+        <StepDot state={state} />
         <View style={[styles.line, next?.at && styles.travelled, !next && styles.absent]} />
       </Row>
       <Text
@@ -83,6 +79,14 @@ function Step({ status, at, time, state, isFirst, next }) {
     </View>
   );
 }
+
+export const StepDot = ({ state }) => (
+  <View style={[styles.dot, styles[state]]}>
+    {state === "current" && <View style={styles.core} />}
+    {state === "done" && <Icon name="check" tone="ink" size={14} />}
+    {state === "stopped" && <Icon name="x" tone="ink" size={14} />}
+  </View>
+);
 
 const filled = (tone) => ({ borderColor: colors[tone], backgroundColor: colors[tone] });
 

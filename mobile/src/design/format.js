@@ -16,6 +16,8 @@ export const formatClock = createFormatter({ hour: "numeric", minute: "2-digit" 
 export const formatDay = createFormatter({ month: "short", day: "numeric" });
 /** "Fri" */
 export const formatWeekday = createFormatter({ weekday: "short" });
+/** "Fri, Sep 10" */
+export const formatWeekdayAndDay = (time) => `${formatWeekday(time)}, ${formatDay(time)}`;
 
 export const isSameDay = (a, b) => new Date(a).toDateString() === new Date(b).toDateString();
 

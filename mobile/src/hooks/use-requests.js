@@ -20,8 +20,12 @@ export function useRequest(id, queryOptions) {
   return request === query.data ? query : { ...query, data: request };
 }
 
-const useGroup = (group) =>
-  usePagedQuery({ queryKey: queryKeys.requestList(group), path: "/requests", query: { group } });
+const useGroup = (group, order) =>
+  usePagedQuery({
+    queryKey: queryKeys.requestList(group),
+    path: "/requests",
+    query: { group, order },
+  });
 
 /** The active request that was posted again from the same original as `request`, if there is one. */
 export function useActiveRepost({ id, repost_of }) {
@@ -33,7 +37,7 @@ export function useActiveRepost({ id, repost_of }) {
 
 /** A trucker's requests or a provider's jobs, as one query whose data is `{ active, past }`. */
 export function useOwnRequests() {
-  const active = useGroup("active");
+  const active = useGroup("active", "due");
   const past = useGroup("past");
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = active.hasNextPage ? active : past;
   const applyExpiry = useOfflineExpiry();

@@ -1,3 +1,4 @@
+import { DISPUTE_CASES } from "./disputes.js";
 import { INQUIRY_CASES } from "./inquiries.js";
 import { PROVIDER_CASES } from "./provider.js";
 import { SHARED_CASES } from "./shared.js";
@@ -20,6 +21,7 @@ const DEFAULTS = { setup: [], device: {}, actions: [], substates: {}, hasNetwork
  */
 export const SCREEN_CASES = [
   ...SHARED_CASES,
+  ...DISPUTE_CASES,
   ...TRUST_CASES,
   ...INQUIRY_CASES,
   ...TRUCKER_CASES.map((screenCase) => ({ user: "trucker", ...screenCase })),

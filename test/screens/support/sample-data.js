@@ -17,6 +17,8 @@ export const TYPICAL_DATA = {
   extra: { description: "Replace torn mud flap", amount_cents: 4800 },
   comment: "Out in the rain at 3 a.m. and still friendly.",
   message: "I'm just past the overpass, white Cascadia with a reefer.",
+  report: "New tire was flat again by Des Moines. Bad valve stem. I paid $153 to fix it.",
+  response: "It held air when we left, but we did reuse the stem. I refunded the mounting.",
   refundReason: "Arrived late",
   backOutReason: "Don't have the part",
 };
@@ -52,6 +54,8 @@ export const MAXIMUM_DATA = {
   extra: { description: UNBROKEN_NAME, amount_cents: 10_000_000 },
   comment: LONG_TEXT,
   message: LONG_TEXT,
+  report: LONG_TEXT,
+  response: LONG_TEXT,
   refundReason: LONG_TEXT,
   backOutReason: LONG_TEXT,
 };

@@ -6,6 +6,7 @@ import { QueryList } from "#src/components/query-list";
 import { Screen } from "#src/components/screen";
 import { EmptyState } from "#src/components/states";
 import { useEarnings, usePayouts, useRefreshEarnings } from "#src/hooks/use-earnings";
+import { useNow } from "#src/hooks/use-now";
 import { SeeLeadsButton } from "#src/screens/request/see-leads-button";
 
 import { ExportButton } from "./export-button.js";
@@ -13,7 +14,7 @@ import { JobEarningsRow, JobEarningsSheet } from "./job-earnings.js";
 import { MonthCard } from "./month-card.js";
 import { MonthPicker } from "./month-picker.js";
 import { monthName } from "./months.js";
-import { PayoutCard } from "./payout-card.js";
+import { FailedPayoutCard, PayoutCard } from "./payout-card.js";
 
 export function EarningsScreen() {
   const [pastMonth, setPastMonth] = useState(null);
@@ -21,6 +22,7 @@ export function EarningsScreen() {
   const current = useEarnings(null).data;
   const query = useEarnings(pastMonth);
   const payouts = usePayouts();
+  const now = useNow();
   const refresh = useRefreshEarnings();
   useFocusEffect(useCallback(() => void refresh(), [refresh]));
 
@@ -52,18 +54,21 @@ export function EarningsScreen() {
         key={pastMonth}
         query={{ ...query, refetch: refresh }}
         items={jobs}
-        renderItem={(job) => <JobEarningsRow job={job} onPress={() => setOpenId(job.id)} />}
+        renderItem={(job) => (
+          <JobEarningsRow job={job} now={now} onPress={() => setOpenId(job.id)} />
+        )}
         header={
           earnings && (
             <>
-              <MonthCard earnings={earnings} />
+              {payouts.data?.payout_failed && <FailedPayoutCard />}
+<MonthCard earnings={earnings} />
               {!pastMonth && <PayoutCard query={payouts} />}
             </>
           )
         }
         empty={month && <NothingEarned month={month} />}
       />
-      {openJob && <JobEarningsSheet job={openJob} onClose={() => setOpenId(null)} />}
+      {openJob && <JobEarningsSheet job={openJob} now={now} onClose={() => setOpenId(null)} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { summarizeJobMoney } from "@fourways/domain/job-money";
 import { NOTE_LENGTH } from "@fourways/domain/limits";
 import { FEE_PERCENT, formatMoney, parseMoney } from "@fourways/domain/money";
 import { typedRefundSchema } from "@fourways/domain/schemas/refunds";
@@ -7,7 +8,6 @@ import { useEffect, useReducer, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { Button } from "#src/components/button";
-import { ListRow } from "#src/components/list-row";
 import { Footnote } from "#src/components/notice";
 import { ConfirmSheet } from "#src/components/sheet";
 import { FormField, MoneyField } from "#src/components/text-field";
@@ -15,18 +15,19 @@ import { showFailure } from "#src/hooks/show-failure";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useRefund } from "#src/hooks/use-earnings";
 
-export function GiveRefund({ request }) {
+/** `renderTrigger(onPress)` draws the control that opens the sheet. */
+export function GiveRefund(props) {
   const [round, startAfresh] = useReducer((count) => count + 1, 0);
-  return <RefundForm key={round} request={request} onGiven={startAfresh} />;
+  return <RefundForm key={round} {...props} onGiven={startAfresh} />;
 }
 
 /** The form outlives its sheet, so closing it loses neither the text nor the id that guards a retry. */
-function RefundForm({ request, onGiven }) {
+function RefundForm({ request, renderTrigger, onGiven }) {
   const [isOpen, setOpen] = useState(false);
   const [id, setId] = useState(randomUUID);
   const offline = useIsOffline();
   const refund = useRefund(request.id);
-  const left = request.captured_cents - request.refunded_cents;
+  const left = summarizeJobMoney(request).paidCents;
   const form = useForm({
     resolver: zodResolver(typedRefundSchema(left)),
     defaultValues: { amount_cents: "", reason: "" },
@@ -50,17 +51,11 @@ function RefundForm({ request, onGiven }) {
 
   return (
     <>
-      {left > 0 && (
-        <ListRow
-          icon="undo-2"
-          title="Give a refund"
-          caption={`All or part of ${formatMoney(left)}`}
-          onPress={() => setOpen(true)}
-        />
-      )}
+      {left > 0 && renderTrigger(() => setOpen(true))}
       {isOpen && (
         <ConfirmSheet
           title="Give a refund"
+          message={`You can refund up to ${formatMoney(left)}.${request.disputed ? " Refunding it all closes the report." : ""}`}
           error={formState.errors.root}
           onClose={() => setOpen(false)}
           confirm={{
@@ -86,7 +81,7 @@ function RefundForm({ request, onGiven }) {
           />
           <Footnote>
             It goes back to the card that paid, and can&apos;t be undone. We return our{" "}
-            {FEE_PERCENT}% fee on it, and the rest comes off your next payout.
+            {FEE_PERCENT}% fee on it, and the rest comes off your earnings.
           </Footnote>
         </ConfirmSheet>
       )}

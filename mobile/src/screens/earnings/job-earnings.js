@@ -1,4 +1,5 @@
 import { ENTRY_LABELS } from "@fourways/domain/earnings";
+import { summarizeJobEarnings } from "@fourways/domain/job-money";
 import { formatMoney } from "@fourways/domain/money";
 import { router } from "expo-router";
 
@@ -7,14 +8,30 @@ import { Divider, Row } from "#src/components/layout";
 import { ListRow, Summary } from "#src/components/list-row";
 import { Sheet } from "#src/components/sheet";
 import { Text } from "#src/components/text";
-import { dotted, formatDay } from "#src/design/format";
+import { dotted, formatDay, formatWeekdayAndDay } from "#src/design/format";
 
-import { PayoutAmount, standingOf } from "./payout-amount.js";
+import { PayoutAmount } from "./payout-amount.js";
+
+const DEBIT_LABELS = {
+  failed: "To come off",
+  pending: "To come off",
+  in_transit: "Taken off",
+  paid: "Taken off",
+};
 
 const lessFee = (grossCents, feeCents) =>
   `${formatMoney(Math.abs(grossCents))} – ${formatMoney(Math.abs(feeCents))} fee`;
 
-export function JobEarningsRow({ job, onPress }) {
+/** What the pill leaves unsaid, if anything. */
+function describeNextStep(job, { state, sentCents, deductionCents }) {
+  if (state === "frozen") return "Frozen until the report is settled";
+  if (state === "held") return `Payable ${formatWeekdayAndDay(job.available_at)}`;
+  if (state === "failed") return "Joins your next payout";
+  if (deductionCents === 0) return null;
+  return `${formatMoney(sentCents)} sent, ${formatMoney(deductionCents)} to come off`;
+}
+
+export function JobEarningsRow({ job, now, onPress }) {
   const look =
     job.entries[0].kind === "callout_fee"
       ? { title: ENTRY_LABELS.callout_fee, icon: "circle-x", iconTone: "muted" }
@@ -25,21 +42,22 @@ export function JobEarningsRow({ job, onPress }) {
       ? lessFee(job.amount_cents, job.fee_cents)
       : `${formatMoney(job.refunded_cents)} returned`,
   );
-  const standing = standingOf(job.net_cents, job.payout_status);
+  const summary = summarizeJobEarnings(job, now);
+  const captions = [caption, describeNextStep(job, summary)].filter(Boolean);
 
   return (
     <ListRow
       {...look}
-      caption={caption}
-      label={[look.title, caption, formatMoney(job.net_cents), standing.label].join(", ")}
+      caption={captions.join("\n")}
+      label={[look.title, ...captions, formatMoney(job.net_cents), summary.label].join(", ")}
       onPress={onPress}
     >
-      <PayoutAmount cents={job.net_cents} status={job.payout_status} />
+      <PayoutAmount cents={job.net_cents} state={summary.state} label={summary.label} />
     </ListRow>
   );
 }
 
-export function JobEarningsSheet({ job, onClose }) {
+export function JobEarningsSheet({ job, now, onClose }) {
   const opening = (page) => () => {
     onClose();
     router.push(`/request/${job.request_id}${page}`);
@@ -60,7 +78,7 @@ export function JobEarningsSheet({ job, onClose }) {
         <Entry key={index} {...entry} />
       ))}
       <Divider />
-      <Summary title="You get">
+      <Summary title="You get" caption={describeNextStep(job, summarizeJobEarnings(job, now))}>
         <Text variant="price">{formatMoney(job.net_cents)}</Text>
       </Summary>
     </Sheet>
@@ -72,6 +90,10 @@ const Entry = ({ kind, gross_cents, fee_cents, net_cents, payout_status, created
     title={kind === "refund" && gross_cents > 0 ? "Failed refund, put back" : ENTRY_LABELS[kind]}
     caption={dotted(formatDay(created_at), lessFee(gross_cents, fee_cents))}
   >
-    <PayoutAmount cents={net_cents} status={payout_status} />
+    <PayoutAmount
+      cents={net_cents}
+      state={payout_status}
+      label={net_cents < 0 ? DEBIT_LABELS[payout_status] : undefined}
+    />
   </Summary>
 );

@@ -10,7 +10,7 @@ import { DayChart } from "./day-chart.js";
 import { monthAndYear } from "./months.js";
 
 export function MonthCard({ earnings }) {
-  const { month, today, days, job_count } = earnings;
+  const { month, today, days, job_count, month_refunded_cents } = earnings;
   const period = month === monthOf(today) ? "this month" : `for ${monthAndYear(month)}`;
 
   return (
@@ -24,7 +24,13 @@ export function MonthCard({ earnings }) {
       {earnings.month_total_cents > 0 && <DayChart days={days} today={today} />}
       {job_count > 0 && (
         <Row gap="xs" wrap>
-          <Stat label="Billed" value={formatMoney(earnings.month_gross_cents)} />
+          <Stat
+            label="Billed"
+            value={formatMoney(earnings.month_gross_cents + month_refunded_cents)}
+          />
+          {month_refunded_cents > 0 && (
+            <Stat label="Refunds" value={formatMoney(month_refunded_cents)} />
+          )}
           <Stat label="Fees" value={formatMoney(earnings.month_fee_cents)} />
           <Stat label="Jobs" value={job_count.toLocaleString("en-US")} />
         </Row>

@@ -5,6 +5,7 @@ import { usePayouts, usePayoutSetup } from "#src/hooks/use-earnings";
 const LOOKS = {
   not_started: { iconTone: "amber", caption: "Add your bank account to get paid" },
   unfinished: { iconTone: "amber", caption: "Finish setting it up to get paid" },
+  failed: { iconTone: "danger", caption: "A payout failed. Check your bank details" },
   ready: { caption: "Ready for daily payouts" },
 };
 
@@ -17,7 +18,7 @@ export function PayoutAccountRow() {
         icon="landmark"
         title="Payout account"
         caption="Where your earnings go"
-        {...LOOKS[payouts?.setup]}
+        {...LOOKS[payouts?.payout_failed ? "failed" : payouts?.setup]}
         disabled={setup.isPending}
         onPress={() => setup.mutate()}
       />

@@ -5,20 +5,25 @@ import { Column } from "#src/components/layout";
 import { Pill } from "#src/components/pill";
 import { Text } from "#src/components/text";
 
-const TONES = { pending: "amber", in_transit: "accent", paid: "success", failed: "danger" };
+const TONES = {
+  pending: "amber",
+  held: "amber",
+  in_transit: "accent",
+  paid: "success",
+  failed: "danger",
+  frozen: "danger",
+  refunded: "violet",
+};
 
-/** A job that was refunded in full has nothing left to pay out. */
-export const standingOf = (cents, status) =>
-  cents === 0
-    ? { label: "Refunded", tone: "violet" }
-    : { label: PAYOUT_STATUS_LABELS[status], tone: TONES[status] };
+// The full label leaves a row's title too little room under large text.
+const SHORT_LABELS = { [PAYOUT_STATUS_LABELS.failed]: "Failed" };
 
-/** An amount, over how far it has got on its way to the bank. */
-export const PayoutAmount = ({ cents, status }) => (
+/** An amount, over a payout's status or the `state` and `label` of `summarizeJobEarnings`. */
+export const PayoutAmount = ({ cents, state, label = PAYOUT_STATUS_LABELS[state] }) => (
   <Column gap="none" align="flex-end">
     <Text variant="heading" figures>
       {formatMoney(cents)}
     </Text>
-    <Pill {...standingOf(cents, status)} />
+    <Pill label={SHORT_LABELS[label] ?? label} tone={TONES[state]} />
   </Column>
 );

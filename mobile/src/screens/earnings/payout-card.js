@@ -5,7 +5,7 @@ import { Button } from "#src/components/button";
 import { ListRow, Summary } from "#src/components/list-row";
 import { ErrorNotice } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
-import { formatMoment } from "#src/design/format";
+import { dotted, formatMoment } from "#src/design/format";
 import { space } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 import { useIsOffline } from "#src/hooks/use-connection";
@@ -22,18 +22,21 @@ const SUSPENDED_OUTLOOK = {
 /** Where the provider's money goes next, or what stands in its way. */
 export function PayoutCard({ query }) {
   const [isOpen, setOpen] = useState(false);
-  const { suspension } = useUser();
+  const user = useUser();
   const payouts = query.data;
   if (!payouts) return null;
-  if (payouts.setup !== "ready") return <SetupCard {...payouts} />;
+  const isReady = payouts.setup === "ready";
 
   return (
     <>
-      <ListRow
-        icon="landmark"
-        {...(suspension ? SUSPENDED_OUTLOOK : outlookOf(payouts))}
-        onPress={() => setOpen(true)}
-      />
+      {!isReady && !payouts.payout_failed && <SetupCard {...payouts} />}
+      {(isReady || payouts.items.length > 0 || payouts.balance_cents < 0) && (
+        <ListRow
+          icon="landmark"
+          {...describeOutlook(payouts, user)}
+          onPress={() => setOpen(true)}
+        />
+      )}
       {isOpen && (
         <PayoutsSheet
           query={query}
@@ -45,24 +48,36 @@ export function PayoutCard({ query }) {
   );
 }
 
-function outlookOf({ items: [latest], balance_cents, next_payout_at }) {
-  const balance = formatMoney(Math.abs(balance_cents));
-  const when = formatMoment(next_payout_at);
-  const outlook = (iconTone, title, caption) => ({ iconTone, title, caption });
+function describeOutlook(payouts, user) {
+  const { setup, balance_cents, held_cents, frozen_cents, next_payout_cents } = payouts;
+  const withheldCents = held_cents + frozen_cents;
+  const describeWait = (caption) => ({ iconTone: "amber", title: "Payouts", caption });
 
-  if (balance_cents === 0) return outlook("success", "Payouts", "Nothing is waiting to be sent");
-  if (balance_cents < 0) {
-    return outlook("amber", "Payouts", `${balance} in refunds comes off your next one`);
+  if (user.suspension) return SUSPENDED_OUTLOOK;
+  if (setup === "ready" && next_payout_cents > 0) {
+    const caption = dotted(formatMoney(next_payout_cents), formatMoment(payouts.next_payout_at));
+    return { iconTone: "success", title: "Next payout", caption };
   }
-  if (latest?.status === "failed") {
-    return outlook(
-      "danger",
-      "Your last payout failed",
-      `Check your bank details. We retry ${when}.`,
-    );
+  if (balance_cents < withheldCents) {
+    const debt = formatMoney(withheldCents - balance_cents);
+    return describeWait(`${debt} in refunds comes off your next one`);
   }
-  return outlook("success", "Next payout", `${balance} · ${when}`);
+  if (setup !== "ready") return describeWait("Waiting for your bank details");
+  if (withheldCents > 0) return describeWait(`${formatMoney(withheldCents)} isn't payable yet`);
+  return { iconTone: "success", title: "Payouts", caption: "Nothing is waiting to be sent" };
 }
+
+export const FailedPayoutCard = () => (
+  <Panel tone="danger" style={{ padding: space.sm }}>
+    <Summary
+      icon="circle-alert"
+      iconTone="danger"
+      title="A payout failed"
+      caption="Your bank didn't take it. Check your details, and it will be sent again."
+    />
+    <SetupButton label="Fix bank details" />
+  </Panel>
+);
 
 function SetupCard({ setup, balance_cents }) {
   const title =

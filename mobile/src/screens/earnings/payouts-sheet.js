@@ -1,8 +1,13 @@
+import { formatMoney } from "@fourways/domain/money";
+
+import { Fact } from "#src/components/facts";
+import { LastUpdated } from "#src/components/last-updated";
 import { Summary } from "#src/components/list-row";
 import { NextPageButton } from "#src/components/next-page-button";
+import { Panel } from "#src/components/panel";
 import { Sheet } from "#src/components/sheet";
 import { Text } from "#src/components/text";
-import { formatClock, formatDay, formatWeekday } from "#src/design/format";
+import { formatClock, formatWeekdayAndDay } from "#src/design/format";
 
 import { PayoutAmount } from "./payout-amount.js";
 
@@ -17,20 +22,32 @@ export function PayoutsSheet({ query, footer, onClose }) {
   const { items, next_payout_at } = query.data;
   return (
     <Sheet title="Payouts" footer={footer} onClose={onClose}>
+      <LastUpdated query={query} />
+      <Balance {...query.data} />
       <Text tone="soft">
-        Every day at {formatClock(next_payout_at)} we send your bank what you have earned, after
+        Every day at {formatClock(next_payout_at)} we send your bank what has become payable, after
         fees and refunds.
       </Text>
       {items.map(({ id, amount_cents, status, created_at }) => (
-        <Summary
-          key={id}
-          title={`${formatWeekday(created_at)}, ${formatDay(created_at)}`}
-          caption={WHEREABOUTS[status]}
-        >
-          <PayoutAmount cents={amount_cents} status={status} />
+        <Summary key={id} title={formatWeekdayAndDay(created_at)} caption={WHEREABOUTS[status]}>
+          <PayoutAmount cents={amount_cents} state={status} />
         </Summary>
       ))}
       <NextPageButton query={query} label="Show earlier payouts" />
     </Sheet>
+  );
+}
+
+function Balance({ balance_cents, held_cents, frozen_cents }) {
+  const payableCents = balance_cents - held_cents - frozen_cents;
+  return (
+    <Panel>
+      <Fact
+        label={payableCents < 0 ? "Refunds to come off" : "Payable now"}
+        value={formatMoney(Math.abs(payableCents))}
+      />
+      {held_cents > 0 && <Fact label="Not payable yet" value={formatMoney(held_cents)} />}
+      {frozen_cents > 0 && <Fact label="Frozen by a report" value={formatMoney(frozen_cents)} />}
+    </Panel>
   );
 }

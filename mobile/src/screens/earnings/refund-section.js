@@ -1,6 +1,7 @@
+import { summarizeJobMoney } from "@fourways/domain/job-money";
 import { formatMoney } from "@fourways/domain/money";
 
-import { Summary } from "#src/components/list-row";
+import { ListRow, Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 import { Pill } from "#src/components/pill";
 import { Text } from "#src/components/text";
@@ -38,7 +39,19 @@ export function RefundSection({ request }) {
           ) : null}
         </Panel>
       ))}
-      {user.id === request.provider_id && <GiveRefund request={request} />}
+      {user.id === request.provider_id && (
+        <GiveRefund
+          request={request}
+          renderTrigger={(onPress) => (
+            <ListRow
+              icon="undo-2"
+              title="Give a refund"
+              caption={`All or part of ${formatMoney(summarizeJobMoney(request).paidCents)}`}
+              onPress={onPress}
+            />
+          )}
+        />
+      )}
     </>
   );
 }

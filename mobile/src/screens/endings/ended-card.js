@@ -1,3 +1,4 @@
+import { summarizeJobMoney } from "@fourways/domain/job-money";
 import { formatMoney } from "@fourways/domain/money";
 
 import { Divider } from "#src/components/layout";
@@ -41,7 +42,7 @@ function costOf({ total_cents, accepted_quote_id }, role) {
     : "No charge.";
 }
 
-/** How a cancelled or expired request ended, and what that cost. */
+/** How a cancelled or expired request ended, and its cost unless that is owed or refunded. */
 export function EndedCard({ request }) {
   const role = useUser()?.role;
   const headline = HEADLINES[role]?.[request.ending];
@@ -56,10 +57,14 @@ export function EndedCard({ request }) {
         caption={formatJobMoment(request.ended_at, request)}
       />
       {request.ending_note && <Text tone="soft">“{request.ending_note}”</Text>}
-      <Divider />
-      <Footnote icon="shield-check" tone="success">
-        {costOf(request, role)}
-      </Footnote>
+      {!summarizeJobMoney(request).mark && (
+        <>
+          <Divider />
+          <Footnote icon="shield-check" tone="success">
+            {costOf(request, role)}
+          </Footnote>
+        </>
+      )}
     </Panel>
   );
 }

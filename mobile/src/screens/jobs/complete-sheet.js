@@ -17,6 +17,7 @@ import { Sheet } from "#src/components/sheet";
 import { Text } from "#src/components/text";
 import { TextField } from "#src/components/text-field";
 import { useFinalPhoto } from "#src/hooks/use-final-photo";
+import { PayableLine } from "#src/screens/earnings/payable-line";
 import { FinalPhoto } from "#src/screens/photos/final-photo";
 
 const ApprovalList = ({ approvals }) => (
@@ -80,6 +81,7 @@ export function CompleteSheet({
             ? "Enter the final amount"
             : `You get ${formatMoney(getFinalNet(approvals, cents))} after the ${FEE_PERCENT}% fee`}
         </Text>
+        <PayableLine request={request} />
       </Column>
       <Button
         {...confirm}

@@ -5,6 +5,7 @@ import { UrgencyPill } from "#src/components/status-pill";
 import { Timeline } from "#src/components/timeline";
 import { dotted } from "#src/design/format";
 import { useSharingForJob } from "#src/hooks/use-tracking";
+import { DisputeCards } from "#src/screens/disputes/dispute-cards";
 import { EndedCard } from "#src/screens/endings/ended-card";
 import { ProviderEndings } from "#src/screens/endings/provider-endings";
 import { ExtraWork } from "#src/screens/extras/extra-work";
@@ -63,6 +64,7 @@ export function JobDetailScreen({ query }) {
       subtitle={dotted(`Job ${number}`, trucker.display_name, trucker.truck_unit)}
       footer={isRunning(status) && <NextStepButton key={status} request={request} />}
     >
+      <DisputeCards request={request} />
       {isOnTheWay ? <WayToTruck request={request} /> : <JobProgress request={request} />}
       <JobRecords request={request} />
       <SectionTitle title="The job">

@@ -1,5 +1,5 @@
-import { isRunning } from "@fourways/domain/lifecycle";
-import { FEE_PERCENT, formatMoney } from "@fourways/domain/money";
+import { summarizeJobMoney } from "@fourways/domain/job-money";
+import { formatMoney } from "@fourways/domain/money";
 import { findBankCheck } from "@fourways/domain/payment-attempts";
 import { router } from "expo-router";
 
@@ -8,11 +8,14 @@ import { ListRow, Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 import { useUser } from "#src/hooks/use-account";
 
-import { formatCards } from "./card-text.js";
 import { PaymentPrompt } from "./payment-prompts.js";
 import { UnheldCard } from "./unheld-card.js";
+import { DeletedDebtorCard, PaidCard, RefundedCard, WaivedCard } from "./settled-cards.js";
 
 function Failed({ request, isTrucker }) {
+  if (!isTrucker && request.unpaid_reason === "account_deleted") {
+    return <DeletedDebtorCard request={request} />;
+  }
   const due = formatMoney(request.due_cents);
   return (
     <Panel leading tone={isTrucker ? "danger" : "amber"}>
@@ -46,43 +49,26 @@ const Processing = ({ request, isTrucker }) => (
   />
 );
 
-function formatPaidCaption({ refunded_cents, net_cents, cards }, isTrucker) {
-  const refunded = refunded_cents > 0 && formatMoney(refunded_cents);
-  if (isTrucker) {
-    return refunded ? `${refunded} of it was refunded` : `Charged to ${formatCards(cards)}`;
-  }
-  const earned = `You earned ${formatMoney(net_cents)} after the ${FEE_PERCENT}% fee`;
-  return refunded ? `${earned} and ${refunded} refunded` : earned;
-}
+const Held = ({ request, isTrucker }) =>
+  !isTrucker &&
+  request.held_cents > 0 && (
+    <ListRow
+      icon="lock"
+      iconTone="success"
+      title={`${formatMoney(request.held_cents)} is held`}
+      caption={`You get ${formatMoney(request.net_cents)} when it's done`}
+    />
+  );
 
-const Paid = ({ request, isTrucker }) => (
-  <ListRow
-    leading
-    tone="success"
-    icon="check"
-    iconTone="success"
-    title={`${formatMoney(request.captured_cents)} paid`}
-    caption={formatPaidCaption(request, isTrucker)}
-  />
-);
-
-const Held = ({ request }) => (
-  <ListRow
-    icon="lock"
-    iconTone="success"
-    title={`${formatMoney(request.held_cents)} is held`}
-    caption={`You get ${formatMoney(request.net_cents)} when it's done`}
-  />
-);
-
-function standingOf({ status, total_cents, held_cents, captured_cents, due_cents }, isTrucker) {
-  if (isRunning(status)) return !isTrucker && held_cents > 0 && "held";
-  if (status === "open" || !total_cents) return undefined;
-  if (due_cents > 0) return "failed";
-  return captured_cents < total_cents ? "processing" : "paid";
-}
-
-const CARDS = { held: Held, failed: Failed, processing: Processing, paid: Paid };
+const CARDS_BY_STATE = {
+  running: Held,
+  unpaid: Failed,
+  partly_paid: Failed,
+  processing: Processing,
+  paid: PaidCard,
+  refunded: RefundedCard,
+  waived: WaivedCard,
+};
 
 /** Where a job's money stands, for either party. */
 export function PaymentStanding({ request }) {
@@ -91,6 +77,6 @@ export function PaymentStanding({ request }) {
     return <PaymentPrompt request={request} action="bank_check" />;
   }
   if (request.unheld_cents > 0) return <UnheldCard request={request} isTrucker={isTrucker} />;
-  const Card = CARDS[standingOf(request, isTrucker)];
+  const Card = CARDS_BY_STATE[summarizeJobMoney(request).state];
   return Card ? <Card request={request} isTrucker={isTrucker} /> : null;
 }

@@ -1,3 +1,4 @@
+import { summarizeJobMoney } from "@fourways/domain/job-money";
 import { COMMENT_LENGTH } from "@fourways/domain/limits";
 import { formatMoney } from "@fourways/domain/money";
 import { ratingSchema } from "@fourways/domain/schemas/ratings";
@@ -16,6 +17,7 @@ import { Screen } from "#src/components/screen";
 import { StarPicker } from "#src/components/stars";
 import { Text } from "#src/components/text";
 import { FieldError, FormField } from "#src/components/text-field";
+import { dotted } from "#src/design/format";
 import { space } from "#src/design/tokens";
 import { showFailure } from "#src/hooks/show-failure";
 import { useIsOffline } from "#src/hooks/use-connection";
@@ -89,6 +91,14 @@ function RatingForm({ request }) {
   );
 }
 
+function describePayment(request) {
+  const { state, amountCents, breakdown } = summarizeJobMoney(request);
+  const cards = formatCards(request.cards);
+  if (state === "refunded") return `${formatMoney(amountCents)} refunded to ${cards}`;
+  const isUnadjusted = state === "paid" && breakdown.length === 1;
+  return isUnadjusted ? `${formatMoney(amountCents)} paid with ${cards}` : dotted(...breakdown);
+}
+
 function PaidPage({ request, prompt, footer, children }) {
   return (
     <Screen
@@ -98,10 +108,10 @@ function PaidPage({ request, prompt, footer, children }) {
       <Column gap="xs" align="center" style={styles.hero}>
         <IconBadge name="check" tone="success" size={76} />
         <Text variant="title" align="center">
-          Back on the road
+          Job complete
         </Text>
         <Text tone="soft" align="center">
-          {formatMoney(request.captured_cents)} paid with {formatCards(request.cards)}
+          {describePayment(request)}
         </Text>
       </Column>
       <Panel leading>

@@ -8,6 +8,8 @@ import { SectionTitle } from "#src/components/header";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Timeline } from "#src/components/timeline";
 import { dotted } from "#src/design/format";
+import { DisputeCards } from "#src/screens/disputes/dispute-cards";
+import { ReportProblemLink } from "#src/screens/disputes/report-problem-link";
 import { EditRequestButton } from "#src/screens/edit-request/edit-request-button";
 import { DriverEndingLink } from "#src/screens/endings/driver-ending-link";
 import { EndedCard } from "#src/screens/endings/ended-card";
@@ -46,7 +48,11 @@ const mayBeStranded = (request) =>
   (isUnserved(request) && !hasPassed(after(request.ended_at, DAY), Date.now()));
 
 function nextStepOf(request) {
-  if (isActive(request)) return <DriverEndingLink request={request} />;
+  if (isActive(request)) {
+    return (
+      <DriverEndingLink request={request} fallback={<ReportProblemLink request={request} />} />
+    );
+  }
   if (awaitsRating(request))
     return <Button label="Rate provider" icon="star" onPress={() => offerRating(request)} />;
   return isUnserved(request) && <PostAgainButton request={request} />;
@@ -99,12 +105,14 @@ export function RequestDetailScreen({ query }) {
   return (
     <RequestPage
       query={query}
-      onStatusChange={offerRating}
+      onStatusChange={request.disputed ? undefined : offerRating}
       subtitle={dotted(`Job ${request.number}`, describePlace(request).headline)}
       footer={nextStepOf(request)}
     >
+      <DisputeCards request={request} />
       <LeadingCards request={request} />
       <JobRecords request={request} />
+      {!isActive(request) && <ReportProblemLink request={request} />}
       {request.status !== "en_route" && <MapCard markers={[truckMarker(request)]} height={150} />}
       {mayBeStranded(request) && <SafetyActions request={request} />}
       <SectionTitle title="Your request">

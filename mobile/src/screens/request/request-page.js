@@ -5,9 +5,10 @@ import { announceMessage } from "#src/components/announce";
 import { Header } from "#src/components/header";
 import { LastUpdated } from "#src/components/last-updated";
 import { Screen } from "#src/components/screen";
-import { StatusPill } from "#src/components/status-pill";
 import { usePorts } from "#src/hooks/use-ports";
 import { useStatusChange } from "#src/hooks/use-status-change";
+
+import { RequestPill } from "./request-pill.js";
 
 const announceStatus = ({ service_label, status }) =>
   announceMessage(`${service_label}: ${STATUS_LABELS[status]}`);
@@ -41,7 +42,7 @@ export function RequestPage({ query, subtitle, badge, onStatusChange, children, 
         <Header
           title={request.service_label}
           subtitle={subtitle}
-          badge={badge ?? <StatusPill status={request.status} />}
+          badge={badge ?? <RequestPill request={request} />}
         />
       }
       onRefresh={query.refetch}
