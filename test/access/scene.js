@@ -59,12 +59,17 @@ export async function stageJob(cast, stage) {
   return job;
 }
 
-const CHANGES_AN_ACCOUNT = /sign-out|\/me\/(profile|availability)|POST \/blocks|DELETE \/me$/;
+const CHANGES_AN_ACCOUNT = /sign-out|\/me\/(profile|availability)|DELETE \/me$/;
 
 /** Gives each row its `{ cast, job }`, which serve again until a call has changed them. */
 export function createScenes(world) {
   let cast;
   const jobs = new Map();
+
+  function resetCast() {
+    cast = null;
+    jobs.clear();
+  }
 
   return {
     async setFor({ stage }) {
@@ -74,11 +79,11 @@ export function createScenes(world) {
     },
     dropJob({ call, stage }) {
       if (!call.startsWith("GET")) jobs.delete(stage);
+      // A blocked pair cannot stage another job.
+      if (call.startsWith("POST /blocks")) resetCast();
     },
     dropCast({ call }) {
-      if (!CHANGES_AN_ACCOUNT.test(call)) return;
-      cast = null;
-      jobs.clear();
+      if (CHANGES_AN_ACCOUNT.test(call)) resetCast();
     },
   };
 }

@@ -58,6 +58,18 @@ test("a tow's destination is a town, with the miles between the rounded points",
   assert.equal(lead.facts[1].value, "Davenport, IA (11 mi in a straight line)");
 });
 
+test("an edit leaks neither the new destination nor the old one", async () => {
+  const [provider, trucker] = [await world.provider(), await world.trucker()];
+  const request = await postRequest(trucker, { ...TOW, description: `Gate B at ${YARD.address}.` });
+  const destination = { lat: 41.4245, lng: -91.0432, address: "2210 Grandview Ave, Muscatine, IA" };
+
+  await trucker.patch(`/requests/${request.id}`, { answers: { destination } });
+
+  const lead = await reread(provider, request);
+  assert.equal(lead.answers.destination.address, "Muscatine, IA");
+  assert.doesNotMatch(JSON.stringify(lead), /Hickory|Grandview|41\.4245/);
+});
+
 test("trucks that round to one point have one distance, and page by id", async () => {
   const [provider, trucker] = [await world.provider(), await world.trucker()];
   const ids = [];

@@ -1,12 +1,16 @@
 import { milesBetween } from "@fourways/domain/geo";
 import { PlainMap } from "@fourways/mobile/components/plain-map";
 import { frameOfPoints, toScreen } from "@fourways/mobile/design/map-frame";
+import { colors } from "@fourways/mobile/design/tokens";
+import { MapView } from "@fourways/mobile/device/map-view";
 import { Ports } from "@fourways/mobile/hooks/use-ports";
 import { MapCard } from "@fourways/mobile/screens/places/map-card";
 import { openDirections } from "@fourways/mobile/services/directions";
 import { pinFromMatch, pinMovedTo } from "@fourways/mobile/services/pin";
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
+import { Circle as NativeCircle } from "react-native-maps";
+import { Circle as SvgCircle } from "react-native-svg";
 
 const WALCOTT = { lat: 41.6165, lng: -90.783 };
 const SIZE = { width: 350, height: 170 };
@@ -26,6 +30,22 @@ test("with no Maps key and no drag, a tap still places the pin", () => {
   const [placed] = onPlace.mock.lastCall;
   expect(placed.lng).toBeGreaterThan(WALCOTT.lng);
   expect(milesBetween(placed, WALCOTT)).toBeCloseTo(5);
+});
+
+test("the phone's own map draws a rough area as an amber circle", () => {
+  render(
+    <Ports value={{ MapView }}>
+      <MapCard circle={{ ...WALCOTT, miles: 2.5, isRough: true }} />
+    </Ports>,
+  );
+  fireEvent(screen.getByLabelText("Map"), "layout", { nativeEvent: { layout: SIZE } });
+
+  // With no Maps key, Android has the plain map.
+  const [type, colorProp] = Platform.select({
+    ios: [NativeCircle, "strokeColor"],
+    android: [SvgCircle, "stroke"],
+  });
+  expect(screen.UNSAFE_getAllByType(type).at(-1).props[colorProp]).toBe(colors.amber);
 });
 
 test("a map shows every marker, and none under its badge", () => {

@@ -24,7 +24,7 @@ test("check 3: only the provider in range sees the lead and is notified", async 
 
   await postRequest(await world.trucker());
 
-  await expect(nearPhone.control(/^Towing · emergency/)).toBeVisible();
+  await expect(nearPhone.control(/^Towing · emergency · About 31 mi/)).toBeVisible();
   await expect(nearPhone.control("Notifications, 1 unread")).toBeVisible();
   await farPhone.sees("No leads in your area right now");
   expect([await notificationTypes(near), await notificationTypes(far)]).toEqual([["new_lead"], []]);

@@ -1,3 +1,4 @@
+import { publishAccountChange } from "#src/features/accounts/account-events";
 import { lockUser } from "#src/features/accounts/account-sql";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
 import { transact } from "#src/platform/context";
@@ -18,10 +19,11 @@ export const blockAuthor = (context, actor, target) =>
     await insertBlock(tx.db, actor.id, subject, tx.clock.now());
     const providerId = actor.kind === "provider" ? actor.id : subject.author_id;
     await withdrawUnmatchedQuotes(tx, actor, providerId);
+    publishAccountChange(tx, [actor.id]);
   });
 
-export async function removeBlock({ db }, actor, blockId) {
-  await deleteBlock(db, actor.id, blockId);
+export async function removeBlock(context, actor, blockId) {
+  if (await deleteBlock(context.db, actor.id, blockId)) publishAccountChange(context, [actor.id]);
 }
 
 export async function listBlocks({ db }, actor, { cursor, limit }) {

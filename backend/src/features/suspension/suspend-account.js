@@ -1,3 +1,4 @@
+import { publishAccountChange } from "#src/features/accounts/account-events";
 import { lockUser } from "#src/features/accounts/account-sql";
 import { lockSuspension, updateSuspension } from "#src/features/accounts/suspension-sql";
 import { alertText } from "#src/features/notifications/alert-text";
@@ -38,4 +39,5 @@ export const unsuspendAccount = (context, actor, userId, { reason }) =>
 
 async function notifyOfSuspension(tx, userId, notification) {
   await notifyAccount(tx, userId, { topic: "suspension", ...notification });
+  publishAccountChange(tx, [userId]);
 }

@@ -1,6 +1,7 @@
 import { ADD_A_CERTIFICATE } from "@fourways/domain/schemas/verification";
 import { getExpiryProblem, isLegalIdentityChange } from "@fourways/domain/verification";
 
+import { publishAccountChange } from "#src/features/accounts/account-events";
 import { lockUser } from "#src/features/accounts/account-sql";
 import { withFile } from "#src/features/photos/add-photo";
 import { cleanJpeg } from "#src/features/photos/jpeg";
@@ -32,6 +33,7 @@ async function saveSubmission(tx, providerId, details) {
   if (!submission.storage_key) throw invalid({ photo: ADD_A_CERTIFICATE });
 
   await upsertSubmission(tx.db, providerId, submission, tx.clock.now());
+  publishAccountChange(tx, [providerId]);
   if (previous && isLegalIdentityChange(previous, submission)) {
     await clearVerifiedUntil(tx.db, providerId);
   }

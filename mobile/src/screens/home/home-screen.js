@@ -53,11 +53,13 @@ export function HomeScreen() {
           )
         }
         empty={
-          <EmptyState
-            icon="truck"
-            title="No requests yet"
-            message="When you need a hand, tap Get Help. Nearby providers answer with firm prices."
-          />
+          suspension ? null : (
+            <EmptyState
+              icon="truck"
+              title="No requests yet"
+              message="When you need a hand, tap Get Help. Nearby providers answer with firm prices."
+            />
+          )
         }
       />
       {pendingPath && draft && (

@@ -15,12 +15,14 @@ import { baseMarker, truckMarker } from "#src/screens/request/markers";
 
 // Wide enough that the circle fits inside the margin that the frame leaves around its center.
 const ROUGH_MILES_ACROSS = 26;
+// Fitting a more distant base would shrink the circle to a dot, which reads as a pin.
+const MAX_ROUGH_BASE_MILES = 10;
 
-const describeRoughLead = ({ lat, lng, address }, provider) => ({
+const describeRoughLead = ({ lat, lng, address, distance_miles }, provider) => ({
   headline: address,
   detail: "Exact spot once you win the job",
   map: {
-    markers: [baseMarker(provider)],
+    markers: distance_miles <= MAX_ROUGH_BASE_MILES ? [baseMarker(provider)] : [],
     circle: { lat, lng, miles: ROUGH_RADIUS_MILES, isRough: true },
     milesAcross: ROUGH_MILES_ACROSS,
     badge: { title: "Rough area" },
