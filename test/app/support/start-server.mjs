@@ -20,7 +20,11 @@ async function createFixedAccount(world, role) {
   await world.db.run(
     sql`insert into identities (address, channel, user_id) values (${user.phone}, 'phone', ${user.id})`,
   );
-  const person = world.client(await startSession(world.context, user.id, token));
+  await startSession(world.context, user.id);
+  await world.db.run(
+    sql`update sessions set token_hash = sha256(${Buffer.from(token)}) where user_id = ${user.id}`,
+  );
+  const person = world.client(token);
   await person.put("/me/profile", { ...user, ...user.provider });
 }
 
