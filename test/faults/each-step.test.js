@@ -3,11 +3,21 @@ import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 
 import { sql } from "@fourways/backend/platform/database";
+import { RESPONSE_TIMEOUT } from "@fourways/domain/disputes";
 import { DAY } from "@fourways/domain/time";
 
 import { chargesOf, entriesOf } from "#test/support/books";
+import { createDisputedJob } from "#test/support/disputes";
 import { createPayableJob, giveRefund, paidJob, setUpPayouts } from "#test/support/earnings";
-import { accept, advanceTo, bookJob, cancel, quotedJob, takeStep } from "#test/support/jobs";
+import {
+  accept,
+  addExtra,
+  advanceTo,
+  bookJob,
+  cancel,
+  quotedJob,
+  takeStep,
+} from "#test/support/jobs";
 import { reread } from "#test/support/requests";
 import { until } from "#test/support/until";
 
@@ -18,8 +28,8 @@ after(() => rig.close());
 const { faults, books } = rig.processor;
 
 /**
- * Each move of money, by the processor's method: the table that records it, a job that is ready for
- * it, the call that makes it, and what must be true once it has happened, exactly once.
+ * Each move of money: the processor's `method` if that is not its name, the table that records it,
+ * a job that is ready for it, the call that makes it, and what must be true once it has happened.
  */
 const MOVES = {
   authorize: {
@@ -50,6 +60,22 @@ const MOVES = {
       assert.deepEqual(await entriesOf(rig, request), ["job 25000 = 2500 + 22500"]);
     },
   },
+  "the capture of a lower final amount": {
+    method: "capture",
+    table: sql`payments`,
+    async prepare() {
+      const job = await bookJob(rig);
+      await advanceTo(job, "on_site");
+      await addExtra(job, { amount_cents: 4500 });
+      return job;
+    },
+    make: (job) => takeStep(job, "completed", { final_amount_cents: 20_005 }),
+    async check({ trucker, request }) {
+      assert.equal((await reread(trucker, request)).status, "paid");
+      assert.deepEqual(await chargesOf(rig, request), ["captured 20005", "voided 4500"]);
+      assert.deepEqual(await entriesOf(rig, request), ["job 20005 = 2001 + 18004"]);
+    },
+  },
   void: {
     table: sql`payments`,
     prepare: () => bookJob(rig),
@@ -67,6 +93,27 @@ const MOVES = {
       const charge = (await books.charges()).find(({ ref }) => ref === request.payment.id);
       assert.equal(charge.refunded_cents, 4000);
       assert.deepEqual((await entriesOf(rig, request)).slice(1), ["refund -4000 = -400 + -3600"]);
+    },
+  },
+  "the refund of an unanswered dispute": {
+    method: "refund",
+    table: sql`refund_parts`,
+    async prepare() {
+      const job = await createDisputedJob(rig);
+      await rig.kill();
+      rig.clock.advance(RESPONSE_TIMEOUT);
+      return job;
+    },
+    make: () => rig.start(),
+    isUnprompted: true,
+    async check({ trucker, request }) {
+      await until(async () => (await reread(trucker, request)).payment.status === "refunded");
+      const charge = (await books.charges()).find(({ ref }) => ref === request.payment.id);
+      assert.equal(charge.refunded_cents, 25_000);
+      assert.deepEqual((await entriesOf(rig, request)).slice(1), [
+        "refund -25000 = -2500 + -22500",
+      ]);
+      assert.equal((await reread(trucker, request)).disputes[0].outcome, "unanswered");
     },
   },
   payOut: {
@@ -138,17 +185,17 @@ const STEPS = {
   },
 };
 
-// Payouts come first, because the days that they skip would lapse the other moves' holds.
-for (const [method, move] of Object.entries(MOVES).reverse()) {
+// Payouts and disputes come first, because the days that they skip would lapse the holds.
+for (const [name, move] of Object.entries(MOVES).reverse()) {
   for (const [index, [when, kill]] of Object.entries(STEPS).entries()) {
     test(
-      `${method} happens once when the server is killed ${when}`,
+      `${name} happens once when the server is killed ${when}`,
       { timeout: 60_000 },
       async () => {
         const job = await move.prepare();
         const begin = () => void move.make(job).catch(() => {});
         function reachProcessor() {
-          const call = intercept(method);
+          const call = intercept(move.method ?? name);
           begin();
           return call;
         }

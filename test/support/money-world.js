@@ -30,15 +30,16 @@ async function cancelRunningJobs(world) {
 /** For tests that let days pass. The clock never goes back, and the audit runs once, at the end. */
 export async function startMultiDayWorld(options) {
   const world = await startWorld({ config: { rateLimitFactor: 100 }, ...options });
-  afterEach(async () => {
+  async function endJobs() {
     await cancelRunningJobs(world);
     const now = world.clock.now();
     await world.clearMarket();
     world.clock.set(now);
-  });
+  }
+  afterEach(endJobs);
   after(async () => {
     await sweepAfter(world, 2 * MINUTE);
     await assertCleanAudit(world).finally(world.close);
   });
-  return world;
+  return { ...world, endJobs };
 }

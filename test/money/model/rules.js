@@ -1,27 +1,45 @@
 // The money rules, written again with none of the server's code, for one request with two quotes.
 // The model knows how everything must come out in the end, however long the processor takes.
 
+import {
+  addCapture,
+  closeOverdueDisputes,
+  getNet,
+  openDispute,
+  RUNNING,
+  runPayout,
+  SETTLEMENT_RULES,
+  sumCents,
+} from "./settlement-rules.js";
+
 const OK = 200;
 const REFUSED = 402;
 const CONFLICT = 409;
 const NOT_CHARGED = 504;
 
-const RUNNING = ["assigned", "en_route", "on_site"];
 const EXPIRES_AT_MINUTE = 120;
 const NO_SHOW_AFTER_MINUTES = 45 + 30;
+const ON_SITE_MINUTES = 15;
+const MAX_PROVIDER_ENDING_FEE = 25_000;
 
 export const newModel = (quotes) => ({
   status: "open",
   minute: 0,
   card: "visa",
-  quotes: quotes.map((quote) => ({ ...quote, isPending: true })),
+  quotes: quotes.map((quote) => ({
+    ...quote,
+    callout: Math.min(quote.callout, quote.price),
+    isPending: true,
+  })),
   winner: null,
   assignedAtMinute: null,
   proposals: [],
   holds: [],
-  captured: 0,
-  due: 0,
+  captures: [],
+  debts: [],
   refunded: 0,
+  waived: 0,
+  disputes: [],
 });
 
 function tryHold({ card }, cents, { fault, bank }) {
@@ -38,13 +56,51 @@ function placeHold(model, cents, action) {
 }
 
 function finish(model, status, charges) {
-  for (const { cents, isDoomed } of charges) model[isDoomed ? "due" : "captured"] += cents;
+  for (const { cents, isDoomed } of charges.filter((charge) => charge.cents > 0)) {
+    if (isDoomed) model.debts.push({ cents });
+    else addCapture(model, cents);
+  }
   Object.assign(model, { status, holds: [], proposals: [] });
   return OK;
 }
 
+function completeJob(model, finalCents = Infinity) {
+  if (model.absentSinceMinute !== undefined) openDispute(model, { isAutomatic: true });
+  const charges = model.holds.map((hold, index) => ({
+    ...hold,
+    cents: Math.min(hold.cents, finalCents - sumCents(model.holds.slice(0, index))),
+  }));
+  return finish(model, "completed", charges);
+}
+
+function authorizeWork(model) {
+  Object.assign(model, { isAuthorized: true, isVerified: true, absentSinceMinute: undefined });
+}
+
+/** What ending the job for `reason` costs the trucker, or null if it is refused. */
+function getEndingFee(model, reason) {
+  const { status, minute, winner } = model;
+  const lateAtMinute = model.assignedAtMinute + NO_SHOW_AFTER_MINUTES;
+  const isAbsent = status !== "on_site" || minute >= model.absentSinceMinute + ON_SITE_MINUTES;
+  const isNoShow = isAbsent && !model.isVerified && minute >= lateAtMinute;
+
+  if (!RUNNING.includes(status)) return status === "open" && !reason ? 0 : null;
+  if (reason === "backed_out") return 0;
+  if (reason === "no_show") return isNoShow ? 0 : null;
+  if (reason) {
+    if (status !== "on_site") return null;
+    const hasEarnedFee = model.isVerified && model.arrivedAtMinute < lateAtMinute;
+    return hasEarnedFee ? Math.min(winner.callout, MAX_PROVIDER_ENDING_FEE) : 0;
+  }
+  const isInWindow = isAbsent || minute < model.arrivedAtMinute + ON_SITE_MINUTES;
+  if (model.isAuthorized || !isInWindow) return null;
+  return status === "assigned" || isNoShow ? 0 : winner.callout;
+}
+
 /** Each action changes the model, and returns the HTTP status that the server must answer with. */
 export const RULES = {
+  ...SETTLEMENT_RULES,
+
   chooseCard(model, { card }) {
     model.card = card;
     return OK;
@@ -53,6 +109,8 @@ export const RULES = {
   wait(model, { minutes }) {
     model.minute += minutes;
     if (model.status === "open" && model.minute >= EXPIRES_AT_MINUTE) model.status = "expired";
+    closeOverdueDisputes(model);
+    runPayout(model);
     return OK;
   },
 
@@ -79,14 +137,23 @@ export const RULES = {
     return outcome;
   },
 
-  step(model, { status }) {
+  step(model, { status, isAtPin, finalCents }) {
     if (!model.winner) return 404;
     if (status === model.status) return OK;
     const previous = { en_route: "assigned", on_site: "en_route", completed: "on_site" }[status];
     if (model.status !== previous) return CONFLICT;
-    if (status === "completed") return finish(model, status, model.holds);
+    if (status === "completed") return completeJob(model, finalCents);
     model.status = status;
-    if (status === "on_site") model.arrivedAtMinute = model.minute;
+    if (status === "on_site")
+      Object.assign(model, { arrivedAtMinute: model.minute, isVerified: isAtPin });
+    return OK;
+  },
+
+  answerArrival(model, { isPresent }) {
+    if (isPresent ? model.isAuthorized : model.absentSinceMinute !== undefined) return OK;
+    if (model.status !== "on_site" || model.isAuthorized) return CONFLICT;
+    if (isPresent) authorizeWork(model);
+    else model.absentSinceMinute = model.minute;
     return OK;
   },
 
@@ -102,7 +169,7 @@ export const RULES = {
     const outcome = placeHold(model, model.proposals[0], action);
     if (outcome !== OK) return outcome;
     model.proposals.shift();
-    model.isAuthorized = true;
+    authorizeWork(model);
     return OK;
   },
 
@@ -112,43 +179,37 @@ export const RULES = {
   },
 
   end(model, { reason }) {
-    if (reason === "backed_out" && !model.winner) return 404;
+    if (reason && reason !== "no_show" && !model.winner) return 404;
     if (model.status === "cancelled") return model.reason === reason ? OK : CONFLICT;
 
-    const isLate = model.minute >= model.assignedAtMinute + NO_SHOW_AFTER_MINUTES;
-    const isNoShow = ["assigned", "en_route"].includes(model.status) && isLate;
-    const hasWorkStarted =
-      model.status === "on_site" &&
-      (model.isAuthorized || model.minute >= model.arrivedAtMinute + 15);
-    const isAllowed = reason === "no_show" ? isNoShow : ["open", ...RUNNING].includes(model.status);
-    if (!isAllowed || (!reason && hasWorkStarted)) return CONFLICT;
-
-    const owesCallout = !reason && !isNoShow && ["en_route", "on_site"].includes(model.status);
-    const fees = owesCallout ? [{ ...model.holds[0], cents: model.winner.callout }] : [];
+    const cents = getEndingFee(model, reason);
+    if (cents === null) return CONFLICT;
     model.reason = reason;
-    return finish(model, "cancelled", fees);
+    return finish(model, "cancelled", [{ ...model.holds[0], cents }]);
   },
 
   payAgain(model, action) {
-    if (model.due === 0) return model.captured > 0 ? OK : CONFLICT;
+    if (model.debts.length === 0) return model.captures.length > 0 ? OK : CONFLICT;
 
-    const outcome = tryHold(model, model.due, action);
+    const outcome = tryHold(model, sumCents(model.debts), action);
     if (outcome !== OK) return outcome;
     if (model.card === "captureFails") return action.fault ? OK : REFUSED;
-    Object.assign(model, { captured: model.captured + model.due, due: 0 });
+    for (const { cents } of model.debts.splice(0)) addCapture(model, cents);
     return OK;
   },
 
-  refund(model, { share }) {
-    model.refunded += Math.floor((model.captured - model.refunded) * share);
+  deleteAccount(model, { role }) {
+    if (role === "trucker" && model.status === "open") model.status = "cancelled";
     return OK;
   },
 };
 
 export const endState = (model) => ({
-  status: model.status === "completed" && model.due === 0 ? "paid" : model.status,
-  held_cents: model.holds.reduce((sum, { cents }) => sum + cents, 0),
-  captured_cents: model.captured,
-  due_cents: model.due,
+  status:
+    model.status === "completed" && model.debts.length + model.waived === 0 ? "paid" : model.status,
+  captured_cents: sumCents(model.captures) + model.refunded,
+  due_cents: sumCents(model.debts),
   refunded_cents: model.refunded,
+  waived_cents: model.waived,
+  paid_out_cents: sumCents(model.captures, (capture) => getNet(capture.paidOutCents)),
 });
