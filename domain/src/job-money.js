@@ -11,15 +11,17 @@ const MARKS_BY_STATE = {
   partly_paid: { label: "Partly paid", tone: "amber" },
   waived: { label: "Waived", tone: "violet" },
   refunded: { label: "Refunded", tone: "violet" },
+  charged_back: { label: "Chargeback", tone: "violet" },
 };
 
-function getMoneyState(request) {
+function getMoneyState(request, paidCents) {
   const { total_cents, captured_cents, due_cents, refunded_cents, waived_cents } = request;
   if (isRunning(request.status)) return "running";
-  if (due_cents > 0) return captured_cents > refunded_cents ? "partly_paid" : "unpaid";
+  if (due_cents > 0) return paidCents > 0 ? "partly_paid" : "unpaid";
   if (captured_cents < total_cents) return "processing";
   if (captured_cents === 0) return waived_cents > 0 ? "waived" : "none";
-  return refunded_cents === captured_cents ? "refunded" : "paid";
+  if (paidCents > 0) return "paid";
+  return refunded_cents === captured_cents ? "refunded" : "charged_back";
 }
 
 /**
@@ -28,13 +30,13 @@ function getMoneyState(request) {
  *   state        none, running, processing, paid, or a key of MARKS_BY_STATE
  *   mark         the `{ label, tone }` to show instead of the status, if that would mislead
  *   amountCents  the one figure to show beside the mark or the status
- *   paidCents    what was collected and not refunded
+ *   paidCents    what was collected, and neither refunded nor charged back
  *   breakdown    each amount that applies, as in ["$640.00 paid", "$67.00 refunded"]
  */
 export function summarizeJobMoney(request) {
   const { total_cents, captured_cents, due_cents, refunded_cents, waived_cents } = request;
-  const state = getMoneyState(request);
-  const paidCents = captured_cents - refunded_cents;
+  const paidCents = Math.max(captured_cents - refunded_cents - request.chargeback_cents, 0);
+  const state = getMoneyState(request, paidCents);
   const amountsByState = {
     unpaid: due_cents,
     partly_paid: paidCents + due_cents,
@@ -45,6 +47,7 @@ export function summarizeJobMoney(request) {
   const amountsByWord = {
     paid: captured_cents,
     refunded: refunded_cents,
+    "charged back": request.chargeback_cents,
     "still due": due_cents,
     waived: waived_cents,
   };
@@ -83,11 +86,15 @@ const EARNINGS_LABELS = {
   ...PAYOUT_STATUS_LABELS,
   held: PAYOUT_STATUS_LABELS.pending,
   frozen: "Frozen",
-  refunded: "Refunded",
+  refunded: MARKS_BY_STATE.refunded.label,
+  charged_back: MARKS_BY_STATE.charged_back.label,
+  unpaid: MARKS_BY_STATE.unpaid.label,
 };
 
+const STATES_BY_CAUSE = { chargeback: "charged_back", failed_capture: "unpaid" };
+
 function getEarningsState({ entries, net_cents, disputed, available_at }, now) {
-  if (net_cents === 0) return "refunded";
+  if (net_cents === 0) return STATES_BY_CAUSE[entries.at(-1).cause] ?? "refunded";
   if (getUnsentCents(entries) > 0 && disputed) return "frozen";
   if (getUnsentCents(entries) > 0 && !hasPassed(available_at, now)) return "held";
   return getJobPayoutStatus(entries);

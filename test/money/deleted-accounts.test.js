@@ -2,8 +2,6 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 
-import { waiveDebt } from "@fourways/backend/features/resolutions/waive-debt";
-import { COMMAND_LINE_ACTOR } from "@fourways/backend/platform/actors";
 import { sql } from "@fourways/backend/platform/database";
 import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { after, DAY, HOUR, MINUTE } from "@fourways/domain/time";
@@ -246,7 +244,7 @@ describe("a driver's debt", () => {
     const job = await createUnpaidJob(world);
     const trucker = await recreateAccount(job.trucker);
 
-    await waiveDebt(world.context, COMMAND_LINE_ACTOR, job.request.id, { reason: "New holder" });
+    await operator(world, `payments waive ${job.request.number}`, { reason: "New holder" });
 
     await assertCanBook(trucker);
   });
@@ -285,6 +283,17 @@ describe("a provider's negative balance", () => {
     const nextJob = await createPayableJob(world, { provider });
 
     assert.equal(await runPayoutAfter(world, nextJob, 0), 22_500 - 9000);
+  });
+
+  test("does not return once the operator has waived it", async () => {
+    const job = await createPaidOutDispute();
+    await resolveDispute(world, job, "100");
+    const provider = await recreateAccount(job.provider);
+
+    await operator(world, `accounts waive ${provider.id}`, { reason: "New holder" });
+    await world.sweep();
+
+    assert.equal((await provider.get("/payouts")).balance_cents, 0);
   });
 
   test("is inherited when a dispute is decided after the deletion", async () => {

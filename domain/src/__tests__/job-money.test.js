@@ -10,6 +10,7 @@ const PAID_JOB = {
   captured_cents: 40_000,
   due_cents: 0,
   refunded_cents: 0,
+  chargeback_cents: 0,
   waived_cents: 0,
 };
 const UNCOLLECTED = { status: "completed", captured_cents: 0 };
@@ -19,6 +20,7 @@ const MONEY_CASES = [
   ["a running job", { status: "on_site", captured_cents: 0 }, "running", 40_000],
   ["a capture in flight", UNCOLLECTED, "processing", 40_000],
   ["a partly refunded job", { refunded_cents: 6700 }, "paid", 33_300],
+  ["a chargeback of the whole job", { chargeback_cents: 40_000 }, "charged_back", 40_000],
   ["a job refunded in full", { refunded_cents: 40_000 }, "refunded", 40_000],
   [
     "a failed extra",
@@ -73,4 +75,10 @@ test("a dispute freezes only earnings that are not yet paid out", () => {
     summarizeEntries([createEntry("job", 22_500, status)], { disputed: true }).state;
 
   assert.deepEqual([getState("pending"), getState("paid")], ["frozen", "paid"]);
+});
+
+test("earnings that a failed capture took back are unpaid, not refunded", () => {
+  const reversal = { ...createEntry("refund", -22_500, "pending"), cause: "failed_capture" };
+
+  assert.equal(summarizeEntries([createEntry("job", 22_500, "pending"), reversal]).label, "Unpaid");
 });

@@ -3,6 +3,7 @@ import { formatMoney } from "@fourways/domain/money";
 import { auditEarnings } from "#src/features/audit/audit-earnings";
 import { auditPayments } from "#src/features/audit/audit-payments";
 import { DAYS_OPTION, getAuditStart } from "#src/features/audit/audit-period";
+import { selectDeletedProviderDebts } from "#src/features/audit/earnings-sql";
 import { selectDebts } from "#src/features/audit/payments-sql";
 
 export const auditCommand = {
@@ -22,6 +23,9 @@ async function runAudit(context, { options, print }) {
   for (const { request_id, cents, is_deleted } of await selectDebts(context.db)) {
     const debtor = is_deleted ? "A deleted account" : "The trucker";
     print(`${debtor} owes ${formatMoney(cents)} on request ${request_id}.`);
+  }
+  for (const { user_id, cents } of await selectDeletedProviderDebts(context.db)) {
+    print(`Deleted account ${user_id} has a balance of ${formatMoney(cents)}.`);
   }
   for (const problem of problems) print(problem);
   print(`Payments checked: ${payments.checked}. Problems: ${problems.length}.`);

@@ -2,13 +2,17 @@ import { buildBalance, isUnpayable } from "#src/features/earnings/balance-sql";
 import { isStateIn } from "#src/features/payments/state-groups";
 import { empty, sql } from "#src/platform/database";
 
-export const selectStrandedBalances = (db) =>
+const selectDeletedBalances = (db, condition) =>
   db.all(sql`
     select p.user_id, balance.cents
     from provider_profiles p join users u on u.id = p.user_id,
       lateral (select ${buildBalance(sql`p`)} as cents) balance
-    where u.deleted_at is not null
-      and (balance.cents < 0 or (balance.cents > 0 and ${isUnpayable(sql`p`)}))`);
+    where u.deleted_at is not null and ${condition}`);
+
+export const selectStrandedBalances = (db) =>
+  selectDeletedBalances(db, sql`balance.cents > 0 and ${isUnpayable(sql`p`)}`);
+
+export const selectDeletedProviderDebts = (db) => selectDeletedBalances(db, sql`balance.cents < 0`);
 
 /** Payments whose entries do not add up to what was captured, less chargebacks and standing refunds. */
 export const selectMiscreditedPayments = (db) =>

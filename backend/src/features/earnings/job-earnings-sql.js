@@ -1,11 +1,14 @@
 import { empty, sql } from "#src/platform/database";
 
+// A capture that failed afterward was never charged, so nothing of it was returned.
+const isReturned = sql`kind = 'refund' and cause is distinct from 'failed_capture'`;
+
 const entrySummary = sql`
   json_agg(json_build_object('kind', kind, 'cause', cause, 'gross_cents', gross_cents,
     'fee_cents', fee_cents, 'net_cents', net_cents, 'payout_status', payout_status,
     'created_at', iso_time(created_at)) order by id) as entries,
   greatest(max(available_at), min(created_at)) as available_at,
-  coalesce(-sum(gross_cents) filter (where kind = 'refund'), 0) as refunded_cents`;
+  coalesce(-sum(gross_cents) filter (where ${isReturned}), 0) as refunded_cents`;
 
 const jobColumns = sql`
   j.request_id, j.earned_at, j.gross_cents as amount_cents, j.fee_cents,
@@ -59,7 +62,7 @@ export async function sumRefunds(db, providerId, span) {
   const { cents } = await db.first(sql`
     select coalesce(-sum(e.gross_cents), 0) as cents
     from earning_entries e join (${jobsWithin(providerId, span)}) j using (request_id)
-    where e.provider_id = ${providerId} and e.kind = 'refund' and e.created_at >= ${span.from}`);
+    where e.provider_id = ${providerId} and ${isReturned} and e.created_at >= ${span.from}`);
   return cents;
 }
 

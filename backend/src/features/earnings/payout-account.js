@@ -1,5 +1,6 @@
 import { nextPayoutAfter } from "@fourways/domain/earnings";
 
+import { publishAccountChange } from "#src/features/accounts/account-events";
 import { askProcessor, needProcessor } from "#src/features/payments/processor";
 import { getReturnUrl } from "#src/features/payments/return-urls";
 import { toPage } from "#src/platform/paging";
@@ -28,7 +29,10 @@ export async function checkReadiness(context, account) {
   const { ready } = await askProcessor(context, "lookupPayoutAccount", {
     accountRef: account.account_ref,
   });
-  if (ready === !account.is_ready) await updateReadiness(context.db, account, ready);
+  if (ready === !account.is_ready) {
+    await updateReadiness(context.db, account, ready);
+    publishAccountChange(context, [account.provider_id]);
+  }
   return ready;
 }
 

@@ -1,5 +1,6 @@
 import { buildMatchingProviderIds } from "#src/features/requests/matching-sql";
 import { isPassed } from "#src/features/requests/pass-sql";
+import { isRetained } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
 const inquiryColumns = sql`
@@ -74,7 +75,10 @@ export const selectInquiryState = (db, request) =>
 export const deleteInquiriesOfUser = (db, userId) =>
   db.run(sql`
     with asked as (
-      delete from inquiry_askers where provider_id = ${userId} returning id, inquiry_id
+      delete from inquiry_askers a using inquiries i
+      where a.provider_id = ${userId} and i.id = a.inquiry_id
+        and not ${isRetained(sql`i.request_id`, userId)}
+      returning a.id, a.inquiry_id
     ), affected as (
       select i.id, i.request_id, (i.kind = 'text' and i.id = asked.id) or not exists (
           select from inquiry_askers where inquiry_id = i.id and provider_id <> ${userId}
@@ -85,5 +89,6 @@ export const deleteInquiriesOfUser = (db, userId) =>
       from service_requests r join inquiries i on i.request_id = r.id where r.trucker_id = ${userId}
     ), deleted as (
       delete from inquiries where id in (select id from affected where is_own)
+        and not ${isRetained(sql`inquiries.request_id`, userId)}
     )
     update service_requests set version = version + 1 where id in (select request_id from affected)`);

@@ -83,3 +83,26 @@ export const selectLateDebtors = (db, page) =>
 
 export const deleteObsoleteAddresses = (db, now) =>
   db.run(sql`delete from deleted_addresses a where expires_at <= ${now} or not ${hasLiability(a)}`);
+
+const buildInheritedEntryQuery = (userId) => sql`
+  select e.id, e.net_cents, r.provider_id
+  from earning_entries e join service_requests r on r.id = e.request_id
+  where e.provider_id = ${userId} and e.payout_id is null and r.provider_id <> ${userId}`;
+
+/** The part of a provider's balance that came from deleted accounts. */
+export async function getInheritedBalance(db, userId) {
+  const { cents } = await db.first(sql`
+    select coalesce(sum(net_cents), 0) as cents from (${buildInheritedEntryQuery(userId)}) inherited`);
+  return cents;
+}
+
+/** Moves a provider's inherited entries back, and deletes the hashes that would pass them on. */
+export const revertInheritedBalance = (db, userId) =>
+  db.run(sql`
+    with addresses as (
+      delete from deleted_addresses
+      where address_hmac in (select address_hmac from deleted_addresses where successor_id = ${userId})
+        and user_id in (select user_id from provider_profiles)
+    )
+    update earning_entries e set provider_id = inherited.provider_id
+    from (${buildInheritedEntryQuery(userId)}) inherited where e.id = inherited.id`);

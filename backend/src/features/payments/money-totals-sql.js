@@ -19,6 +19,7 @@ export const buildMoneyTotalFields = (request) => sql`
     select coalesce(sum(part.amount_cents), 0)
     from refunds refund join refund_parts part on part.refund_id = refund.id
     where refund.request_id = ${request}.id and part.status <> 'failed'),
+  'chargeback_cents', coalesce(sum(chargeback_cents), 0),
   'waived_cents', ${request}.waived_cents,
   'unpaid_reason', case when ${request}.waived_cents > 0 or bool_or(state = 'uncollected')
     then ${request}.unpaid_reason end`;

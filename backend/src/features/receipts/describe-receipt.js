@@ -28,6 +28,8 @@ export function describeReceipt(record) {
   const moment = (time) => `${format(time, "date")}, ${format(time, "clockWithZone")}`;
   const { provider, trucker, facts, captures, refunds } = record;
   const money = summarizeJobMoney({ status: record.status, ...record.money });
+  const { captured_cents, refunded_cents } = record.money;
+  const chargebackCents = captured_cents - refunded_cents - money.paidCents;
 
   return {
     number: String(record.number),
@@ -39,6 +41,7 @@ export function describeReceipt(record) {
       ...listChargeRows(record, moment),
       ...listUncollectedRows(record.money),
       ...refunds.map((refund) => refundRow(refund, moment)),
+      ...listDeductionRow("Chargeback", chargebackCents, "Taken back by the card's bank"),
     ],
     total: moneyRow(
       refunds.length > 0 ? "Total after refunds" : "Total paid",

@@ -42,7 +42,6 @@ export const buildMoney = (request, viewerId) => sql`(
     ${buildMoneyTotalFields(request)},
     'held_cents', ${buildPaymentSum(sql`status = 'authorized' and not ${isUnheld}`)},
     'unheld_cents', ${buildPaymentSum(isUnheld)},
-    'chargeback_cents', sum(chargeback_cents),
     'captured_at', iso_time(max(captured_at)),
     'available_at', iso_time(greatest(max(captured_at),
       (select max(available_at) from earning_entries where request_id = ${request}.id))),

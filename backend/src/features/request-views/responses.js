@@ -93,6 +93,7 @@ export const requestRowResponse = requestCore
     captured_cents: moneyFields.captured_cents,
     due_cents: moneyFields.due_cents,
     refunded_cents: moneyFields.refunded_cents,
+    chargeback_cents: moneyFields.chargeback_cents,
     waived_cents: moneyFields.waived_cents,
     unpaid_reason: moneyFields.unpaid_reason,
   })

@@ -1,6 +1,12 @@
 import { sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 
+import { publishAccountChange } from "#src/features/accounts/account-events";
+import { lockBalance } from "#src/features/earnings/balance-sql";
+import {
+  getInheritedBalance,
+  revertInheritedBalance,
+} from "#src/features/liabilities/liability-sql";
 import { markJobUnpaid } from "#src/features/liabilities/unpaid-jobs";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { logOperatorAction } from "#src/features/operators/activity-log";
@@ -31,6 +37,20 @@ export const waiveDebt = (context, actor, requestId, { reason }) =>
       requestId,
       details: { amount_cents },
     });
+    return amount_cents;
+  });
+
+/** Frees a provider of the negative balance that it inherited with its address. Resolves to the cents. */
+export const waiveInheritedBalance = (context, actor, userId, { reason }) =>
+  transact(context, async (tx) => {
+    await lockBalance(tx.db, userId);
+    const amount_cents = -(await getInheritedBalance(tx.db, userId));
+    if (amount_cents <= 0)
+      throw conflict("nothing_due", "This account has inherited no negative balance.");
+
+    await revertInheritedBalance(tx.db, userId);
+    await logOperatorAction(tx, actor, "waive_debt", { reason, userId, details: { amount_cents } });
+    publishAccountChange(tx, [userId]);
     return amount_cents;
   });
 

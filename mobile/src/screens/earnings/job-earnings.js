@@ -1,4 +1,4 @@
-import { ENTRY_LABELS } from "@fourways/domain/earnings";
+import { ENTRY_CAUSE_LABELS, ENTRY_LABELS } from "@fourways/domain/earnings";
 import { summarizeJobEarnings } from "@fourways/domain/job-money";
 import { formatMoney } from "@fourways/domain/money";
 import { router } from "expo-router";
@@ -40,7 +40,7 @@ export function JobEarningsRow({ job, now, onPress }) {
     formatDay(job.earned_at),
     job.amount_cents > 0
       ? lessFee(job.amount_cents, job.fee_cents)
-      : `${formatMoney(job.refunded_cents)} returned`,
+      : job.refunded_cents > 0 && `${formatMoney(job.refunded_cents)} returned`,
   );
   const summary = summarizeJobEarnings(job, now);
   const captions = [caption, describeNextStep(job, summary)].filter(Boolean);
@@ -85,9 +85,16 @@ export function JobEarningsSheet({ job, now, onClose }) {
   );
 }
 
-const Entry = ({ kind, gross_cents, fee_cents, net_cents, payout_status, created_at }) => (
+function getEntryTitle(kind, cause, grossCents) {
+  const isReversal = kind === "refund" && grossCents > 0;
+  if (isReversal && !cause) return "Failed refund, put back";
+  if (isReversal && cause === "chargeback") return "Chargeback reversed";
+  return ENTRY_CAUSE_LABELS[cause] ?? ENTRY_LABELS[kind];
+}
+
+const Entry = ({ kind, cause, gross_cents, fee_cents, net_cents, payout_status, created_at }) => (
   <Summary
-    title={kind === "refund" && gross_cents > 0 ? "Failed refund, put back" : ENTRY_LABELS[kind]}
+    title={getEntryTitle(kind, cause, gross_cents)}
     caption={dotted(formatDay(created_at), lessFee(gross_cents, fee_cents))}
   >
     <PayoutAmount

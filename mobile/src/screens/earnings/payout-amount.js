@@ -13,6 +13,8 @@ const TONES = {
   failed: "danger",
   frozen: "danger",
   refunded: "violet",
+  charged_back: "violet",
+  unpaid: "amber",
 };
 
 // The full label leaves a row's title too little room under large text.

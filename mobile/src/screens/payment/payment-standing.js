@@ -10,7 +10,13 @@ import { useUser } from "#src/hooks/use-account";
 
 import { PaymentPrompt } from "./payment-prompts.js";
 import { UnheldCard } from "./unheld-card.js";
-import { DeletedDebtorCard, PaidCard, RefundedCard, WaivedCard } from "./settled-cards.js";
+import {
+  ChargebackCard,
+  DeletedDebtorCard,
+  PaidCard,
+  RefundedCard,
+  WaivedCard,
+} from "./settled-cards.js";
 
 function Failed({ request, isTrucker }) {
   if (!isTrucker && request.unpaid_reason === "account_deleted") {
@@ -67,6 +73,7 @@ const CARDS_BY_STATE = {
   processing: Processing,
   paid: PaidCard,
   refunded: RefundedCard,
+  charged_back: ChargebackCard,
   waived: WaivedCard,
 };
 

@@ -8,8 +8,17 @@ import { useNow } from "#src/hooks/use-now";
 
 import { formatCards } from "./card-text.js";
 
-function describeCharge({ captured_cents, refunded_cents, cards }) {
-  const charge = refunded_cents > 0 ? `${formatMoney(captured_cents)} was charged` : "Charged";
+function describePaidAmount(request) {
+  const amount = formatMoney(summarizeJobMoney(request).paidCents);
+  if (request.chargeback_cents > 0) return `${amount} after a chargeback`;
+  return request.refunded_cents > 0 ? `${amount} after refunds` : `${amount} paid`;
+}
+
+function describeCharge({ captured_cents, refunded_cents, chargeback_cents, cards }) {
+  const charge =
+    refunded_cents + chargeback_cents > 0
+      ? `${formatMoney(captured_cents)} was charged`
+      : "Charged";
   return `${charge} to ${formatCards(cards)}`;
 }
 
@@ -24,7 +33,6 @@ function describeEarnings({ net_cents, available_at }, now) {
 export function PaidCard({ request, isTrucker }) {
   const now = useNow();
   if (request.disputed) return null;
-  const amount = formatMoney(summarizeJobMoney(request).paidCents);
   return (
     <>
       <ListRow
@@ -32,7 +40,7 @@ export function PaidCard({ request, isTrucker }) {
         tone="success"
         icon="check"
         iconTone="success"
-        title={request.refunded_cents > 0 ? `${amount} after refunds` : `${amount} paid`}
+        title={describePaidAmount(request)}
         caption={isTrucker ? describeCharge(request) : describeEarnings(request, now)}
       />
       {request.waived_cents > 0 && <WaivedCard request={request} isTrucker={isTrucker} />}
@@ -47,6 +55,16 @@ export const RefundedCard = ({ request, isTrucker }) => (
     iconTone="violet"
     title="Refunded in full"
     caption={`${formatMoney(request.refunded_cents)} goes back to ${isTrucker ? formatCards(request.cards) : "the card that paid"}`}
+  />
+);
+
+export const ChargebackCard = ({ request }) => (
+  <ListRow
+    leading
+    icon="landmark"
+    iconTone="violet"
+    title="Charged back"
+    caption={`The card's bank took back ${formatMoney(request.chargeback_cents)}`}
   />
 );
 
