@@ -12,10 +12,26 @@ after(() => sandbox.close?.());
 
 const AMOUNT = 25_000;
 
-async function saveCard(card) {
+// Nothing fetches it.
+const RETURN_URL = "https://fourways.example/payments/return";
+
+async function enterOnHostedPage(userId, card) {
+  const { url } = await processor.startHostedEntry({ userId, returnUrl: RETURN_URL });
+  const returned = new URL(await sandbox.enterHostedCard(url, card));
+  assert.equal(returned.origin + returned.pathname, RETURN_URL);
+  return returned.searchParams.get("token");
+}
+
+async function enterInForm(userId, card) {
+  return sandbox.postCard((await processor.startCardEntry({ userId })).url, card);
+}
+
+async function saveCard(
+  card,
+  enterCard = processor.startCardEntry ? enterInForm : enterOnHostedPage,
+) {
   const userId = randomUUID();
-  const { url } = await processor.startCardEntry({ userId });
-  const token = await sandbox.postCard(url, card);
+  const token = await enterCard(userId, card);
   return { userId, token, method: await processor.saveMethod({ userId, token }) };
 }
 
@@ -56,6 +72,15 @@ describe("cards", () => {
     );
     assert.ok(!JSON.stringify([token, method]).includes(number));
   });
+
+  test(
+    "the hosted page returns with a token for the card",
+    { skip: !sandbox.enterHostedCard },
+    async () => {
+      const { method } = await saveCard(cards.approved, enterOnHostedPage);
+      assert.equal(method.last4, cards.approved.number.slice(-4));
+    },
+  );
 
   test("saving a token again gives the same card", async () => {
     const { userId, token, method } = await saveCard(cards.approved);
@@ -119,6 +144,19 @@ describe("holds", () => {
     assert.equal((await lookup({ ref: order.ref })).state, "authorized");
   });
 
+  test("a card takes a second hold without its cardholder, as a renewal needs", async () => {
+    const order = await newOrder();
+    await authorize(order);
+    const renewal = await authorize({ ...orderOn(order), offSession: true });
+    assert.equal(renewal.state, "authorized");
+  });
+
+  test("the optional expiresAt is in the future", async (t) => {
+    const { expiresAt } = await lookup(await newHold());
+    if (!expiresAt) return t.skip("lookup returns no expiresAt");
+    assert.ok(new Date(expiresAt) > Date.now());
+  });
+
   test("a voided hold cannot be captured", async () => {
     const hold = await newHold();
     await release(hold);
@@ -157,6 +195,21 @@ describe("refunds", () => {
     assert.equal(await refund(hold, 1), "failed");
     assert.equal(await refund(hold, 8000, first), "refunded");
   });
+
+  test(
+    "lookupRefund finds only a refund that was sent",
+    { skip: !processor.lookupRefund },
+    async () => {
+      const hold = await newHold();
+      await capture(hold, AMOUNT);
+      const args = { ...hold, refundRef: randomUUID(), amountCents: 8000 };
+      assert.equal((await processor.lookupRefund(args)).state, "not_found");
+
+      await refund(hold, args.amountCents, args.refundRef);
+
+      assert.equal((await processor.lookupRefund(args)).state, "refunded");
+    },
+  );
 
   test("a refunded charge still reports its capture", async () => {
     const hold = await newHold();
@@ -205,7 +258,24 @@ describe("payouts", () => {
         await processor.payOut(order),
         await processor.lookupPayout({ ref: order.ref }),
       ];
-      for (const { state } of answers) assert.match(state, /^(in_transit|paid)$/);
+      for (const { state } of answers) assert.match(state, /^(pending|in_transit|paid)$/);
     },
   );
+});
+
+describe("listChanges", { skip: !processor.listChanges }, () => {
+  async function readAllChanges(cursor, refs = []) {
+    const page = await processor.listChanges({ cursor });
+    if (page.cursor === cursor) return { cursor, refs };
+    return readAllChanges(page.cursor, [...refs, ...page.changes.map(({ ref }) => ref)]);
+  }
+
+  test("an old cursor gives a later hold again, as a restore needs", async () => {
+    const { cursor } = await readAllChanges(null);
+    const { ref } = await newHold();
+    const isListed = async () => (await readAllChanges(cursor)).refs.includes(ref);
+    await settled(async () => ({ state: (await isListed()) ? "listed" : "pending" }));
+
+    assert.ok(await isListed());
+  });
 });

@@ -6,7 +6,7 @@ import { PROCESSOR_RESPONSES } from "@fourways/backend/features/payments/process
 import { SECOND } from "@fourways/domain/time";
 import * as z from "zod";
 
-const MOST_POLLS = 30;
+const SETTLE_TIMEOUT = 30 * SECOND;
 
 /** The methods that `processor` has, with each response validated as the server does. */
 const withValidation = (processor) =>
@@ -45,10 +45,11 @@ export async function openSandbox() {
 
 /** Repeats a call for as long as it is `pending`, as the server's sweeps do. */
 export async function settled(call) {
-  for (let poll = 0; poll < MOST_POLLS; poll++) {
-    const answer = await call();
-    if (answer.state !== "pending") return answer;
-    await sleep(SECOND);
+  const deadline = Date.now() + SETTLE_TIMEOUT;
+  for (let delay = 10; Date.now() < deadline; delay = Math.min(delay * 2, SECOND)) {
+    const response = await call();
+    if (response.state !== "pending") return response;
+    await sleep(delay);
   }
-  assert.fail(`Still pending after ${MOST_POLLS} seconds.`);
+  assert.fail(`Still pending after ${SETTLE_TIMEOUT / SECOND} seconds.`);
 }

@@ -9,6 +9,11 @@ export default async function openStandIn() {
   return {
     processor,
     cards: { approved: visa, declined, bankCheck },
+    async enterHostedCard(url, card) {
+      const body = new URLSearchParams(card);
+      const response = await fetch(url, { method: "POST", body, redirect: "manual" });
+      return response.headers.get("location");
+    },
     passBankCheck: (url) => answerPage(url, "approve"),
     finishPayoutSetup: (url) => answerPage(url, "finish"),
     close,

@@ -19,9 +19,12 @@ const LATE_METHODS = ["capture", "void", "refund"];
 const CREATING_METHODS = ["authorize", "refund", "payOut"];
 const KEY_LIFETIME = DAY;
 
-/** `setting` is "all", or a comma-separated list of QUIRKS. */
+/** `setting` is a comma-separated list of QUIRKS, in which "all" stands for TIMING_QUIRKS. */
 export function parseQuirks(setting = "") {
-  const names = setting === "all" ? TIMING_QUIRKS : setting.split(/[\s,]+/).filter(Boolean);
+  const names = setting
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .flatMap((name) => (name === "all" ? TIMING_QUIRKS : name));
   const unknownName = names.find((name) => !QUIRKS.includes(name));
   if (unknownName) {
     throw new Error(`PROCESSOR_QUIRKS has "${unknownName}". Use all, or ${QUIRKS.join(", ")}.`);
