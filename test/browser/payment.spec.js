@@ -166,6 +166,24 @@ test("a withdrawn quote closes, and the wallet pays the next", async ({ world, o
   expect(await chargesOf(world, job.request)).toEqual(["authorized 30000"]);
 });
 
+test("a hold that cannot be renewed stops the shop until the driver picks a card", async ({
+  world,
+  openPhone,
+}) => {
+  const job = await bookJob(world);
+  const shop = await openPhone(job.provider, detailPath(job));
+  const phone = await openPhone(job.trucker, "/home");
+  await world.processor.void({ ref: job.request.payment.id });
+  await sweepAfter(world, 15 * MINUTE);
+  await shop.sees("$250.00 isn't held");
+
+  await phone.tapOn(/^Your job needs a card/);
+  await phone.tapOn(CONFIRM);
+
+  await shop.sees("$250.00 is held");
+  expect(await chargesOf(world, job.request)).toEqual(["voided 25000", ONE_HOLD]);
+});
+
 test("after a failed capture, only what failed is paid again", async ({ world, openPhone }) => {
   const job = await bookJob(world, { card: TEST_CARDS.captureFails });
   await advanceTo(job, "on_site");

@@ -1,4 +1,5 @@
 import { fillField, tapControls, waitForText } from "../support/actions.js";
+import { chargeBack, loseHold } from "../support/payment-setup.js";
 import {
   addApprovedExtra,
   addPartialRefund,
@@ -106,6 +107,17 @@ export const PROVIDER_CASES = [
     path: DETAIL_PATH,
     setup: [saveCards, createJob("paid"), rateJob, addPartialRefund],
     substates: { refund: [tapControls(/^Give a refund/)] },
+  },
+  {
+    name: "job-unheld",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("assigned"), loseHold],
+    substates: { leave: [tapControls("En route")] },
+  },
+  {
+    name: "job-charged-back",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("paid"), chargeBack],
   },
   {
     name: "job-cancelled",

@@ -15,6 +15,7 @@ import {
   tapControls,
   waitForText,
 } from "../support/actions.js";
+import { failHostedEntry, loseHold, stopAtBankCheck } from "../support/payment-setup.js";
 import {
   addCheaperQuote,
   addPartialRefund,
@@ -194,6 +195,24 @@ export const TRUCKER_CASES = [
     path: PAYMENT_PATH,
     setup: [createQuotedRequest],
     substates: { "card-invalid": [tapControls("Add a card", "Save card")] },
+  },
+  {
+    name: "payment-wallet",
+    path: PAYMENT_PATH,
+    setup: [saveCards, createQuotedRequest, failHostedEntry],
+    substates: { failed: [tapControls("Wallet"), waitForText("The card wasn't saved")] },
+  },
+  {
+    name: "home-bank-check",
+    path: "/home",
+    setup: [createQuotedRequest, stopAtBankCheck],
+    substates: { payment: [tapControls(/^Finish your booking/)] },
+  },
+  {
+    name: "request-unheld",
+    path: DETAIL_PATH,
+    setup: [saveCards, createJob("assigned"), loseHold],
+    substates: { payment: [tapControls("Pick a card")] },
   },
   { name: "payment-expired", path: PAYMENT_PATH, setup: [createQuotedRequest, expireRequest] },
   {

@@ -11,6 +11,7 @@ import { usePorts } from "#src/hooks/use-ports";
 
 import { CompleteSheet } from "./complete-sheet.js";
 import { EarlyDepartureSheet } from "./early-departure-sheet.js";
+import { UnheldDepartureSheet } from "./unheld-departure-sheet.js";
 
 const BUTTONS = {
   depart: { label: "En route", icon: "navigation" },
@@ -30,12 +31,13 @@ export function NextStepButton({ request }) {
   const action = stepFrom(request.status);
   const freeUntil =
     action === "depart" && getFreeCallOffEnd(request, getAcceptedQuote(request), now);
+  const isUnheld = action === "depart" && request.unheld_cents > 0;
   const takeStep = (fields) => step.mutate({ status: TRANSITIONS[action].to, ...fields });
   const confirm = { busy: step.isPending, offline: isOffline, onPress: () => takeStep() };
   // A step whose response was lost may have gone through.
   const error = step.variables?.status === request.status ? null : step.error;
 
-  if (action !== "complete" && !freeUntil) {
+  if (action !== "complete" && !freeUntil && !isUnheld) {
     return (
       <>
         <ErrorNotice error={error} />
@@ -52,9 +54,17 @@ export function NextStepButton({ request }) {
   const sheet = { request, confirm, error, onClose: () => setConfirming(false) };
   return (
     <>
-      <Button {...BUTTONS[action]} offline={isOffline} onPress={openSheet} />
-      {isConfirming && freeUntil && <EarlyDepartureSheet {...sheet} freeUntil={freeUntil} />}
-      {isConfirming && !freeUntil && (
+      <Button
+        {...BUTTONS[action]}
+        variant={isUnheld ? "secondary" : "primary"}
+        offline={isOffline}
+        onPress={openSheet}
+      />
+      {isConfirming && isUnheld && <UnheldDepartureSheet {...sheet} />}
+      {isConfirming && freeUntil && !isUnheld && (
+        <EarlyDepartureSheet {...sheet} freeUntil={freeUntil} />
+      )}
+      {isConfirming && action === "complete" && (
         <CompleteSheet
           {...sheet}
           typedAmount={typedAmount}
