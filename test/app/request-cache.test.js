@@ -39,7 +39,7 @@ async function renderRequest() {
       return {
         status: data?.status,
         refetch,
-        listedStatus: useOwnRequests().data?.active[0].status,
+        listedStatus: useOwnRequests().data?.active[0]?.status,
         mutation: useRequestMutation(
           id,
           () => new Promise((resolve) => (server.respond = resolve)),

@@ -20,11 +20,11 @@ export function useRequest(id, queryOptions) {
   return request === query.data ? query : { ...query, data: request };
 }
 
-const useGroup = (group, order) =>
+const useGroup = (group) =>
   usePagedQuery({
     queryKey: queryKeys.requestList(group),
     path: "/requests",
-    query: { group, order },
+    query: { group, order: group === "active" ? "due" : undefined },
   });
 
 /** The active request that was posted again from the same original as `request`, if there is one. */
@@ -37,7 +37,7 @@ export function useActiveRepost({ id, repost_of }) {
 
 /** A trucker's requests or a provider's jobs, as one query whose data is `{ active, past }`. */
 export function useOwnRequests() {
-  const active = useGroup("active", "due");
+  const active = useGroup("active");
   const past = useGroup("past");
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = active.hasNextPage ? active : past;
   const applyExpiry = useOfflineExpiry();

@@ -44,7 +44,6 @@ export function DeleteAccountRow() {
       <ListRow
         icon="trash-2"
         iconTone="danger"
-        label="Delete account"
         title="Delete account"
         onPress={() => setAsking(true)}
       />
