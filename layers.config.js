@@ -2,8 +2,9 @@
 export const LAYERS = {
   "backend/src/features": [
     ["accounts", "places", "service-types", "requests"],
-    ["erasures", "operators", "map"],
-    ["notifications", "payments", "extras", "tracking"],
+    ["erasures", "notifications", "map"],
+    ["operators"],
+    ["payments", "extras", "tracking"],
     ["inquiries"],
     ["photos", "quotes", "ratings", "earnings"],
     ["disputes", "liabilities"],

@@ -19,6 +19,7 @@ export async function startStack({
   apiPort = 0,
   sitePort = 0,
   preview,
+  webDirectory = WEB_BUILD_DIRECTORY,
   config,
   sweeps,
   outbox = createOutbox(),
@@ -53,7 +54,7 @@ export async function startStack({
     processor,
     sms: outbox,
     mail: outbox,
-    webDirectory: WEB_BUILD_DIRECTORY,
+    webDirectory,
     photoStore: await openDiskStore(photoDir),
   });
   const apiUrl = `http://${host}:${server.port}`;

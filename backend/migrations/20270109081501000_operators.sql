@@ -33,16 +33,9 @@ create index operator_actions_by_user on operator_actions (user_id, id) where us
 create trigger operator_actions_are_append_only
   before delete or update on operator_actions execute function reject_event_change();
 
--- A row stays once it is sent, so that its `key` is not sent again.
-create table operator_alerts (
-  key text not null,
-  operator_id uuid not null references operators,
-  text text not null,
-  attempt_count integer not null default 0,
-  -- The next attempt. Null once the alert is sent or abandoned.
-  due_at timestamptz(3),
-  created_at timestamptz(3) not null,
-  primary key (key, operator_id)
+-- What the operators have been alerted to, so that they hear of each thing once.
+create table operator_alert_keys (
+  key text primary key,
+  created_at timestamptz(3) not null
 );
-create index due_operator_alerts on operator_alerts (due_at) where due_at is not null;
-create index operator_alerts_by_age on operator_alerts (created_at);
+create index operator_alert_keys_by_age on operator_alert_keys (created_at);

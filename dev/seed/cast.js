@@ -78,4 +78,7 @@ export const DRIVERS = {
   dana: driver("Dana Reyes", TEST_LOGINS.trucker.phone, "Unit 4471 · Cascadia"),
   oleg: driver("Oleg Marchenko", "+17735550143", "Unit 208 · VNL 860"),
   tasha: driver("Tasha Whitlow", "+14025550144", "Unit 77 · T680"),
+  marcus: driver("Marcus Bell", "+13125550145", "Unit 1190 · Cascadia"),
+  lena: driver("Lena Fischer", "+16085550146", "Unit 32 · 579"),
+  ray: driver("Ray Okonkwo", "+15055550147", "Unit 615 · Anthem"),
 };

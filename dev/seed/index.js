@@ -5,9 +5,11 @@ import { openDatabase, sql } from "@fourways/backend/platform/database";
 import { HOUR } from "@fourways/domain/time";
 
 import { createClient } from "../client.js";
-import { signInWithoutCode } from "../sign-in-without-code.js";
+import { signInOperator, signInWithoutCode } from "../sign-in-without-code.js";
 import { TEST_CARDS } from "../test-cards.js";
+import { TEST_OPERATOR } from "../test-logins.js";
 import { DRIVERS, SHOPS, VERIFIED_SHOPS } from "./cast.js";
+import { playConsoleCases } from "./console-cases.js";
 import { playOpenRequest, playPastJob } from "./play.js";
 import { seedSamplePlaces } from "./sample-places.js";
 import { OPEN_REQUESTS, PAST_JOBS } from "./stories.js";
@@ -82,10 +84,14 @@ async function seedOpenRequests({ clock }, people) {
 /** A day around Walcott, Iowa, played through the API: its history once, its leads at every start. */
 export async function seed(stack) {
   await seedSamplePlaces(stack.context);
+  await signInOperator(stack.context, TEST_OPERATOR);
   const people = {};
   for (const [name, profile] of Object.entries(CAST)) people[name] = await join(stack, profile);
 
-  if (Object.values(people).every(({ isNew }) => isNew)) await playHistory(stack, people);
+  if (Object.values(people).every(({ isNew }) => isNew)) {
+    await playHistory(stack, people);
+    await playConsoleCases(stack, people);
+  }
   await seedOpenRequests(stack, people);
   stack.clock.reset();
 }

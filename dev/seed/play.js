@@ -18,7 +18,7 @@ async function stagePhoto(driver, requestId) {
   return (await driver.post(`/requests/${requestId}/photos`, form)).id;
 }
 
-async function post(driver, { hasPhoto, hoursAhead, ...ask }) {
+export async function post(driver, { hasPhoto, hoursAhead, ...ask }) {
   const id = randomUUID();
   const { answers } = readAnswers(typeOf(ask), ask.answers, ask);
   return driver.post("/requests", {
@@ -31,7 +31,7 @@ async function post(driver, { hasPhoto, hoursAhead, ...ask }) {
   });
 }
 
-function quote(people, request, { shop, lines, ...terms }) {
+export function quote(people, request, { shop, lines, ...terms }) {
   const line_items = lines.map(([preset, dollars, quantity = 1]) => {
     const { label, unit } = typeOf(request).presets.find(({ key }) => key === preset);
     return { preset, label, unit, quantity, rate_cents: dollars * 100 };

@@ -4,6 +4,7 @@ const WALCOTT = { lat: 41.6165, lng: -90.783 };
 const WILTON = { lat: 41.636, lng: -91.03 };
 const ELDRIDGE = { lat: 41.66, lng: -90.564 };
 const DAVENPORT = { lat: 41.54, lng: -90.6746 };
+const BROOKLYN = { lat: 41.696, lng: -92.443 };
 
 const shoulder = (direction) => ({ direction, road_position: "shoulder" });
 const lot = { road_position: "lot" };
@@ -19,7 +20,7 @@ const newTire = (dollars) => [
   ["disposal", 12],
 ];
 
-const ASKS = {
+export const ASKS = {
   blowout: {
     service_type: "tire",
     ...WALCOTT,
@@ -178,6 +179,8 @@ export const PAST_JOBS = [
 ];
 
 export const OPEN_REQUESTS = [
+  // No shop covers this spot, so it is in the operator's queue.
+  { minutesAgo: 18, driver: "ray", ask: { ...ASKS.derate, ...BROOKLYN }, quotes: [] },
   { minutesAgo: 64, driver: "tasha", ask: { ...ASKS.washout, hoursAhead: 18 }, quotes: [] },
   { minutesAgo: 9, driver: "oleg", ask: ASKS.airLine, quotes: [] },
   {

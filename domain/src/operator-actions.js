@@ -13,6 +13,7 @@ export const OPERATOR_ACTION_LABELS = {
   cancel_job: "Cancelled a job",
   complete_job: "Completed a job",
   open_chat: "Opened a chat",
+  run_audit: "Started an audit",
   run_payouts: "Ran payouts",
   resolve_finding: "Recorded a money finding",
   add_operator: "Added an operator",

@@ -4,6 +4,8 @@ import { newPhone, northOf, WALCOTT } from "#test/support/people";
 import { addPhoto } from "#test/support/photos";
 import { postRequest, sendInquiry, sendQuote } from "#test/support/requests";
 
+import { CONSOLE_STAGES } from "./console-calls.js";
+
 /** Every kind of caller, by its column in the table. */
 export async function castEveryone(world) {
   const [newcomer, owner, other, winner, loser, far, deleted] = await Promise.all([
@@ -53,13 +55,19 @@ export const STAGES = {
 };
 
 export async function stageJob(cast, stage) {
+  if (CONSOLE_STAGES[stage]) {
+    const job = await stageJob(cast, CONSOLE_STAGES[stage].from);
+    await CONSOLE_STAGES[stage].play(job, cast);
+    return job;
+  }
+
   const job = {};
   const stages = Object.keys(STAGES);
   for (const each of stages.slice(0, stages.indexOf(stage) + 1)) await STAGES[each](job, cast);
   return job;
 }
 
-const CHANGES_AN_ACCOUNT = /sign-out|\/me\/(profile|availability)|DELETE \/me$/;
+const CHANGES_AN_ACCOUNT = /sign-out|waive|\/me\/(profile|availability)|DELETE \/me$/;
 
 /** Gives each row its `{ cast, job }`, which serve again until a call has changed them. */
 export function createScenes(world) {

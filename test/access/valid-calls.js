@@ -8,6 +8,8 @@ import { SMALL_JPEG } from "#test/support/photos";
 import { requestBody } from "#test/support/requests";
 import { createVerificationFields } from "#test/support/verification";
 
+import { getConsoleInput } from "./console-calls.js";
+
 const photo = new File([SMALL_JPEG], "photo.jpg", { type: "image/jpeg" });
 const position = { ...WALCOTT, accuracy_m: 12 };
 const tz = "America/Chicago";
@@ -25,7 +27,6 @@ const createSubjectInput =
 const INPUTS = {
   "POST /auth/sign-in": () => ({ body: { phone: newPhone() } }),
   "POST /auth/sign-in (email)": () => ({ body: { email: `${randomUUID()}@example.com` } }),
-  "POST /console/api/sign-in": () => ({ body: { phone: newPhone() } }),
   "GET /map": () => ({ query: { bounds: "-91,41.5,-90.5,41.8" } }),
   "PUT /me/profile (trucker)": () => ({
     body: { role: "trucker", display_name: "Sam Ortiz", phone: newPhone() },
@@ -144,5 +145,6 @@ const INPUTS = {
 /** The `{ params, query, body, multipart }` with which `call` succeeds for the right caller. */
 export const validInput = (call, job) => ({
   ...(call.includes("/requests/:id") && at(job.request)),
+  ...(call.includes("/console/") && getConsoleInput(call, job)),
   ...INPUTS[call]?.(job),
 });

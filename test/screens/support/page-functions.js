@@ -35,7 +35,8 @@ export function measureControls(root) {
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
     .map((element) => {
       const { width, height } = element.getBoundingClientRect();
-      return { label: element.ariaLabel, content: element.textContent, width, height };
+      const label = element.ariaLabel ?? element.labels?.[0]?.textContent;
+      return { label, content: element.textContent, width, height };
     });
 }
 

@@ -11,6 +11,8 @@ import { api } from "./api.js";
 import { App } from "./app.jsx";
 import { useSession } from "./session.js";
 import "./styles/layout.css";
+import "./styles/records.css";
+import "./styles/tables.css";
 
 const queryClient = createQueryClient();
 useSession.subscribe(({ token }, previous) => token !== previous.token && queryClient.clear());

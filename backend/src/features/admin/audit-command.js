@@ -1,10 +1,9 @@
 import { formatMoney } from "@fourways/domain/money";
 
-import { auditEarnings } from "#src/features/audit/audit-earnings";
-import { auditPayments } from "#src/features/audit/audit-payments";
 import { DAYS_OPTION, getAuditStart } from "#src/features/audit/audit-period";
 import { selectDeletedProviderDebts } from "#src/features/audit/earnings-sql";
 import { selectDebts } from "#src/features/audit/payments-sql";
+import { auditBooks } from "#src/features/audit/run-audit";
 
 export const auditCommand = {
   group: "payments",
@@ -16,8 +15,8 @@ export const auditCommand = {
 };
 
 async function runAudit(context, { options, print }) {
-  const payments = await auditPayments(context, getAuditStart(options, context.clock.now()));
-  const problems = [...payments.problems, ...(await auditEarnings(context))];
+  const since = getAuditStart(options, context.clock.now());
+  const { checkedCount, problems } = await auditBooks(context, since);
 
   // Both sets of books agree on a debt, so it is listed without failing the audit.
   for (const { request_id, cents, is_deleted } of await selectDebts(context.db)) {
@@ -28,6 +27,6 @@ async function runAudit(context, { options, print }) {
     print(`Deleted account ${user_id} has a balance of ${formatMoney(cents)}.`);
   }
   for (const problem of problems) print(problem);
-  print(`Payments checked: ${payments.checked}. Problems: ${problems.length}.`);
+  print(`Payments checked: ${checkedCount}. Problems: ${problems.length}.`);
   return problems.length > 0 ? 1 : 0;
 }

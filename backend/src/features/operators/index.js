@@ -1,7 +1,7 @@
-import { HOUR, SECOND } from "@fourways/domain/time";
+import { HOUR } from "@fourways/domain/time";
 
 import { commands } from "./commands.js";
-import { pruneOperatorAlerts, sendOperatorAlerts } from "./operator-alerts.js";
+import { pruneOperatorAlerts } from "./operator-alerts.js";
 import { routes } from "./routes.js";
 import { pruneOperatorSessions } from "./sessions.js";
 
@@ -9,7 +9,6 @@ export const operators = {
   routes,
   commands,
   sweeps: [
-    { name: "send operator alerts", every: 5 * SECOND, run: sendOperatorAlerts },
     { name: "prune operator alerts", every: HOUR, run: pruneOperatorAlerts },
     { name: "prune operator sessions", every: HOUR, run: pruneOperatorSessions },
   ],

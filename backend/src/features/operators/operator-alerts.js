@@ -1,41 +1,32 @@
-import { after, DAY, MINUTE } from "@fourways/domain/time";
+import { after, DAY } from "@fourways/domain/time";
 
-import { sendTo } from "#src/platform/messengers";
-import { sweepRows } from "#src/platform/sweeps";
+import { insertAddressAlerts } from "#src/features/notifications/alert-sql";
+import { sql } from "#src/platform/database";
 
-import { claimDueAlerts, deleteAlertsBefore, insertAlerts, markAlertSent } from "./alert-sql.js";
+import { selectOperators } from "./operator-sql.js";
 
-const BATCH_SIZE = 50;
-const MAX_ATTEMPTS = 10;
-const RETRY_DELAY = MINUTE;
-const RETENTION_PERIOD = 30 * DAY;
+const KEY_RETENTION = 30 * DAY;
+
+/** `key` is a SQL expression. */
+export const hasAlertedOperators = (key) =>
+  sql`exists (select from operator_alert_keys where key = ${key})`;
 
 /**
  * Queues a text or mail to every operator, once for each `key`. `text` must hold nothing that a
  * user wrote.
  */
-export const alertOperators = ({ db, clock }, { key, text }) =>
-  insertAlerts(db, { key, text }, clock.now());
-
-export function sendOperatorAlerts(context) {
-  function claimPage({ limit }) {
-    const now = context.clock.now();
-    const schedule = { now, retryAt: after(now, RETRY_DELAY), maxAttempts: MAX_ATTEMPTS };
-    return claimDueAlerts(context.db, { ...schedule, limit });
-  }
-  const options = { concurrency: BATCH_SIZE, batchSize: BATCH_SIZE };
-  return sweepRows(context, claimPage, (alert) => sendAlert(context, alert), options);
-}
-
-async function sendAlert(context, alert) {
-  const subject = `Fourways console: ${alert.text}`;
-  try {
-    await sendTo(context, alert, { subject, text: subject });
-  } catch (err) {
-    return context.log.warn({ err, operator_id: alert.operator_id }, "operator alert not sent");
-  }
-  await markAlertSent(context.db, alert);
+export async function alertOperators({ db, clock }, { key, text }) {
+  const now = clock.now();
+  const insertedCount = await db.run(sql`
+    insert into operator_alert_keys (key, created_at) values (${key}, ${now}) on conflict do nothing`);
+  if (insertedCount === 0) return;
+  await insertAddressAlerts(db, await selectOperators(db), {
+    text: `${text} Open the console.`,
+    due_at: now,
+  });
 }
 
 export const pruneOperatorAlerts = ({ db, clock }) =>
-  deleteAlertsBefore(db, after(clock.now(), -RETENTION_PERIOD));
+  db.run(
+    sql`delete from operator_alert_keys where created_at < ${after(clock.now(), -KEY_RETENTION)}`,
+  );

@@ -9,19 +9,19 @@ export const upsertOperator = (db, { channel, address, name }, now) =>
     set removed_at = null, name = coalesce(excluded.name, operators.name)
     returning id`);
 
-/** Also deletes the operator's sessions and alerts. Resolves to nothing if there is no such operator. */
+/** Also deletes the operator's sessions. Resolves to nothing if there is no such operator. */
 export const markOperatorRemoved = (db, address, now) =>
   db.first(sql`
     with removed as (
       update operators set removed_at = ${now}
       where address = ${address} and removed_at is null returning id
     ),
-    sessions as (delete from operator_sessions using removed where operator_id = removed.id),
-    alerts as (delete from operator_alerts using removed where operator_id = removed.id)
+    sessions as (delete from operator_sessions using removed where operator_id = removed.id)
     select id from removed`);
 
 export const selectOperators = (db) =>
-  db.all(sql`select address, name from operators where removed_at is null order by created_at, id`);
+  db.all(sql`
+    select channel, address, name from operators where removed_at is null order by created_at, id`);
 
 /** `operator` is the SQL alias of an operators row. One with no name goes by its address. */
 export const buildOperatorName = (operator) => sql`coalesce(${operator}.name, ${operator}.address)`;

@@ -22,6 +22,10 @@ const thumbnails = new LRUCache({
   fetchMethod: async (key, _stale, { context }) => thumbnailOf(await readFile(context, key)),
 });
 
+/** Resolves to the JPEG. The caller checks access. */
+export const loadPhoto = (photoStore, key, size) =>
+  size === "thumb" ? thumbnails.fetch(key, { context: photoStore }) : readFile(photoStore, key);
+
 // For each kind of photo, any one of these permissions is enough.
 const VIEW_PERMISSIONS = { request: ["view", "view_lead"], completion: ["view"], chat: ["chat"] };
 
@@ -35,7 +39,5 @@ function canViewPhoto(actor, { kind, uploaded_by, is_match, request }, now) {
 export async function readPhoto({ db, clock, photoStore }, actor, key, size) {
   const photo = isStorageKey(key) && (await findPhotoWithRequest(db, key, actor.id));
   if (!photo || !canViewPhoto(actor, photo, clock.now())) throw notFound("photo");
-  return size === "thumb"
-    ? thumbnails.fetch(key, { context: photoStore })
-    : readFile(photoStore, key);
+  return loadPhoto(photoStore, key, size);
 }

@@ -5,6 +5,10 @@ export const photoKind = z.enum(
   "Choose request, completion or chat.",
 );
 
+export const photoSizeQuery = z.object({
+  size: z.enum(["full", "thumb"], "Choose full or thumb.").default("full"),
+});
+
 export const photoResponse = z
   .strictObject({
     id: z.guid(),

@@ -1,11 +1,10 @@
 import { DAY, SECOND } from "@fourways/domain/time";
-import * as z from "zod";
 
 import { addPhoto } from "./add-photo.js";
 import { readPhoto } from "./read-photo.js";
 import { readUpload, uploadForm } from "./read-upload.js";
 import { removeFinalPhoto } from "./remove-final-photo.js";
-import { photoResponse } from "./responses.js";
+import { photoResponse, photoSizeQuery } from "./responses.js";
 
 export const routes = [
   {
@@ -33,7 +32,7 @@ export const routes = [
     path: "/photos/:key",
     summary: "A photo or its thumbnail, as a JPEG",
     actors: ["trucker", "provider"],
-    query: z.object({ size: z.enum(["full", "thumb"], "Choose full or thumb.").default("full") }),
+    query: photoSizeQuery,
     responseType: "image/jpeg",
     async handle(context, { actor, params, query, res }) {
       const jpeg = await readPhoto(context, actor, params.key, query.size);

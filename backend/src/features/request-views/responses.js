@@ -47,7 +47,7 @@ const moneyFields = {
 
 export const requestCore = z.strictObject({
   id: z.guid(),
-  number: z.int().describe("The job number, which support asks for. The receipt has the same"),
+  number: z.string().describe("The job number, which support asks for. The receipt has the same"),
   version: z.int().describe("Rises with every change. Of two copies, keep the higher"),
   trucker_id: z.guid().optional().describe("Absent from a lead"),
   service_type: z.string(),

@@ -7,7 +7,7 @@ import { isListedFor, isOpenRequestOf, isParty, isPastExpiry } from "./predicate
 const PLAIN_COLUMNS = [
   ...["id", "version", "trucker_id", "service_type", "service_label", "service_icon", "summary"],
   ...["description", "urgency", "lat", "lng", "address", "town", "status", "provider_id"],
-  ...["number", "repost_of", "accepted_quote_id", "ending", "disputed"],
+  ...["repost_of", "accepted_quote_id", "ending", "disputed"],
   ...["time_zone", "arrival_verified", "final_amount_cents"],
 ];
 const TIME_COLUMNS = [
@@ -21,7 +21,8 @@ export function buildRequestViewColumns({ text: alias }) {
   const plainColumns = PLAIN_COLUMNS.map((column) => `${alias}.${column}`);
   const timeColumns = TIME_COLUMNS.map((column) => `iso_time(${alias}.${column}) as ${column}`);
   const expectedAt = `iso_time(coalesce(${alias}.expected_at, ${alias}.promised_at)) as expected_at`;
-  return raw([...plainColumns, ...timeColumns, expectedAt, "false as location_approximate"].join());
+  const otherColumns = [`${alias}.number::text`, expectedAt, "false as location_approximate"];
+  return raw([...plainColumns, ...timeColumns, ...otherColumns].join());
 }
 
 /** The request as operations read it. pg decodes one JSON column faster than twenty plain ones. */

@@ -4,8 +4,8 @@ import { useId } from "react";
 export function Choices({ label, isLabelHidden, options, value, onChange }) {
   const name = useId();
   return (
-    <fieldset className="field">
-      <legend className={isLabelHidden ? "visually-hidden" : undefined}>{label}</legend>
+    <fieldset className="field" aria-label={label}>
+      {!isLabelHidden && <legend>{label}</legend>}
       <div className="choices">
         {options.map((option) => (
           <label key={option.value} className="chip">

@@ -7,10 +7,10 @@ import { IconButton } from "./button.jsx";
 import { QueryState } from "./states.jsx";
 
 // An <img> cannot send the bearer token, so a photo is fetched and shown from a Blob.
-function usePhotoQuery(path, size) {
+function usePhotoQuery(path, version, size) {
   const api = use(ApiContext);
   return useQuery({
-    queryKey: ["photo", path, size],
+    queryKey: ["photo", path, version, size],
     queryFn: () => api.get(path, { size }),
     staleTime: "static",
   });
@@ -28,14 +28,17 @@ function BlobImage({ blob, alt }) {
   return <img ref={setSource} alt={alt} />;
 }
 
-function FullPhoto({ path, label }) {
-  const query = usePhotoQuery(path);
+function FullPhoto({ path, version, label }) {
+  const query = usePhotoQuery(path, version);
   return <QueryState query={query}>{(blob) => <BlobImage blob={blob} alt={label} />}</QueryState>;
 }
 
-/** The photo at the API's `path`, which opens at full size. `size` is the preview's `?size=`. */
-export function Photo({ path, size, label, caption }) {
-  const preview = usePhotoQuery(path, size);
+/**
+ * The photo at the API's `path`, which opens at full size. `size` is the preview's `?size=`.
+ * `version` identifies the content, where the photo at `path` can be replaced.
+ */
+export function Photo({ path, version, size, label, caption }) {
+  const preview = usePhotoQuery(path, version, size);
   const dialog = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -57,7 +60,7 @@ export function Photo({ path, size, label, caption }) {
       )}
       <dialog ref={dialog} aria-label={label} onClose={() => setIsOpen(false)}>
         <IconButton icon={X} label="Close" onClick={() => dialog.current.close()} />
-        {isOpen && <FullPhoto path={path} label={label} />}
+        {isOpen && <FullPhoto path={path} version={version} label={label} />}
       </dialog>
       {caption && <figcaption className="caption">{caption}</figcaption>}
     </figure>

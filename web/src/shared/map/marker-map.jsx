@@ -10,18 +10,26 @@ import { createMap, getZoom } from "./create-map.js";
 
 const MIN_MILES_ACROSS = 6;
 const NUMBER_SIZE = 22;
+const BADGE_DISTANCE = 24;
 
-function Marker({ map, marker: { lat, lng, label, tone, icon: Icon, number } }) {
+/** Badges stand around the marker at their position, so that they hide neither it nor each other. */
+function getBadgeAnchor(number) {
+  const angle = (number - 1) * 1.1;
+  return [Math.cos(angle), Math.sin(angle)].map((unit) => NUMBER_SIZE / 2 - unit * BADGE_DISTANCE);
+}
+
+function Marker({ map, marker: { lat, lng, label, tone, icon: Icon, number, isBadge } }) {
   const [element] = useState(() => document.createElement("div"));
   const size = Icon ? MARKER_SIZE : NUMBER_SIZE;
 
   useEffect(() => {
-    const icon = divIcon({ html: element, className: "", iconSize: [size, size] });
+    const iconAnchor = isBadge ? getBadgeAnchor(number) : undefined;
+    const icon = divIcon({ html: element, className: "", iconSize: [size, size], iconAnchor });
     // The smaller of two markers is drawn above the other.
     const marker = createMarker([lat, lng], { icon, keyboard: false, zIndexOffset: -100 * size });
     marker.addTo(map);
     return () => void marker.remove();
-  }, [map, element, lat, lng, size]);
+  }, [map, element, lat, lng, size, number, isBadge]);
 
   return createPortal(
     <div

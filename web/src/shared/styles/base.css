@@ -17,6 +17,7 @@ body {
   font: var(--type-label);
   font-weight: 500;
   overflow-wrap: break-word;
+  text-rendering: geometricPrecision;
 }
 h1 {
   font: var(--type-title);
@@ -121,14 +122,6 @@ fieldset {
   grid-auto-columns: 1fr;
   grid-auto-flow: column;
   gap: var(--space-xs);
-}
-.visually-hidden {
-  position: absolute;
-  width: 1px;
-  height: 1px;
-  overflow: hidden;
-  clip-path: inset(50%);
-  white-space: nowrap;
 }
 
 @media (prefers-reduced-motion: reduce) {

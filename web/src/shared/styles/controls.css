@@ -106,6 +106,8 @@
   font: var(--type-body);
   & :is(input, textarea) {
     flex: 1;
+    min-height: var(--touch-min);
+    margin-block: -1px;
     padding: var(--space-sm) 14px var(--space-sm) 0;
     outline: none;
     color: var(--color-text);

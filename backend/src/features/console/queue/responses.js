@@ -1,0 +1,45 @@
+import { QUEUE_KINDS } from "@fourways/domain/operator-queue";
+import { reportSubject } from "@fourways/domain/schemas/reports";
+import * as z from "zod";
+
+const kind = z.enum(QUEUE_KINDS);
+
+const report = z.strictObject({
+  subject: reportSubject,
+  reason: z.string(),
+  description: z.string().nullable(),
+  reporter_id: z.guid(),
+  reporter_name: z.string(),
+  reported_name: z.string(),
+  rating_id: z.guid().nullable(),
+  content: z.string().nullable().describe("The reported description or comment"),
+});
+
+export const queueItemResponse = z
+  .strictObject({
+    kind,
+    id: z.guid(),
+    request_id: z.guid().nullable(),
+    number: z.string().nullable(),
+    user_id: z.guid().nullable().describe("The account that the decision is about"),
+    title: z.string(),
+    detail: z.string(),
+    waiting_since: z.iso.datetime(),
+    waiting_minutes: z.int(),
+    report: report.optional(),
+    finding: z.strictObject({ kind: z.string(), amount_cents: z.int().nullable() }).optional(),
+  })
+  .meta({ id: "QueueItem" });
+
+export const queueResponse = z.strictObject({
+  items: z.array(queueItemResponse),
+  truncated_kinds: z.array(kind).describe("The kinds that have more than `limit` items"),
+});
+
+export const todayResponse = z.strictObject({
+  request_count: z.int(),
+  quoted_count: z.int(),
+  median_wait_minutes: z.int().nullable(),
+  running_count: z.int(),
+  charged_cents: z.int(),
+});

@@ -1,0 +1,17 @@
+import { isStateIn } from "#src/features/payments/state-groups";
+import { sql } from "#src/platform/database";
+
+import { isRunningJob } from "../fragments-sql.js";
+
+export const selectTotalsSince = (db, since) =>
+  db.first(sql`
+    select count(*) as request_count, count(first_quote.created_at) as quoted_count,
+      ceil(extract(epoch from
+        percentile_cont(0.5) within group (order by first_quote.created_at - r.created_at)) / 60)
+        as median_wait_minutes,
+      (select count(*) from service_requests job where ${isRunningJob(sql`job`)}) as running_count,
+      (select coalesce(sum(amount_cents), 0) from payments
+        where captured_at >= ${since} and ${isStateIn(sql`state`, "collected")}) as charged_cents
+    from service_requests r,
+      lateral (select min(created_at) as created_at from quotes where request_id = r.id) first_quote
+    where r.created_at >= ${since}`);

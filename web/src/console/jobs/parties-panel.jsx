@@ -1,0 +1,69 @@
+import { AccountLink, PhoneLink } from "#console/components/links.jsx";
+
+const Party = ({ id, name, role, phone, children }) => (
+  <div>
+    <p className="row wrap">
+      <AccountLink id={id}>{name}</AccountLink>
+      <span className="caption">
+        {role}{" "}
+        {phone && (
+          <>
+            · <PhoneLink phone={phone} />
+          </>
+        )}
+      </span>
+    </p>
+    {children}
+  </div>
+);
+
+const Statement = ({ label, text, fallback }) => (
+  <>
+    {label && <p className="caption">{label}</p>}
+    {text ? <q className="user-text">{text}</q> : <p className="muted">{fallback}</p>}
+  </>
+);
+
+/** Both sides, each with what it said in any dispute. */
+export function PartiesPanel({ request }) {
+  const { trucker, provider, disputes } = request;
+  return (
+    <section className="panel parties" aria-label="Parties">
+      <Party
+        id={request.trucker_id}
+        name={trucker.display_name}
+        role="Driver"
+        phone={trucker.phone}
+      >
+        {disputes.map(({ id, reporter, description, automatic }) => (
+          <Statement
+            key={id}
+            label={reporter === "payer" && "From the payer"}
+            text={description}
+            fallback={
+              automatic ? "Said nobody was there when the job was completed." : "Statement erased."
+            }
+          />
+        ))}
+      </Party>
+      {provider ? (
+        <Party
+          id={request.provider_id}
+          name={provider.business_name}
+          role="Provider"
+          phone={provider.phone}
+        >
+          {disputes.map(({ id, response, responded_at }) => (
+            <Statement
+              key={id}
+              text={response}
+              fallback={responded_at ? "Responded, with no statement." : "No response."}
+            />
+          ))}
+        </Party>
+      ) : (
+        <p className="muted">No provider booked · {request.providers_notified} notified</p>
+      )}
+    </section>
+  );
+}
