@@ -28,9 +28,12 @@ export const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field]
 
 export const monthOf = (date) => date.slice(0, "YYYY-MM".length);
 
-/** How long a capture's earnings are held. It is longer if nobody has vouched for the provider. */
+export const STANDARD_HOLD = 48 * HOUR;
+export const EXTENDED_HOLD = 7 * DAY;
+
+/** How long a capture's earnings are held. */
 export const getEarningsHold = (request, provider) =>
-  provider.verified || request.work_authorized_at ? 48 * HOUR : 7 * DAY;
+  provider.verified || request.work_authorized_at ? STANDARD_HOLD : EXTENDED_HOLD;
 
 // 10:00 UTC, before any American bank opens.
 const PAYOUT_TIME = 10 * HOUR;

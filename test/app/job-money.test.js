@@ -44,6 +44,7 @@ async function openAppWithFailedPayout() {
   jest
     .spyOn(api, "get")
     .mockImplementation(async (path, query) => (path === "/payouts" ? payouts : get(path, query)));
+  return api;
 }
 
 test("Home shows a job that was refunded in full as refunded", async () => {
@@ -99,9 +100,10 @@ test("the payout history opens while the account is not ready", async () => {
 });
 
 test("offline, the payout history says when it was last updated", async () => {
-  await openAppWithFailedPayout();
+  const api = await openAppWithFailedPayout();
   await tapOn("Earnings");
   await sees("A payout failed");
+  jest.spyOn(api, "checkConnection").mockResolvedValue();
   act(() => useConnection.setState({ isOnline: false }));
   const captionCount = (await screen.findAllByText(/^Last updated/)).length;
 

@@ -52,10 +52,13 @@ const anything = fc.oneof(
 const just = (...actions) => actions.map((one) => fc.tuple(one));
 const mostly = (...likely) => fc.array(fc.oneof(anything, ...likely), { maxLength: 4 });
 
-const afterTheJob = fc.array(
-  fc.oneof(...disputeActions, report, respond, refund, payAgain, deleteAccount),
-  { maxLength: 3 },
-);
+const maybe = (...actions) => fc.array(fc.oneof(...actions), { maxLength: 1 });
+
+const afterTheJob = [
+  maybe(report),
+  maybe(respond, respond, resolve, refund),
+  fc.array(fc.oneof(...disputeActions, refund, payAgain, deleteAccount), { maxLength: 2 }),
+];
 
 const quoteTerms = (...prices) =>
   fc.record({ price: fc.constantFrom(...prices), callout: fc.constantFrom(0, 1005, 30_000) });
@@ -75,7 +78,7 @@ export const plans = fc.record({
     ...just(step("on_site"), propose),
     mostly(anyCard, propose, approve, answerArrival, report),
     // Once at most, so that no hold gets old enough to be renewed.
-    fc.array(fc.oneof(wait(16), waitDays(3)), { maxLength: 1 }),
+    maybe(wait(16), waitDays(3)),
     mostly(
       approve,
       approve,
@@ -86,10 +89,10 @@ export const plans = fc.record({
     ...just(step("completed")),
     mostly(anyCard, payAgain, payAgain, refund),
     ...just(end("backed_out")),
-    afterTheJob,
+    ...afterTheJob,
     ...just(waitDays(1, 2, 3, 7)),
-    afterTheJob,
+    ...afterTheJob,
     ...just(waitDays(1, 3, 7, 14, 30)),
-    afterTheJob,
+    ...afterTheJob,
   ),
 });

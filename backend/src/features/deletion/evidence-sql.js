@@ -9,9 +9,14 @@ const isEvidenceNeeded = (request, userId, now) => sql`(
     or exists (select from payments where request_id = ${request}.id and state = 'capturing')))
 )`;
 
+// The candidates keep this from reading every job that the user ever had.
 const buildJobsToRetain = (userId, now) => sql`
   select ${userId}::uuid, r.id from service_requests r
-  where ${isParty(sql`r`, userId)} and ${isEvidenceNeeded(sql`r`, userId, now)}`;
+  where ${isParty(sql`r`, userId)} and ${isEvidenceNeeded(sql`r`, userId, now)} and r.id = any (array(
+    select id from service_requests where disputed
+    union select request_id from payments where check_at is not null and state = 'capturing'
+    union select request_id from earning_entries
+      where provider_id = ${userId} and payout_id is null and available_at > ${now}))`;
 
 export const countJobsToRetain = async (db, userId, now) =>
   (await db.first(sql`select count(*) from (${buildJobsToRetain(userId, now)}) job`)).count;

@@ -1,4 +1,4 @@
-import { getEarningsHold } from "@fourways/domain/earnings";
+import { EXTENDED_HOLD, getEarningsHold } from "@fourways/domain/earnings";
 import { after, DAY, HOUR } from "@fourways/domain/time";
 import { isVerifiedAt } from "@fourways/domain/verification";
 
@@ -10,7 +10,7 @@ import { useNow } from "#src/hooks/use-now";
 function describeHold(request, provider, now) {
   if (request.disputed || request.absence_reported_at) return "Frozen until the report is settled";
   const hold = getEarningsHold(request, { verified: isVerifiedAt(provider, now) });
-  const duration = hold > 2 * DAY ? `${hold / DAY} days` : `${hold / HOUR} hours`;
+  const duration = hold === EXTENDED_HOLD ? `${hold / DAY} days` : `${hold / HOUR} hours`;
   return `Payable in ${duration}, on ${formatWeekdayAndDay(after(now, hold))}`;
 }
 

@@ -1,4 +1,6 @@
+import { EXTENDED_HOLD, STANDARD_HOLD } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
+import { DAY, HOUR } from "@fourways/domain/time";
 
 import { Fact } from "#src/components/facts";
 import { LastUpdated } from "#src/components/last-updated";
@@ -26,7 +28,8 @@ export function PayoutsSheet({ query, footer, onClose }) {
       <Balance {...query.data} />
       <Text tone="soft">
         Every day at {formatClock(next_payout_at)} we send your bank what has become payable, after
-        fees and refunds.
+        fees and refunds. A job takes {STANDARD_HOLD / HOUR} hours, or {EXTENDED_HOLD / DAY} days if
+        you aren&apos;t verified and the driver didn&apos;t authorize the work.
       </Text>
       {items.map(({ id, amount_cents, status, created_at }) => (
         <Summary key={id} title={formatWeekdayAndDay(created_at)} caption={WHEREABOUTS[status]}>

@@ -8,6 +8,7 @@ import { SectionTitle } from "#src/components/header";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Timeline } from "#src/components/timeline";
 import { dotted } from "#src/design/format";
+import { useUser } from "#src/hooks/use-account";
 import { DisputeCards } from "#src/screens/disputes/dispute-cards";
 import { ReportProblemLink } from "#src/screens/disputes/report-problem-link";
 import { EditRequestButton } from "#src/screens/edit-request/edit-request-button";
@@ -100,19 +101,21 @@ const RequestProgress = ({ request }) => (
 
 export function RequestDetailScreen({ query }) {
   const request = query.data;
+  // An account that inherited a deleted one's debt can see that job, but only pay for it.
+  const isRequester = useUser()?.id === request.trucker_id;
   const LeadingCards = isAwaitingArrival(request.status) ? AwaitedJob : RequestProgress;
 
   return (
     <RequestPage
       query={query}
-      onStatusChange={request.disputed ? undefined : offerRating}
+      onStatusChange={isRequester && !request.disputed ? offerRating : undefined}
       subtitle={dotted(`Job ${request.number}`, describePlace(request).headline)}
-      footer={nextStepOf(request)}
+      footer={isRequester && nextStepOf(request)}
     >
       <DisputeCards request={request} />
       <LeadingCards request={request} />
       <JobRecords request={request} />
-      {!isActive(request) && <ReportProblemLink request={request} />}
+      {isRequester && !isActive(request) && <ReportProblemLink request={request} />}
       {request.status !== "en_route" && <MapCard markers={[truckMarker(request)]} height={150} />}
       {mayBeStranded(request) && <SafetyActions request={request} />}
       <SectionTitle title="Your request">
