@@ -7,7 +7,7 @@ import { Ports } from "@fourways/mobile/hooks/use-ports";
 import { MapCard } from "@fourways/mobile/screens/places/map-card";
 import { openDirections } from "@fourways/mobile/services/directions";
 import { pinFromMatch, pinMovedTo } from "@fourways/mobile/services/pin";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import { Circle as NativeCircle } from "react-native-maps";
 import { Circle as SvgCircle } from "react-native-svg";
@@ -65,6 +65,42 @@ test("a map shows every marker, and none under its badge", () => {
       expect(x < SIZE.width - corner.width || y > corner.height).toBe(true);
     }
   }
+});
+
+describe("a map of a moving truck", () => {
+  const MapView = jest.fn(() => null);
+  const getMapProps = () => MapView.mock.lastCall[0];
+  const createMap = (degreesEast) => (
+    <Ports value={{ MapView }}>
+      <MapCard isLive markers={[WALCOTT, { ...WALCOTT, lng: WALCOTT.lng + degreesEast }]} />
+    </Ports>
+  );
+
+  let firstFrame;
+  beforeEach(() => {
+    render(createMap(0.4));
+    fireEvent(screen.getByLabelText("Map"), "layout", { nativeEvent: { layout: SIZE } });
+    firstFrame = getMapProps().frame;
+  });
+
+  test("keeps its frame while the truck covers half the way", () => {
+    for (const degreesEast of [0.41, 0.35, 0.3, 0.2]) screen.rerender(createMap(degreesEast));
+    expect(getMapProps().frame).toBe(firstFrame);
+  });
+
+  test("zooms out for a truck that would leave it", () => {
+    screen.rerender(createMap(0.6));
+    expect(getMapProps().frame.scale).toBeLessThan(firstFrame.scale);
+  });
+
+  test("stays where a finger put it, until Recenter", () => {
+    act(() => getMapProps().onMove());
+    screen.rerender(createMap(0.05));
+    expect(getMapProps().frame).toBe(firstFrame);
+
+    fireEvent.press(screen.getByLabelText("Recenter the map"));
+    expect(getMapProps().frame.scale).toBeGreaterThan(firstFrame.scale);
+  });
 });
 
 test("a typed address stays with its pin around town, and no further", () => {

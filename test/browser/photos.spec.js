@@ -197,6 +197,9 @@ test("Complete takes a final photo, which the trucker can zoom into", async ({
   await expect.poll(async () => (await reread(job.trucker, job.request)).status).toBe("paid");
 
   const cab = await openPhone(job.trucker, `/request/${job.request.id}`);
+  const card = await cab.control("Final photo").boundingBox();
+  expect(card.width).toBeGreaterThan(300);
+  expect(card.y).toBeLessThan((await cab.getByRole("group", { name: "Map" }).boundingBox()).y);
   await cab.tapOn("Final photo");
   const photo = cab.getByRole("img", { name: "Final photo" });
   await photo.dblclick();

@@ -108,3 +108,8 @@ test("jobs that were paid on 1.0 count toward the track record", async () => {
   const request = await trucker.get(`/requests/${manifest.requestIds.paidWithExtras}`);
   assert.equal(request.provider.track_record.drivers_served, 2);
 });
+
+test("a stored request has the time zone of its place", async () => {
+  const { time_zone } = await trucker.get(`/requests/${manifest.requestIds.paidWithExtras}`);
+  assert.equal(time_zone, "America/Chicago");
+});

@@ -11,6 +11,8 @@ import { createPorts } from "@fourways/mobile/services/ports";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
+import { createTestLocation } from "./location.js";
+
 // Compiles every route now, so that Babel does not block a test while its timeouts are running.
 const routes = require.context("../../../mobile/app");
 for (const key of routes.keys()) routes(key);
@@ -45,21 +47,13 @@ afterEach(async () => {
 
 /** Creates stand-in ports over the real API, for the account of `role`. */
 function createTestPorts(role, overrides) {
-  const resolveGranted = async () => "granted";
   return {
     ...createPorts(process.env.API_URL, {
       tokenStore: { read: async () => null, write: async () => {}, clear: async () => {} },
       storage: AsyncStorage,
       network: { onChange: () => () => {} },
       notifier: { onOpen: () => () => {}, show: async () => {} },
-      location: {
-        permissionStatus: resolveGranted,
-        requestPermission: resolveGranted,
-        currentPosition: async () => POSITION,
-        startTracking: async () => {},
-        stopTracking: async () => {},
-        onTrackedPosition: () => {},
-      },
+      location: createTestLocation(POSITION),
       camera,
       files,
       MapView: PlainMap,

@@ -12,3 +12,12 @@ export const createTowRequest = (fields) =>
 
 export const createQuote = (request, price_cents) =>
   getApi("provider").post(`/requests/${request.id}/quotes`, { price_cents, eta_minutes: 45 });
+
+/** A $250 tow with the request's `fields`, booked and taken through the statuses in `steps`. */
+export async function createBookedJob({ fields, steps = [] } = {}) {
+  const { id } = await createTowRequest(fields);
+  const quote = await createQuote({ id }, 25_000);
+  const request = await getApi("trucker").post(`/requests/${id}/accept`, { quote_id: quote.id });
+  for (const status of steps) await getApi("provider").post(`/requests/${id}/status`, { status });
+  return request;
+}
