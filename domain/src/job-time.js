@@ -1,3 +1,5 @@
+import { DAY } from "./time.js";
+
 // A job's times are written in the time zone of its place, wherever the reader is.
 
 const STYLES = {
@@ -24,6 +26,15 @@ export function formatInZone(time, timeZone, style) {
 
 export const isSameDayInZone = (first, second, timeZone) =>
   formatInZone(first, timeZone, "date") === formatInZone(second, timeZone, "date");
+
+const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+
+/** Compares weekdays, since a day on which the clocks change is not 24 hours long. */
+export function isYesterdayInZone(time, now, timeZone) {
+  const getWeekdayIndex = (day) => WEEKDAYS.indexOf(formatInZone(day, timeZone, "weekday"));
+  const isRecent = Math.abs(new Date(now) - new Date(time)) < 3 * DAY;
+  return isRecent && (getWeekdayIndex(time) + 1) % WEEKDAYS.length === getWeekdayIndex(now);
+}
 
 /** The zone's abbreviation at `time`, like "CST", or null where a clock in `viewerZone` reads the same. */
 export function getZoneLabel(time, timeZone, viewerZone) {

@@ -19,7 +19,7 @@ export const formatWeekday = createFormatter({ weekday: "short" });
 /** "Fri, Sep 10" */
 export const formatWeekdayAndDay = (time) => `${formatWeekday(time)}, ${formatDay(time)}`;
 
-export const isSameDay = (a, b) => new Date(a).toDateString() === new Date(b).toDateString();
+const isSameDay = (a, b) => new Date(a).toDateString() === new Date(b).toDateString();
 
 /** "2:41 AM" today, "Fri 8:00 AM" on a day to come, "Jan 5, 2:41 AM" on a day gone by. */
 export function formatMoment(time, now = Date.now()) {

@@ -12,7 +12,7 @@ import { Notice } from "#src/components/notice";
 import { Screen } from "#src/components/screen";
 import { EmptyState, QueryFallback } from "#src/components/states";
 import { Text } from "#src/components/text";
-import { dotted, formatMoment } from "#src/design/format";
+import { dotted, formatJobMoment } from "#src/design/format";
 import { gutter } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 import { useUnsentMessages } from "#src/hooks/use-chat-outbox";
@@ -47,8 +47,8 @@ function Chat({ request, query, older }) {
   const unsent = useUnsentMessages();
   const rows = useMemo(() => {
     const outbox = unsent.filter((message) => message.request_id === request.id);
-    return threadRows({ thread: query.data ?? [], outbox, userId });
-  }, [query.data, unsent, request.id, userId]);
+    return threadRows({ thread: query.data ?? [], outbox, userId, timeZone: request.time_zone });
+  }, [query.data, unsent, request.id, request.time_zone, userId]);
 
   const state = chatState(request, now);
   const other = role === "trucker" ? request.provider : request.trucker;
@@ -78,7 +78,7 @@ function Chat({ request, query, older }) {
       <>
         {request.ended_at && (
           <Text variant="caption" align="center">
-            This job has ended. Chat closes {formatMoment(chatClosesAt(request), now)}.
+            This job has ended. Chat closes {formatJobMoment(chatClosesAt(request), request, now)}.
           </Text>
         )}
         <Composer
@@ -94,7 +94,7 @@ function Chat({ request, query, older }) {
     <Screen scroll={false} header={header} footer={footer}>
       <Divider />
       {rows.length > 0 ? (
-        <MessageList requestId={request.id} {...{ listRef, rows, older, otherName, now }} />
+        <MessageList requestId={request.id} timeZone={request.time_zone} {...{ listRef, rows, older, otherName, now }} />
       ) : (
         <ScrollView contentContainerStyle={styles.empty}>
           {query.data || state === "unopened" ? (

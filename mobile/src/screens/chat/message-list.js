@@ -23,7 +23,7 @@ const KEEP_PLACE = {
 const isNearTheEnd = ({ contentOffset, contentSize, layoutMeasurement: { height } }) =>
   contentSize.height - contentOffset.y - height <= height * NEAR_THE_END;
 
-export function MessageList({ listRef, requestId, rows, older, otherName, now }) {
+export function MessageList({ listRef, requestId, rows, older, otherName, now, timeZone }) {
   const [isAtEnd, setAtEnd] = useState(true);
   const [photo, setPhoto] = useState(null);
   const unseen = useSeen(requestId, rows, isAtEnd);
@@ -40,7 +40,7 @@ export function MessageList({ listRef, requestId, rows, older, otherName, now })
         keyExtractor={(message) => message.id}
         getItemType={(message) => (message.text ? "text" : "photo")}
         renderItem={({ item }) => (
-          <MessageRow message={item} otherName={otherName} now={now} onViewPhoto={setPhoto} />
+          <MessageRow message={item} otherName={otherName} now={now} timeZone={timeZone} onViewPhoto={setPhoto} />
         )}
         ListHeaderComponent={<ThreadStart hasOlder={hasOlder} older={older} />}
         maintainVisibleContentPosition={KEEP_PLACE}

@@ -1,3 +1,4 @@
+import { formatJobClock } from "@fourways/domain/job-time";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,7 +8,7 @@ import { Icon } from "#src/components/icon";
 import { Column, Row } from "#src/components/layout";
 import { Tap } from "#src/components/tap";
 import { Text } from "#src/components/text";
-import { formatClock } from "#src/design/format";
+import { currentTimeZone } from "#src/design/time-zone";
 import { colors, radius, space, tint } from "#src/design/tokens";
 import { retryMessage } from "#src/hooks/use-chat-outbox";
 import { useIsOffline } from "#src/hooks/use-connection";
@@ -18,7 +19,7 @@ import { removeFromOutbox } from "#src/state/chat-outbox";
 
 import { dayLabel } from "./thread-rows.js";
 
-export const MessageRow = memo(function MessageRow({ message, otherName, now, onViewPhoto }) {
+export const MessageRow = memo(function MessageRow({ message, otherName, now, timeZone, onViewPhoto }) {
   const { isOwn, text, image_key, failure, endsRun } = message;
   const photo = message.photo ?? (image_key && { storage_key: image_key });
   const sender = isOwn ? "you" : otherName;
@@ -27,7 +28,7 @@ export const MessageRow = memo(function MessageRow({ message, otherName, now, on
 
   return (
     <Column gap="xxs" style={[side.row, endsRun ? styles.afterRun : styles.inRun]}>
-      {message.startsDay && <DaySeparator label={dayLabel(message.created_at, now)} />}
+      {message.startsDay && <DaySeparator label={dayLabel(message.created_at, now, timeZone)} />}
       {photo ? (
         <Tap label={`Photo from ${sender}`} onPress={() => onViewPhoto(photo)} style={bubble}>
           <PhotoThumb photo={photo} size={200} />
@@ -45,7 +46,7 @@ export const MessageRow = memo(function MessageRow({ message, otherName, now, on
           </Text>
         </View>
       )}
-      {failure ? <Failure message={message} /> : endsRun && <Standing message={message} />}
+      {failure ? <Failure message={message} /> : endsRun && <Standing message={message} timeZone={timeZone} />}
       {/* Later messages wait behind this one, so there must be a way to give up on it. */}
       {message.isDelayed && !failure && <DeleteButton message={message} />}
     </Column>
@@ -62,10 +63,11 @@ const DaySeparator = ({ label }) => (
   </Row>
 );
 
-function Standing({ message: { seq, isOwn, isDelayed, created_at } }) {
+function Standing({ message: { seq, isOwn, isDelayed, created_at }, timeZone }) {
   const isOffline = useIsOffline();
   const isStuck = !useLink() || isOffline;
-  const sent = { words: formatClock(created_at), icon: isOwn && "check", tone: "muted" };
+  const clock = formatJobClock(created_at, timeZone, { viewerZone: currentTimeZone() });
+  const sent = { words: clock, icon: isOwn && "check", tone: "muted" };
   const unsent = isStuck
     ? { words: "Sends when you have signal", icon: "wifi-off", tone: "amber" }
     : { words: isDelayed ? "Sending… still trying" : "Sending…", icon: "clock", tone: "muted" };

@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import { Row } from "#src/components/layout";
 import { Tap } from "#src/components/tap";
-import { Text } from "#src/components/text";
 
 import { PhotoThumb } from "./photo-thumb.js";
 import { photoName, PhotoViewer } from "./photo-viewer.js";
@@ -17,11 +16,6 @@ export function PhotoStrip({ photos, size }) {
       {photos.map((photo, index) => (
         <Tap key={photo.id} label={photoName(photos, index)} onPress={() => setViewed(index)}>
           <PhotoThumb photo={photo} size={size} />
-          {photo.kind === "completion" && (
-            <Text variant="caption" align="center">
-              Final
-            </Text>
-          )}
         </Tap>
       ))}
       {viewed !== null && (
