@@ -82,7 +82,8 @@ describe("a position", () => {
     const receivedPositions = sockets.flatMap((socket) => socket.all("position"));
     assert.deepEqual(receivedPositions, []);
     assert.equal(await getPosition(pastJob), null);
-    for (const person of outsiders) await assert.rejects(reread(person, job.request), { status: 404 });
+    for (const person of outsiders)
+      await assert.rejects(reread(person, job.request), { status: 404 });
   });
 
   test("that arrives out of order is accepted, and neither kept nor sent on", async () => {

@@ -11,7 +11,10 @@ import { createBookedJob, createTowRequest } from "./support/requests.js";
 const FIVE_MILES_NORTH = { lat: POSITION.lat + 0.0724, lng: POSITION.lng };
 
 const getRequest = ({ id }) => getApi("trucker").get(`/requests/${id}`);
-const createSchedule = (delay) => ({ urgency: "scheduled", scheduled_for: after(Date.now(), delay) });
+const createSchedule = (delay) => ({
+  urgency: "scheduled",
+  scheduled_for: after(Date.now(), delay),
+});
 
 let spies = [];
 afterEach(() => {
@@ -80,6 +83,12 @@ test.each([
   advancePhoneClock((45 + 12) * MINUTE);
   await openRequest(role, request);
   await sees(expected);
+});
+
+test("a trucker who can still call off on site can also report a problem", async () => {
+  await openRequest("trucker", await createBookedJob({ steps: ["en_route", "on_site"] }));
+  await sees(/^Call off job/);
+  await sees("Report a problem");
 });
 
 test("Update arrival sends the minutes picked", async () => {

@@ -52,11 +52,14 @@ test("a scheduled request is for the day and time picked, by the clock at the tr
   const day = phone.getByRole("group", { name: "Day" }).getByRole("radio").nth(2);
   const dayLabel = await day.textContent();
   await day.click();
-  for (const name of ["AM", /^9:00 AM C[SD]T$/, "Tractor", "Review", "Submit"]) await phone.tapOn(name);
+  for (const name of ["AM", /^9:00 AM C[SD]T$/, "Tractor", "Review", "Submit"])
+    await phone.tapOn(name);
   await expect(phone).toHaveURL(/\/request\//);
 
   const [{ scheduled_for }] = (await trucker.get("/requests")).items;
-  const clock = new Date(scheduled_for).toLocaleTimeString("en-GB", { timeZone: "America/Chicago" });
+  const clock = new Date(scheduled_for).toLocaleTimeString("en-GB", {
+    timeZone: "America/Chicago",
+  });
   expect(clock).toBe("09:00:00");
   await phone.sees(/9:00 AM C[SD]T$/);
   expect(dayLabel).toMatch(new RegExp(` ${new Date(scheduled_for).getUTCDate()}$`));

@@ -7,9 +7,12 @@ import { Icon } from "./icon.js";
 import { Column, Row } from "./layout.js";
 import { Text } from "./text.js";
 
-/** A sentence that needs attention, on a tint of its meaning. `children` are its actions. */
-export function Notice({ tone = "amber", icon = "info", title, message, children }) {
-  useAnnouncement([title, message].filter(Boolean).join(". "));
+/**
+ * A sentence that needs attention, on a tint of its meaning. `children` are its actions. A screen
+ * reader speaks each change, so one that counts minutes gives a steady `announcement`.
+ */
+export function Notice({ tone = "amber", icon = "info", title, message, announcement, children }) {
+  useAnnouncement(announcement ?? [title, message].filter(Boolean).join(". "));
   return (
     <Column
       role={tone === "danger" ? "alert" : "status"}

@@ -62,6 +62,7 @@ export function TextField({
   prefix,
   trailing,
   limit,
+  isAmount,
   style,
   onFocus,
   onBlur,
@@ -91,6 +92,7 @@ export function TextField({
               styles.input,
               !hasLeading && styles.insetLeft,
               !trailing && styles.insetRight,
+              isAmount && styles.amount,
               input.multiline && styles.multiline,
             ]}
             {...input}
@@ -156,6 +158,7 @@ const styles = StyleSheet.create({
   // On a side with no adornment the input takes the inset, so that a tap there focuses it.
   insetLeft: { paddingLeft: 14 },
   insetRight: { paddingRight: 14 },
+  amount: { fontFamily: type.price.fontFamily, fontSize: type.price.fontSize },
   multiline: { minHeight: 84, paddingTop: space.sm, textAlignVertical: "top" },
   count: { paddingBottom: space.xs },
 });

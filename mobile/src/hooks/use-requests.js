@@ -30,7 +30,7 @@ const useGroup = (group) =>
 /** The active request that was posted again from the same original as `request`, if there is one. */
 export function useActiveRepost({ id, repost_of }) {
   const originalId = repost_of ?? id;
-  return useGroup("active").data?.items.find(
+  return useGroup("active", "due").data?.items.find(
     (row) => row.repost_of === originalId && row.id !== id,
   );
 }

@@ -9,6 +9,13 @@ const FINAL_ERROR_STATUSES = [404, 409];
 
 const getRequestIds = () => useSharingSettings.getState().requestIds;
 
+const clearPosition = () => useOwnPosition.setState({ position: null });
+
+function getLivePosition() {
+  const { position } = useOwnPosition.getState();
+  return position && isPositionLive(position, Date.now()) ? position : null;
+}
+
 function storeFix({ lat, lng, accuracy, timestamp = Date.now() }) {
   // iOS reports an unknown accuracy as a negative number.
   const accuracy_m = accuracy >= 0 ? accuracy : null;
@@ -57,6 +64,9 @@ export function createPositionSharing({ api, location, realtime }) {
   });
   // Signing out resets the store, so that stops the tracking too.
   useSharingSettings.subscribe(syncTracking);
+  useSession.subscribe(({ token }) => {
+    if (!token) clearPosition();
+  });
   realtime.onEvent(({ type, request_id, status }) => {
     if (type === "status" && !isAwaitingArrival(status)) stopSharing(request_id);
   });
@@ -72,6 +82,7 @@ export function createPositionSharing({ api, location, realtime }) {
         ? location.requestPermission()
         : location.permissionStatus());
       if (permission === "granted") {
+        if (!getLivePosition()) clearPosition();
         const requestIds = [...new Set([...getRequestIds(), requestId])];
         useSharingSettings.setState({ isOn: true, requestIds });
       }
@@ -80,7 +91,7 @@ export function createPositionSharing({ api, location, realtime }) {
 
     turnOff() {
       useSharingSettings.setState({ isOn: false, requestIds: [] });
-      useOwnPosition.setState({ position: null });
+      clearPosition();
     },
 
     /** Takes a fix ahead of a step, with no prompt, unless tracking supplies them. It never rejects. */
@@ -91,8 +102,8 @@ export function createPositionSharing({ api, location, realtime }) {
 
     /** The position for a step, if a live one is at hand. A step never waits for one. */
     getStepPosition() {
-      const { position } = useOwnPosition.getState();
-      if (!position || !isPositionLive(position, Date.now())) return undefined;
+      const position = useSharingSettings.getState().isOn && getLivePosition();
+      if (!position) return undefined;
       const { recorded_at: _recordedAt, ...stepPosition } = position;
       return stepPosition;
     },

@@ -98,7 +98,7 @@ export const PROVIDER_CASES = [
     setup: [saveCards, createJob("on_site"), addApprovedExtra, addPendingExtra],
     substates: {
       "add-extra": [tapControls("Add extra work")],
-      complete: [tapControls("Close", "Complete"), fillField("Final amount", "640")],
+      complete: [tapControls("Close", "Complete"), fillField("Final amount", "640.00")],
       "cannot-repair": [tapControls("Close", "Can't repair it")],
     },
   },

@@ -94,7 +94,11 @@ function Chat({ request, query, older }) {
     <Screen scroll={false} header={header} footer={footer}>
       <Divider />
       {rows.length > 0 ? (
-        <MessageList requestId={request.id} timeZone={request.time_zone} {...{ listRef, rows, older, otherName, now }} />
+        <MessageList
+          requestId={request.id}
+          timeZone={request.time_zone}
+          {...{ listRef, rows, older, otherName, now }}
+        />
       ) : (
         <ScrollView contentContainerStyle={styles.empty}>
           {query.data || state === "unopened" ? (

@@ -40,7 +40,13 @@ export function MessageList({ listRef, requestId, rows, older, otherName, now, t
         keyExtractor={(message) => message.id}
         getItemType={(message) => (message.text ? "text" : "photo")}
         renderItem={({ item }) => (
-          <MessageRow message={item} otherName={otherName} now={now} timeZone={timeZone} onViewPhoto={setPhoto} />
+          <MessageRow
+            message={item}
+            otherName={otherName}
+            now={now}
+            timeZone={timeZone}
+            onViewPhoto={setPhoto}
+          />
         )}
         ListHeaderComponent={<ThreadStart hasOlder={hasOlder} older={older} />}
         maintainVisibleContentPosition={KEEP_PLACE}

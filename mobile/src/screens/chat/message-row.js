@@ -19,7 +19,13 @@ import { removeFromOutbox } from "#src/state/chat-outbox";
 
 import { dayLabel } from "./thread-rows.js";
 
-export const MessageRow = memo(function MessageRow({ message, otherName, now, timeZone, onViewPhoto }) {
+export const MessageRow = memo(function MessageRow({
+  message,
+  otherName,
+  now,
+  timeZone,
+  onViewPhoto,
+}) {
   const { isOwn, text, image_key, failure, endsRun } = message;
   const photo = message.photo ?? (image_key && { storage_key: image_key });
   const sender = isOwn ? "you" : otherName;
@@ -46,7 +52,11 @@ export const MessageRow = memo(function MessageRow({ message, otherName, now, ti
           </Text>
         </View>
       )}
-      {failure ? <Failure message={message} /> : endsRun && <Standing message={message} timeZone={timeZone} />}
+      {failure ? (
+        <Failure message={message} />
+      ) : (
+        endsRun && <Standing message={message} timeZone={timeZone} />
+      )}
       {/* Later messages wait behind this one, so there must be a way to give up on it. */}
       {message.isDelayed && !failure && <DeleteButton message={message} />}
     </Column>

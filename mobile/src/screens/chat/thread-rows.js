@@ -40,8 +40,7 @@ export function threadRows({ thread, outbox, userId, timeZone }) {
     ...message,
     // The first row loaded gets no heading unless it starts the thread: it would lose it, and
     // shift what is being read, when the page before arrives.
-    startsDay:
-      index === 0 ? !(message.seq > 1) : all[index - 1].date !== message.date,
+    startsDay: index === 0 ? !(message.seq > 1) : all[index - 1].date !== message.date,
     endsRun: !runsOn(message, all[index + 1]),
   }));
 }

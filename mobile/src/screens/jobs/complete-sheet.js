@@ -101,6 +101,7 @@ export function CompleteSheet({
       <TextField
         label="Final amount"
         prefix="$"
+        isAmount
         inputMode="decimal"
         selectTextOnFocus
         value={amount}

@@ -23,7 +23,7 @@ import { JobMap } from "./job-map.js";
 import { JobRecords } from "./job-records.js";
 import { NextStepButton } from "./next-step-button.js";
 import { SharingSwitch } from "./sharing-switch.js";
-import { TruckCard } from "./truck-card.js";
+import { getDropOff, TruckCard } from "./truck-card.js";
 
 /** Until On site the page leads with the way to the truck, unless the money is no longer held. */
 function WayToTruck({ request }) {
@@ -48,6 +48,8 @@ const JobProgress = ({ request }) => (
     <TruckCard request={request} />
     <PaymentStanding request={request} />
     <ExtraWork request={request} />
+    {request.status === "on_site" && <SectionTitle title="Can't finish?" />}
+    <ProviderEndings request={request} />
     <FinalPhotoCard request={request} />
   </>
 );
@@ -70,10 +72,13 @@ export function JobDetailScreen({ query }) {
       <SectionTitle title="The job">
         <UrgencyPill request={request} />
       </SectionTitle>
-      <RequestFacts request={request} withPlace={!isOnTheWay} />
+      <RequestFacts
+        request={request}
+        withPlace={!isRunning(status) || Boolean(getDropOff(request))}
+      />
       <AcceptedQuote request={request} />
       {!isOnTheWay && <MapCard markers={[truckMarker(request)]} height={150} />}
-      <ProviderEndings request={request} />
+      {isOnTheWay && <ProviderEndings request={request} />}
       <SupportRow jobNumber={request.number} />
     </RequestPage>
   );

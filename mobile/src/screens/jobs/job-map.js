@@ -18,6 +18,12 @@ export function JobMap({ request }) {
     },
   };
   return (
-    <TrackingMap request={request} position={position} milesSuffix="to go" fallback={fallback} />
+    <TrackingMap
+      request={request}
+      position={position}
+      height={230}
+      milesSuffix="to go"
+      fallback={fallback}
+    />
   );
 }

@@ -1,7 +1,8 @@
 import { describePlace } from "@fourways/domain/address";
 import { getMinutesLate, getNoShowTime } from "@fourways/domain/endings";
 import { isAwaitingArrival, isRunning } from "@fourways/domain/lifecycle";
-import { formatMinutes, hasPassed } from "@fourways/domain/time";
+import { ETA_MINUTES } from "@fourways/domain/limits";
+import { after, formatMinutes, hasPassed, MINUTE } from "@fourways/domain/time";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -19,10 +20,14 @@ import { openDirections } from "#src/services/directions";
 
 import { UpdateArrivalSheet } from "./update-arrival-sheet.js";
 
+/** A tow's destination once the provider is on site, and null for any other job. */
+export const getDropOff = ({ status, answers: { destination } }) =>
+  status === "on_site" && destination?.address ? destination : null;
+
 /** Where the provider drives next: to the truck, and from there to a tow's drop-off. */
 function getNextStop(request) {
-  const { destination } = request.answers;
-  if (request.status === "on_site" && destination?.address) {
+  const destination = getDropOff(request);
+  if (destination) {
     return {
       point: destination,
       headline: destination.address,
@@ -46,6 +51,7 @@ function ArrivalTimes({ request }) {
   const now = useNow();
   const { expected, promised } = describeExpectedArrival(request, now);
   const minutesLate = getMinutesLate(request, now);
+  const isWithinEtaLimit = hasPassed(request.promised_at, after(now, ETA_MINUTES.max * MINUTE));
 
   return (
     <>
@@ -55,17 +61,19 @@ function ArrivalTimes({ request }) {
           <Text variant="heading">{expected}</Text>
           <Text variant="caption">{promised}</Text>
         </Column>
-        <Button
-          label="Update arrival"
-          variant="secondary"
-          size="compact"
-          style={styles.update}
-          onPress={() => setUpdating(true)}
-        />
+        {isWithinEtaLimit && (
+          <Button
+            label="Update arrival"
+            variant="secondary"
+            size="compact"
+            style={styles.update}
+            onPress={() => setUpdating(true)}
+          />
+        )}
       </Row>
       {minutesLate > 0 && (
-        <Text variant="label" weight="medium" tone="soft">
-          <Text variant="label" tone="amber">
+        <Text variant="caption" tone="soft">
+          <Text variant="caption" weight="semibold" tone="amber">
             {formatMinutes(minutesLate)} late.
           </Text>{" "}
           {describeFreeExit(request, now)}

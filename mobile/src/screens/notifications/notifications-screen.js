@@ -10,6 +10,7 @@ import { useUser } from "#src/hooks/use-account";
 import { useIsLooking } from "#src/hooks/use-is-looking";
 import { useMarkRead, useNotifications } from "#src/hooks/use-notifications";
 import { useNow } from "#src/hooks/use-now";
+import { useOfflineExpiry } from "#src/hooks/use-offline-expiry";
 
 import { ActiveJobRow, PendingRow } from "./agenda-rows.js";
 import { HistoryRow } from "./history-row.js";
@@ -33,12 +34,14 @@ export function NotificationsScreen() {
   const now = useNow();
   const query = useNotifications();
   const newIds = useNewThisVisit(query.data);
+  const applyExpiry = useOfflineExpiry();
+  const pending = query.data?.pending.filter((item) => applyExpiry(item).status !== "expired");
 
   return (
     <Screen scroll={false} header={<TabHeader title="Notifications" />}>
       <QueryList
         query={query}
-        items={query.data ? buildRows(query.data, newIds) : []}
+        items={query.data ? buildRows({ ...query.data, pending }, newIds) : []}
         renderItem={({ Row, item, isNew }) => (
           <Row item={item} isNew={isNew} role={role} now={now} />
         )}

@@ -40,7 +40,7 @@ export const QuoteTerms = ({ request, quote, priceCaption }) => (
     {quote.callout_fee_cents > 0 && (
       <Fact
         label="Callout fee"
-        caption="Part of the price. Charged if the job is called off after the provider leaves."
+        caption="Part of the price. Charged if the job is called off after the provider leaves, or can't be done once they arrive."
         value={formatMoney(quote.callout_fee_cents)}
       />
     )}

@@ -37,6 +37,7 @@ export function ExpectedArrival({ request, note }) {
       {minutesLate > 0 && (
         <Notice
           icon="clock"
+          announcement={`Your provider is late. ${describeFreeExit(request, now)}`}
           message={`${formatMinutes(minutesLate)} late. ${describeFreeExit(request, now)}`}
         />
       )}

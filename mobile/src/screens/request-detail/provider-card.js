@@ -34,7 +34,9 @@ export function ProviderCard({ request }) {
         </Column>
         <ContactButtons request={request} name={provider.business_name} phone={provider.phone} />
       </Row>
-      {status === "on_site" && hold && <Text variant="caption">{hold}</Text>}
+      {status === "on_site" && request.work_authorized_at && hold && (
+        <Text variant="caption">{hold}</Text>
+      )}
     </Panel>
   );
 }

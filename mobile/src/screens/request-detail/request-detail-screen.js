@@ -104,6 +104,8 @@ export function RequestDetailScreen({ query }) {
   // An account that inherited a deleted one's debt can see that job, but only pay for it.
   const isRequester = useUser()?.id === request.trucker_id;
   const LeadingCards = isAwaitingArrival(request.status) ? AwaitedJob : RequestProgress;
+  // The pinned link can then be an ending, so a report needs a link of its own.
+  const mayStillCallOff = request.status === "on_site" && !request.work_authorized_at;
 
   return (
     <RequestPage
@@ -124,6 +126,7 @@ export function RequestDetailScreen({ query }) {
       <RequestFacts request={request} withPlace />
       <EditRequestButton request={request} />
       <AcceptedQuote request={request} />
+      {mayStillCallOff && <ReportProblemLink request={request} />}
       <SupportRow jobNumber={request.number} />
     </RequestPage>
   );

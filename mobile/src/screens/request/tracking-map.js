@@ -2,7 +2,6 @@ import { milesBetween } from "@fourways/domain/geo";
 import { SECOND } from "@fourways/domain/time";
 import { describePositionAge, isPositionLive } from "@fourways/domain/tracking";
 
-import { useIsNarrow } from "#src/design/breakpoints";
 import { useNow } from "#src/hooks/use-now";
 import { MapCard } from "#src/screens/places/map-card";
 
@@ -12,9 +11,8 @@ import { truckMarker } from "./markers.js";
  * The truck, and the service truck at `position` with its miles. With no position it shows the
  * `fallback` props of a MapCard, at the same height so that nothing moves when one arrives.
  */
-export function TrackingMap({ request, position, milesSuffix, showsLiveAge, fallback }) {
+export function TrackingMap({ request, position, height, milesSuffix, showsLiveAge, fallback }) {
   const now = useNow(5 * SECOND);
-  const height = useIsNarrow() ? 220 : 280;
   if (!position) return <MapCard markers={[truckMarker(request)]} height={height} {...fallback} />;
 
   const isLive = isPositionLive(position, now);
