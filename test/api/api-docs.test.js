@@ -14,7 +14,7 @@ test("docs/openapi.json is current", () => {
 });
 
 test("docs/api.md names every route, and no other", () => {
-  const named = readDoc("api.md").match(/(?<=`)(GET|POST|PUT|DELETE) [^`]+/g);
+  const named = readDoc("api.md").match(/(?<=`)(GET|POST|PUT|PATCH|DELETE) [^`]+/g);
   const served = [...ENDPOINTS.keys()].filter((name) => !name.startsWith("SOCKET"));
   assert.deepEqual(named.sort(), served.sort());
 });

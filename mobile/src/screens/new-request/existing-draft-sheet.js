@@ -23,7 +23,7 @@ export function ExistingDraftSheet({ draft, onReplace, onClose }) {
 
   const choices = (
     <>
-      <Button label="Start a new request" icon="siren" onPress={onReplace} />
+      <Button label="Start a new request" icon="siren" guardKey={draft.id} onPress={onReplace} />
       <Button label="Continue draft" variant="secondary" onPress={continueDraft} />
     </>
   );
