@@ -21,11 +21,12 @@ import {
 import { reread } from "#test/support/requests";
 import { until } from "#test/support/until";
 
+import { KILL_POINTS } from "./kill-points.js";
 import { startRig } from "./rig.js";
 
 const rig = await startRig();
 after(() => rig.close());
-const { faults, books } = rig.processor;
+const { books } = rig.processor;
 
 /**
  * Each move of money: the processor's `method` if that is not its name, the table that records it,
@@ -140,67 +141,17 @@ const MOVES = {
   },
 };
 
-/** Kills the server in the middle of its next write to `table`, which `cause` leads up to. */
-const killInWrite = (table, cause) =>
-  rig.db.transaction(async (blocker) => {
-    await blocker.run(sql`lock table ${table} in share mode`);
-    const { pid } = await blocker.first(sql`select pg_backend_pid() as pid`);
-    cause();
-    await until(() =>
-      rig.db.run(sql`select from pg_stat_activity where ${pid} = any (pg_blocking_pids(pid))`),
-    );
-    await rig.kill();
-  });
-
-/** Resolves, once `method` is called, to that call: `act` carries it out and `answer` responds. */
-const intercept = (method) =>
-  new Promise((reached) =>
-    faults.add(method, (act) => new Promise((answer) => reached({ act, answer }))),
-  );
-
-const STEPS = {
-  "while it commits the intent": ({ table, begin }) => killInWrite(table, begin),
-
-  async "before the call reaches the processor"({ reachProcessor }) {
-    await reachProcessor();
-    await rig.kill();
-  },
-
-  async "after the processor has acted"({ reachProcessor }) {
-    await (await reachProcessor()).act();
-    await rig.kill();
-  },
-
-  async "while it commits the answer"({ table, reachProcessor }) {
-    const call = await reachProcessor();
-    await killInWrite(table, () => call.answer(call.act()));
-  },
-
-  async "with a call in flight that lands only after the restart"({ reachProcessor }) {
-    const call = await reachProcessor();
-    await rig.kill();
-    await rig.recover();
-    await call.act();
-    await rig.kill();
-  },
-};
-
 // Payouts and disputes come first, because the days that they skip would lapse the holds.
 for (const [name, move] of Object.entries(MOVES).reverse()) {
-  for (const [index, [when, kill]] of Object.entries(STEPS).entries()) {
+  for (const [index, [when, kill]] of Object.entries(KILL_POINTS).entries()) {
     test(
       `${name} happens once when the server is killed ${when}`,
       { timeout: 60_000 },
       async () => {
         const job = await move.prepare();
         const begin = () => void move.make(job).catch(() => {});
-        function reachProcessor() {
-          const call = intercept(move.method ?? name);
-          begin();
-          return call;
-        }
 
-        await kill({ table: move.table, begin, reachProcessor });
+        await kill(rig, { table: move.table, method: move.method ?? name, begin });
         await rig.recover();
 
         const wasIntentLost = index === 0 && !move.isUnprompted;

@@ -12,7 +12,7 @@ import { canPlay, openTable, play, readRequest } from "./moves.js";
 import { plans } from "./plans.js";
 import { endState, newModel, RULES } from "./rules.js";
 
-const world = await startMultiDayWorld();
+const world = await startMultiDayWorld({ sweeps: [] });
 
 const SEARCH = {
   seed: Number(process.env.SEED ?? 3),
@@ -101,7 +101,10 @@ const forAnyPlan = (check) =>
 
 test("any run of actions, waits and processor faults ends as the model says", () =>
   forAnyPlan(async ({ quotes, groups }) => {
-    const [table, model] = [await openTable(world, quotes), newModel(quotes)];
+    const [table, model] = [
+      await openTable(world, quotes),
+      newModel(quotes, world.processor.quirks),
+    ];
     for (const action of groups.flat()) {
       if (!canPlay(table, action)) continue;
       const expected = RULES[action.name](model, action);

@@ -163,15 +163,19 @@ const statusOf = (call) =>
     (error) => error.status ?? Promise.reject(error),
   );
 
+const retryCaptures = ({ world, request }) =>
+  statusOf(collectPayments(world.context, COMMAND_LINE_ACTOR, request.id));
+
 /** Does one action for real, while the processor misbehaves as the action says. */
 export async function play(table, action) {
-  const { faults } = table.world.processor;
+  const { faults, quirks } = table.world.processor;
   // These depend on what was captured and when, so any capture still in doubt is decided first.
   if (
     ["payAgain", "refund", "report", "resolve"].includes(action.name) ||
     action.minutes * MINUTE > DAY
   ) {
-    await statusOf(collectPayments(table.world.context, COMMAND_LINE_ACTOR, table.request.id));
+    await retryCaptures(table);
+    if (quirks.has("late_results")) await retryCaptures(table);
   }
 
   async function landLater(act) {

@@ -19,10 +19,12 @@ const NOT_CHARGED = 504;
 
 const EXPIRES_AT_MINUTE = 120;
 const NO_SHOW_AFTER_MINUTES = 45 + 30;
+const EARLY_EXPIRY_MINUTES = 2 * 24 * 60;
 const ON_SITE_MINUTES = 15;
 const MAX_PROVIDER_ENDING_FEE = 25_000;
 
-export const newModel = (quotes) => ({
+export const newModel = (quotes, quirks) => ({
+  quirks,
   status: "open",
   minute: 0,
   card: "visa",
@@ -109,6 +111,7 @@ export const RULES = {
   wait(model, { minutes }) {
     model.minute += minutes;
     if (model.status === "open" && model.minute >= EXPIRES_AT_MINUTE) model.status = "expired";
+    if (model.quirks.has("early_expiry") && minutes > EARLY_EXPIRY_MINUTES) RULES.lapseHolds(model);
     closeOverdueDisputes(model);
     runPayout(model);
     return OK;
@@ -193,7 +196,8 @@ export const RULES = {
 
     const outcome = tryHold(model, sumCents(model.debts), action);
     if (outcome !== OK) return outcome;
-    if (model.card === "captureFails") return action.fault ? OK : REFUSED;
+    const isResultLate = action.fault || model.quirks.has("late_results");
+    if (model.card === "captureFails") return isResultLate ? OK : REFUSED;
     for (const { cents } of model.debts.splice(0)) addCapture(model, cents);
     return OK;
   },

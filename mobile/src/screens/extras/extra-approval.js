@@ -15,7 +15,7 @@ import { AddCardButton } from "#src/screens/payment/add-card-button";
 import { getCardProps } from "#src/screens/payment/card-text";
 import { ChargeNotice } from "#src/screens/payment/charge-notice";
 
-const SECONDARY = { variant: "secondary", size: "compact", grow: true };
+const SECONDARY = { variant: "secondary", size: "compact", style: { flexGrow: 1 } };
 
 /** Asks the trucker about one extra. Approving it places a hold of its own on the card shown. */
 export function ExtraApproval({ request, extra, index }) {
@@ -65,7 +65,7 @@ export function ExtraApproval({ request, extra, index }) {
           onPress={() => approval.start(selected)}
         />
       )}
-      <Row>
+      <Row wrap>
         <Button
           {...SECONDARY}
           label="Decline"
