@@ -188,7 +188,13 @@ export const OPEN_REQUESTS = [
     driver: "dana",
     ask: ASKS.blowout,
     quotes: [
-      { shop: "mudCreek", lines: newTire(430), eta_minutes: 35, note: "New tire, mounted." },
+      {
+        shop: "mudCreek",
+        lines: newTire(430),
+        grade: "new",
+        eta_minutes: 35,
+        note: "New tire, mounted.",
+      },
       {
         shop: "exit284",
         lines: [
@@ -196,7 +202,8 @@ export const OPEN_REQUESTS = [
           ["mounting", 80],
         ],
         eta_minutes: 55,
-        note: "Retread, mounted.",
+        grade: "retread",
+        note: "Mounted and balanced.",
       },
     ],
   },

@@ -12,7 +12,7 @@ export const isRelocation = (from, to) => milesBetween(from, to) > MAX_PIN_DRIFT
 // A place's other fields, such as its miles, are derived. jsonb does not keep the order of keys.
 const COMPARED_FIELDS = ["lat", "lng", "address", "spn", "fmi"];
 
-export const isSameAnswer = (a, b) =>
+const isSameAnswer = (a, b) =>
   JSON.stringify(a, COMPARED_FIELDS) === JSON.stringify(b, COMPARED_FIELDS);
 
 /**

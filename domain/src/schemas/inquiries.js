@@ -4,7 +4,6 @@ import { INQUIRY_LENGTH, NOTE_LENGTH } from "../limits.js";
 import { anyAnswer } from "./answers.js";
 import { code, id, optionalText, text } from "./fields.js";
 
-export const inquiryText = text(INQUIRY_LENGTH, "Type your question.");
 export const replyText = text({ min: 1, ...NOTE_LENGTH }, "Type your answer.");
 
 export const newInquirySchema = z

@@ -18,8 +18,8 @@ async function answerInWords(fixture) {
   await answerInquiry(fixture.trucker, await askDriver(OWN_WORDS)(fixture), "Yes, about six feet");
 }
 
-const quoteRetread = ({ provider, request, data }) =>
-  sendQuote(provider, request, { ...data.quote, grade: "retread" });
+const quoteNewTire = ({ provider, request, data }) =>
+  sendQuote(provider, request, { ...data.quote, grade: "new" });
 
 const changeSize = ({ trucker, request }) =>
   editRequest(trucker, request, { answers: { size: "11R24.5" } });
@@ -35,7 +35,7 @@ const TRUCKER_CASES = [
   {
     name: "inquiry-choice",
     path: DETAIL_PATH,
-    setup: [createTireRequest, quoteRetread, addCheaperQuote, askDriver({ question_key: "load" })],
+    setup: [createTireRequest, quoteNewTire, addCheaperQuote, askDriver({ question_key: "load" })],
     substates: { answered: [tapControls("Loaded"), waitForText("Added after this quote")] },
   },
   { name: "inquiry-words", path: DETAIL_PATH, setup: [createTireRequest, askDriver(OWN_WORDS)] },

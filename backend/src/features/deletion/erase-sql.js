@@ -24,7 +24,7 @@ export const anonymizeRequests = (db, userId) =>
 // Amounts are kept, and labels revert to the preset's.
 const buildAnonymousLineItems = (quote, serviceType) => sql`(
   select coalesce(jsonb_agg(
-    item || jsonb_build_object(
+    (item - 'exempt') || jsonb_build_object(
       'preset', preset.key, 'label', coalesce(preset.label, 'Line item'), 'unit', preset.unit)
     order by index), '[]')
   from jsonb_array_elements(${quote}.line_items) with ordinality as line (item, index)

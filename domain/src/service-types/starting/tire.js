@@ -49,6 +49,7 @@ export const tire = {
       key: "replacement",
       kind: "choice",
       label: "Replace with",
+      prompt: "What should replace it?",
       options: [
         { value: "new", label: "New tire", says: "Bring a new tire" },
         { value: "retread", label: "Retread", says: "A retread is fine" },

@@ -1,7 +1,7 @@
 import { isRelocation } from "@fourways/domain/request-edit";
 import { isRoadKey, omitRoadAnswers } from "@fourways/domain/service-types/common-questions";
 import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "#src/components/button";
@@ -56,6 +56,7 @@ function EditForm({ request }) {
   const type = useServiceType(request.service_type);
   const edit = useEditRequest(request.id);
   const offline = useIsOffline();
+  const scrollRef = useRef(null);
   const [hasTried, setTried] = useState(false);
   // Only what was edited is kept, so an answer given meanwhile on another phone stays.
   const [edits, setEdits] = useSavedValue(`request-edit/${request.id}`, {});
@@ -114,7 +115,11 @@ function EditForm({ request }) {
   );
 
   return (
-    <Screen header={<Header title={TITLE} subtitle={request.service_label} />} footer={footer}>
+    <Screen
+      header={<Header title={TITLE} subtitle={request.service_label} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
       {detailStates
         .filter(({ question }) => !question.folded)
         .map((state) => (
@@ -127,6 +132,7 @@ function EditForm({ request }) {
         pin={pin}
         search={{ value: searchText, onChange: setSearchText }}
         showsError={hasTried}
+        scrollTo={(y) => scrollRef.current.scrollTo({ y })}
         onChange={movePin}
       />
       <RoadQuestions answers={given} onChange={setAnswers} errors={{}} address={place.address} />

@@ -22,7 +22,7 @@ function UndoRow({ requestId, onUndone }) {
       icon="bell-off"
       iconTone="muted"
       title="You passed on a lead"
-      caption={undo.error?.message ?? "It's hidden, and its alerts have stopped."}
+      caption={undo.error?.message ?? "No more alerts for it."}
     >
       <Button
         label="Undo"

@@ -1,13 +1,15 @@
 import { hasStraightLineMiles } from "@fourways/domain/quote-form";
 import { useRef, useState } from "react";
 
+import { useAnnouncement } from "#src/components/announce";
 import { Button } from "#src/components/button";
 import { goBack, SectionTitle } from "#src/components/header";
-import { ErrorNotice, Footnote, Notice } from "#src/components/notice";
+import { ErrorNotice, Footnote } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
 import { Pill } from "#src/components/pill";
 import { ConfirmSheet } from "#src/components/sheet";
 import { UrgencyPill } from "#src/components/status-pill";
+import { Text } from "#src/components/text";
 import { dotted, formatAge } from "#src/design/format";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useNow } from "#src/hooks/use-now";
@@ -40,9 +42,14 @@ function UnquotedLead({ query, type, lastQuote }) {
   const { answers } = query.data;
   const isStraightLine = (line) => hasStraightLineMiles(line, { presets: type.presets, answers });
   const changes = useRequestChanges(query.data);
+  useAnnouncement(changes);
   const footer = (
     <>
-      {changes && <Notice icon="pencil" title="The driver updated the request" message={changes} />}
+      {changes && (
+        <Text role="status" variant="caption" weight="semibold" tone="amber" align="center">
+          {changes}
+        </Text>
+      )}
       <ErrorNotice error={form.formState.errors.root} />
       <QuoteRecap
         request={query.data}

@@ -6,8 +6,8 @@ import { dotted } from "#src/design/format";
 const MAX_LISTED_CHANGES = 3;
 
 /**
- * What the driver has edited since the form's price was thought of, which is when this lead was
- * opened or its withdrawn quote was sent. Undefined if nothing.
+ * A line that names the driver's edits since this lead was opened, or since its withdrawn quote was
+ * sent. Undefined if there are none.
  */
 export function useRequestChanges(request) {
   const [opened] = useState(request);
@@ -29,5 +29,5 @@ export function useRequestChanges(request) {
     ...changes.slice(0, MAX_LISTED_CHANGES),
     unlistedCount > 0 && `${unlistedCount} more`,
   );
-  return text || undefined;
+  return text ? dotted("Updated by the driver", text) : undefined;
 }

@@ -15,7 +15,7 @@ export function QuoteNotes({ request, quote }) {
   return (
     <Column gap="xxs">
       {grade && (
-        <Text variant="label" tone={quote.grade_label ? "text" : "muted"}>
+        <Text variant="caption" weight="semibold" tone={quote.grade_label ? "text" : "muted"}>
           {grade}
         </Text>
       )}

@@ -1,7 +1,6 @@
 import { listWaitingInquiries } from "@fourways/domain/inquiries";
 
 import { InquiryPrompt } from "#src/screens/inquiries/inquiry-prompt";
-import { SuggestedQuestions } from "#src/screens/inquiries/suggested-questions";
 import { QuoteList } from "#src/screens/quotes/quote-list";
 
 import { MissedScheduleNotice } from "./missed-schedule-notice.js";
@@ -16,7 +15,6 @@ export function OpenRequestCards({ request }) {
       <MissedScheduleNotice request={request} />
       <QuoteList request={request} />
       {hasInquiry && <WaitingCard request={request} isCompact />}
-      <SuggestedQuestions request={request} />
     </>
   );
 }

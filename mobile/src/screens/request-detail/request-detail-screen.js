@@ -15,6 +15,7 @@ import { EditRequestButton } from "#src/screens/edit-request/edit-request-button
 import { DriverEndingLink } from "#src/screens/endings/driver-ending-link";
 import { EndedCard } from "#src/screens/endings/ended-card";
 import { ExtraWork } from "#src/screens/extras/extra-work";
+import { SuggestedQuestions } from "#src/screens/inquiries/suggested-questions";
 import { JobRecords } from "#src/screens/jobs/job-records";
 import { PostAgainButton } from "#src/screens/new-request/post-again-button";
 import { PushPrompt } from "#src/screens/notifications/push-prompt";
@@ -120,6 +121,7 @@ export function RequestDetailScreen({ query }) {
       {isRequester && !isActive(request) && <ReportProblemLink request={request} />}
       {request.status !== "en_route" && <MapCard markers={[truckMarker(request)]} height={150} />}
       {mayBeStranded(request) && <SafetyActions request={request} />}
+      {request.status === "open" && <SuggestedQuestions request={request} />}
       <SectionTitle title="Your request">
         <UrgencyPill request={request} />
       </SectionTitle>
