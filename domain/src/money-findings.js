@@ -47,7 +47,7 @@ export const FINDING_KINDS = {
     "The provider's payouts are stopped. Recording it completes the job for what was captured.",
   ),
   unknown_charge: createUnrecordedKind(
-    "Charge with no job",
+    "Charge that no job owes",
     "Recording it releases a hold. Money that was captured must be settled at the processor.",
   ),
 };

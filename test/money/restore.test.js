@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
-import { DAY } from "@fourways/domain/time";
+import { DAY, MINUTE } from "@fourways/domain/time";
 
 import { assertCleanAudit, operator, sweepAfter } from "#test/support/books";
 import { copyDatabase, createTestDatabase } from "#test/support/database";
@@ -12,7 +12,7 @@ import {
   giveRefund,
   setUpPayouts,
 } from "#test/support/earnings";
-import { advanceTo, bookJob } from "#test/support/jobs";
+import { advanceTo, bookJob, cancel } from "#test/support/jobs";
 import { listFindings, recordFindings } from "#test/support/processor";
 import { reread } from "#test/support/requests";
 import { startWorld } from "#test/support/world";
@@ -146,6 +146,24 @@ test("recording a lost capture completes its job", async (t) => {
   await reconcile(world);
 
   assert.equal((await reread(provider, request)).status, "paid");
+  await assertCleanAudit(world);
+});
+
+test("a lost capture on a job that is then cancelled is reported once, and ends with its refund", async (t) => {
+  const { world, provider, request } = await restoreAfter(t, bookJob, (lost) =>
+    advanceTo(lost, "paid"),
+  );
+  await cancel(provider, request, { reason: "backed_out" });
+  assert.match(await recordFindings(world), /Settle it at the processor/);
+  await sweepAfter(world, MINUTE);
+
+  await world.processor.refund({
+    ref: request.payment.id,
+    refundRef: "manual",
+    amountCents: 25_000,
+  });
+  await sweepAfter(world, MINUTE);
+
   await assertCleanAudit(world);
 });
 

@@ -5,7 +5,12 @@ import { SECOND } from "@fourways/domain/time";
 
 import { findLedgerPayment } from "#src/features/payments/ledger-sql";
 import { hasSameLedger } from "#src/features/payments/payment-state";
-import { askAboutCharge, isReleased, UNKNOWN } from "#src/features/payments/processor";
+import {
+  askAboutCharge,
+  isRefundedInFull,
+  isReleased,
+  UNKNOWN,
+} from "#src/features/payments/processor";
 import { forEachRow } from "#src/platform/batches";
 
 import {
@@ -87,6 +92,7 @@ function describeMismatch(payment, charge) {
   if (!EXPECTED_CHARGE_STATES[state])
     return `has been stuck ${state} since ${updated_at.toISOString()}`;
   if (charge === UNKNOWN) return "could not be checked, because the processor did not answer";
+  if (state === "voided" && isRefundedInFull(charge)) return null;
   // Both parties know of a hold that could not be renewed.
   if (state === "authorized" && payment.renewal_failed_at && isReleased(charge)) return null;
   if (!EXPECTED_CHARGE_STATES[state].includes(charge.state)) {

@@ -1,6 +1,13 @@
+import { hasFinding } from "#src/features/payments/finding-sql";
+import { openFinding } from "#src/features/payments/findings";
 import { findPayment } from "#src/features/payments/payment-sql";
 import { checkLater, stopChecking, transitionPayment } from "#src/features/payments/payment-state";
-import { askAboutCharge, isReleased, UNKNOWN } from "#src/features/payments/processor";
+import {
+  askAboutCharge,
+  isRefundedInFull,
+  isReleased,
+  UNKNOWN,
+} from "#src/features/payments/processor";
 import { lockRequest } from "#src/features/requests/request-access";
 import { incrementVersion, publishChange } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
@@ -20,9 +27,21 @@ const commitPaymentState = (context, payment, state, charge) =>
 /** Releases the hold of a payment that was committed as `voiding` or `abandoned`. */
 export async function voidPayment(context, payment) {
   const charge = await askAboutCharge(context, "void", payment);
-  if (isReleased(charge)) await commitPaymentState(context, payment, "voided", charge);
-  else await checkLater(context, payment, charge);
+  if (isReleased(charge) || isRefundedInFull(charge)) {
+    await commitPaymentState(context, payment, "voided", charge);
+    return;
+  }
+  if (charge.state === "captured") await reportUnexpectedCapture(context, payment, charge);
+  await checkLater(context, payment, charge);
 }
+
+/** The hold was captured by hand, or before a restore. It is checked until it has been refunded. */
+const reportUnexpectedCapture = (context, payment, charge) =>
+  transact(context, async (tx) => {
+    const request = await lockRequest(tx, payment.request_id);
+    const finding = { kind: "unknown_charge", ref: payment.id, amount_cents: charge.capturedCents };
+    if (!(await hasFinding(tx.db, finding))) await openFinding(tx, finding, request);
+  });
 
 /** Releases a hold that a renewal has replaced. */
 export async function releaseReplaced(context, { id }) {

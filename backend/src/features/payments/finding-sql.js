@@ -26,3 +26,6 @@ export const selectOpenFindings = (db) =>
 export const markFindingResolved = (db, id, now) =>
   db.run(sql`
     update money_findings set resolved_at = ${now} where id = ${id} and resolved_at is null`);
+
+export const hasFinding = async (db, { kind, ref }) =>
+  (await db.run(sql`select from money_findings where ref = ${ref} and kind = ${kind}`)) > 0;

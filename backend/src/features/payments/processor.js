@@ -50,3 +50,5 @@ export async function sendRefund(context, args) {
 
 /** Whether the charge holds no money, and never will. `not_found` does not prove that. */
 export const isReleased = (charge) => ["voided", "expired", "declined"].includes(charge.state);
+
+export const isRefundedInFull = (charge) => charge.refundedCents >= charge.capturedCents;

@@ -52,7 +52,7 @@ const RESOLVERS = {
   async unknown_charge(context, { finding, commit }) {
     const { state } = await needProcessor(context, "void", { ref: finding.ref });
     await commit();
-    return state === "captured" ? "It was captured. Refund or pay it out at the processor." : null;
+    return state === "captured" ? "It was captured. Settle it at the processor." : null;
   },
 };
 
