@@ -39,10 +39,8 @@ export const selectAccountRows = (db, { userIds, filter, now, ...page }) =>
   db.all(sql`
     select u.id, u.role, u.display_name as name, u.phone, u.created_at, u.suspended_at, u.deleted_at,
       (select address from identities where user_id = u.id) as sign_in_address,
-      (select base_town from provider_profiles where user_id = u.id),
-      exists (select from provider_profiles p where p.user_id = u.id and ${isVerified(sql`p`, now)})
-        as is_verified
-    from users u
+      p.base_town, ${isVerified(sql`p`, now)} as is_verified
+    from users u left join provider_profiles p on p.user_id = u.id
     where ${userIds ? sql`u.id = any (${userIds})` : sql`u.role in ('trucker', 'provider')`}
       ${ACCOUNT_FILTERS[filter] ?? empty}
     ${buildNewestPage(sql`u`, page)}`);

@@ -24,12 +24,13 @@ function toQueueItem(kind, row, now) {
 /** The oldest `limit` items of each of `kinds`, oldest first. With no `limit`, all of them. */
 export async function listQueue({ db, clock }, kinds, limit) {
   const now = clock.now();
-  const items = [];
-  const truncated_kinds = [];
-  for (const kind of kinds) {
-    const rows = await SELECTORS_BY_KIND[kind](db, { now, limit: limit && limit + 1 });
-    for (const row of rows.slice(0, limit)) items.push(toQueueItem(kind, row, now));
-    if (rows.length > limit) truncated_kinds.push(kind);
-  }
-  return { items: items.sort((a, b) => a.waiting_since - b.waiting_since), truncated_kinds };
+  const rowsByKind = await Promise.all(
+    kinds.map((kind) => SELECTORS_BY_KIND[kind](db, { now, limit: limit && limit + 1 })),
+  );
+  return {
+    items: kinds
+      .flatMap((kind, index) => rowsByKind[index].slice(0, limit).map((row) => toQueueItem(kind, row, now)))
+      .sort((a, b) => a.waiting_since - b.waiting_since),
+    truncated_kinds: kinds.filter((_kind, index) => rowsByKind[index].length > limit),
+  };
 }
