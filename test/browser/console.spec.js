@@ -47,7 +47,7 @@ test("an operator signs in and verifies a shop, and a driver sees the badge", as
   await page.tapOn("Approve");
   await page.sees("Durant Road Service is verified.");
 
-  const phone = await openPhone(trucker, `/requests/${request.id}`);
+  const phone = await openPhone(trucker, `/request/${request.id}`);
   await phone.sees(/^Verified$/);
 });
 
@@ -56,8 +56,8 @@ test("an operator settles a dispute by keyboard, and both phones show the note",
   openPhone,
 }) => {
   const { trucker, provider, request } = await createDisputedJob(world);
-  const driverPhone = await openPhone(trucker, `/requests/${request.id}`);
-  const shopPhone = await openPhone(provider, `/requests/${request.id}`);
+  const driverPhone = await openPhone(trucker, `/request/${request.id}`);
+  const shopPhone = await openPhone(provider, `/request/${request.id}`);
   const page = await openConsole(openPhone, await world.operator());
 
   await tabTo(page, page.getByRole("row", { name: request.number }).getByRole("link"));

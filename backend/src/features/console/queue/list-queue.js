@@ -29,7 +29,9 @@ export async function listQueue({ db, clock }, kinds, limit) {
   );
   return {
     items: kinds
-      .flatMap((kind, index) => rowsByKind[index].slice(0, limit).map((row) => toQueueItem(kind, row, now)))
+      .flatMap((kind, index) =>
+        rowsByKind[index].slice(0, limit).map((row) => toQueueItem(kind, row, now)),
+      )
       .sort((a, b) => a.waiting_since - b.waiting_since),
     truncated_kinds: kinds.filter((_kind, index) => rowsByKind[index].length > limit),
   };
