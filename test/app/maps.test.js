@@ -12,6 +12,10 @@ import { Linking, Platform } from "react-native";
 import { Circle as NativeCircle } from "react-native-maps";
 import { Circle as SvgCircle } from "react-native-svg";
 
+jest.mock("expo-constants", () => ({ expoConfig: { extra: { hasMapsKey: {} } } }));
+// Reanimated's own mock omits this hook.
+jest.requireMock("react-native-reanimated").useReducedMotion = () => true;
+
 const WALCOTT = { lat: 41.6165, lng: -90.783 };
 const SIZE = { width: 350, height: 170 };
 
