@@ -84,6 +84,15 @@ export default {
       },
     ],
     [
+      "expo-audio",
+      {
+        enableBackgroundPlayback: false,
+        recordAudioAndroid: false,
+        // expo-audio links the recording API, and App Store Connect rejects the build without this.
+        microphonePermission: "Fourways does not use your microphone.",
+      },
+    ],
+    [
       "expo-image-picker",
       {
         cameraPermission:

@@ -1,6 +1,7 @@
 import { App } from "@fourways/mobile";
 import { createPorts } from "@fourways/mobile/services/ports";
 
+import { alarm } from "./device/alarm.js";
 import { browser } from "./device/browser.js";
 import { camera } from "./device/camera.js";
 import { files } from "./device/files.js";
@@ -8,6 +9,7 @@ import { location } from "./device/location.js";
 import { MapView } from "./device/map-view.js";
 import { network } from "./device/network.js";
 import { notifier } from "./device/notifier.js";
+import { openSocket } from "./device/socket.js";
 import { storage, tokenStore } from "./device/storage.js";
 import { handedToken } from "./handed-token.js";
 
@@ -25,7 +27,10 @@ export function startPhone() {
     tokenStore,
     storage,
     network,
+    openSocket,
+    deviceName: "Browser preview",
     notifier,
+    alarm,
     location,
     MapView,
     camera,

@@ -29,6 +29,7 @@ export const notification = z.strictObject({
   type: z.enum(["new_lead", "quote_received", "quote_accepted", "status_changed", "message"]),
   request_id: request_id.describe("The nil UUID if there is a topic"),
   topic: z.enum(NOTIFICATION_TOPICS).nullable().describe("Set if it is about the account"),
+  is_emergency_lead: z.boolean(),
   title: z.string(),
   body: z.string(),
   read: z.boolean(),

@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { fonts } from "#src/design/fonts";
+import { recordActivity } from "#src/hooks/use-is-attended";
 import { Ports } from "#src/hooks/use-ports";
 import { useSession } from "#src/state/session";
 
@@ -37,7 +38,8 @@ export function App({ ports }) {
   if (!isReady) return null;
 
   return (
-    <GestureHandlerRootView>
+    // The capture handler observes every touch, and claims none.
+    <GestureHandlerRootView onStartShouldSetResponderCapture={recordActivity}>
       <Ports value={ports}>
         <QueryClientProvider client={queryClient}>
           <ExpoRoot context={routes} />

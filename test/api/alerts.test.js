@@ -184,6 +184,19 @@ for (const [urgency, expected] of [
   });
 }
 
+test("both parties are alerted to a capture", async () => {
+  const job = await bookJob(world);
+  await advanceTo(job, "paid");
+
+  await sendAlertsAfter(world);
+
+  assert.match(
+    getTexts(world, job.trucker).join(),
+    /^Fourways: Job complete. The charge is \$250.00/,
+  );
+  assert.deepEqual(getHeadlines(world, job.provider), ["Paid: $250.00."]);
+});
+
 test("unread chat messages on a running job make one alert", async () => {
   const { trucker, provider, request } = await bookJob(world);
   for (let index = 0; index < 3; index++) await sendMessage(provider, request);

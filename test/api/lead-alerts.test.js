@@ -139,6 +139,7 @@ const SKIPPED_WHEN = {
   "the switch is off": (shop) => shop.put("/me/alerts", { alerts_enabled: false }),
   "a person has read it": (shop) => shop.post("/notifications/read"),
   "the shop has quoted": (shop, { request }) => sendQuote(shop, request),
+  "the shop has passed": (shop, { request }) => shop.post(`/requests/${request.id}/pass`),
   "the shop is off duty": (shop) => shop.put("/me/availability", { available: false }),
   "it is cancelled": (_shop, { trucker, request }) => cancel(trucker, request),
 };

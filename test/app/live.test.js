@@ -1,5 +1,6 @@
 import { createLocalPush } from "@fourways/dev/stand-ins/push";
 import { SECOND } from "@fourways/domain/time";
+import { openSocket } from "@fourways/mobile/device/socket";
 import { createRealtime } from "@fourways/mobile/services/realtime";
 import { act, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
@@ -17,11 +18,14 @@ describe("the socket", () => {
       send = jest.fn();
       close = jest.fn();
       openedAt = Date.now();
-      constructor() {
+      constructor(url, _protocols, { headers }) {
+        Object.assign(this, { url, headers });
         sockets.push(this);
       }
     };
-    disconnect = createRealtime({ baseUrl: "https://api.example.com" }).connect("token");
+    disconnect = createRealtime({ baseUrl: "https://api.example.com" }, openSocket).connect(
+      "token",
+    );
   });
 
   afterEach(() => {
@@ -36,6 +40,11 @@ describe("the socket", () => {
     jest.runOnlyPendingTimers();
     return (sockets.at(-1).openedAt - failedAt) / SECOND;
   }
+
+  test("carries its token in a header, and not in its URL", () => {
+    expect(sockets[0].url).toBe("wss://api.example.com/ws");
+    expect(sockets[0].headers).toEqual({ Authorization: "Bearer token" });
+  });
 
   test("retries ever more slowly, and starts over once the server has answered", () => {
     expect(Array.from({ length: 7 }, failAndWait)).toEqual([1, 2, 4, 8, 16, 20, 20]);
@@ -86,7 +95,7 @@ describe("behind another app", () => {
     await waitFor(() => expect(reconnect).toHaveBeenCalled());
   });
 
-  test("without permission it lets go of the socket, so that urgent news is texted", async () => {
+  test("without permission it closes the socket", async () => {
     const { realtime } = await openLeads("denied");
     const heard = [];
     realtime.onEvent(({ type }) => heard.push(type));

@@ -38,7 +38,7 @@ test("check 5: the winning provider gets a quote_accepted push, and the other is
     .control(/^New, /)
     .first()
     .click();
-  await loser.sees("This job is no longer available");
+  await loser.sees("The driver chose another provider");
 });
 
 test("the trucker gets a push when a provider takes up their request, unless it is on screen", async ({
@@ -178,4 +178,25 @@ test("with permission denied, Notifications still works and Settings shows how t
   await phone.sees("To allow them, open your phone's settings");
   await phone.tapOn("Open phone settings");
   await phone.doesNotSee("To allow them");
+});
+
+test("a tablet left on Notifications marks a lead read only once someone touches it", async ({
+  world,
+  openPhone,
+}) => {
+  const provider = await world.provider();
+  const countUnread = async () => (await provider.get("/notifications")).unread;
+  const tablet = await openPhone(provider, "/notifications", {
+    prepare: (page) => page.clock.install(),
+  });
+  await tablet.sees("You're all caught up");
+  await tablet.clock.fastForward("00:31");
+
+  await postRequest(await world.trucker());
+
+  await expect(tablet.control(/^New, Emergency lead/)).toBeVisible();
+  await expect(tablet.control("Notifications, 1 unread")).toBeVisible();
+  expect(await countUnread()).toBe(1);
+  await tablet.text("History").click();
+  await expect.poll(countUnread).toBe(0);
 });

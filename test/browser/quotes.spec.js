@@ -86,7 +86,7 @@ test("a lead that goes to someone else says so", async ({ world, openPhone }) =>
 
   await accept(job);
 
-  await phone.sees("This job is no longer available");
+  await phone.sees("The driver chose another provider");
 });
 
 test("with no provider in range the request stays open, and shows where triangles go", async ({

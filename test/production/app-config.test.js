@@ -33,7 +33,7 @@ test("the app takes its server and Maps keys from settings, and asks only for wh
     Object.keys(ios.infoPlist)
       .flatMap((key) => key.match(/^NS(.+)UsageDescription$/)?.[1] ?? [])
       .sort(),
-    ["Camera", "LocationWhenInUse", "Motion", "PhotoLibrary"],
+    ["Camera", "LocationWhenInUse", "Microphone", "Motion", "PhotoLibrary"],
   );
   assert.deepEqual(
     manifest["uses-permission"]
@@ -46,6 +46,7 @@ test("the app takes its server and Maps keys from settings, and asks only for wh
       "FOREGROUND_SERVICE",
       "FOREGROUND_SERVICE_LOCATION",
       "INTERNET",
+      "MODIFY_AUDIO_SETTINGS",
       "RECEIVE_BOOT_COMPLETED",
       "VIBRATE",
       "WRITE_EXTERNAL_STORAGE",

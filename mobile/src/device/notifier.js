@@ -12,7 +12,8 @@ function statusOf({ granted, canAskAgain }) {
 /**
  * The system's notifications, local ones only. `permission()` and `requestPermission()` resolve to
  * "granted", "denied" or "undetermined". `show(notification)` puts one in the tray, and
- * `onOpen(handler)` reports `{ type, request_id }` on a tap, and returns an unsubscribe function.
+ * `onOpen(handler)` reports `{ type, topic, request_id }` on a tap, and returns an unsubscribe
+ * function.
  */
 export const notifier = {
   permission: () => Notifications.getPermissionsAsync().then(statusOf),
@@ -24,10 +25,10 @@ export const notifier = {
 
   openSettings: () => Linking.openSettings(),
 
-  async show({ title, body, type, request_id }) {
+  async show({ title, body, type, topic, request_id }) {
     await openChannel();
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, data: { type, request_id }, sound: true },
+      content: { title, body, data: { type, topic, request_id }, sound: true },
       trigger: { channelId: CHANNEL },
     });
   },

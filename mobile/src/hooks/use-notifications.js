@@ -8,9 +8,13 @@ import { usePagedQuery } from "./use-paged-query.js";
 
 const queryKey = queryKeys.notifications;
 
+const PATHS_BY_TOPIC = { payouts: "/earnings", verification: "/verification" };
+
 /** The screen that a notification opens. */
-export const screenOf = ({ type, request_id }) =>
-  `/request/${request_id}${type === "message" ? "/chat" : ""}`;
+export function screenOf({ type, topic, request_id }) {
+  if (topic) return PATHS_BY_TOPIC[topic] ?? "/settings";
+  return `/request/${request_id}${type === "message" ? "/chat" : ""}`;
+}
 
 export const useNotifications = () => usePagedQuery({ queryKey, path: "/notifications" });
 

@@ -24,7 +24,7 @@ export function useStayConnected() {
   const token = useSession((session) => session.token);
   const isForeground = useIsForeground();
   const isOffline = useIsOffline();
-  // An app that can show nothing lets go of its socket, so that urgent news is texted instead.
+  // An app that can show nothing closes its socket, to save battery.
   const canShowNews = usePushPermission().status === "granted" || isForeground;
 
   useRealtimeEvents((event) => {

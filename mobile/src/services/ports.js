@@ -10,8 +10,8 @@ import { createSession } from "./session.js";
 
 /**
  * Everything that <App> is handed: the ports that talk to our server at `apiUrl`, and those of the
- * `device`, which are tokenStore, storage, network, notifier, location, MapView, camera, files and
- * browser.
+ * `device`, which are tokenStore, storage, network, openSocket, deviceName, notifier, alarm,
+ * location, MapView, camera, files and browser.
  */
 export function createPorts(apiUrl, device) {
   const session = createSession(device);
@@ -20,13 +20,13 @@ export function createPorts(apiUrl, device) {
     getToken: () => useSession.getState().token,
     onUnauthorized: session.end,
   });
-  const realtime = createRealtime(api);
+  const realtime = createRealtime(api, device.openSocket);
   return {
     ...device,
     session,
     api,
     realtime,
-    auth: createAuth(api),
+    auth: createAuth(api, device.deviceName),
     paymentGateway: createPaymentGateway(api),
     positionSharing: createPositionSharing({ ...device, api, realtime }),
     push: createPushService({ ...device, api, realtime }),

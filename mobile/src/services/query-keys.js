@@ -5,6 +5,7 @@ export const queryKeys = {
   deletion: ["deletion"],
   verification: ["account", "verification"],
   blocks: ["blocks"],
+  sessions: ["sessions"],
   serviceTypes: ["service-types"],
   notifications: ["notifications"],
   paymentMethods: ["payment-methods"],
@@ -17,6 +18,7 @@ export const queryKeys = {
   reverse: (lat, lng) => ["reverse", lat, lng],
 
   leads: ["leads"],
+  leadOutcome: (id) => ["lead-outcome", id],
   requestLists: ["requests"],
   requestList: (group) => ["requests", group],
   requests: ["request"],

@@ -10,7 +10,7 @@ const retryDelay = (failures) =>
   Math.min(FIRST_RETRY * 2 ** failures, LONGEST_RETRY) * (0.5 + Math.random() / 2);
 
 /**
- * The realtime port.
+ * The realtime port, over the WebSocket that `openSocket(url, token)` returns.
  *
  *   connect(token)   keeps a socket open, until the function that it returns is called
  *   reconnect()   starts afresh now, for when the phone knows that the old link is suspect
@@ -18,10 +18,11 @@ const retryDelay = (failures) =>
  *   onEvent(listener)   passes on the server's events, and `connected` and `disconnected`, until
  *                       the function that it returns is called
  */
-export function createRealtime(api) {
+export function createRealtime(api, openSocket) {
+  const url = `${api.baseUrl.replace(/^http/, "ws")}/ws`;
   const listeners = new Set();
   const emit = (event) => listeners.forEach((listener) => listener(event));
-  let url, socket, timer, nextStep;
+  let token, socket, timer, nextStep;
   let isConnected = false;
   let failures = 0;
 
@@ -34,7 +35,7 @@ export function createRealtime(api) {
 
   function open() {
     hangUp();
-    socket = new WebSocket(url);
+    socket = openSocket(url, token);
     socket.onopen = () => {
       isConnected = true;
       hear({ type: "connected" });
@@ -74,17 +75,17 @@ export function createRealtime(api) {
   }
 
   return {
-    connect(token) {
-      url = `${api.baseUrl.replace(/^http/, "ws")}/ws?token=${encodeURIComponent(token)}`;
+    connect(sessionToken) {
+      token = sessionToken;
       open();
       return () => {
-        url = null;
+        token = null;
         hangUp();
       };
     },
     reconnect() {
       failures = 0;
-      if (url) open();
+      if (token) open();
     },
     send,
     onEvent(listener) {

@@ -15,6 +15,12 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 
+// It extends a native class on import.
+jest.mock("expo-audio", () => {
+  const player = { seekTo: jest.fn(), play: jest.fn() };
+  return { createAudioPlayer: () => player, setAudioModeAsync: jest.fn() };
+});
+
 // These libraries ship none. Their JavaScript runs as it is, over a module that holds nothing.
 const UNPROVIDED = /^(RNMapsAirModule|RNKeychainManager|ExpoNotificationChannel\w+)$/;
 const holdsNothing = new Proxy({}, { get: () => async () => false });

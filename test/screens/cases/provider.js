@@ -5,6 +5,7 @@ import {
   addPartialRefund,
   addPendingExtra,
   callOffJob,
+  cancelRequest,
   createJob,
   createPastJobs,
   createQuotedRequest,
@@ -59,6 +60,7 @@ export const PROVIDER_CASES = [
     setup: [createRepairRequest],
     actions: [tapControls("Send quote")],
   },
+  { name: "lead-cancelled", path: DETAIL_PATH, setup: [createQuotedRequest, cancelRequest] },
   { name: "lead-unavailable", path: DETAIL_PATH, setup: [createTireRequest, setUnavailable] },
   {
     name: "jobs",

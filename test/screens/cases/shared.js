@@ -6,8 +6,10 @@ import {
   addPartialRefund,
   completeJob,
   createJob,
+  createTireRequest,
   saveCards,
   sendMessages,
+  signInOtherPhones,
 } from "../support/setup.js";
 
 export const SHARED_CASES = [
@@ -63,6 +65,27 @@ export const SHARED_CASES = [
     path: "/request/:request/receipt",
     hasNetworkStates: true,
     setup: [saveCards, createJob("on_site"), addApprovedExtra, completeJob, addPartialRefund],
+  },
+  {
+    name: "signed-in-phones",
+    user: "trucker",
+    path: "/settings",
+    setup: [signInOtherPhones],
+    actions: [tapControls("Signed-in phones"), waitForText("Pixel 8")],
+    substates: {
+      "signed-out": [
+        tapControls("Sign out other phones"),
+        waitForText("No other phone is signed in."),
+      ],
+    },
+  },
+  {
+    name: "emergency-banner",
+    user: "provider",
+    path: "/jobs",
+    substates: {
+      shown: [(_phone, fixture) => createTireRequest(fixture), waitForText("Emergency lead")],
+    },
   },
   { name: "not-found", path: "/unknown" },
 ];

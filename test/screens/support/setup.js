@@ -1,6 +1,7 @@
 // Setup functions create server state through the API. Each takes the test's fixture (see
 // createFixture), and stores the latest `request` and `quote` on it.
 
+import { startSession } from "@fourways/backend/features/accounts/sessions";
 import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import { drawBlowout } from "@fourways/dev/seed/blowout-picture";
 import { TEST_CARDS } from "@fourways/dev/test-cards";
@@ -155,6 +156,15 @@ export const setUnavailable = ({ provider }) =>
 export const addApprovedExtra = (fixture) => addExtra(fixture, fixture.data.extra);
 
 export const addPendingExtra = (fixture) => proposeExtra(fixture, fixture.data.extra);
+
+export const cancelRequest = ({ trucker, request }) => cancel(trucker, request);
+
+export async function signInOtherPhones({ world, trucker }) {
+  world.clock.set(START_TIME - 12 * DAY);
+  await startSession(world.context, trucker.id, "Pixel 8");
+  world.clock.set(START_TIME);
+  await startSession(world.context, trucker.id, "iPad");
+}
 
 export const callOffJob = ({ trucker, request, quote }) =>
   cancel(trucker, request, { expected_fee_cents: quote.callout_fee_cents });

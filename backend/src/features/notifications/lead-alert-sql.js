@@ -1,4 +1,5 @@
 import { buildLeadDistance, isMatch } from "#src/features/requests/matching-sql";
+import { isPassed } from "#src/features/requests/pass-sql";
 import { isOpen } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
@@ -13,7 +14,7 @@ const buildUnseenLeads = (now) => sql`(
     from provider_profiles p, service_requests r
     where p.user_id = a.provider_id and r.id = any (a.request_ids)
       and (${isOpen(r, now)} and ${isMatch(p, r)}) is true
-      and not exists (select from lead_passes where provider_id = p.user_id and request_id = r.id)
+      and not ${isPassed(sql`p.user_id`, sql`r.id`)}
       and not exists (select from quotes where request_id = r.id and provider_id = p.user_id)
       and exists (
         select from notifications

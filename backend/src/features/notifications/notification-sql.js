@@ -23,6 +23,7 @@ export const selectNotifications = (db, userId, { cursor, limit }) =>
   db.all(sql`
     select n.id, n.user_id, n.type, n.topic, n.title, n.body, n.read, n.created_at,
       (select status from quotes where id = n.quote_id) as quote_status,
+      n.type = 'new_lead' and r.urgency = 'emergency' as is_emergency_lead,
       coalesce(r.id, ${NO_REQUEST_ID}) as request_id,
       coalesce(r.service_label, 'Your account') as service_label,
       coalesce(r.service_icon, 'bell') as service_icon,

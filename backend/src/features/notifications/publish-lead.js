@@ -14,10 +14,12 @@ export async function publishLead(tx, request, providerIds, { hasAlerts = false 
   const now = tx.clock.now();
   tx.events.publish(providerIds, { type: "lead", request_id: request.id, status: request.status });
 
+  const isEmergency = request.urgency === "emergency";
   const shared = {
     type: "new_lead",
     request_id: request.id,
-    title: `${request.urgency === "emergency" ? "Emergency" : "New"} lead: ${request.service_label}`,
+    is_emergency_lead: isEmergency,
+    title: `${isEmergency ? "Emergency" : "New"} lead: ${request.service_label}`,
     body: describeRoughPlace(request),
     created_at: now.toISOString(),
   };

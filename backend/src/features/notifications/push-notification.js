@@ -11,6 +11,7 @@ export function pushNotification(_context, { connection, event: { shared, idsByU
     user_id,
     request_id: NO_REQUEST_ID,
     topic: null,
+    is_emergency_lead: false,
     read: false,
     ...shared,
   };

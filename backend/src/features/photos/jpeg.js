@@ -21,7 +21,8 @@ const encode = (bytes, side, quality) =>
     // Some phones write JPEGs that decode well but with a warning.
     sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: MAX_MEGAPIXELS * 1e6 })
       .resize(side, side, { fit: "inside", withoutEnlargement: true })
-      .jpeg({ quality })
+      // Optimized coding buffers the whole output, and each thread's allocator keeps that memory.
+      .jpeg({ quality, optimizeCoding: side === THUMBNAIL_SIDE })
       .toBuffer({ resolveWithObject: true }),
   );
 

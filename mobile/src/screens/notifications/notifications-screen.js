@@ -7,6 +7,7 @@ import { QueryList, section } from "#src/components/query-list";
 import { Screen } from "#src/components/screen";
 import { EmptyState } from "#src/components/states";
 import { useUser } from "#src/hooks/use-account";
+import { useIsAttended } from "#src/hooks/use-is-attended";
 import { useIsLooking } from "#src/hooks/use-is-looking";
 import { useMarkRead, useNotifications } from "#src/hooks/use-notifications";
 import { useNow } from "#src/hooks/use-now";
@@ -86,6 +87,7 @@ function buildRows({ pending, active, items }, newIds) {
 /** Looking at the list clears the tab's badge. What was unread stays marked until one leaves. */
 function useNewThisVisit(data) {
   const isLooking = useIsLooking();
+  const isAttended = useIsAttended();
   const markRead = useMarkRead();
   const [ids, setIds] = useState([]);
 
@@ -94,7 +96,7 @@ function useNewThisVisit(data) {
   if (!isLooking && ids.length > 0) setIds([]);
 
   useEffect(() => {
-    if (isLooking && data?.unread > 0) markRead();
-  }, [isLooking, data, markRead]);
+    if (isLooking && isAttended && data?.unread > 0) markRead();
+  }, [isLooking, isAttended, data, markRead]);
   return ids;
 }

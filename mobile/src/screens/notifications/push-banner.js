@@ -14,6 +14,7 @@ import { colors, radius, space, touch } from "#src/design/tokens";
 import { NotificationBadge } from "./notification-badge.js";
 
 const DISPLAY_DURATION = 4 * SECOND;
+const EMERGENCY_DISPLAY_DURATION = 10 * SECOND;
 
 export const formatAnnouncement = ({ title, body }) => `${title}. ${body}`;
 
@@ -22,14 +23,19 @@ export function PushBanner({ notification, onOpen, onDismiss }) {
   const announcement = formatAnnouncement(notification);
   useAnnouncement(announcement);
 
+  const isEmergency = notification.is_emergency_lead;
+  const duration = isEmergency ? EMERGENCY_DISPLAY_DURATION : DISPLAY_DURATION;
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {
-    const timer = setTimeout(() => dismiss(), DISPLAY_DURATION);
+    const timer = setTimeout(() => dismiss(), duration);
     return () => clearTimeout(timer);
-  }, []);
+  }, [duration]);
 
   return (
-    <Animated.View entering={FadeInUp.duration(180)} style={[styles.banner, { top }]}>
+    <Animated.View
+      entering={FadeInUp.duration(180)}
+      style={[styles.banner, isEmergency && styles.emergency, { top }]}
+    >
       <Tap label={`Notification: ${announcement}`} onPress={onOpen} style={styles.news}>
         <NotificationBadge notification={notification} />
         <Column gap="none" grow>
@@ -60,6 +66,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sheet,
     boxShadow: `0 10px 28px ${colors.scrim}`,
   },
+  emergency: { borderWidth: 2, borderColor: colors.amber },
   news: {
     flex: 1,
     flexDirection: "row",

@@ -85,7 +85,11 @@ export function CodeStep({ contact }) {
         />
       </Row>
       {resend.isSuccess && (
-        <Notice tone="success" icon="check" message="A new code is on its way. Use that one." />
+        <Notice
+          tone="success"
+          icon="check"
+          message="A new code is on its way. Use whichever gets to you first."
+        />
       )}
     </Screen>
   );

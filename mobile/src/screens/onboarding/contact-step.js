@@ -22,7 +22,8 @@ const CHANNELS = {
     option: { value: "phone", label: "Phone", icon: "smartphone" },
     title: "What's your number?",
     promise: "We'll text you a six-digit code.\nThere's no password to remember.",
-    smallPrint: "US and Canada only. Message rates may apply.",
+    smallPrint:
+      "US and Canada only. By continuing, you agree to texts from Fourways: sign-in codes, and alerts about your leads, jobs and account, which you can turn off. Message frequency varies. Message and data rates may apply. Reply STOP to opt out, or HELP for help.",
     field: {
       label: "Phone number",
       icon: "phone",

@@ -6,6 +6,7 @@ import { useRequest } from "#src/hooks/use-requests";
 import { useServiceType, useServiceTypes } from "#src/hooks/use-service-types";
 import { JobDetailScreen } from "#src/screens/jobs/job-detail-screen";
 import { LeadDetailScreen } from "#src/screens/leads/lead-detail-screen";
+import { LeadOutcomeScreen } from "#src/screens/leads/lead-outcome-screen";
 import { isGone, RequestFallback } from "#src/screens/request/request-fallback";
 
 import { RequestDetailScreen } from "./request-detail-screen.js";
@@ -35,8 +36,9 @@ function ForProvider({ query }) {
   const awaitsDefaults =
     request?.status === "open" && defaults.isLoading && defaults.failureCount === 0;
 
-  if (!request || isGone(query) || request.status === "expired" || awaitsDefaults)
-    return <RequestFallback title="Job" query={query} />;
+  if (isGone(query) || request?.status === "expired")
+    return <LeadOutcomeScreen requestQuery={query} />;
+  if (!request || awaitsDefaults) return <RequestFallback title="Job" query={query} />;
   if (request.status !== "open") return <JobDetailScreen query={query} />;
   return (
     <LeadDetailScreen

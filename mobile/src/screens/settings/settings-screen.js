@@ -17,6 +17,7 @@ import { DeleteAccountRow } from "./delete-account-row.js";
 import { NotSavedSheet } from "./not-saved-sheet.js";
 import { ProfileCard } from "./profile-card.js";
 import { SignOutRow } from "./sign-out-row.js";
+import { SignedInPhonesRow } from "./signed-in-phones-row.js";
 import { useAccountSwitch } from "./use-account-switch.js";
 
 const ProviderRows = () => (
@@ -49,6 +50,7 @@ export function SettingsScreen() {
       <SectionTitle title="Account" />
       <SupportRow />
       <BlockedAccountsRow />
+      <SignedInPhonesRow />
       <SignOutRow />
       <DeleteAccountRow />
     </Screen>

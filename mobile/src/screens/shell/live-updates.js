@@ -3,6 +3,7 @@ import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { announceMessage } from "#src/components/announce";
+import { useIdleTimer, useIsAttended } from "#src/hooks/use-is-attended";
 import { useIsForeground } from "#src/hooks/use-is-foreground";
 import { useLiveQueries } from "#src/hooks/use-live-queries";
 import { screenOf, useMarkRead, useNotifications } from "#src/hooks/use-notifications";
@@ -26,6 +27,7 @@ export function LiveUpdates() {
   useLiveQueries();
   useStayConnected();
   useSenders();
+  useIdleTimer();
   useReadOnSight();
   return <Pushes />;
 }
@@ -38,7 +40,7 @@ function useSenders() {
 }
 
 function Pushes() {
-  const { push, notifier } = usePorts();
+  const { push, notifier, alarm } = usePorts();
   const pathname = usePathname();
   const isForeground = useIsForeground();
   const isAllowed = usePushPermission().status === "granted";
@@ -47,6 +49,7 @@ function Pushes() {
 
   const showNotification = useEffectEvent((notification) => {
     if (!isForeground) return notifier.show(notification);
+    if (notification.is_emergency_lead) alarm.play();
     if (notification.type === "quote_received") buzz();
     // The current screen updates in place without a banner, which a screen reader would miss.
     if (screenOf(notification) === pathname) announceMessage(formatAnnouncement(notification));
@@ -73,7 +76,7 @@ function Pushes() {
 /** Whoever is looking at a request has had its news. */
 function useReadOnSight() {
   const pathname = usePathname();
-  const isForeground = useIsForeground();
+  const isAttended = useIsAttended();
   const markRead = useMarkRead();
   const inSight = useNotifications()
     .data?.items.filter((notification) => !notification.read && screenOf(notification) === pathname)
@@ -81,6 +84,6 @@ function useReadOnSight() {
     .join();
 
   useEffect(() => {
-    if (inSight && isForeground) markRead(inSight.split(","));
-  }, [inSight, isForeground, markRead]);
+    if (inSight && isAttended) markRead(inSight.split(","));
+  }, [inSight, isAttended, markRead]);
 }

@@ -1,0 +1,1 @@
+export { default as emergencyLeadSound } from "../../assets/emergency-lead.wav";
