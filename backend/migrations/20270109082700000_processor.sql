@@ -61,3 +61,6 @@ create table processor_cursor (
   cursor text
 );
 insert into processor_cursor default values;
+
+-- Changes to refs that we lack, until each has been looked up.
+create table unknown_changes (ref uuid primary key, type text not null, account_ref text);

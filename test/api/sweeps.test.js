@@ -1,9 +1,11 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { EventEmitter, once } from "node:events";
 import { test } from "node:test";
 
 import { expireRequests } from "@fourways/backend/features/bookings/expire-requests";
 import { removeLooseFiles } from "@fourways/backend/features/photos/clear-photos";
+import { readChanges } from "@fourways/backend/features/reconciliation/read-changes";
 import { selectBatch } from "@fourways/backend/platform/batches";
 import { raw, sql } from "@fourways/backend/platform/database";
 import { startSweeps, sweepRows } from "@fourways/backend/platform/sweeps";
@@ -89,4 +91,18 @@ test("a file that cannot be removed holds up no other photo's erasure", async (t
   assert.deepEqual(await world.db.all(sql`select storage_key from loose_photo_files`), [
     { storage_key: "aa-unwritable" },
   ]);
+});
+
+test("a processor's change that cannot be looked up holds up no later change", async () => {
+  const [brokenRef, laterRef] = [randomUUID(), randomUUID()];
+  const changes = [brokenRef, laterRef].map((ref) => ({ type: "charge", ref }));
+  const processor = {
+    listChanges: async () => ({ changes, cursor: "1" }),
+    lookup: async ({ ref }) =>
+      ref === brokenRef ? null : { state: "captured", txnId: "txn", capturedCents: 100 },
+  };
+
+  await readChanges({ ...world.context, processor });
+
+  assert.deepEqual(await world.db.all(sql`select ref from money_findings`), [{ ref: laterRef }]);
 });

@@ -71,7 +71,7 @@ export async function startRig() {
     db: context.db,
     databaseUrl: database.url,
     start,
-    kill: async () => (await server).kill("SIGKILL"),
+    kill: async (signal = "SIGKILL") => (await server).kill(signal),
 
     /** Starts the server again a minute later. With no other help, it must put the books right. */
     async recover() {

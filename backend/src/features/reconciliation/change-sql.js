@@ -1,3 +1,4 @@
+import { selectBatch } from "#src/platform/batches";
 import { sql } from "#src/platform/database";
 
 export const getCursor = async (db) =>
@@ -8,15 +9,21 @@ export const advanceCursor = (db, fromCursor, toCursor) =>
   db.run(sql`
     update processor_cursor set cursor = ${toCursor} where cursor is not distinct from ${fromCursor}`);
 
-/** Those of `refs` that are no payment or payout of ours, and were never reported. */
-export async function selectUnknownRefs(db, refs) {
-  const rows = await db.all(sql`
-    select distinct change.ref from unnest(${refs}::uuid[]) as change (ref)
+/** Queues those of `changes` that are to no payment or payout of ours, and were never reported. */
+export const insertUnknownChanges = (db, changes) =>
+  db.run(sql`
+    insert into unknown_changes (ref, type, account_ref)
+    select * from json_to_recordset(${JSON.stringify(changes)}) as change (ref uuid, type text, "accountRef" text)
     where not exists (select from payments where id = change.ref)
       and not exists (select from payouts where id = change.ref)
-      and not exists (select from money_findings where ref = change.ref)`);
-  return rows.map(({ ref }) => ref);
-}
+      and not exists (select from money_findings where ref = change.ref)
+    on conflict do nothing`);
+
+export const selectUnknownChanges = (db, page) =>
+  selectBatch(db, sql`select ref as id, type, account_ref from unknown_changes`, page);
+
+export const deleteUnknownChange = (db, ref) =>
+  db.run(sql`delete from unknown_changes where ref = ${ref}`);
 
 export const schedulePayoutRechecks = (db, ids, now) =>
   db.run(sql`update payouts set recheck_at = ${now} where id = any (${ids}) and status = 'paid'`);
