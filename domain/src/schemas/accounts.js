@@ -50,10 +50,7 @@ export const signInSchema = z
   .object({
     ...signInAddresses,
     code: signInCode,
-    // A name that the person did not type must never refuse their sign-in.
-    device_name: optionalText(NAME_LENGTH)
-      .catch(null)
-      .describe("With `code`: this phone's name in Settings"),
+    device_name: optionalText(NAME_LENGTH).describe("With `code`: this phone's name in Settings"),
   })
   .partial()
   .refine((body) => Boolean(body.phone) !== Boolean(body.email), {

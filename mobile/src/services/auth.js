@@ -1,3 +1,7 @@
+import { NAME_LENGTH } from "@fourways/domain/limits";
+
+const truncateName = (name) => [...name].slice(0, NAME_LENGTH.max).join("");
+
 /**
  * The auth port. A `contact` is `{ phone }` or `{ email }`; `requestCode` has a code sent to it, and
  * `signIn` trades that code for `{ token, user }`. `signOut` revokes a token.
@@ -5,6 +9,10 @@
 export const createAuth = (api, deviceName) => ({
   requestCode: (contact) => api.post("/auth/sign-in", contact),
   signIn: (contact, code) =>
-    api.post("/auth/sign-in", { ...contact, code, device_name: deviceName }),
+    api.post("/auth/sign-in", {
+      ...contact,
+      code,
+      device_name: deviceName && truncateName(deviceName),
+    }),
   signOut: (token) => api.post("/auth/sign-out", undefined, { token }),
 });

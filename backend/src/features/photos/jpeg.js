@@ -15,6 +15,8 @@ const queuesByUploader = new Map();
 
 // A cached progressive JPEG keeps its decoder's buffers, which the cache's memory limit misses.
 sharp.cache(false);
+// Each further thread would add its own buffers, and take a core from other calls.
+sharp.concurrency(1);
 
 const encode = (bytes, side, quality) =>
   inTurn(() =>
