@@ -106,6 +106,12 @@ describe("a position", () => {
     assert.deepEqual(await getPosition(job), next);
   });
 
+  test("from a phone whose clock was never set is kept as an old one", async () => {
+    const job = await createEnRouteJob();
+    await sendPosition(job, { ...WALCOTT, recorded_at: "1970-01-01T00:00:05-06:00" });
+    assert.equal((await getPosition(job)).recorded_at, "1970-01-01T06:00:05.000Z");
+  });
+
   test("leaves no trail", async () => {
     const job = await createEnRouteJob();
     await sendPosition(job, { ...createPosition(9), lat: 41.7654321 });

@@ -113,3 +113,8 @@ test("a stored request has the time zone of its place", async () => {
   const { time_zone } = await trucker.get(`/requests/${manifest.requestIds.paidWithExtras}`);
   assert.equal(time_zone, "America/Chicago");
 });
+
+test("a job that was on site on 1.0 counts its 15 minutes from that step", async () => {
+  const { arrived_at, timeline } = await trucker.get(`/requests/${manifest.requestIds.onSite}`);
+  assert.equal(arrived_at, timeline.at(-1).at);
+});

@@ -5,7 +5,11 @@ import { STATUS_LABELS } from "@fourways/domain/lifecycle";
 import { describeRate, formatMoney, lineAmount } from "@fourways/domain/money";
 import { formatPhone } from "@fourways/domain/phone";
 
-const STEP_LABELS = { ...STATUS_LABELS, open: "Posted", cancelled: "Called off" };
+const getStepLabels = ({ ending }) => ({
+  ...STATUS_LABELS,
+  open: "Posted",
+  cancelled: ending === "call_off" ? "Called off" : "Ended",
+});
 const CALLOUT_CAPTIONS = {
   call_off: "Called off after the provider had left",
   truck_gone: "The provider arrived, and the truck was gone",
@@ -67,7 +71,7 @@ export function describeReceipt(record) {
       ]),
       section(
         "Times",
-        record.timeline.map(({ status, at }) => row(STEP_LABELS[status], moment(at))),
+        record.timeline.map(({ status, at }) => row(getStepLabels(record)[status], moment(at))),
       ),
     ],
     report: row("As reported", record.own_words ?? record.description),
