@@ -112,6 +112,11 @@ describe("a position", () => {
     assert.equal((await getPosition(job)).recorded_at, "1970-01-01T06:00:05.000Z");
   });
 
+  test("from the year 0 is refused as invalid", async () => {
+    const position = { ...WALCOTT, recorded_at: "0001-01-01T00:00:00+05:00" };
+    await assert.rejects(sendPosition(await createEnRouteJob(), position), { status: 422 });
+  });
+
   test("leaves no trail", async () => {
     const job = await createEnRouteJob();
     await sendPosition(job, { ...createPosition(9), lat: 41.7654321 });

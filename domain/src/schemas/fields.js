@@ -59,7 +59,8 @@ const degrees = (limit, message) =>
 export const latitude = degrees(90, "Latitude runs from -90 to 90.");
 export const longitude = degrees(180, "Longitude runs from -180 to 180.");
 
-export const instant = z.iso.datetime({
-  offset: true,
-  error: "Use a date and time with its zone, like 2027-01-08T14:00:00Z.",
-});
+const INSTANT_EXAMPLE = "Use a date and time with its zone, like 2027-01-08T14:00:00Z.";
+export const instant = z.iso
+  .datetime({ offset: true, error: INSTANT_EXAMPLE })
+  // PostgreSQL has no year 0.
+  .refine((time) => new Date(time).getUTCFullYear() > 0, INSTANT_EXAMPLE);
