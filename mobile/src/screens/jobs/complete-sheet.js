@@ -88,6 +88,8 @@ export function CompleteSheet({
         label="Complete job"
         caption={problem ? undefined : `Charge ${formatMoney(cents)}`}
         icon="circle-check"
+        // It opens under the thumb that tapped Complete, and an extra can be approved meanwhile.
+        guardKey={approvedCents}
         disabled={finalPhoto.isPending || Boolean(problem)}
         onPress={() => onComplete({ final_amount_cents: cents })}
       />
