@@ -1,6 +1,8 @@
 import { inRepo } from "./expo.js";
 
 export const WEB_BUILD_DIRECTORY = inRepo(".cache/web");
+// Separate, so that a test run does not empty it under `npm run dev`.
+export const WEB_WATCH_DIRECTORY = inRepo(".cache/web-watch");
 
 async function runVite(options) {
   // Imported here, because most tests start the stack without building.
@@ -18,7 +20,7 @@ export async function buildWeb() {
 
 /** Builds web/ now and after each change. Resolves to a function that stops watching. */
 export async function watchWeb() {
-  const watcher = await runVite({ watch: {}, sourcemap: true });
+  const watcher = await runVite({ outDir: WEB_WATCH_DIRECTORY, watch: {}, sourcemap: true });
   await new Promise((resolve) => watcher.on("event", ({ code }) => code === "END" && resolve()));
   return () => watcher.close();
 }

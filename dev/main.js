@@ -4,7 +4,7 @@ import net from "node:net";
 import { migrate } from "@fourways/backend/migrate";
 import { createLogger } from "@fourways/backend/platform/logging";
 
-import { watchWeb } from "./built-web.js";
+import { watchWeb, WEB_WATCH_DIRECTORY } from "./built-web.js";
 import { createDatabaseIfMissing, devDatabaseUrl, onDatabaseServer } from "./database.js";
 import { inRepo } from "./expo.js";
 import { startMetro } from "./metro-preview.js";
@@ -51,6 +51,7 @@ async function start() {
     outbox,
     log,
     preview: metro.preview,
+    webDirectory: WEB_WATCH_DIRECTORY,
   });
   const [stopWatchingWeb] = await Promise.all([watchWeb(), seed(stack), metro.warmUp()]);
 

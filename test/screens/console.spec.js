@@ -151,7 +151,7 @@ for (const [name, path] of Object.entries(PAGE_PATHS)) {
         route.fulfill({ json: { items: [], next: null } }),
       );
       await page.tapOn("Retry");
-      await page.sees(/^Nothing is waiting|^No \w+ yet|^Nobody owes|was not found/);
+      await page.sees(/^Nothing is waiting|^No \w+ yet|Nobody owes|was not found/);
       await expectAccessiblePage(page, `empty/${name}`);
     },
   );

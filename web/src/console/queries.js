@@ -5,9 +5,11 @@ import { api, API_ROOT } from "./api.js";
 import { showToast } from "./components/toast.jsx";
 
 const ROOT_KEY = "console";
-// The queue changes with the clock as well as with events, so it is polled.
-export const LIVE = { refetchInterval: 5 * SECOND };
-export const EVERY_MINUTE = { refetchInterval: 60 * SECOND };
+export const POLL_INTERVALS = { fast: 5 * SECOND, slow: 60 * SECOND };
+
+// The queue changes with the clock as well as with events, so it is polled. Polling before the
+// first success would keep replacing the error with the skeleton.
+export const LIVE = { refetchInterval: ({ state }) => Boolean(state.data) && POLL_INTERVALS.fast };
 
 export const useConsoleQuery = (path, { search, ...options } = {}) =>
   useQuery({

@@ -48,7 +48,9 @@ export function JobMoneyPanel({ job: { request, earnings, refundable_captures } 
           <>
             <MoneyRow label="Left to refund" cents={refundableCents} isTotal />
             <MoneyRow label="Earnings" cents={earnings.net_cents}>
-              <EarningsPill earnings={earnings} zone={request.time_zone} />
+              {earnings.net_cents > 0 && (
+                <EarningsPill earnings={earnings} zone={request.time_zone} />
+              )}
             </MoneyRow>
           </>
         )}

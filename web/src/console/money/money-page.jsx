@@ -6,7 +6,7 @@ import { StatStrip } from "#console/components/figures.jsx";
 import { Page, SplitView } from "#console/components/page.jsx";
 import { CHEVRON_COLUMN, RowLink, Rows, Table } from "#console/components/table.jsx";
 import { formatLocalDate } from "#console/format.js";
-import { EVERY_MINUTE, LIVE, useConsoleQuery } from "#console/queries.js";
+import { POLL_INTERVALS, useConsoleQuery } from "#console/queries.js";
 import { QueueTable } from "#console/queue/queue-table.jsx";
 import { ReviewPane, useSelectedItem } from "#console/queue/review-pane.jsx";
 import { Panel } from "#shared/components/panel.jsx";
@@ -109,7 +109,7 @@ function MoneyView({ money: { totals, findings, failed_payouts, debts, audit } }
 export function MoneyPage() {
   const query = useConsoleQuery("/money", {
     refetchInterval: ({ state }) =>
-      (state.data?.audit.is_running ? LIVE : EVERY_MINUTE).refetchInterval,
+      state.data?.audit.is_running ? POLL_INTERVALS.fast : POLL_INTERVALS.slow,
   });
   return (
     <Page title="Money">

@@ -5,7 +5,7 @@ import { CircleCheck, ClipboardCheck } from "lucide-react";
 import { StatStrip } from "#console/components/figures.jsx";
 import { Page, SplitView } from "#console/components/page.jsx";
 import { formatWait, LOCAL_ZONE } from "#console/format.js";
-import { EVERY_MINUTE, useConsoleQuery } from "#console/queries.js";
+import { POLL_INTERVALS, useConsoleQuery } from "#console/queries.js";
 import { useSearchParam } from "#console/use-search-param.js";
 import { Button } from "#shared/components/button.jsx";
 import { Choices } from "#shared/components/choices.jsx";
@@ -19,7 +19,7 @@ import { filterQueue, formatQueueCount, useQueue, useQueueLimit } from "./use-qu
 
 function TodayStats() {
   const { data: today } = useConsoleQuery("/today", {
-    ...EVERY_MINUTE,
+    refetchInterval: POLL_INTERVALS.slow,
     search: { tz: LOCAL_ZONE },
   });
   return (
@@ -97,8 +97,14 @@ export function QueuePage() {
       tabTitle={count ? `(${count}) Queue` : "Queue"}
       badges={count && <p className="muted">{count} waiting, oldest first</p>}
     >
-      <TodayStats />
-      <QueryState query={query}>{(queue) => <QueueView queue={queue} />}</QueryState>
+      <QueryState query={query}>
+        {(queue) => (
+          <>
+            <TodayStats />
+            <QueueView queue={queue} />
+          </>
+        )}
+      </QueryState>
     </Page>
   );
 }

@@ -8,7 +8,7 @@ import { ApiContext } from "../api-context.js";
 import { toCssFont } from "../theme.js";
 import { createMap, getZoom } from "./create-map.js";
 
-const MIN_MILES_ACROSS = 6;
+const MIN_MILES_ACROSS = 12;
 const NUMBER_SIZE = 22;
 const BADGE_DISTANCE = 24;
 
