@@ -2,13 +2,19 @@ import { milesBetween } from "@fourways/domain/geo";
 import { PlainMap } from "@fourways/mobile/components/plain-map";
 import { frameOfPoints, toScreen } from "@fourways/mobile/design/map-frame";
 import { colors } from "@fourways/mobile/design/tokens";
+import { MapView } from "@fourways/mobile/device/map-view";
 import { Ports } from "@fourways/mobile/hooks/use-ports";
 import { MapCard } from "@fourways/mobile/screens/places/map-card";
 import { openDirections } from "@fourways/mobile/services/directions";
 import { pinFromMatch, pinMovedTo } from "@fourways/mobile/services/pin";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
-import { Circle } from "react-native-svg";
+import { Linking, Platform } from "react-native";
+import NativeMap, { Circle as NativeCircle } from "react-native-maps";
+import { Circle as SvgCircle } from "react-native-svg";
+
+jest.mock("expo-constants", () => ({ expoConfig: { extra: { hasMapsKey: {} } } }));
+// Reanimated's own mock omits this hook.
+jest.requireMock("react-native-reanimated").useReducedMotion = () => true;
 
 const WALCOTT = { lat: 41.6165, lng: -90.783 };
 const SIZE = { width: 350, height: 170 };
@@ -30,15 +36,22 @@ test("with no Maps key and no drag, a tap still places the pin", () => {
   expect(milesBetween(placed, WALCOTT)).toBeCloseTo(5);
 });
 
-test("with no Maps key, the map draws a rough area as an amber circle", () => {
+test("the phone's own map draws a rough area as an amber circle", () => {
   render(
-    <Ports value={{ MapView: PlainMap }}>
+    <Ports value={{ MapView }}>
       <MapCard circle={{ ...WALCOTT, miles: 2.5, isRough: true }} />
     </Ports>,
   );
   fireEvent(screen.getByLabelText("Map"), "layout", { nativeEvent: { layout: SIZE } });
+  if (Platform.OS === "ios")
+    act(() => screen.UNSAFE_getByType(NativeMap).children[0].props.onMapReady());
 
-  expect(screen.UNSAFE_getAllByType(Circle).at(-1).props.stroke).toBe(colors.amber);
+  // With no Maps key, Android has the plain map.
+  const [type, colorProp] = Platform.select({
+    ios: [NativeCircle, "strokeColor"],
+    android: [SvgCircle, "stroke"],
+  });
+  expect(screen.UNSAFE_getAllByType(type).at(-1).props[colorProp]).toBe(colors.amber);
 });
 
 test("a map shows every marker, and none under its badge", () => {
@@ -64,7 +77,7 @@ describe("a map of a moving truck", () => {
   const MapView = jest.fn(() => null);
   const getMapProps = () => MapView.mock.lastCall[0];
   const createMap = (degreesEast) => (
-    <Ports value={{ MapView: PlainMap }}>
+    <Ports value={{ MapView }}>
       <MapCard isLive markers={[WALCOTT, { ...WALCOTT, lng: WALCOTT.lng + degreesEast }]} />
     </Ports>
   );
