@@ -63,7 +63,7 @@ export function describeApi() {
     openapi: "3.1.0",
     info: {
       title: "Fourways",
-      version: "1.0.0",
+      version: "1.1.0",
       description: "api.md, beside this file, covers errors, retries and limits.",
     },
     security: [{ token: [] }],

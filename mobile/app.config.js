@@ -32,7 +32,7 @@ export default {
   name: "Fourways",
   slug: "fourways",
   scheme: "fourways",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "dark",
