@@ -15,7 +15,7 @@ export const formatClock = createFormatter({ hour: "numeric", minute: "2-digit" 
 /** "Jan 7" */
 export const formatDay = createFormatter({ month: "short", day: "numeric" });
 /** "Fri" */
-export const formatWeekday = createFormatter({ weekday: "short" });
+const formatWeekday = createFormatter({ weekday: "short" });
 /** "Fri, Sep 10" */
 export const formatWeekdayAndDay = (time) => `${formatWeekday(time)}, ${formatDay(time)}`;
 
