@@ -19,6 +19,6 @@ export const selectPayoutProviders = (db, { after, limit }) =>
 export const selectPayableCaptures = (db, providerId, now) =>
   db.all(sql`
     ${ledgerQuery}
-    where state = 'captured' and id in (
+    where state = 'captured' and id = any (array(
       select payment_id from earning_entries e
-      where ${isPayable(sql`e`, providerId, now)} and net_cents > 0)`);
+      where ${isPayable(sql`e`, providerId, now)} and net_cents > 0))`);
