@@ -1,7 +1,10 @@
-import { createDisputedJob, resolveDispute } from "#test/support/disputes";
-import { paidJob } from "#test/support/earnings";
+import { signInWithoutCode } from "@fourways/dev/sign-in-without-code";
 
-import { detailPath } from "./support/checkout.js";
+import { createDisputedJob, resolveDispute } from "#test/support/disputes";
+import { createUnpaidJob, paidJob } from "#test/support/earnings";
+import { quotedJob } from "#test/support/jobs";
+
+import { detailPath, payPath } from "./support/checkout.js";
 import { test } from "./support/fixtures.js";
 import { openLivePhone } from "./support/live-phone.js";
 
@@ -41,4 +44,22 @@ test("a driver withdraws a report", async ({ world, openPhone }) => {
 
   await phone.sees("You withdrew the report");
   await phone.doesNotSee("Report a problem");
+});
+
+test("a new account pays an inherited debt, and returns to its booking", async ({
+  world,
+  openPhone,
+}) => {
+  const { trucker: deleted } = await createUnpaidJob(world, { quote: { price_cents: 320_000 } });
+  await deleted.delete("/me");
+  const trucker = world.client(await signInWithoutCode(world.context, deleted.phone));
+  await trucker.put("/me/profile", deleted.profile);
+  const phone = await openPhone(trucker, payPath(await quotedJob(world, { trucker })));
+
+  await phone.tapOn("Confirm and hold $250.00");
+  await phone.tapOn("Pay the earlier job");
+  await phone.tapOn("Pay $3,200.00");
+  await phone.tapOn("Confirm and hold $250.00");
+
+  await phone.sees("Assigned");
 });
