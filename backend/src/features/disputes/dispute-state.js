@@ -77,6 +77,6 @@ export async function reopenDisputes(tx, request, refund) {
   await recordEvent(tx, SYSTEM_ACTOR, request, "reopen_dispute", { refund_id: refund.id });
   await alertOperators(tx, {
     key: `dispute_refund:${refund.id}`,
-    text: `The bank refused the refund on job ${request.number}, so its dispute is open again.`,
+    alert: alertText`The bank refused the refund on job ${Number(request.number)}, so its dispute is open again.`,
   });
 }

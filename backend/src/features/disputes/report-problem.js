@@ -105,7 +105,7 @@ async function openDispute(tx, actor, request, fields) {
   });
   await alertOperators(tx, {
     key: `dispute:${dispute.id}`,
-    text: `Dispute on job ${request.number}: ${reasonLabel.toLowerCase()}.`,
+    alert: alertText`Dispute on job ${Number(request.number)}: ${{ disputeReason: dispute.reason }}.`,
   });
   return dispute;
 }

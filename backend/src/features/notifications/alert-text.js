@@ -1,7 +1,11 @@
+import { DISPUTE_REASON_LABELS } from "@fourways/domain/disputes";
 import { formatJobTime } from "@fourways/domain/job-time";
 import { formatMoney } from "@fourways/domain/money";
+import { FINDING_KINDS } from "@fourways/domain/money-findings";
 import { formatMinutes } from "@fourways/domain/time";
 import { DateTime } from "luxon";
+
+import { formatSubject } from "./compose-alert.js";
 
 class AlertText {
   constructor(text) {
@@ -16,8 +20,11 @@ function formatValue(value) {
   if (typeof value?.minutes === "number") return formatMinutes(value.minutes);
   if (value?.date) return DateTime.fromISO(value.date, { locale: "en-US" }).toFormat("LLL d, yyyy");
   if (value?.time && value.zone) return formatJobTime(value.time, value.zone);
+  if (value?.disputeReason) return DISPUTE_REASON_LABELS[value.disputeReason].toLowerCase();
+  if (value?.findingKind) return FINDING_KINDS[value.findingKind].label;
+  if (value?.request) return formatSubject(value.request);
   throw new TypeError(
-    `alertText takes a number, { cents }, { minutes }, { date }, { time, zone } or an alertText. Got: ${typeof value}.`,
+    `alertText takes a number, { cents }, { minutes }, { date }, { time, zone }, { disputeReason }, { findingKind }, { request } or an alertText. Got: ${typeof value}.`,
   );
 }
 

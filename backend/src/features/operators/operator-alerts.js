@@ -1,6 +1,7 @@
 import { after, DAY } from "@fourways/domain/time";
 
-import { insertAddressAlerts } from "#src/features/notifications/alert-sql";
+import { alertAddresses } from "#src/features/notifications/alert-addresses";
+import { alertText } from "#src/features/notifications/alert-text";
 import { sql } from "#src/platform/database";
 
 import { selectOperators } from "./operator-sql.js";
@@ -11,18 +12,14 @@ const KEY_RETENTION = 30 * DAY;
 export const hasAlertedOperators = (key) =>
   sql`exists (select from operator_alert_keys where key = ${key})`;
 
-/**
- * Queues a text or mail to every operator, once for each `key`. `text` must hold nothing that a
- * user wrote.
- */
-export async function alertOperators({ db, clock }, { key, text }) {
-  const now = clock.now();
-  const insertedCount = await db.run(sql`
+/** Queues `alert`, an `alertText`, for every operator, once for each `key`. */
+export async function alertOperators(tx, { key, alert }) {
+  const now = tx.clock.now();
+  const insertedCount = await tx.db.run(sql`
     insert into operator_alert_keys (key, created_at) values (${key}, ${now}) on conflict do nothing`);
   if (insertedCount === 0) return;
-  await insertAddressAlerts(db, await selectOperators(db), {
-    text: `${text} Open the console.`,
-    due_at: now,
+  await alertAddresses(tx, await selectOperators(tx.db), {
+    alert: alertText`${alert} Open the console.`,
   });
 }
 

@@ -1,6 +1,7 @@
 import { formatMoney } from "@fourways/domain/money";
 import { FINDING_KINDS } from "@fourways/domain/money-findings";
 
+import { alertText } from "#src/features/notifications/alert-text";
 import { alertOperators } from "#src/features/operators/operator-alerts";
 import { publishChange, recordEvent } from "#src/features/requests/request-state";
 import { SYSTEM_ACTOR } from "#src/platform/actors";
@@ -26,8 +27,13 @@ export function describeFinding(finding) {
 export async function openFinding(tx, finding, request) {
   const row = { request_id: request?.id, provider_id: request?.provider_id, ...finding };
   const { id } = await upsertFinding(tx.db, row, tx.clock.now());
-  const job = request ? `, on job ${request.number}` : "";
-  await alertOperators(tx, { key: `finding:${id}`, text: `${formatTitle(finding)}${job}.` });
+  await alertOperators(tx, { key: `finding:${id}`, alert: buildAlert(finding, request) });
+}
+
+function buildAlert({ kind, amount_cents }, request) {
+  const amount = amount_cents ? alertText`, ${{ cents: amount_cents }}` : alertText``;
+  const job = request ? alertText`, on job ${Number(request.number)}` : alertText``;
+  return alertText`${{ findingKind: kind }}${amount}${job}.`;
 }
 
 /** Records a change that the processor made to a payment, as an event and as a finding. */

@@ -1,4 +1,4 @@
-import { formatSubject } from "#src/features/notifications/compose-alert";
+import { alertText } from "#src/features/notifications/alert-text";
 import { alertOperators, hasAlertedOperators } from "#src/features/operators/operator-alerts";
 import { selectBatch } from "#src/platform/batches";
 import { transact } from "#src/platform/context";
@@ -17,8 +17,8 @@ const buildUnalertedQuery = (now) => sql`
     and not exists (select from leads where request_id = r.id and not has_alerts)`;
 
 function describeEmergency(request) {
-  const problem = request.providers_notified === 0 ? "No provider" : "No quote";
-  return `${problem} for emergency ${request.number}. ${formatSubject(request)}.`;
+  const problem = request.providers_notified === 0 ? alertText`No provider` : alertText`No quote`;
+  return alertText`${problem} for emergency ${Number(request.number)}. ${{ request }}.`;
 }
 
 export const alertUnquotedEmergencies = (context) =>
@@ -27,6 +27,6 @@ export const alertUnquotedEmergencies = (context) =>
     (page) => selectBatch(context.db, buildUnalertedQuery(context.clock.now()), page),
     (request) =>
       transact(context, (tx) =>
-        alertOperators(tx, { key: request.key, text: describeEmergency(request) }),
+        alertOperators(tx, { key: request.key, alert: describeEmergency(request) }),
       ),
   );
