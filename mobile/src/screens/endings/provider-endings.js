@@ -10,6 +10,7 @@ import { Button } from "#src/components/button";
 import { Chip, ChipGroup } from "#src/components/chip";
 import { Row } from "#src/components/layout";
 import { FormField } from "#src/components/text-field";
+import { useFormDraft } from "#src/hooks/use-form-draft";
 import { useNow } from "#src/hooks/use-now";
 
 import { EndingSheet } from "./ending-sheet.js";
@@ -51,6 +52,7 @@ function ReasonField({ form, reasons }) {
 function EndingButton({ request, action, now }) {
   const [isAsking, setAsking] = useState(false);
   const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { note: "" } });
+  useFormDraft(`ending/${request.id}/${action}`, form);
   const reasons = COMMON_REASONS[action];
 
   return (

@@ -8,6 +8,7 @@ import { useIsOffline } from "#src/hooks/use-connection";
 import { useJobStep } from "#src/hooks/use-job-step";
 import { useNow } from "#src/hooks/use-now";
 import { usePorts } from "#src/hooks/use-ports";
+import { useSavedValue } from "#src/hooks/use-saved-value";
 
 import { CompleteSheet } from "./complete-sheet.js";
 import { EarlyDepartureSheet } from "./early-departure-sheet.js";
@@ -25,8 +26,7 @@ export function NextStepButton({ request }) {
   const isOffline = useIsOffline();
   const now = useNow();
   const [isConfirming, setConfirming] = useState(false);
-  // Held here, so that closing the sheet does not lose it.
-  const [typedAmount, setTypedAmount] = useState(null);
+  const [typedAmount, setTypedAmount] = useSavedValue(`final-amount/${request.id}`, null);
 
   const action = stepFrom(request.status);
   const freeUntil =
