@@ -11,7 +11,9 @@ alter table provider_profiles
   -- When the provider is next told that its verification is about to lapse, or has lapsed.
   add column verification_notice_at timestamptz(3),
   -- The changes of base or radius within the last day.
-  add column area_change_times timestamptz(3)[] not null default '{}';
+  add column area_change_times timestamptz(3)[] not null default '{}',
+  -- When the provider last set its base or radius. Null if it was verified then, or has been since.
+  add column unverified_area_set_at timestamptz(3);
 create index providers_by_verification_notice on provider_profiles (verification_notice_at)
   where verification_notice_at is not null;
 
@@ -36,7 +38,7 @@ create trigger release_deleted_photo_file after delete on verifications
 create trigger release_replaced_photo_file after update on verifications
   for each row when (old.storage_key <> new.storage_key) execute function release_photo_file();
 
-create type report_subject as enum ('request', 'chat', 'comment');
+create type report_subject as enum ('request', 'chat', 'comment', 'question');
 
 create table reports (
   id uuid primary key default gen_random_uuid(),
@@ -50,7 +52,7 @@ create table reports (
   created_at timestamptz(3) not null,
   closed_at timestamptz(3)
 );
-create unique index one_open_report_each on reports (reporter_id, request_id, subject)
+create unique index one_open_report_each on reports (reporter_id, request_id, subject, reported_id)
   where closed_at is null;
 create index open_reports on reports (created_at, id) where closed_at is null;
 create index reports_by_reporter on reports (reporter_id, created_at);

@@ -1,5 +1,6 @@
 import escapeRegExp from "escape-string-regexp";
 
+import { mentionsPlace } from "./place-mentions.js";
 import { place } from "./service-types/kinds/place.js";
 
 // What an unverified provider learns of a place. Apart from the highway and the nearest town,
@@ -44,6 +45,10 @@ function replaceAddresses(text, townsByAddress) {
   return text.replace(pattern, (address) => townsByAddress[address] ?? UNKNOWN_TOWN);
 }
 
+/** Withholds a typed answer that could locate the truck. */
+const toRoughInquiry = (inquiry, request) =>
+  inquiry.answer && mentionsPlace(inquiry, request) ? { ...inquiry, answer: null } : inquiry;
+
 /**
  * `request` with its place made rough, and each place in its answers reduced to a town.
  * `townsByAddress` has the nearest town of every address that the answers name or once named.
@@ -60,6 +65,7 @@ export function toRoughRequest(request, townsByAddress) {
     own_words: request.own_words && replaceAddresses(request.own_words, townsByAddress),
     answers: Object.fromEntries(Object.entries(request.answers).filter(([key]) => isShown(key))),
     facts: request.facts.filter(({ key }) => isShown(key)),
+    inquiries: request.inquiries?.map((inquiry) => toRoughInquiry(inquiry, request)),
   };
 
   for (const [key, exactPlace] of Object.entries(rough.answers)) {

@@ -17,10 +17,12 @@ import {
   sendQuote,
 } from "#test/support/requests";
 import { findStored } from "#test/support/stored-text";
+import { suspend } from "#test/support/trust";
 
 const world = await worldForFile();
 
 const LOAD = { question_key: "load" };
+const TYPED = { text: "Any cash on you?" };
 
 async function openLead(fields) {
   const [trucker, provider, rival] = [
@@ -118,6 +120,42 @@ test("an unverified provider that asks for the destination gets its town", async
   assert.equal(seen[0].inquiries[0].answer.address, "Davenport, IA");
   assert.doesNotMatch(JSON.stringify(seen), /Secret|41\.5536|90\.6076/);
 });
+
+test("a typed answer that gives the place reaches verified providers only", async () => {
+  const { trucker, provider, rival, request } = await openLead();
+  const verified = await world.verifiedProvider();
+  const inquiry = await sendInquiry(provider, request, { text: "Which exit?" });
+
+  await answerInquiry(trucker, inquiry, "284");
+
+  const [own] = await listInquiries(provider, request);
+  assert.deepEqual([own.status, own.answer], ["answered", null]);
+  assert.deepEqual(await listInquiries(rival, request), []);
+  assert.equal((await listInquiries(verified, request))[0].answer, "284");
+});
+
+test("a provider that types a rival's skipped question learns that it was skipped", async () => {
+  const { trucker, provider, rival, request } = await openLead();
+  const { id } = await sendInquiry(rival, request, TYPED);
+  await trucker.post(`/inquiries/${id}/answer`, { skip: true });
+  assert.equal((await sendInquiry(provider, request, TYPED)).status, "skipped");
+});
+
+for (const [name, removeProvider] of Object.entries({
+  blocked: ({ trucker }, { id }) =>
+    trucker.post("/blocks", { subject: "question", subject_id: id }),
+  suspended: ({ provider }) => suspend(world, provider),
+})) {
+  test(`a ${name} provider's typed question is neither shown nor texted`, async () => {
+    const lead = await openLead();
+    const { trucker, provider, request } = lead;
+
+    await removeProvider(lead, await sendInquiry(provider, request, TYPED));
+
+    assert.equal((await listInquiries(trucker, request))[0].status, "skipped");
+    assert.deepEqual(await listTexts(trucker), []);
+  });
+}
 
 test("only the type's own unanswered questions can be asked", async () => {
   const { provider, request } = await openLead({ answers: { load: "empty" } });
@@ -243,6 +281,16 @@ for (const role of ["trucker", "provider"]) {
 
 const passLead = (provider, request) => provider.post(`/requests/${request.id}/pass`);
 const countLeads = async (provider) => (await provider.get("/leads")).total;
+
+test("deleting a trucker's account erases the position that was quoted for", async () => {
+  const { trucker, provider, request } = await openLead({ lat: 41.612345 });
+  await sendQuote(provider, request);
+  await editRequest(trucker, request, { answers: { load: "empty" } });
+
+  await trucker.delete("/me");
+
+  assert.deepEqual(await findStored(world.databaseUrl, ["41.612345"]), []);
+});
 
 test("a pass hides the lead from that provider alone", async () => {
   const { provider, rival, request } = await openLead();

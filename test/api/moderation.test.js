@@ -13,7 +13,7 @@ import { runAdmin } from "#test/support/admin";
 import { worldForFile } from "#test/support/api-world";
 import { paidJob, setUpPayouts } from "#test/support/earnings";
 import { accept, advanceTo, bookJob, quotedJob } from "#test/support/jobs";
-import { postRequest, reread, sendQuote } from "#test/support/requests";
+import { postRequest, reread, sendInquiry, sendQuote } from "#test/support/requests";
 import { suspend } from "#test/support/trust";
 
 const world = await worldForFile();
@@ -117,6 +117,30 @@ describe("reports", () => {
     assert.deepEqual(reportedIds, [trucker.id]);
   });
 
+  test("each provider's reported question reaches the operators, with its words", async () => {
+    const { trucker, provider, request } = await quotedJob(world);
+    const rival = await world.provider();
+    await sendReport(trucker, "question", await sendInquiry(provider, request, { text: "Cash?" }));
+    await sendReport(trucker, "question", await sendInquiry(rival, request, { text: "Alone?" }));
+
+    const { items } = await (await world.operator()).get("/console/api/queue");
+
+    const reports = items.filter(({ report }) => report?.reporter_id === trucker.id);
+    assert.deepEqual(
+      reports.map(({ user_id, report }) => [user_id, report.content]),
+      [
+        [provider.id, "Cash?"],
+        [rival.id, "Alone?"],
+      ],
+    );
+  });
+
+  test("only the driver who was asked can report a question", async () => {
+    const { provider, request } = await quotedJob(world);
+    const inquiry = await sendInquiry(provider, request, { text: "Cash?" });
+    await assert.rejects(sendReport(await world.trucker(), "question", inquiry), { status: 404 });
+  });
+
   test("an operator closes a report", async () => {
     const { trucker, request } = await bookJob(world);
     await sendReport(trucker, "chat", request);
@@ -171,6 +195,18 @@ describe("blocks", () => {
     const { provider, request } = await quotedJob(world);
     await blockAuthor(provider, "request", request);
     assert.equal((await provider.get("/blocks")).items[0].name, null);
+  });
+
+  test("a driver can block two providers over one request", async () => {
+    const job = await quotedJob(world);
+    const { trucker, request } = job;
+    const inquiry = await sendInquiry(await world.provider(), request, { text: "Cash?" });
+    await trucker.post("/blocks", { subject: "question", subject_id: inquiry.id });
+    await accept(job);
+
+    await trucker.post("/blocks", { subject: "chat", subject_id: request.id });
+
+    assert.equal((await trucker.get("/blocks")).items.length, 2);
   });
 
   test("only the blocker can remove a block", async () => {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { formatCalendarDate, parseCalendarDate } from "../calendar-date.js";
+import { mentionsPlace } from "../place-mentions.js";
 import { describeRoughPlace } from "../rough-place.js";
 import { getRatingScore } from "../track-record.js";
 
@@ -51,3 +52,41 @@ test("one five-star rating ranks below forty that average 4.8", () => {
     getRatingScore({ track_record: { rating_avg, rating_count } });
   assert.ok(getScore(5, 1) < getScore(4.8, 40));
 });
+
+const EXACT_REQUEST = {
+  address: "I-80 near exit 284, Walcott, IA",
+  answers: { mile_marker: 283.5 },
+};
+
+for (const [text, answer] of [
+  ["Where are you?", "Behind the red barn"],
+  ["where?", "By the grain silos"],
+  ["Where's the truck", "Across from the school"],
+  ["What's your 20?", "Just past the river"],
+  ["Are you past exit 280?", "Yes"],
+  ["What does the green sign say?", "284B"],
+  ["¿Dónde está?", "Junto al puente"],
+  ["Can you move?", "No, stuck at the Pilot"],
+  ["Is it safe?", "Yes, mm112 shoulder"],
+  ["Anything else?", "Take it to 7715 Hickory Grove Rd"],
+  ["Anything else?", "41.6165, -90.783"],
+  ["Anything else?", "Call (563) 555-0142"],
+]) {
+  test(`"${text}" with "${answer}" could locate the truck`, () => {
+    assert.equal(mentionsPlace({ text, answer }, EXACT_REQUEST), true);
+  });
+}
+
+for (const [text, answer] of [
+  ["Where is the leak?", "At the pump fitting"],
+  ["What size?", "285/75R24.5"],
+  ["What size?", "19 mm"],
+  ["Hub pilot or stud pilot?", "Hub pilot"],
+  ["How heavy?", "About 62,000 lb"],
+  ["Which tires?", "2 on the rear drive"],
+  ["Is there room to work on the right side?", "Yes, about six feet"],
+]) {
+  test(`"${text}" with "${answer}" is no place`, () => {
+    assert.equal(mentionsPlace({ text, answer }, EXACT_REQUEST), false);
+  });
+}

@@ -11,13 +11,15 @@ export const REPORT_REASONS = {
 };
 
 export const reportSubject = z.enum(
-  ["request", "chat", "comment"],
-  "Choose request, chat or comment.",
+  ["request", "chat", "comment", "question"],
+  "Choose request, chat, comment or question.",
 );
 
 export const blockSchema = z.object({
   subject: reportSubject,
-  subject_id: id.describe("A comment's id. For a request or a chat, the request's"),
+  subject_id: id.describe(
+    "A comment's or a typed question's id. For a request or a chat, the request's",
+  ),
 });
 
 export const reportSchema = blockSchema.extend({

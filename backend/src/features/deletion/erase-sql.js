@@ -14,6 +14,9 @@ export const anonymizeRequests = (db, userId) =>
       update service_requests set ending_note = null
       where provider_id = ${userId} and ending in ('back_out', 'truck_gone', 'cannot_repair')
         and not ${isRetained(sql`id`, userId)}
+    ), quoted as (
+      update quotes q set quoted_position = null from service_requests r
+      where r.trucker_id = ${userId} and q.request_id = r.id and quoted_position is not null
     )
     update service_requests
     set description = 'The driver has deleted their account.', address = ${NO_PLACE},

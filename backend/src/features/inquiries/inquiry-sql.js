@@ -1,6 +1,6 @@
-import { buildMatchingProviderIds } from "#src/features/requests/matching-sql";
+import { buildMatchingProviderIds, isMatch } from "#src/features/requests/matching-sql";
 import { isPassed } from "#src/features/requests/pass-sql";
-import { isRetained } from "#src/features/requests/predicates-sql";
+import { isOpen, isRetained } from "#src/features/requests/predicates-sql";
 import { sql } from "#src/platform/database";
 
 const inquiryColumns = sql`
@@ -63,6 +63,24 @@ export const closeQuestionInquiries = (db, requestId, { answeredKeys, unanswered
     sql`request_id = ${requestId} and kind = 'question' and question_key <> all (${unansweredKeys})`,
     sql`case when question_key = any (${answeredKeys}) then 'answered' else 'skipped' end`,
   );
+
+/** The provider's waiting typed questions of which no asker matches the request any longer. */
+export const selectUnmatchedTextInquiries = (db, providerId, now) =>
+  db.all(sql`
+    select i.id, i.request_id
+    from inquiry_askers own join inquiries i on i.id = own.inquiry_id
+      join service_requests r on r.id = i.request_id
+    where own.provider_id = ${providerId} and i.kind = 'text' and i.status = 'waiting'
+      and ${isOpen(sql`r`, now)} and not exists (
+        select from inquiry_askers a join provider_profiles p on p.user_id = a.provider_id
+        where a.inquiry_id = i.id and ${isMatch(sql`p`, sql`r`)} is true)
+    order by i.request_id`);
+
+/** The questions that a provider worded on a request, one to a line. */
+export const buildTypedQuestions = (requestId, providerId) => sql`(
+  select string_agg(i.text, chr(10) order by i.position)
+  from inquiries i join inquiry_askers a on a.id = i.id
+  where i.request_id = ${requestId} and i.kind = 'text' and a.provider_id = ${providerId})`;
 
 /** The ids of the providers that match `request`, and whether any of its inquiries is waiting. */
 export const selectInquiryState = (db, request) =>

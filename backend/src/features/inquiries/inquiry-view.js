@@ -12,8 +12,8 @@ function toInquiryView({ asker_ids, ...inquiry }, actor, answers) {
  * answers come from `view.answers`, so they hide whatever that does.
  */
 export function withInquiries(view, actor) {
-  const isVisible = ({ kind, status, is_own }) =>
-    actor.kind !== "provider" || is_own || kind !== "text" || status === "answered";
+  const isVisible = ({ kind, answer, is_own }) =>
+    actor.kind !== "provider" || is_own || kind !== "text" || answer !== null;
   const inquiries = view.inquiries.map((inquiry) => toInquiryView(inquiry, actor, view.answers));
   return { ...view, inquiries: inquiries.filter(isVisible) };
 }

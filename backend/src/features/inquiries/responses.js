@@ -11,7 +11,9 @@ export const inquiryResponse = z
     status: z.enum(INQUIRY_STATUSES),
     answer: z
       .unknown()
-      .describe("The request's answer to the question, the driver's text, or null"),
+      .describe(
+        "The request's answer to the question, the driver's text, or null. A text that could locate the truck is null to an unverified provider",
+      ),
     asker_count: z.int(),
     is_own: z.boolean().describe("Whether the caller is one of the providers that asked"),
     created_at: z.iso.datetime(),

@@ -41,7 +41,11 @@ async function addAsker(tx, actor, request, question, asker) {
 
   const isOwn = ({ asker_ids }) => asker_ids.includes(actor.id);
   const existing = inquiries.find((other) => isSameInquiry(other, inquiry));
-  if (existing && (isOwn(existing) || existing.status !== "waiting")) {
+  // A provider cannot see every typed question, so it joins one even if that is closed.
+  if (
+    existing &&
+    (isOwn(existing) || (existing.status !== "waiting" && existing.kind !== "text"))
+  ) {
     return { inquiry_id: existing.id };
   }
   if (inquiries.filter(isOwn).length >= MAX_INQUIRIES_EACH) {

@@ -5,7 +5,7 @@ import { tooMany } from "#src/platform/errors";
 
 import { appendAreaChange } from "./profile-sql.js";
 
-/** Without this limit one account could sweep the country's leads, or locate one by its edge. */
+/** Without this limit one account could sweep the country's leads. */
 export async function countAreaChange({ db, clock, config }, providerId) {
   const now = clock.now();
   const maxCount = Math.ceil(MAX_DAILY_AREA_CHANGES * config.rateLimitFactor);

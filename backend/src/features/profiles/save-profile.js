@@ -23,10 +23,13 @@ import { transact } from "#src/platform/context";
 import { conflict, unauthenticated } from "#src/platform/errors";
 
 import { countAreaChange } from "./area-limit.js";
-import { updateDerivedColumns } from "./profile-sql.js";
+import { updateAreaSetTime, updateDerivedColumns } from "./profile-sql.js";
 
 const FIELDS_IN_REQUEST_VIEW = ["display_name", "business_name", "phone", "truck_unit"];
 const AREA_FIELDS = ["base_lat", "base_lng", "radius_miles"];
+
+const isAreaChange = (storedProfile, profile) =>
+  AREA_FIELDS.some((field) => profile[field] !== storedProfile?.[field]);
 
 /** Merges `changes` into the stored profile, so an omitted field keeps its value. */
 export const saveProfile = (context, actor, changes) =>
@@ -62,6 +65,9 @@ async function saveBusiness(tx, actor, account, profile) {
   await upsertProviderProfile(tx.db, account.id, { ...NEW_PROVIDER, ...profile });
   await updateDerivedColumns(tx.db, account.id);
   if (account.provider) await applyChangeRules(tx, account.provider, profile);
+  if (isAreaChange(account.provider, profile)) {
+    await updateAreaSetTime(tx.db, account.id, tx.clock.now());
+  }
 
   const withdrawnCount = await withdrawUnmatchedQuotes(tx, actor, account.id);
   if (profile.keep_quotes && withdrawnCount > 0) {
@@ -71,9 +77,7 @@ async function saveBusiness(tx, actor, account, profile) {
 
 async function applyChangeRules(tx, storedProfile, profile) {
   const providerId = storedProfile.user_id;
-  if (AREA_FIELDS.some((field) => profile[field] !== storedProfile[field])) {
-    await countAreaChange(tx, providerId);
-  }
+  if (isAreaChange(storedProfile, profile)) await countAreaChange(tx, providerId);
   if (isIdentityChange(storedProfile, profile)) {
     await clearVerifiedUntil(tx.db, providerId);
     await replacePendingId(tx.db, providerId);

@@ -6,10 +6,10 @@ export const insertBlock = (db, blockerId, { author_id, subject, request_id }, n
     values (${blockerId}, ${author_id}, ${subject}, ${request_id}, ${now})
     on conflict (blocker_id, blocked_id) do nothing`);
 
-export const findBlockOnRequest = (db, blockerId, requestId) =>
-  db.first(
-    sql`select id from blocks where blocker_id = ${blockerId} and request_id = ${requestId}`,
-  );
+export const findBlockOnRequest = (db, blockerId, { subject, subject_id }) =>
+  db.first(sql`
+    select id from blocks
+    where blocker_id = ${blockerId} and subject = ${subject} and request_id = ${subject_id}`);
 
 export const deleteBlock = (db, blockerId, id) =>
   db.run(sql`delete from blocks where id = ${id} and blocker_id = ${blockerId}`);

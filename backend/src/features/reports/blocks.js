@@ -1,5 +1,6 @@
 import { publishAccountChange } from "#src/features/accounts/account-events";
 import { lockUser } from "#src/features/accounts/account-sql";
+import { withdrawUnmatchedInquiries } from "#src/features/inquiries/withdraw-inquiries";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
 import { transact } from "#src/platform/context";
 import { unauthenticated } from "#src/platform/errors";
@@ -13,12 +14,13 @@ export const blockAuthor = (context, actor, target) =>
   transact(context, async (tx) => {
     if (!(await lockUser(tx.db, actor.id))) throw unauthenticated();
     // A block hides its own lead, so a retry could not resolve it.
-    if (await findBlockOnRequest(tx.db, actor.id, target.subject_id)) return;
+    if (await findBlockOnRequest(tx.db, actor.id, target)) return;
 
     const subject = await resolveSubject(tx, actor, target);
     await insertBlock(tx.db, actor.id, subject, tx.clock.now());
     const providerId = actor.kind === "provider" ? actor.id : subject.author_id;
     await withdrawUnmatchedQuotes(tx, actor, providerId);
+    await withdrawUnmatchedInquiries(tx, providerId);
     publishAccountChange(tx, [actor.id]);
   });
 

@@ -4,7 +4,11 @@ import { getPermissions } from "@fourways/domain/permissions";
 import { readRequestAs } from "#src/features/requests/request-access";
 import { conflict, notFound } from "#src/platform/errors";
 
-import { selectCommentSubject, selectRequestWithMatch } from "./subject-sql.js";
+import {
+  selectCommentSubject,
+  selectQuestionSubject,
+  selectRequestWithMatch,
+} from "./subject-sql.js";
 
 const FINDERS = {
   async request({ db, clock }, actor, id) {
@@ -21,6 +25,7 @@ const FINDERS = {
     return { author_id: actor.id === trucker_id ? provider_id : trucker_id, request_id: id };
   },
   comment: ({ db }, _actor, id) => selectCommentSubject(db, id),
+  question: ({ db }, actor, id) => selectQuestionSubject(db, id, actor.id),
 };
 
 /**

@@ -13,3 +13,10 @@ export const selectCommentSubject = (db, ratingId) =>
     select r.trucker_id as author_id, r.id as request_id, ratings.id as rating_id
     from ratings join service_requests r on r.id = ratings.request_id
     where ratings.id = ${ratingId} and comment is not null`);
+
+/** The author of a typed question is its first asker, whose row has the inquiry's id. */
+export const selectQuestionSubject = (db, inquiryId, truckerId) =>
+  db.first(sql`
+    select a.provider_id as author_id, i.request_id
+    from inquiries i join inquiry_askers a on a.id = i.id join service_requests r on r.id = i.request_id
+    where i.id = ${inquiryId} and i.kind = 'text' and r.trucker_id = ${truckerId}`);

@@ -27,6 +27,11 @@ export function toLead({ trucker_id: _truckerId, ...request }, leadContext) {
 /** As `toLead`, for a row of a list, which has no answers or facts. */
 export function toLeadRow(row, leadContext) {
   const request = { ...row, answers: leadContext.answers ?? {}, facts: [] };
-  const { answers: _answers, facts: _facts, ...lead } = toLead(request, leadContext);
+  const {
+    answers: _answers,
+    facts: _facts,
+    inquiries: _inquiries,
+    ...lead
+  } = toLead(request, leadContext);
   return lead;
 }

@@ -1,6 +1,7 @@
 import { publishAccountChange } from "#src/features/accounts/account-events";
 import { lockUser } from "#src/features/accounts/account-sql";
 import { lockSuspension, updateSuspension } from "#src/features/accounts/suspension-sql";
+import { withdrawUnmatchedInquiries } from "#src/features/inquiries/withdraw-inquiries";
 import { alertText } from "#src/features/notifications/alert-text";
 import { notifyAccount } from "#src/features/notifications/notify-users";
 import { logOperatorAction } from "#src/features/operators/activity-log";
@@ -14,6 +15,7 @@ export const suspendAccount = (context, actor, userId, { reason }) =>
     if (!(await lockUser(tx.db, userId))) throw notFound("account");
     await updateSuspension(tx.db, userId, reason, tx.clock.now());
     await withdrawUnmatchedQuotes(tx, actor, userId);
+    await withdrawUnmatchedInquiries(tx, userId);
     await notifyOfSuspension(tx, userId, {
       title: "Your account is suspended",
       body: reason,

@@ -39,7 +39,8 @@ export const updateDecision = (db, providerId, { status, reason }, now) =>
 export const updateVerifiedUntil = (db, providerId, verifiedUntil, noticeAt) =>
   db.run(sql`
     update provider_profiles
-    set verified_until = ${verifiedUntil}, verification_notice_at = ${noticeAt}
+    set verified_until = ${verifiedUntil}, verification_notice_at = ${noticeAt},
+      unverified_area_set_at = case when ${verifiedUntil}::timestamptz is null then unverified_area_set_at end
     where user_id = ${providerId}`);
 
 export const clearVerifiedUntil = (db, providerId) =>

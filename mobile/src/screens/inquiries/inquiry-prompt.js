@@ -1,9 +1,11 @@
 import { listWaitingInquiries } from "@fourways/domain/inquiries";
 import { NOTE_LENGTH } from "@fourways/domain/limits";
+import { mentionsPlace } from "@fourways/domain/place-mentions";
 import { listUnansweredQuestions } from "@fourways/domain/service-types/answers";
 
 import { useAnnouncement } from "#src/components/announce";
-import { Button } from "#src/components/button";
+import { Button, IconButton } from "#src/components/button";
+import { Row } from "#src/components/layout";
 import { TextField } from "#src/components/text-field";
 import { dotted } from "#src/design/format";
 import { useIsOffline } from "#src/hooks/use-connection";
@@ -15,16 +17,16 @@ import { AddedPhotos } from "#src/screens/photos/added-photos";
 import { AnswerForm } from "./answer-form.js";
 import { PromptCard, tryMutation } from "./prompt-card.js";
 
-/** The oldest question that providers are waiting on. */
-export function InquiryPrompt({ request }) {
+/** The oldest question that providers are waiting on. `onReport` takes a typed question's id. */
+export function InquiryPrompt({ request, onReport }) {
   const [inquiry, ...others] = listWaitingInquiries(request);
-  return <Prompt key={inquiry.id} request={request} inquiry={inquiry} otherCount={others.length} />;
+  return <Prompt key={inquiry.id} {...{ request, inquiry, onReport }} otherCount={others.length} />;
 }
 
 const describeAskers = (count) =>
   count > 1 ? `${count} providers need this to quote` : "A provider needs this to quote";
 
-function Prompt({ request, inquiry, otherCount }) {
+function Prompt({ request, inquiry, otherCount, onReport }) {
   const type = useServiceType(request.service_type);
   const mutation = useAnswerInquiry(inquiry);
   useAnnouncement(`A provider asks: ${inquiry.text}`);
@@ -54,12 +56,17 @@ function Prompt({ request, inquiry, otherCount }) {
         <AnswerForm {...form} request={request} type={type} question={question} />
       )}
       {inquiry.kind === "photo" && <AddedPhotos request={request} />}
-      {inquiry.kind === "text" && <ReplyForm {...form} inquiry={inquiry} />}
+      {inquiry.kind === "text" && <ReplyForm {...form} {...{ request, inquiry, onReport }} />}
     </PromptCard>
   );
 }
 
-function ReplyForm({ inquiry, isSending, onSend }) {
+const describeAudience = (inquiry, request) =>
+  mentionsPlace(inquiry, request)
+    ? "This could show where you are, so only verified providers see it."
+    : "Every nearby provider sees it. Leave out your exact spot and phone number.";
+
+function ReplyForm({ request, inquiry, isSending, onSend, onReport }) {
   const [text, setText] = useSavedValue(`reply/${inquiry.id}`, "");
 
   async function sendReply() {
@@ -73,20 +80,24 @@ function ReplyForm({ inquiry, isSending, onSend }) {
         hideLabel
         multiline
         placeholder="Your answer"
-        hint="Every nearby provider sees it. Leave out your exact spot and phone number."
+        hint={describeAudience({ ...inquiry, answer: text }, request)}
         limit={NOTE_LENGTH.max}
         value={text}
         onChangeText={setText}
       />
-      <Button
-        label="Send answer"
-        icon="send"
-        size="compact"
-        busy={isSending}
-        disabled={!text.trim()}
-        offline={useIsOffline()}
-        onPress={sendReply}
-      />
+      <Row gap="xs">
+        <Button
+          grow
+          label="Send answer"
+          icon="send"
+          size="compact"
+          busy={isSending}
+          disabled={!text.trim()}
+          offline={useIsOffline()}
+          onPress={sendReply}
+        />
+        <IconButton label="Report this question" icon="flag" onPress={() => onReport(inquiry.id)} />
+      </Row>
     </>
   );
 }

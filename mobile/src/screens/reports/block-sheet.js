@@ -7,6 +7,7 @@ import { useBlockAuthor } from "#src/hooks/use-reports";
 const EFFECTS_BY_SUBJECT = {
   request: "You won't get their requests, and any quote that you sent them is withdrawn.",
   chat: "You'll never be matched again. A job that's under way goes on, and its chat closes when it ends.",
+  question: "They won't get your requests, and their questions and any quote are withdrawn.",
   comment: "You won't see their comments, and you'll never be matched.",
 };
 

@@ -5,10 +5,11 @@ const UNANSWERED = {
   waiting: { text: "Waiting for the driver", tone: "amber" },
   skipped: { text: "The driver couldn't say", tone: "muted" },
 };
+const WITHHELD = { text: "Answered. Only verified shops see the exact spot.", tone: "muted" };
 
 function describeAnswer({ kind, status, answer, question_key }, { facts }) {
   if (status !== "answered") return UNANSWERED[status];
-  if (kind === "text") return { text: `“${answer}”` };
+  if (kind === "text") return answer === null ? WITHHELD : { text: `“${answer}”` };
   if (kind === "photo") return { text: "Photo added" };
   return { text: facts.find(({ key }) => key === question_key).value };
 }

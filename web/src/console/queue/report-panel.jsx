@@ -4,7 +4,11 @@ import { DecisionForm } from "#console/components/decision-form.jsx";
 import { AccountLink, JobLink } from "#console/components/links.jsx";
 import { Panel, Fact } from "#shared/components/panel.jsx";
 
-const CONTENT_LABELS = { request: "The request says", comment: "The comment says" };
+const CONTENT_LABELS = {
+  request: "The request says",
+  comment: "The comment says",
+  question: "The provider asked",
+};
 
 export function ReportPanel({ item }) {
   const { report } = item;

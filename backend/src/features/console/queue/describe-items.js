@@ -8,7 +8,12 @@ import { FINDING_KINDS } from "@fourways/domain/money-findings";
 import { REPORT_REASONS } from "@fourways/domain/schemas/reports";
 import { formatMinutes, MINUTE } from "@fourways/domain/time";
 
-const REPORT_SUBJECT_LABELS = { request: "Request", chat: "Chat", comment: "Comment" };
+const REPORT_SUBJECT_LABELS = {
+  request: "Request",
+  chat: "Chat",
+  comment: "Comment",
+  question: "Question",
+};
 
 const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? "" : "s"}`;
 

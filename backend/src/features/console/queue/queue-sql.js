@@ -1,6 +1,7 @@
 import { UNQUOTED_TIMEOUT } from "@fourways/domain/operator-queue";
 import { after } from "@fourways/domain/time";
 
+import { buildTypedQuestions } from "#src/features/inquiries/inquiry-sql";
 import { isOpen } from "#src/features/requests/predicates-sql";
 import { buildProviderPosition } from "#src/features/tracking/position-sql";
 import { sql } from "#src/platform/database";
@@ -59,6 +60,7 @@ const selectReports = (db, { limit }) =>
         'reported_name', ${buildUserName(sql`reported_id`)}, 'rating_id', rating_id,
         'content', case subject
           when 'request' then r.description
+          when 'question' then ${buildTypedQuestions(sql`r.id`, sql`reported_id`)}
           when 'comment' then (select comment from ratings where id = rating_id) end) as report
     from (select * from reports where closed_at is null order by created_at limit ${limit}) report
       join service_requests r on r.id = report.request_id
