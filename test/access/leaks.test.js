@@ -118,6 +118,8 @@ test("each kind of event goes to those whom it concerns", () => {
   const hearersOf = (type) => namesOf(({ socket }) => socket.all(type).length > 0);
 
   assert.deepEqual(Object.fromEntries(types.map((type) => [type, hearersOf(type)])), {
+    account: ["owner"],
+    posted: ["owner"],
     lead: ["winner", "loser"],
     quote: ["owner", "winner", "loser"],
     notification: ["owner", "winner", "loser"],
