@@ -1,14 +1,12 @@
-import { withEntitlementsPlist } from "expo/config-plugins";
+import { assertReleaseSettings, readBuildSettings } from "./config/build-settings.js";
+import {
+  withoutBackgroundFetch,
+  withoutDebugSignedRelease,
+  withoutRemotePush,
+} from "./config/plugins.js";
 
-const apiUrl = process.env.API_URL?.replace(/\/+$/, "");
-const appId = process.env.APP_ID || "com.fourways.roadside";
-const buildNumber = process.env.BUILD_NUMBER || "1";
-const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
-const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
-
-if (!/^https?:\/\/\S+$/.test(apiUrl)) {
-  throw new Error("Set API_URL to the server's address, like https://api.example.com.");
-}
+const { apiUrl, appId, buildNumber, iosGoogleMapsApiKey, androidGoogleMapsApiKey } =
+  readBuildSettings(process.env);
 
 const PAGE_COLOR = "#060A13";
 
@@ -21,14 +19,7 @@ const UNUSED_PERMISSIONS = [
   "USE_FINGERPRINT",
 ];
 
-/** Our notifications are local, so the app needs no right to Apple's push service. */
-const withoutRemotePush = (config) =>
-  withEntitlementsPlist(config, (entitlements) => {
-    delete entitlements.modResults["aps-environment"];
-    return entitlements;
-  });
-
-export default {
+const config = {
   name: "Fourways",
   slug: "fourways",
   scheme: "fourways",
@@ -61,8 +52,14 @@ export default {
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
-    // Mods run from last to first, so this one has the final word.
+    // Mods run from last to first, so these three override the rest.
     withoutRemotePush,
+    withoutBackgroundFetch,
+    withoutDebugSignedRelease,
+    // An app that is built with Xcode 27 exits at launch without the UIScene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    // With contrast enforced, the bar follows the phone's light mode and not the app's dark one.
+    ["expo-navigation-bar", { style: "light", enforceContrast: false }],
     ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",
@@ -108,3 +105,9 @@ export default {
     hasMapsKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
   },
 };
+
+export default function createConfig({ projectRoot }) {
+  // Expo sets NODE_ENV when Xcode or Gradle bundles a release, so an error here fails that build.
+  if (process.env.NODE_ENV === "production") assertReleaseSettings(process.env, projectRoot);
+  return config;
+}

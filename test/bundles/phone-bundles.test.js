@@ -15,7 +15,11 @@ const expo = spawnExpo(
   "mobile",
   ["export", "-p", "ios", "-p", "android", "--source-maps", "--output-dir", output],
   {
-    env: { API_URL: "https://api.example.com" },
+    env: {
+      API_URL: "https://api.example.com",
+      GOOGLE_MAPS_IOS_KEY: "none",
+      GOOGLE_MAPS_ANDROID_KEY: "none",
+    },
   },
 );
 assert.deepEqual(await once(expo, "exit"), [0, null]);
