@@ -3,6 +3,7 @@ import { useFonts } from "expo-font";
 import { ExpoRoot } from "expo-router";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { fonts } from "#src/design/fonts";
 import { recordActivity } from "#src/hooks/use-is-attended";
@@ -40,11 +41,13 @@ export function App({ ports }) {
   return (
     // The capture handler observes every touch, and claims none.
     <GestureHandlerRootView onStartShouldSetResponderCapture={recordActivity}>
-      <Ports value={ports}>
-        <QueryClientProvider client={queryClient}>
-          <ExpoRoot context={routes} />
-        </QueryClientProvider>
-      </Ports>
+      <KeyboardProvider>
+        <Ports value={ports}>
+          <QueryClientProvider client={queryClient}>
+            <ExpoRoot context={routes} />
+          </QueryClientProvider>
+        </Ports>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

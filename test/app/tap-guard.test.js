@@ -37,3 +37,10 @@ test("a guarded button ignores a press just after its terms change", () => {
 
   expect(onPress).not.toHaveBeenCalled();
 });
+
+test("a button that is enabled again passes false, since Android ignores undefined", () => {
+  render(<Button label="Approve" busy onPress={onPress} />);
+  screen.rerender(createButton());
+
+  expect(screen.getByLabelText("Approve").props.accessibilityState.disabled).toBe(false);
+});

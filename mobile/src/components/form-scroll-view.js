@@ -1,50 +1,56 @@
-import { useEffect, useImperativeHandle, useRef } from "react";
-import { Keyboard, Platform, ScrollView, TextInput } from "react-native";
+import { useEffect, useRef, useState } from "react";
+import { Platform } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardEvents,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
 
-import { space } from "#src/design/tokens";
+import { space, touch } from "#src/design/tokens";
 
-const LABEL_OFFSET = space.xxl;
+// Below the caret: the rest of its field, and the field's error or first suggestion.
+const CARET_CLEARANCE = space.xl + touch.min;
 
-// `contains` is not enough: on Android, a sheet is a descendant of its screen's scroll view.
-function isNearestScrollView(scrollView, input) {
-  let ancestor = input.parentElement;
-  while (ancestor && ancestor.tagName !== scrollView.tagName) ancestor = ancestor.parentElement;
-  return ancestor === scrollView;
-}
+/** Keeps the focused input above the keyboard, and above a footer of `footerHeight` on top of it. */
+export const FormScrollView = ({ footerHeight, ...props }) => (
+  <KeyboardAwareScrollView
+    bottomOffset={footerHeight + CARET_CLEARANCE}
+    keyboardShouldPersistTaps="handled"
+    // iOS has no system Back button to dismiss the keyboard of a multiline input.
+    keyboardDismissMode={Platform.select({ ios: "on-drag" })}
+    {...props}
+  />
+);
 
-/** Moves a focused input from the lower half to the top, so its error or suggestions are visible. */
-function scrollToFocusedInput(scrollView) {
-  if (!Keyboard.isVisible()) return;
-  const input = TextInput.State.currentlyFocusedInput();
-  if (!input || !scrollView || !isNearestScrollView(scrollView, input)) return;
-
-  const viewport = scrollView.getBoundingClientRect();
-  const inputRect = input.getBoundingClientRect();
-  if (inputRect.bottom > viewport.top + viewport.height / 2) {
-    scrollView.scrollTo({ y: scrollView.scrollTop + inputRect.top - viewport.top - LABEL_OFFSET });
-  }
-}
-
-/** A ScrollView that keeps the focused input visible when the keyboard resizes it. */
-export function FormScrollView({ ref, ...props }) {
-  const scrollViewRef = useRef(null);
-  useImperativeHandle(ref, () => scrollViewRef.current);
-
-  // iOS emits `keyboardDidShow` after the resize and Android before it, so `onLayout` scrolls too.
+function useIsKeyboardFullyOpen() {
+  const [isOpen, setOpen] = useState(false);
   useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () =>
-      scrollToFocusedInput(scrollViewRef.current),
-    );
-    return () => subscription.remove();
+    const subscriptions = [
+      KeyboardEvents.addListener("keyboardDidShow", () => setOpen(true)),
+      KeyboardEvents.addListener("keyboardWillHide", () => setOpen(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
+  return isOpen;
+}
+
+/**
+ * A FormScrollView inside a KeyboardAvoidingView. Its input rises with the keyboard, so it is
+ * measured only once both have stopped. Android's own ScrollView follows the input as it resizes.
+ */
+export function SheetScrollView(props) {
+  const scrollViewRef = useRef(null);
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const isEnabled = useIsKeyboardFullyOpen() && Platform.OS === "ios";
+  useEffect(() => {
+    if (isEnabled) scrollViewRef.current.assureFocusedInputVisible();
+  }, [isEnabled]);
 
   return (
-    <ScrollView
+    <FormScrollView
       ref={scrollViewRef}
-      onLayout={() => scrollToFocusedInput(scrollViewRef.current)}
-      keyboardShouldPersistTaps="handled"
-      // iOS has no system Back button to dismiss the keyboard of a multiline input.
-      keyboardDismissMode={Platform.select({ ios: "on-drag" })}
+      enabled={isEnabled}
+      extraKeyboardSpace={-keyboardHeight}
       {...props}
     />
   );

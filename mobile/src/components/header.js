@@ -49,7 +49,7 @@ export const TabHeader = (bar) => <Bar variant="title" {...bar} />;
 
 export const SectionTitle = ({ title, children }) => (
   <Row justify="space-between" gap="xs" wrap style={styles.section}>
-    <Text role="heading" aria-level={2} variant="section">
+    <Text role="heading" variant="section">
       {title}
     </Text>
     {children}

@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { createContext, use, useEffect, useId, useLayoutEffect, useRef, useState } from "react";
-import { AccessibilityInfo, Keyboard, Modal, Platform, StyleSheet } from "react-native";
+import { AccessibilityInfo, Modal, Platform, StyleSheet } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { DoubleTapGuard } from "./double-tap-guard.js";
@@ -78,9 +79,9 @@ const PlatformOverlay = Platform.OS === "ios" ? PortalOverlay : ModalOverlay;
 /** Covers the window while it is mounted and its screen is focused. */
 export function Overlay(props) {
   const isFocused = useIsFocused();
-  // KeyboardAvoidingView ignores a keyboard that was already open when it mounted.
+  // An open keyboard belongs to an input that the overlay now covers.
   useEffect(() => {
-    if (isFocused && Keyboard.isVisible()) Keyboard.dismiss();
+    if (isFocused) KeyboardController.dismiss();
   }, [isFocused]);
   return isFocused && <PlatformOverlay {...props} />;
 }

@@ -1,26 +1,32 @@
 import { Pressable, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, gutter, radius, space } from "#src/design/tokens";
 
 import { Button, IconButton } from "./button.js";
-import { FormScrollView } from "./form-scroll-view.js";
+import { SheetScrollView } from "./form-scroll-view.js";
 import { Frost } from "./frost.js";
-import { KeyboardAvoider } from "./keyboard-avoider.js";
 import { Column, Row } from "./layout.js";
 import { ErrorNotice } from "./notice.js";
 import { Overlay } from "./overlay.js";
 import { useFootMargin } from "./screen.js";
 import { Text } from "./text.js";
+import { useLayoutHeight } from "./use-layout-height.js";
 
 /** A bottom sheet. It is open while it is mounted. */
 export function Sheet({ title, onClose, footer, children }) {
   const paddingTop = useSafeAreaInsets().top + space.xl;
   const paddingBottom = useFootMargin();
+  const [footerHeight, onFooterLayout] = useLayoutHeight();
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoider style={[styles.scrim, { paddingTop }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={space.sm - paddingBottom}
+        style={[styles.scrim, { paddingTop }]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -35,16 +41,16 @@ export function Sheet({ title, onClose, footer, children }) {
             </Text>
             <IconButton icon="x" label="Close" onPress={onClose} />
           </Row>
-          <FormScrollView contentContainerStyle={styles.inset}>
+          <SheetScrollView footerHeight={footerHeight} contentContainerStyle={styles.inset}>
             <Column>{children}</Column>
-          </FormScrollView>
+          </SheetScrollView>
           {footer && (
-            <Column gap="xs" style={[styles.inset, styles.footer]}>
+            <Column gap="xs" onLayout={onFooterLayout} style={[styles.inset, styles.footer]}>
               {footer}
             </Column>
           )}
         </Column>
-      </KeyboardAvoider>
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }

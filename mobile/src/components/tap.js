@@ -29,7 +29,8 @@ export function Tap({
     <Pressable
       role={role}
       aria-label={label}
-      disabled={Boolean(disabled) || isGuarded}
+      // Android leaves a view disabled when this goes from true to undefined.
+      disabled={Boolean(disabled || isGuarded)}
       onPress={handlePress}
       style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...rest}

@@ -1,9 +1,8 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { KeyboardAvoider } from "#src/components/keyboard-avoider";
 import { ShowingCache } from "#src/components/last-updated";
 import { OverlayHost } from "#src/components/overlay";
 import { colors } from "#src/design/tokens";
@@ -60,7 +59,7 @@ export function RootLayout() {
       <ShowingCache value={isOffline}>
         <StatusBar style="light" />
         <OverlayHost>
-          <KeyboardAvoider style={[styles.page, { paddingTop }]}>
+          <View style={[styles.page, { paddingTop }]}>
             <OfflineBanner />
             <Stack screenOptions={SCREEN_OPTIONS}>
               <Stack.Screen name="index" />
@@ -76,7 +75,7 @@ export function RootLayout() {
             {user?.role && <LiveUpdates />}
             {user?.role && <JobSync />}
             {user?.role === "trucker" && <DraftSender />}
-          </KeyboardAvoider>
+          </View>
         </OverlayHost>
       </ShowingCache>
     </ThemeProvider>
