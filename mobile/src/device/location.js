@@ -40,9 +40,12 @@ const TRACKING_OPTIONS = {
 let trackedPositionListener;
 let lastFixTime = 0;
 
+// iOS marks invalid coordinates with a negative accuracy.
+const isValidFix = ({ coords }) => (coords.accuracy ?? 0) >= 0;
+
 // The system can run a task with no screen mounted, so it is defined as the module loads.
 defineTask(TRACKING_TASK, async ({ data }) => {
-  const fix = data?.locations?.at(-1);
+  const fix = data?.locations?.filter(isValidFix).at(-1);
   // iOS ignores `timeInterval`, and reports about once a second.
   if (!fix || Math.abs(fix.timestamp - lastFixTime) < MIN_FIX_INTERVAL) return;
   lastFixTime = fix.timestamp;
@@ -73,6 +76,7 @@ export const location = {
       accuracy: Accuracy.High,
       mayShowUserSettingsDialog: mayPrompt,
     });
+    if (!isValidFix(fix)) throw new Error("The fix has a negative accuracy.");
     return toPosition(fix);
   },
 

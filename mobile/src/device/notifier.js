@@ -3,9 +3,10 @@ import { Linking } from "react-native";
 
 const CHANNEL = "jobs";
 
-// Android 13 reports "denied" before it has ever asked, so what counts is whether it still can.
-function statusOf({ granted, canAskAgain }) {
-  if (granted) return "granted";
+function toPermissionStatus({ status, granted, canAskAgain }) {
+  // On Android 13, `granted` ignores whether the app's notifications are disabled.
+  if (granted) return status;
+  // It also reports "denied" before it has ever asked, so what counts is whether it still can.
   return canAskAgain ? "undetermined" : "denied";
 }
 
@@ -16,11 +17,11 @@ function statusOf({ granted, canAskAgain }) {
  * function.
  */
 export const notifier = {
-  permission: () => Notifications.getPermissionsAsync().then(statusOf),
+  permission: () => Notifications.getPermissionsAsync().then(toPermissionStatus),
 
   async requestPermission() {
     await openChannel();
-    return statusOf(await Notifications.requestPermissionsAsync());
+    return toPermissionStatus(await Notifications.requestPermissionsAsync());
   },
 
   openSettings: () => Linking.openSettings(),
