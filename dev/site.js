@@ -26,7 +26,12 @@ export function serveSite(server, { apiUrl, context, outbox, processor, preview 
     res.json(await readMap(context.db, boundsSchema.parse(req.query.bounds))),
   );
   // The console is on this origin too, so that the test login can write to its storage.
-  site.use(forward(server, { target: apiUrl, pathFilter: ["/console", "/static/", "/map"] }));
+  site.use(
+    forward(server, {
+      target: apiUrl,
+      pathFilter: ["/console", "/delete-account", "/static/", "/map"],
+    }),
+  );
   site.get("/dev/login/operator", async (_req, res) => {
     const script = createConsoleSessionScript(await signInOperator(context, TEST_OPERATOR));
     res.send(`<script>${script} location.replace("/console");</script>`);

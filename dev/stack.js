@@ -41,6 +41,8 @@ export async function startStack({
       database: { url: databaseUrl },
       appSecret: "a secret for development, and for nothing else",
       supportContact: "support@fourways.example",
+      termsUrl: "https://fourways.example/terms",
+      privacyUrl: "https://fourways.example/privacy",
       publicUrl: `${siteUrl}/api`,
       host,
       port: apiPort,

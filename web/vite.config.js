@@ -8,6 +8,8 @@ export default defineConfig({
     // The content security policy allows no data: URLs.
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 800,
-    rolldownOptions: { input: [`${import.meta.dirname}/console.html`] },
+    rolldownOptions: {
+      input: ["console", "delete-account"].map((name) => `${import.meta.dirname}/${name}.html`),
+    },
   },
 });

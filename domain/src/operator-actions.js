@@ -4,6 +4,7 @@ export const OPERATOR_ACTION_LABELS = {
   reject_verification: "Rejected a verification",
   suspend_account: "Suspended an account",
   unsuspend_account: "Lifted a suspension",
+  delete_account: "Deleted an account",
   waive_debt: "Waived a debt",
   remove_rating: "Removed a rating",
   remove_comment: "Removed a comment",

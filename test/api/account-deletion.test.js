@@ -5,6 +5,7 @@ import { sql } from "@fourways/backend/platform/database";
 import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { DAY, MINUTE } from "@fourways/domain/time";
 
+import { runAdmin } from "#test/support/admin";
 import { worldForFile } from "#test/support/api-world";
 import { chargesOf, operator, sweepAfter } from "#test/support/books";
 import { paidJob, setUpPayouts } from "#test/support/earnings";
@@ -285,5 +286,19 @@ test("deleting a provider keeps the trucker's notifications of other providers' 
   assert.deepEqual(
     items.map(({ title }) => title),
     ["Big River Wrecker sent a quote", "Quote withdrawn"],
+  );
+});
+
+test("`accounts delete` erases an account for its owner, and is logged", async () => {
+  const { trucker } = await quotedJob(world);
+
+  await runAdmin(world, "accounts", "delete", trucker.id, "--reason", "Asked by mail");
+
+  await assert.rejects(trucker.get("/me"), { status: 401 });
+  assert.deepEqual(
+    await world.db.all(
+      sql`select action, reason from operator_actions where user_id = ${trucker.id}`,
+    ),
+    [{ action: "delete_account", reason: "Asked by mail" }],
   );
 });

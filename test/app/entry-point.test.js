@@ -1,7 +1,7 @@
 import { act, render } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { router } from "expo-router";
-import { AppRegistry } from "react-native";
+import { AppRegistry, Linking } from "react-native";
 
 import { enter, sees, tapOn } from "./support/phone.js";
 
@@ -30,4 +30,14 @@ test("the production app has no sitemap route", async () => {
   act(() => router.push("/_sitemap"));
 
   await sees("This road doesn't go through");
+});
+
+test("sign-in links to the operator's terms", async () => {
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  render(<RootComponent />);
+
+  await tapOn("Sign in");
+  await tapOn("Terms of Service");
+
+  expect(openURL).toHaveBeenCalledWith("https://fourways.example/terms");
 });

@@ -37,6 +37,7 @@ const server = await startServerProcess({
     SMTP_URL: `smtp://fourways:p%40ss@127.0.0.1:${mail.port}`,
     MAIL_FROM: "Fourways <codes@fourways.example>",
     SUPPORT_CONTACT: "(800) 555-0199",
+    TERMS_URL: "https://example.com/terms",
   },
 });
 after(() => server.kill().then(database.drop).then(mail.close));
@@ -47,6 +48,8 @@ test("with only SMTP set, sign-in offers only email", async () => {
   assert.deepEqual(await server.client().get("/config"), {
     sign_in_channels: ["email"],
     support_contact: "+18005550199",
+    terms_url: "https://example.com/terms",
+    privacy_url: null,
   });
   await assert.rejects(signIn({ phone: "563-555-0142" }), { status: 422, message: /email/ });
 });

@@ -19,6 +19,8 @@ const trustProxy = z.union(
   "must be the number of proxies, or a list of their addresses",
 );
 
+const pageUrl = z.url({ protocol: /^https$/, error: "must be an https:// address" });
+
 const numberWhere = (isGood, message) => z.coerce.number(message).refine(isGood, message);
 
 // Each message follows the name of its setting.
@@ -43,6 +45,8 @@ const settings = z
       .regex(/^[^?#]*$/, "must have no ? or #")
       .transform((url) => url.replace(/\/+$/, ""))
       .optional(),
+    TERMS_URL: pageUrl.optional(),
+    PRIVACY_URL: pageUrl.optional(),
     HOST: z.string().default("127.0.0.1"),
     PORT: numberWhere(
       (port) => Number.isInteger(port) && port >= 0 && port <= 65_535,
@@ -80,6 +84,8 @@ export function readConfig(env) {
     sendsTexts: Boolean(read.SMS_MODULE),
     smtp: read.SMTP_URL && { url: read.SMTP_URL, from: read.MAIL_FROM },
     supportContact: read.SUPPORT_CONTACT ?? null,
+    termsUrl: read.TERMS_URL ?? null,
+    privacyUrl: read.PRIVACY_URL ?? null,
     publicUrl: read.PUBLIC_URL,
     host: read.HOST,
     port: read.PORT,

@@ -49,6 +49,8 @@ export const signInResponse = z.union([
 export const configResponse = z.strictObject({
   sign_in_channels: z.array(channel),
   support_contact: z.string().nullable().describe("A phone number or an email address"),
+  terms_url: z.url().nullable(),
+  privacy_url: z.url().nullable(),
 });
 
 export const sessionsResponse = pageOf(

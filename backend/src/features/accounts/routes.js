@@ -17,6 +17,8 @@ export const routes = [
     handle: (context) => ({
       sign_in_channels: openChannels(context),
       support_contact: context.config.supportContact,
+      terms_url: context.config.termsUrl,
+      privacy_url: context.config.privacyUrl,
     }),
   },
   {

@@ -7,6 +7,7 @@ import {
   getAddressRetentionDays,
   recordLiabilities,
 } from "#src/features/liabilities/inherit-liabilities";
+import { logOperatorAction } from "#src/features/operators/activity-log";
 import { withdrawUnmatchedQuotes } from "#src/features/quotes/withdraw-quote";
 import { insertUnpaidJobReceipts } from "#src/features/receipts/receipt-sql";
 import { selectOpenRequests } from "#src/features/requests/request-sql";
@@ -41,7 +42,8 @@ export const previewDeletion = async ({ db, clock }, actor) => ({
   address_retention_days: await getAddressRetentionDays(db, actor.id),
 });
 
-export const deleteAccount = (context, actor) =>
+/** Deletes the account of `actor`. `performedBy` is an operator, if one acts at its request. */
+export const deleteAccount = (context, actor, { performedBy = actor, reason } = {}) =>
   transact(context, async (tx) => {
     const now = tx.clock.now();
     if (!(await lockUser(tx.db, actor.id))) return;
@@ -64,6 +66,7 @@ export const deleteAccount = (context, actor) =>
     await recordLiabilities(tx, actor.id);
     await insertRetainedEvidence(tx.db, actor.id, now);
     await eraseAccount(tx, actor.id);
+    await logOperatorAction(tx, performedBy, "delete_account", { reason, userId: actor.id });
     closeSockets(tx, { userId: actor.id });
   });
 

@@ -29,6 +29,8 @@ test("a missing or bad setting is named in one line that does not repeat its val
     ["SMTP_URL", "smtp://user:hunter2@127.0.0.1", "MAIL_FROM"],
     ["MAIL_FROM", "Fourways"],
     ["SUPPORT_CONTACT", "the front desk"],
+    ["TERMS_URL", "example.com/terms"],
+    ["PRIVACY_URL", "javascript:alert(1)"],
     ["PORT", "http"],
     ["PORT", "65536"],
     ["TRUST_PROXY", "nginx"],

@@ -13,6 +13,7 @@ import { Segmented } from "#src/components/segmented";
 import { FormField } from "#src/components/text-field";
 import { useServerConfig } from "#src/hooks/use-account";
 import { usePorts } from "#src/hooks/use-ports";
+import { LegalLinks } from "#src/screens/support/legal-links";
 
 import { SignInTrouble, wasUnanswered } from "./sign-in-trouble.js";
 import { StepIntro } from "./step-intro.js";
@@ -110,6 +111,7 @@ export function ContactStep({ onSent }) {
       <Footnote icon="shield-check" tone="success">
         {smallPrint}
       </Footnote>
+      <LegalLinks caption="By signing in, you accept our" />
     </Screen>
   );
 }

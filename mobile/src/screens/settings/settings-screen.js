@@ -7,6 +7,7 @@ import { PayoutAccountRow } from "#src/screens/earnings/payout-account-row";
 import { PushPermissionRow } from "#src/screens/notifications/push-permission-row";
 import { PaymentMethodsRow } from "#src/screens/payment/payment-methods-row";
 import { BlockedAccountsRow } from "#src/screens/reports/blocked-accounts-row";
+import { LegalLinks } from "#src/screens/support/legal-links";
 import { SupportRow } from "#src/screens/support/support-row";
 import { SuspensionCard } from "#src/screens/support/suspension-card";
 import { VerificationRow } from "#src/screens/verification/verification-row";
@@ -53,6 +54,7 @@ export function SettingsScreen() {
       <SignedInPhonesRow />
       <SignOutRow />
       <DeleteAccountRow />
+      <LegalLinks />
     </Screen>
   );
 }
