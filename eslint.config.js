@@ -17,6 +17,19 @@ const ON_THE_PHONE = new Set([
   ...["clearInterval", "clearTimeout", "requestAnimationFrame", "setInterval", "setTimeout"],
 ]);
 
+// React Native's ARIA props. It ignores every other one.
+const PHONE_ARIA_PROPS = [
+  ...["busy", "checked", "disabled", "expanded", "hidden", "label", "labelledby", "live", "modal"],
+  ...["selected", "valuemax", "valuemin", "valuenow", "valuetext"],
+];
+
+const WEB_ONLY_SYNTAX = [
+  `JSXAttribute[name.name=/^aria-(?!(${PHONE_ARIA_PROPS.join("|")})$)/]`,
+  "JSXAttribute[name.name=/^(className|dataSet|hrefAttrs|onClick|onKeyDown|onMouse.+)$/]",
+  "CallExpression[callee.object.name='Platform'] > ObjectExpression > Property[key.name=/^(web|default)$/]",
+  "BinaryExpression > Literal[value='web']",
+];
+
 // A workspace's name resolves into node_modules, where the path zones below do not look.
 const without = (folder, workspaces) => ({
   files: [`${folder}/**`],
@@ -114,6 +127,15 @@ export default defineConfig([
         "error",
         "Buffer",
         ...Object.keys(globals.browser).filter((name) => !ON_THE_PHONE.has(name)),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        ...WEB_ONLY_SYNTAX.map((selector) => ({ selector, message: "Only a browser uses it." })),
+        {
+          selector:
+            "JSXOpeningElement[name.name=/^(Pressable|Switch|Slider|Touchable.+)$/] > JSXAttribute[name.name='disabled'][value.expression.callee.name!='Boolean']",
+          message: "Wrap it in Boolean(): Android does not enable a view again for undefined.",
+        },
       ],
       "no-restricted-properties": [
         "error",

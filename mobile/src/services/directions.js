@@ -11,7 +11,6 @@ export function openDirections(point) {
   const inApp = Platform.select({
     ios: `maps://?daddr=${pair(point)}&dirflg=d`,
     android: `geo:${pair(point)}?q=${pair(point)}`,
-    default: inBrowser,
   });
   // A phone can have its maps app removed.
   return openURL(inApp).catch(() => openURL(inBrowser));

@@ -66,7 +66,7 @@ export const MessageRow = memo(function MessageRow({
 const DaySeparator = ({ label }) => (
   <Row style={styles.day}>
     <View style={styles.rule} />
-    <Text role="heading" aria-level={2} variant="caption" weight="semibold">
+    <Text role="heading" variant="caption" weight="semibold">
       {label}
     </Text>
     <View style={styles.rule} />

@@ -65,7 +65,7 @@ export function ExtraWork({ request }) {
       ))}
       {listed.length > 0 && (
         <Panel>
-          <Text role="heading" aria-level={2} variant="heading">
+          <Text role="heading" variant="heading">
             Extra work
           </Text>
           {listed.map((extra) => (

@@ -30,7 +30,7 @@ export function StepScreen({ title, children, ...screen }) {
   return (
     <Screen header={header} {...screen}>
       {title && (
-        <Text role="heading" aria-level={2} variant="title">
+        <Text role="heading" variant="title">
           {title}
         </Text>
       )}

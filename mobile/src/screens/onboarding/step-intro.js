@@ -4,7 +4,7 @@ import { space } from "#src/design/tokens";
 
 export const StepIntro = ({ title, children }) => (
   <Column gap="xs" style={{ paddingVertical: space.xs }}>
-    <Text role="heading" aria-level={2} variant="title">
+    <Text role="heading" variant="title">
       {title}
     </Text>
     <Text tone="soft">{children}</Text>

@@ -71,7 +71,7 @@ export function ReceiptScreen() {
 
 const Section = ({ title, children }) => (
   <Panel>
-    <Text role="heading" aria-level={2} variant="heading">
+    <Text role="heading" variant="heading">
       {title}
     </Text>
     {children}
