@@ -29,7 +29,7 @@ export function serveSite(server, { apiUrl, context, outbox, processor, preview 
   site.use(
     forward(server, {
       target: apiUrl,
-      pathFilter: ["/console", "/delete-account", "/static/", "/map"],
+      pathFilter: ["/console", "/delete-account", "/config", "/static/", "/map"],
     }),
   );
   site.get("/dev/login/operator", async (_req, res) => {

@@ -100,7 +100,7 @@ describe("alarm", () => {
 });
 
 test("openSocket sends the token in a header, and not in the URL", () => {
-  const WebSocket = jest.spyOn(globalThis, "WebSocket").mockImplementation(() => ({}));
+  globalThis.WebSocket = jest.fn();
 
   openSocket("wss://api.example.com/ws", "token");
 
