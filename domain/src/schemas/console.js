@@ -3,7 +3,7 @@ import * as z from "zod";
 import { isEmail } from "../phone.js";
 import { signInAddresses } from "./accounts.js";
 import { stepSchema } from "./bookings.js";
-import { text } from "./fields.js";
+import { textInQuery } from "./fields.js";
 import { requiredReasonSchema } from "./moderation.js";
 
 /** A phone number or an email address, typed into one field. */
@@ -18,11 +18,7 @@ export const operatorAddress = z
   });
 
 export const SEARCH_LENGTH = { max: 254 };
-// In a query string, bytes that are not UTF-8 decode to U+FFFD.
-export const searchText = text(SEARCH_LENGTH, "Search for one thing at a time.").refine(
-  (search) => !search.includes("\ufffd"),
-  "Remove the unreadable character.",
-);
+export const searchText = textInQuery(SEARCH_LENGTH, "Search for one thing at a time.");
 
 export const operatorCompletionSchema = requiredReasonSchema.extend({
   final_amount_cents: stepSchema.shape.final_amount_cents,

@@ -28,6 +28,13 @@ export const optionalText = ({ max }) =>
     .nullish()
     .transform((value) => value || null);
 
+/** In a query string, bytes that are not UTF-8 decode to U+FFFD. */
+export const textInQuery = (length, whenEmpty) =>
+  text(length, whenEmpty).refine(
+    (value) => !value.includes("\ufffd"),
+    "Remove the unreadable character.",
+  );
+
 export const wholeNumber = ({ min, max }, message) =>
   z.int(message).min(min, message).max(max, message);
 

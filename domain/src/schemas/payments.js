@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { NOTE_LENGTH } from "../limits.js";
 import { formatMoney } from "../money.js";
-import { cents, id, optionalText, text } from "./fields.js";
+import { cents, id, optionalText, text, textInQuery } from "./fields.js";
 
 export const MAX_PAYMENT_METHODS = 20;
 
@@ -40,9 +40,13 @@ export const paymentChoiceSchema = z.object({
 });
 
 // A wallet's token can run to several kilobytes.
+const TOKEN_LENGTH = { min: 1, max: 16_000 };
+
 export const newPaymentMethodSchema = z.object({
-  token: text({ min: 1, max: 16_000 }, "Send the token that the card's entry returned."),
+  token: text(TOKEN_LENGTH, "Send the token that the card's entry returned."),
 });
+
+export const returnQuerySchema = z.object({ token: textInQuery(TOKEN_LENGTH).optional() });
 
 export const requestPaymentSchema = z.object({ request_id: id });
 

@@ -1,4 +1,8 @@
-import { hostedEntrySchema, newPaymentMethodSchema } from "@fourways/domain/schemas/payments";
+import {
+  hostedEntrySchema,
+  newPaymentMethodSchema,
+  returnQuerySchema,
+} from "@fourways/domain/schemas/payments";
 import * as z from "zod";
 
 import { pageOf } from "#src/platform/paging";
@@ -47,7 +51,7 @@ export const routes = [
     path: RETURN_PATHS.app,
     summary: "Forwards a browser from the processor's page to the app",
     isPublic: true,
-    query: newPaymentMethodSchema.partial(),
+    query: returnQuerySchema,
     responseType: "text/html",
     handle: (_context, { query, res }) => void res.send(renderAppReturnPage(query)),
   },
