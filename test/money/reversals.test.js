@@ -1,3 +1,4 @@
+import { createDisputedJob, resolveDispute } from "#test/support/disputes";
 import assert from "node:assert/strict";
 import { after, afterEach, describe, test } from "node:test";
 
@@ -123,6 +124,20 @@ describe("a chargeback", () => {
     assert.equal(await getBalance(job), 0);
   });
 
+  test("during a refund that then fails leaves the provider nothing", async () => {
+    const job = await paidJob(world);
+    faults.add("refund", () => ({ state: "pending" }), Infinity);
+    await giveRefund(job, 25_000);
+    await books.chargeBack(getRef(job), 25_000);
+    await world.sweep();
+
+    faults.clear();
+    faults.add("refund", "decline");
+    await sweepAfter(world, MINUTE);
+
+    assert.equal(await getBalance(job), 0);
+  });
+
   test("cannot also be refunded", async () => {
     const job = await paidJob(world);
     await books.chargeBack(getRef(job), 25_000);
@@ -164,6 +179,26 @@ describe("a capture that fails afterwards", () => {
     await giveRefund(job, 5000);
     await failCapture(job);
     assert.equal((await reread(job.trucker, job.request)).refunded_cents, 0);
+  });
+
+  test("is due again less what was refunded", async () => {
+    const job = await paidJob(world);
+    await giveRefund(job, 5000);
+    await failCapture(job);
+
+    await collect(job.trucker, job.request);
+
+    assert.deepEqual(await chargesOf(world, job.request), ["declined 25000", "captured 20000"]);
+    assert.equal(await getBalance(job), 18_000);
+  });
+
+  test("leaves the decision on a dispute standing", async () => {
+    const job = await createDisputedJob(world);
+    await resolveDispute(world, job, "100");
+    await failCapture(job);
+
+    const { disputed, due_cents } = await reread(job.trucker, job.request);
+    assert.deepEqual({ disputed, due_cents }, { disputed: false, due_cents: 15_000 });
   });
 
   test("leaves no receipt that says paid", async () => {

@@ -45,7 +45,8 @@ export const selectPaymentsWithWrongFee = (db, since) =>
   db.all(sql`
     select p.id, p.request_id
     from payments p join earning_entries e on e.payment_id = p.id and e.kind <> 'refund'
-    where p.updated_at >= ${since} and e.fee_cents <> p.platform_fee_cents`);
+    where p.updated_at >= ${since} and ${isStateIn(sql`p.state`, "collected")}
+      and e.fee_cents <> p.platform_fee_cents`);
 
 export const selectDebts = (db) =>
   db.all(sql`

@@ -75,3 +75,12 @@ export const insertAdjustment = (db, request, entry, now) =>
     values (${request.provider_id}, ${request.id}, ${entry.payment_id}, 'refund', ${entry.cause},
       ${entry.gross_cents}, ${entry.fee_cents}, ${entry.payout_id},
       ${buildCaptureHoldEnd(request.id, entry.payment_id)}, ${now})`);
+
+/** What is left of a capture's earnings, its `chargeback_cents`, and the `deducted_cents` of those. */
+export const selectCaptureEarnings = (db, requestId, paymentId) =>
+  db.first(sql`
+    select payment_id, sum(gross_cents) as gross_cents, sum(fee_cents) as fee_cents,
+      (select chargeback_cents from payments where id = payment_id),
+      coalesce(-sum(gross_cents) filter (where cause = 'chargeback'), 0) as deducted_cents
+    from earning_entries where request_id = ${requestId} and payment_id = ${paymentId}
+    group by payment_id`);

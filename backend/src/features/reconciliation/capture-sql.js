@@ -35,10 +35,6 @@ export const markCaptureFailed = (db, paymentId, now) =>
 export const updateChargeback = (db, paymentId, cents) =>
   db.run(sql`update payments set chargeback_cents = ${cents} where id = ${paymentId}`);
 
-/** What is left of a capture's earnings, and what chargebacks have taken off them. */
-export const selectCaptureEarnings = (db, payment) =>
-  db.first(sql`
-    select payment_id, sum(gross_cents) as gross_cents, sum(fee_cents) as fee_cents,
-      coalesce(-sum(gross_cents) filter (where cause = 'chargeback'), 0) as charged_back_cents
-    from earning_entries where request_id = ${payment.request_id} and payment_id = ${payment.id}
-    group by payment_id`);
+export const addWaivedCents = (db, requestId, cents) =>
+  db.run(sql`
+    update service_requests set waived_cents = waived_cents + ${cents} where id = ${requestId}`);

@@ -3,14 +3,12 @@ import { randomUUID } from "node:crypto";
 import { splitRefund } from "@fourways/domain/earnings";
 
 import { lockBalance } from "#src/features/earnings/balance-sql";
-import { debitRefundPart } from "#src/features/earnings/entry-sql";
+import { debitRefundPart, selectCaptureEarnings } from "#src/features/earnings/entry-sql";
 import { findLedgerPayment } from "#src/features/payments/ledger-sql";
 import { insertRefund } from "#src/features/refunds/refund-sql";
 import { recordOutcome } from "#src/features/refunds/settle-refund";
 import { lockRequest } from "#src/features/requests/request-access";
 import { recordEvent } from "#src/features/requests/request-state";
-
-import { selectCaptureEarnings } from "./capture-sql.js";
 
 /** Adds what `charge` has refunded beyond our records, as a refund that is already settled. */
 export async function recordRefund(tx, actor, { ref, request_id }, charge) {
@@ -19,7 +17,7 @@ export async function recordRefund(tx, actor, { ref, request_id }, charge) {
   await lockBalance(db, request.provider_id);
   const payment = await findLedgerPayment(db, ref);
   const missingCents = Math.max((charge.refundedCents ?? 0) - payment.max_refunded_cents, 0);
-  const planned = splitRefund(missingCents, [await selectCaptureEarnings(db, payment)]);
+  const planned = splitRefund(missingCents, [await selectCaptureEarnings(db, request_id, ref)]);
   if (planned.length === 0) return;
 
   const refund = {

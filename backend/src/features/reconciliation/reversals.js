@@ -1,8 +1,10 @@
-import { formatMoney, platformFee } from "@fourways/domain/money";
+import { lowerHold } from "#src/features/bookings/complete-sql";
+import { adjustEarnings, applyChargeback } from "#src/features/earnings/adjust-earnings";
+import { formatMoney } from "@fourways/domain/money";
 
 import { notifyOfAmountDue } from "#src/features/bookings/capture-payment";
 import { describeJob } from "#src/features/bookings/describe-job";
-import { insertAdjustment } from "#src/features/earnings/entry-sql";
+import { creditRefundPart, selectCaptureEarnings } from "#src/features/earnings/entry-sql";
 import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { recordProcessorChange } from "#src/features/payments/findings";
@@ -10,36 +12,20 @@ import { undoRefundPart } from "#src/features/refunds/settle-refund";
 import { getPartyIds } from "#src/features/requests/request-state";
 
 import {
+  addWaivedCents,
   markCaptureFailed,
   markRefundPartReversed,
-  selectCaptureEarnings,
   selectSettledRefundParts,
   updateChargeback,
 } from "./capture-sql.js";
 
 // Each function here takes a locked request, whose provider's balance is locked too.
 
-/** Adds the entry that brings a capture's `earnings` to `grossCents`. */
-async function adjustEarnings({ db, clock }, request, earnings, cause, grossCents) {
-  if (grossCents === earnings.gross_cents) return;
-  const entry = {
-    payment_id: earnings.payment_id,
-    cause,
-    gross_cents: grossCents - earnings.gross_cents,
-    fee_cents: platformFee(grossCents) - earnings.fee_cents,
-  };
-  await insertAdjustment(db, request, entry, clock.now());
-}
-
-/** The provider loses at most what refunds have left of the capture. */
 export async function recordChargeback(tx, request, payment, chargebackCents) {
-  const earnings = await selectCaptureEarnings(tx.db, payment);
-  const leftCents = earnings.gross_cents + earnings.charged_back_cents - chargebackCents;
-  await adjustEarnings(tx, request, earnings, "chargeback", Math.max(leftCents, 0));
-
   const addedCents = chargebackCents - payment.chargeback_cents;
   if (addedCents === 0) return;
   await updateChargeback(tx.db, payment.id, chargebackCents);
+  await applyChargeback(tx, request, payment.id);
 
   const cents = Math.abs(addedCents);
   const kind = addedCents > 0 ? "chargeback" : "chargeback_reversed";
@@ -55,16 +41,24 @@ export async function recordChargeback(tx, request, payment, chargebackCents) {
   });
 }
 
-/** The whole payment is due again. Its refunds fail with it, since they had nothing to draw on. */
+/** The payment is due again. Its refunds had nothing to draw on, so their amount is waived instead. */
 export async function recordFailedCapture(tx, request, payment) {
-  await reverseRefundParts(tx, request, await selectSettledRefundParts(tx.db, payment.id));
-  const earnings = await selectCaptureEarnings(tx.db, payment);
+  const { db, clock } = tx;
+  const { id, amount_cents, min_refunded_cents: refundedCents } = payment;
+  for (const part of await selectSettledRefundParts(db, id)) {
+    await markRefundPartReversed(db, part);
+    await creditRefundPart(db, request, part, clock.now());
+  }
+  const earnings = await selectCaptureEarnings(db, request.id, id);
   await adjustEarnings(tx, request, earnings, "failed_capture", 0);
-  await markCaptureFailed(tx.db, payment.id, tx.clock.now());
 
-  const { amount_cents } = payment;
+  const dueCents = amount_cents - refundedCents;
+  await markCaptureFailed(db, id, clock.now());
+  await lowerHold(db, id, dueCents);
+  await addWaivedCents(db, request.id, refundedCents);
+
   await recordProcessorChange(tx, request, payment, { kind: "failed_capture", amount_cents });
-  await notifyOfAmountDue(tx, request, payment);
+  await notifyOfAmountDue(tx, request, { ...payment, amount_cents: dueCents });
 }
 
 /** Fails the refunds that add up to `reversedCents`. If none do, the audit reports the difference. */
@@ -75,7 +69,10 @@ export async function recordReversedRefunds(tx, request, payment, reversedCents)
   );
   if (!parts) return;
 
-  await reverseRefundParts(tx, request, parts);
+  for (const part of parts) {
+    await markRefundPartReversed(tx.db, part);
+    await undoRefundPart(tx, request, part);
+  }
   const change = { kind: "reversed_refund", amount_cents: reversedCents };
   await recordProcessorChange(tx, request, payment, change);
   await notifyUsers(tx, request, getPartyIds(request), {
@@ -95,11 +92,4 @@ function findPartsWithTotal(parts, totalCents) {
     remainingCents -= part.amount_cents;
   }
   return remainingCents === 0 ? chosen : null;
-}
-
-async function reverseRefundParts(tx, request, parts) {
-  for (const part of parts) {
-    await markRefundPartReversed(tx.db, part);
-    await undoRefundPart(tx, request, part);
-  }
 }

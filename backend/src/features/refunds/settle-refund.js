@@ -1,3 +1,4 @@
+import { applyChargeback } from "#src/features/earnings/adjust-earnings";
 import { reopenDisputes } from "#src/features/disputes/dispute-state";
 import { creditRefundPart } from "#src/features/earnings/entry-sql";
 import { transitionPayment } from "#src/features/payments/payment-state";
@@ -65,5 +66,6 @@ export async function recordOutcome(tx, { id, request_id }, part, outcome) {
 /** For a part that has failed, at once or after it was reported as refunded. */
 export async function undoRefundPart(tx, request, part) {
   await creditRefundPart(tx.db, request, part, tx.clock.now());
+  await applyChargeback(tx, request, part.payment_id);
   await reopenDisputes(tx, request, { id: part.refund_id, request_id: request.id });
 }
