@@ -1,5 +1,5 @@
 -- The jobs that count toward a provider's track record: those on which $50 stayed paid, and those
--- that it failed to show for or backed out of.
+-- that it failed to show for or backed out of, unless it had been told to wait for a card.
 create view qualifying_jobs as
 select r.id as request_id, r.provider_id, r.trucker_id, r.ended_at, r.status = 'paid' as is_served,
   r.status = 'paid' and arrival.is_on_time is true as is_on_time, ratings.stars
@@ -11,10 +11,13 @@ from service_requests r
     select case when bool_or(type = 'report_absence' or details ->> 'reason' = 'nobody_came')
         then min(created_at) filter (where type = 'authorize_work')
         else min(created_at) filter (where type = 'arrive') end
-      <= r.promised_at + interval '10 minutes' as is_on_time
+      <= r.promised_at + interval '10 minutes' as is_on_time,
+      coalesce(max(id) filter (where type = 'fail_renewal'), 0)
+        > coalesce(max(id) filter (where type = 'renew_hold'), 0) as is_waiting_for_card
     from request_events where request_id = r.id
   ) arrival
-where r.ending in ('no_show', 'back_out') or (r.status = 'paid' and earnings.gross_cents >= 5000);
+where (r.ending in ('no_show', 'back_out') and not arrival.is_waiting_for_card)
+  or (r.status = 'paid' and earnings.gross_cents >= 5000);
 
 -- A copy of that view, which triggers keep current.
 create table counted_jobs (

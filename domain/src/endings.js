@@ -43,9 +43,13 @@ export const getDriverEnding = (request, now) =>
 export const isAtPin = (request, position) =>
   milesBetween(request, position) <= VERIFIED_ARRIVAL_MILES;
 
+/** Whether the provider was told not to roll, because the job's hold could not be renewed. */
+export const isWaitingForCard = (request) =>
+  isAwaitingArrival(request.status) && request.unheld_cents > 0;
+
 /** Whole minutes past the promised arrival, for a provider who is still awaited. */
 export function getMinutesLate(request, now) {
-  if (!isAwaitingArrival(request.status)) return 0;
+  if (!isAwaitingArrival(request.status) || isWaitingForCard(request)) return 0;
   return Math.max(0, Math.floor((new Date(now) - new Date(request.promised_at)) / MINUTE));
 }
 
@@ -76,6 +80,7 @@ function getCallOffRefusal(request, now) {
 }
 
 function getNoShowRefusal(request, now) {
+  if (isWaitingForCard(request)) return "not_late_yet";
   if (request.arrival_verified) return "work_started";
   if (request.status === "on_site" && !hasAbsenceStood(request, now)) return "work_started";
   return hasPassed(getGraceEnd(request), now) ? null : "not_late_yet";
@@ -89,7 +94,9 @@ export function getFreeCallOffEnd({ scheduled_for }, quote, now) {
 }
 
 function getCallOffFee(request, quote, now) {
-  const isFree = !getNoShowRefusal(request, now) || getFreeCallOffEnd(request, quote, now);
+  const noShowTime = getNoShowTime(request);
+  const isFree =
+    (noShowTime && hasPassed(noShowTime, now)) || getFreeCallOffEnd(request, quote, now);
   return isFree ? 0 : quote.callout_fee_cents;
 }
 

@@ -1,3 +1,4 @@
+import { sql } from "@fourways/backend/platform/database";
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 
@@ -204,5 +205,51 @@ describe("a hold that cannot be renewed", () => {
     assert.deepEqual(await getHolds(job), UNHELD);
     await assertCharges(job, ["voided 25000"]);
     await assertCleanAudit(world);
+  });
+});
+
+describe("a provider that is told to wait", () => {
+  /** The hold fails 15 minutes into a 45-minute promise, and two more hours pass. */
+  async function createWaitingJob(status = "assigned") {
+    const provider = await world.provider({ callout_fee_cents: 7500 });
+    const job = await bookJob(world, { provider });
+    await advanceTo(job, status);
+    await world.processor.void({ ref: job.request.payment.id });
+    await sweepAfter(world, 15 * MINUTE);
+    await sweepAfter(world, 2 * HOUR);
+    return job;
+  }
+
+  const replaceHold = ({ trucker, request }) => trucker.post(`/requests/${request.id}/hold`);
+
+  test("cannot be reported as a no-show", async () => {
+    const { trucker, request } = await createWaitingJob();
+    await assert.rejects(cancel(trucker, request, { reason: "no_show" }), /told to wait/);
+  });
+
+  test("can still be called off free, once a no-show would have been", async () => {
+    const { trucker, request } = await createWaitingJob("en_route");
+    assert.equal((await cancel(trucker, request)).total_cents, 0);
+  });
+
+  test("can back out with no mark on its track record", async () => {
+    const { provider, request } = await createWaitingJob();
+    await cancel(provider, request, { reason: "backed_out" });
+    assert.equal(
+      await world.db.run(sql`select from counted_jobs where request_id = ${request.id}`),
+      0,
+    );
+  });
+
+  test("gets its quoted minutes again from the new hold", async () => {
+    const { promised_at } = await replaceHold(await createWaitingJob());
+    assert.equal(Math.round((new Date(promised_at) - world.clock.now()) / MINUTE), 45);
+  });
+
+  test("keeps a promise that it had already missed", async () => {
+    const job = await bookJob(world);
+    faults.add("authorize", "decline");
+    await sweepAfter(world, 6 * DAY);
+    assert.equal((await replaceHold(job)).promised_at, job.request.promised_at);
   });
 });

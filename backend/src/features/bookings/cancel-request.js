@@ -1,4 +1,11 @@
-import { ENDINGS, getEndingFee, getEndingRefusal } from "@fourways/domain/endings";
+import { sumOf } from "@fourways/domain/earnings";
+import { findUnheld } from "#src/features/payments/hold-sql";
+import {
+  ENDINGS,
+  getEndingFee,
+  getEndingRefusal,
+  isWaitingForCard,
+} from "@fourways/domain/endings";
 import { canTake, TRANSITIONS } from "@fourways/domain/lifecycle";
 import { NO_SHOW_GRACE, ON_SITE_WINDOW } from "@fourways/domain/limits";
 import { formatMoney } from "@fourways/domain/money";
@@ -26,8 +33,7 @@ export async function cancelRequest(context, actor, requestId, form) {
     const now = tx.clock.now();
     const action = actions.find((candidate) => canTake(candidate, request));
     if (!action) throw createStatusError(request);
-    const refusal = getEndingRefusal(action, request, now);
-    if (refusal) throw conflict(refusal, describeRefusal(refusal, action, request));
+    await assertEndingAllowed(tx, action, request, now);
 
     const quote = request.accepted_quote_id && (await findQuote(tx.db, request.accepted_quote_id));
     const feeCents = getEndingFee(action, request, quote, now);
@@ -47,7 +53,16 @@ export async function voidBooking(context, actor, requestId) {
   await settlePayments(context, unsettled);
 }
 
+async function assertEndingAllowed({ db }, action, request, now) {
+  const job = { ...request, unheld_cents: sumOf(await findUnheld(db, request.id), "amount_cents") };
+  const refusal = getEndingRefusal(action, job, now);
+  if (refusal) throw conflict(refusal, describeRefusal(refusal, action, job));
+}
+
 function describeRefusal(refusal, action, request) {
+  if (isWaitingForCard(request)) {
+    return "The provider was told to wait until the payment is held. Pick a card, or cancel the job.";
+  }
   if (refusal === "not_late_yet") {
     return `You can report a no-show ${NO_SHOW_GRACE / MINUTE} minutes after the promised arrival.`;
   }

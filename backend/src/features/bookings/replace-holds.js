@@ -1,4 +1,6 @@
-import { isRunning } from "@fourways/domain/lifecycle";
+import { hasPassed } from "@fourways/domain/time";
+import { findQuote } from "#src/features/quotes/quote-sql";
+import { isAwaitingArrival, isRunning, promisedArrival } from "@fourways/domain/lifecycle";
 import { UNHELD_WARNINGS } from "@fourways/domain/payment-attempts";
 
 import { cancelAlerts } from "#src/features/notifications/alert-sql";
@@ -8,6 +10,7 @@ import { findUnheld, markHoldReplaced, markRenewalFailed } from "#src/features/p
 import { findPayment } from "#src/features/payments/payment-sql";
 import { readRequestAs } from "#src/features/requests/request-access";
 import {
+  changeArrival,
   createStatusError,
   publishChange,
   recordEvent,
@@ -52,9 +55,24 @@ export function createRenewal(actor, hold) {
       publishChange(tx, request, "money");
       const isHeldAgain =
         hold.renewal_failed_at && (await findUnheld(tx.db, request_id)).length === 0;
-      if (isHeldAgain) await notifyOfNewHold(tx, request);
+      if (!isHeldAgain) return;
+      await postponeArrival(tx, request, hold.renewal_failed_at);
+      await notifyOfNewHold(tx, request);
     },
   };
+}
+
+/** Gives a provider that was told to wait its quoted minutes again, unless it was already late. */
+async function postponeArrival(tx, request, waitingSince) {
+  if (!isAwaitingArrival(request.status) || hasPassed(request.promised_at, waitingSince)) return;
+  const quote = await findQuote(tx.db, request.accepted_quote_id);
+  const promisedAt = promisedArrival(request, quote, tx.clock.now());
+  if (promisedAt <= new Date(request.promised_at)) return;
+
+  await changeArrival(tx, SYSTEM_ACTOR, request, "postpone_arrival", {
+    promised_at: promisedAt,
+    expected_at: promisedAt,
+  });
 }
 
 /** Stops counting `hold` as held. The parties are notified once, however many holds fail. */

@@ -131,7 +131,8 @@ export const updateArrival = (db, request, event) =>
     db,
     sql`
       update service_requests
-      set version = version + 1, expected_at = ${request.expected_at},
+      set version = version + 1, promised_at = ${request.promised_at},
+        expected_at = ${request.expected_at},
         arrival_verified = ${request.arrival_verified},
         work_authorized_at = ${request.work_authorized_at},
         absence_reported_at = ${request.absence_reported_at}

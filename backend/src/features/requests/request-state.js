@@ -40,7 +40,7 @@ export function publishChange({ events }, request, change) {
   events.publish(getPartyIds(request), { type: "status", request_id, status, version, change });
 }
 
-/** Writes `changes` to the expected arrival or the trucker's answer to On site, as the event `type`. */
+/** Writes `changes` to the arrival times or the trucker's answer to On site, as the event `type`. */
 export async function changeArrival(tx, actor, request, type, { details, ...changes }) {
   Object.assign(request, changes, { version: request.version + 1 });
   await updateArrival(tx.db, request, { type, actor, details, created_at: tx.clock.now() });

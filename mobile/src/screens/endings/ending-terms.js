@@ -3,6 +3,7 @@ import {
   getEndingFee,
   getFreeCallOffEnd,
   getNoShowTime,
+  isWaitingForCard,
 } from "@fourways/domain/endings";
 import { getAcceptedQuote } from "@fourways/domain/lifecycle";
 import { MAX_EARLY_ARRIVAL, NO_SHOW_GRACE } from "@fourways/domain/limits";
@@ -45,6 +46,8 @@ function describeCallOff(request, { quote, fee, now }) {
   if (getFreeCallOffEnd(request, quote, now)) {
     return "Your scheduled time is still far off, so there's no callout fee.";
   }
+  if (isWaitingForCard(request))
+    return "The promised time is long past, so there's no callout fee.";
   return `${name} is over ${NO_SHOW_GRACE / MINUTE} minutes late, so there's no callout fee.`;
 }
 

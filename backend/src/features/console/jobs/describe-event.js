@@ -36,6 +36,7 @@ const EVENT_LABELS = {
   remove_comment: "Removed the comment",
   renew_hold: "Renewed the hold",
   fail_renewal: "Hold not renewed",
+  postpone_arrival: "Moved the promise, after the wait for a card",
   short_capture: "Charged short",
   failed_capture: "Charge reversed",
   chargeback: "Charged back",

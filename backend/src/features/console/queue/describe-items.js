@@ -1,3 +1,4 @@
+import { isWaitingForCard } from "@fourways/domain/endings";
 import { describePlace } from "@fourways/domain/address";
 import { formatCalendarDate } from "@fourways/domain/calendar-date";
 import { DISPUTE_REASON_LABELS } from "@fourways/domain/disputes";
@@ -40,6 +41,7 @@ function describeUnquoted({
 }
 
 function describeProgress(row, now) {
+  if (isWaitingForCard(row)) return "Told to wait: the payment is not held";
   if (row.status === "assigned") return "Has not left";
   if (row.status === "on_site") return "The driver says nobody is there";
   if (!row.position) return "En route, with no position";

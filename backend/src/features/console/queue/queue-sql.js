@@ -1,3 +1,5 @@
+import { isUnheld } from "#src/features/payments/hold-sql";
+import { buildPaymentSum } from "#src/features/payments/money-totals-sql";
 import { UNQUOTED_TIMEOUT } from "@fourways/domain/operator-queue";
 import { after } from "@fourways/domain/time";
 
@@ -28,7 +30,8 @@ const selectUnquoted = (db, { now, limit }) =>
 const selectLate = (db, { now, limit }) =>
   db.all(sql`
     select r.id, r.promised_at as waiting_since, ${jobColumns}, r.status, r.lat, r.lng, r.time_zone,
-      ${buildUserName(sql`r.provider_id`)} as provider_name, ${buildProviderPosition(r)} as position
+      ${buildUserName(sql`r.provider_id`)} as provider_name, ${buildProviderPosition(r)} as position,
+      (select ${buildPaymentSum(isUnheld)} from payments where request_id = r.id) as unheld_cents
     from service_requests r
     where ${isRunningJob(r)} and r.promised_at < ${now}
       and (r.status <> 'on_site' or r.absence_reported_at is not null)
