@@ -1,5 +1,4 @@
 import { SECOND } from "@fourways/domain/time";
-import pTimeout from "p-timeout";
 import pg from "pg";
 
 import { DatabaseUnavailableError } from "./errors.js";
@@ -35,13 +34,15 @@ function rethrowClassified(error) {
 }
 
 /** For a `lookup` that takes no lock, and so is slow only while the database is not answering. */
-export const withResponseTimeout = (lookup) =>
-  pTimeout(lookup, {
-    milliseconds: RESPONSE_TIMEOUT,
-    fallback() {
-      throw new DatabaseUnavailableError(new Error(`No response in ${RESPONSE_TIMEOUT} ms.`));
-    },
+export function withResponseTimeout(lookup) {
+  // p-timeout captures a stack trace on each call, and this runs for every token.
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new DatabaseUnavailableError(new Error(`No response in ${RESPONSE_TIMEOUT} ms.`)));
+    }, RESPONSE_TIMEOUT);
+    lookup.then(resolve, reject).finally(() => clearTimeout(timer));
   });
+}
 
 function createQueryMethods(query) {
   return {

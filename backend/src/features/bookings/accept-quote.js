@@ -2,7 +2,8 @@ import { canTake, promisedArrival } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 
 import { alertText } from "#src/features/notifications/alert-text";
-import { notifyUsers } from "#src/features/notifications/notify-users";
+import { notifyUsers, prepareNotification } from "#src/features/notifications/notify-users";
+import { publishNotifications } from "#src/features/notifications/push-notification";
 import { decidePendingQuotes, findQuote } from "#src/features/quotes/quote-sql";
 import { publishQuote } from "#src/features/quotes/quote-state";
 import { createStatusError, transitionRequest } from "#src/features/requests/request-state";
@@ -43,6 +44,13 @@ async function assignJob(tx, actor, request, quoteId) {
   const quote = quotes.find(({ id }) => id === quoteId);
   if (!quote) throw createWithdrawnError();
 
+  const notification = prepareNotification(tx, request, quote.provider_id, {
+    type: "quote_accepted",
+    title: `You got the job: ${formatMoney(quote.price_cents)}`,
+    body: describeJob(request),
+    alert: alertText`You got the job: ${{ cents: quote.price_cents }}.`,
+    alertStatuses: ["assigned"],
+  });
   const now = tx.clock.now();
   await transitionRequest(tx, actor, request, "accept", {
     provider_id: quote.provider_id,
@@ -50,16 +58,11 @@ async function assignJob(tx, actor, request, quoteId) {
     accepted_quote_id: quote.id,
     promised_at: promisedArrival(request, quote, now),
     updated_at: now,
+    ctes: notification.ctes,
   });
   for (const decided of quotes) publishQuote(tx, request, decided);
+  publishNotifications(tx, notification);
 
-  await notifyUsers(tx, request, [quote.provider_id], {
-    type: "quote_accepted",
-    title: `You got the job: ${formatMoney(quote.price_cents)}`,
-    body: describeJob(request),
-    alert: alertText`You got the job: ${{ cents: quote.price_cents }}.`,
-    alertStatuses: ["assigned"],
-  });
   const declinedProviderIds = quotes
     .filter(({ id }) => id !== quoteId)
     .map(({ provider_id }) => provider_id);

@@ -2,7 +2,8 @@ import { isAtPin } from "@fourways/domain/endings";
 import { stepTo } from "@fourways/domain/lifecycle";
 
 import { alertText } from "#src/features/notifications/alert-text";
-import { notifyUsers } from "#src/features/notifications/notify-users";
+import { prepareNotification } from "#src/features/notifications/notify-users";
+import { publishNotifications } from "#src/features/notifications/push-notification";
 import { lockRequestAs } from "#src/features/requests/request-access";
 import { transitionRequest } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
@@ -31,14 +32,22 @@ export async function advanceJob(context, actor, requestId, form) {
       return completeJob(tx, actor, request, step, { finalAmountCents, position });
     }
 
-    if (request.status !== status) {
-      const arrival = step === "arrive" && getArrival(request, position, tx.clock.now());
-      await transitionRequest(tx, actor, request, step, { position, ...arrival });
-      await notifyUsers(tx, request, [request.trucker_id], NOTIFICATIONS_BY_STEP[step]);
-    }
+    if (request.status !== status) await takeStep(tx, actor, request, step, position);
     return [];
   });
   await settlePayments(context, unsettled);
+}
+
+async function takeStep(tx, actor, request, step, position) {
+  const arrival = step === "arrive" && getArrival(request, position, tx.clock.now());
+  const content = NOTIFICATIONS_BY_STEP[step];
+  const notification = prepareNotification(tx, request, request.trucker_id, content);
+  await transitionRequest(tx, actor, request, step, {
+    position,
+    ...arrival,
+    ctes: notification.ctes,
+  });
+  publishNotifications(tx, notification);
 }
 
 const getArrival = (request, position, now) => ({

@@ -2,7 +2,8 @@ import { sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 
 import { alertText } from "#src/features/notifications/alert-text";
-import { notifyUsers } from "#src/features/notifications/notify-users";
+import { notifyUsers, prepareNotification } from "#src/features/notifications/notify-users";
+import { publishNotifications } from "#src/features/notifications/push-notification";
 import { recordProcessorChange } from "#src/features/payments/findings";
 import {
   checkLater,
@@ -60,7 +61,7 @@ const recordCapture = (context, payment, charge) =>
     const charged = await creditCapture(tx.db, request, credited, tx.clock.now());
     const isJobPaid = request.status === "completed" && charged.every(isCollected);
     if (isJobPaid) {
-      await transitionRequest(tx, SYSTEM_ACTOR, request, "settle");
+      await settleJob(tx, request, charged);
     } else {
       await incrementVersion(tx, request);
       publishChange(tx, request, "money");
@@ -69,15 +70,26 @@ const recordCapture = (context, payment, charge) =>
     // A callout fee that is collected at once is already in the news of the cancellation.
     const isFeePaidLate =
       request.status === "cancelled" && payment.created_at > new Date(request.ended_at);
-    if (isJobPaid || isFeePaidLate) {
-      const cents = sumOf(charged, "amount_cents");
-      await notifyUsers(tx, request, [request.provider_id], {
-        title: `Paid: ${formatMoney(cents)}`,
-        body: describeJob(request),
-        alert: alertText`Paid: ${{ cents }}.`,
-      });
+    if (isFeePaidLate) {
+      await notifyUsers(tx, request, [request.provider_id], describePayment(request, charged));
     }
   });
+
+async function settleJob(tx, request, charged) {
+  const content = describePayment(request, charged);
+  const notification = prepareNotification(tx, request, request.provider_id, content);
+  await transitionRequest(tx, SYSTEM_ACTOR, request, "settle", { ctes: notification.ctes });
+  publishNotifications(tx, notification);
+}
+
+function describePayment(request, charged) {
+  const cents = sumOf(charged, "amount_cents");
+  return {
+    title: `Paid: ${formatMoney(cents)}`,
+    body: describeJob(request),
+    alert: alertText`Paid: ${{ cents }}.`,
+  };
+}
 
 /** Lowers the payment to what was captured, and makes the rest due. Resolves to the payment. */
 async function recordShortfall(tx, request, payment, { capturedCents }) {

@@ -4,7 +4,8 @@ import { formatMoney } from "@fourways/domain/money";
 
 import { openNobodyCameDispute } from "#src/features/disputes/report-problem";
 import { alertText } from "#src/features/notifications/alert-text";
-import { notifyUsers } from "#src/features/notifications/notify-users";
+import { prepareNotification } from "#src/features/notifications/notify-users";
+import { publishNotifications } from "#src/features/notifications/push-notification";
 import { findCharged } from "#src/features/payments/payment-sql";
 import { transitionPayment, transitionRequestPayments } from "#src/features/payments/payment-state";
 import { transitionRequest } from "#src/features/requests/request-state";
@@ -25,7 +26,13 @@ export async function completeJob(tx, actor, request, action, { finalAmountCents
   const approvedCents = sumOf(holds, "amount_cents");
   const totalCents = finalAmountCents ?? approvedCents;
   const final_amount_cents = totalCents < approvedCents ? totalCents : null;
-  await transitionRequest(tx, actor, request, action, { position, final_amount_cents });
+  const content = describeCompletion(request, totalCents, approvedCents);
+  const notification = prepareNotification(tx, request, request.trucker_id, content);
+  await transitionRequest(tx, actor, request, action, {
+    position,
+    final_amount_cents,
+    ctes: notification.ctes,
+  });
   if (totalCents > approvedCents) {
     throw invalid({ final_amount_cents: describeFinalAmountLimit(approvedCents) });
   }
@@ -35,18 +42,23 @@ export async function completeJob(tx, actor, request, action, { finalAmountCents
   const abandoned =
     lapsed_extra_count > 0 ? await transitionRequestPayments(tx, request, "abandoned") : [];
 
-  const comparison = final_amount_cents
-    ? `${formatMoney(approvedCents - totalCents)} less than you approved`
-    : "as you approved";
-  await notifyUsers(tx, request, [request.trucker_id], {
-    title: "Job complete",
-    body: `${request.service_label} came to ${formatMoney(totalCents)}, ${comparison}.`,
-    alert: alertText`Job complete. The charge is ${{ cents: totalCents }}. If something is wrong, report a problem.`,
-  });
+  publishNotifications(tx, notification);
   if (action === "complete" && request.absence_reported_at) {
     await openNobodyCameDispute(tx, request);
   }
   return [...capturing, ...voiding, ...abandoned];
+}
+
+function describeCompletion(request, totalCents, approvedCents) {
+  const comparison =
+    totalCents < approvedCents
+      ? `${formatMoney(approvedCents - totalCents)} less than you approved`
+      : "as you approved";
+  return {
+    title: "Job complete",
+    body: `${request.service_label} came to ${formatMoney(totalCents)}, ${comparison}.`,
+    alert: alertText`Job complete. The charge is ${{ cents: totalCents }}. If something is wrong, report a problem.`,
+  };
 }
 
 /** Lowers `holds` to add up to `totalCents`. Returns those of which nothing is left to capture. */

@@ -14,8 +14,9 @@ export const buildAlertInsert = (added, alert) => sql`
     due_at = case when a.is_finished then greatest(a.due_at, excluded.due_at) else a.due_at end`;
 
 // A statement cannot see its own rows, so any notification that it finds is an earlier one.
-const hasEarlierNotification = (added) => sql`exists (
-  select from notifications n left join quotes q on q.id = n.quote_id
+// With `exists`, the planner can choose to hash the whole table.
+const hasEarlierNotification = (added) => sql`(
+  select count(*) > 0 from notifications n left join quotes q on q.id = n.quote_id
   where (n.request_id, n.user_id, n.type) = (${added}.request_id, ${added}.user_id, ${added}.type)
     and q.status is distinct from 'withdrawn')`;
 
@@ -51,22 +52,32 @@ const isNeeded = (now) => sql`(
       and (n.type <> 'quote_received'
         or exists (select from quotes where request_id = r.id and status = 'pending')))))`;
 
-/** Schedules each due alert's next try before this one is made, so a crash needs no further write. */
+/**
+ * Schedules each due alert's next try before this one is made, so a crash needs no further write.
+ * An alert that is no longer needed is deleted instead, and its row has `is_needed` false.
+ */
 export const claimDueAlerts = (db, { now, retryAt, limit }) =>
   db.all(sql`
-    with claimed as (
+    with due as (
+      select a.id, a.notification_id, ${isNeeded(now)} is true as is_needed, r.service_label, r.town
+      from alerts a left join service_requests r on r.id = a.request_id
+      where a.id = any (array(
+        select id from alerts where due_at <= ${now} order by due_at limit ${limit} for update skip locked))
+    ), deleted as (
+      delete from alerts a using due
+      where a.id = due.id and not is_needed and a.notification_id is not distinct from due.notification_id
+    ), claimed as (
       update alerts
       set try_count = try_count + 1, unconfirmed_count = unconfirmed_count + 1, due_at = ${retryAt}
-      where id = any (array(
-        select id from alerts where due_at <= ${now} order by due_at limit ${limit} for update skip locked))
+      where id = any (array(select id from due where is_needed))
       returning *
     )
-    select a.id, a.notification_id, a.request_id, a.key, a.text, a.enclosure, a.try_count,
-      a.unconfirmed_count, ${isNeeded(now)} as is_needed, r.service_label, r.town,
+    select id, is_needed, service_label, town, a.notification_id, a.request_id, a.key, a.text,
+      a.enclosure, a.try_count, a.unconfirmed_count,
       case when a.user_id is null then json_build_object('channel', a.channel, 'address', a.address)
         else ${buildRecipient(sql`a.user_id`)} end as recipient
-    from claimed a left join service_requests r on r.id = a.request_id
-    order by a.id`);
+    from due left join claimed a using (id)
+    order by id`);
 
 // False if a later notification was merged into the row after it was claimed.
 const isUnchanged = (alert) => sql`notification_id is not distinct from ${alert.notification_id}`;

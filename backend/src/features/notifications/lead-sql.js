@@ -12,7 +12,7 @@ export async function insertLeadNotifications(db, providerIds, shared, lead) {
       insert into notifications (user_id, type, request_id, title, body, created_at)
       select id, 'new_lead', ${shared.request_id}, ${shared.title}, ${shared.body}, ${shared.created_at}
       from (
-        select unnest(${providerIds}::uuid[])
+        select json_array_elements_text(${JSON.stringify(providerIds)})::uuid
         except
         select user_id from notifications where request_id = ${shared.request_id} and type = 'new_lead'
       ) provider (id)
@@ -27,6 +27,15 @@ export async function insertLeadNotifications(db, providerIds, shared, lead) {
     select coalesce(json_object_agg(user_id, id), '{}') as ids_by_user from added`);
   return ids_by_user;
 }
+
+/** Cancels each due wave whose request is no longer open. */
+export const cancelObsoleteWaves = (db, now) =>
+  db.run(sql`
+    update leads set next_wave_at = null where request_id = any (array(
+      select request_id from leads l
+      where next_wave_at <= ${now}
+        and not (select ${isOpen(r, now)} from service_requests r where r.id = l.request_id)
+      for update skip locked))`);
 
 export const selectDueWaves = (db, now, page) =>
   selectBatch(db, sql`select request_id as id from leads where next_wave_at <= ${now}`, page);

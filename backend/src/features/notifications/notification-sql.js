@@ -6,18 +6,17 @@ import { buildAlertInsert } from "./alert-sql.js";
 
 const COUNT_UP_TO = 1000;
 
-export function insertNotifications(db, { idsByUser, quoteId, shared, alert }) {
-  const insert = sql`
+// The ids are JSON, because PostgreSQL replans each statement that unnests an array parameter.
+export const buildNotificationCtes = ({ idsByUser, quoteId, shared, alert }) => sql`
+  added as (
     insert into notifications (id, user_id, type, request_id, topic, quote_id, title, body, created_at)
-    select unnest(${Object.values(idsByUser)}::uuid[]), unnest(${Object.keys(idsByUser)}::uuid[]),
-      ${shared.type}, ${shared.request_id}, ${shared.topic}, ${quoteId}, ${shared.title},
-      ${shared.body}, ${shared.created_at}`;
-  if (!alert) return db.run(insert);
+    select id::uuid, user_id::uuid, ${shared.type}, ${shared.request_id}, ${shared.topic}, ${quoteId},
+      ${shared.title}, ${shared.body}, ${shared.created_at}
+    from json_each_text(${JSON.stringify(idsByUser)}) as recipient (user_id, id)
+    returning id, user_id, request_id, type, created_at
+  ) ${alert ? sql`, alert as (${buildAlertInsert(sql`added`, alert)})` : empty}`;
 
-  return db.run(sql`
-    with added as (${insert} returning id, user_id, request_id, type, created_at)
-    ${buildAlertInsert(sql`added`, alert)}`);
-}
+export const insertNotifications = (db, { ctes }) => db.run(sql`with ${ctes} select`);
 
 export const selectNotifications = (db, userId, { cursor, limit }) =>
   db.all(sql`

@@ -6,7 +6,7 @@ import { after } from "@fourways/domain/time";
 import { publishAccountChange } from "#src/features/accounts/account-events";
 
 import { unwrapAlertText } from "./alert-text.js";
-import { insertNotifications } from "./notification-sql.js";
+import { buildNotificationCtes, insertNotifications } from "./notification-sql.js";
 import { publishNotifications } from "./push-notification.js";
 
 /**
@@ -30,9 +30,22 @@ export async function notifyAccount(tx, userId, { topic, ...content }) {
   publishAccountChange(tx, [userId]);
 }
 
+/**
+ * As `notifyUsers` for one account, with no statement of its own. Give the result's `ctes` to the
+ * write that it is about, and then the result to `publishNotifications`.
+ */
+export const prepareNotification = (tx, request, userId, content) =>
+  createNotifications(tx, { request_id: request.id }, [userId], content);
+
 async function recordNotifications(tx, subject, userIds, content) {
   if (userIds.length === 0) return;
-  const now = tx.clock.now();
+  const notifications = createNotifications(tx, subject, userIds, content);
+  await insertNotifications(tx.db, notifications);
+  publishNotifications(tx, notifications);
+}
+
+function createNotifications({ clock }, subject, userIds, content) {
+  const now = clock.now();
   const { type = "status_changed", quoteId, title, body } = content;
   const shared = { ...subject, type, title, body, created_at: now.toISOString() };
   const idsByUser = Object.fromEntries(userIds.map((userId) => [userId, randomUUID()]));
@@ -43,7 +56,5 @@ async function recordNotifications(tx, subject, userIds, content) {
     isFirstOnly: content.isFirstOnly,
     due_at: content.isImmediate ? now : after(now, ALERT_DELAY),
   };
-
-  await insertNotifications(tx.db, { idsByUser, quoteId, shared, alert });
-  publishNotifications(tx, shared, idsByUser);
+  return { shared, idsByUser, ctes: buildNotificationCtes({ idsByUser, quoteId, shared, alert }) };
 }

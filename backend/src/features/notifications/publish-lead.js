@@ -24,5 +24,6 @@ export async function publishLead(tx, request, providerIds, { hasAlerts = false 
     created_at: now.toISOString(),
   };
   const lead = { hasAlerts, waveAt: after(now, ALERT_DELAY), pruneAt: after(now, LEAD_RETENTION) };
-  publishNotifications(tx, shared, await insertLeadNotifications(tx.db, providerIds, shared, lead));
+  const idsByUser = await insertLeadNotifications(tx.db, providerIds, shared, lead);
+  publishNotifications(tx, { shared, idsByUser });
 }

@@ -1,7 +1,7 @@
 import { NO_REQUEST_ID } from "@fourways/domain/events";
 
 /** One event for all recipients keeps a lead small on its way between servers. */
-export const publishNotifications = ({ events }, shared, idsByUser) =>
+export const publishNotifications = ({ events }, { shared, idsByUser }) =>
   events.publish(Object.keys(idsByUser), { type: "notification", shared, idsByUser });
 
 export function pushNotification(_context, { connection, event: { shared, idsByUser } }) {

@@ -21,9 +21,9 @@ export function sendAlerts(context) {
 }
 
 async function sendAlert(context, alert) {
+  if (!alert.is_needed) return;
   const { db, clock } = context;
-  const isSendable =
-    alert.is_needed && alert.try_count <= MAX_TRY_COUNT && canDeliver(context, alert);
+  const isSendable = alert.try_count <= MAX_TRY_COUNT && canDeliver(context, alert);
   const content = isSendable && (await buildContent(context, alert));
   if (!content) return deleteAlert(db, alert);
 

@@ -4,15 +4,23 @@ import { after } from "@fourways/domain/time";
 import { transact } from "#src/platform/context";
 import { sweepRows } from "#src/platform/sweeps";
 
-import { insertWaveAlerts, lockDueWave, recordWave, selectDueWaves } from "./lead-sql.js";
+import {
+  cancelObsoleteWaves,
+  insertWaveAlerts,
+  lockDueWave,
+  recordWave,
+  selectDueWaves,
+} from "./lead-sql.js";
 
 /** Queues each emergency's next wave of lead alerts. */
-export const startWaves = (context) =>
-  sweepRows(
+export async function startWaves(context) {
+  await cancelObsoleteWaves(context.db, context.clock.now());
+  await sweepRows(
     context,
     (page) => selectDueWaves(context.db, context.clock.now(), page),
     ({ id }) => transact(context, (tx) => startWave(tx, id)),
   );
+}
 
 async function startWave({ db, clock }, requestId) {
   const now = clock.now();

@@ -47,20 +47,20 @@ export async function postRequest(context, actor, { id = randomUUID(), ...form }
 async function createRequest(tx, actor, form, state) {
   if (form.repost_of) await assertRepostable(tx, actor, form.repost_of);
   const request = {
-    ...(await completeForm(tx, form)),
+    ...(await completeForm(tx, form, state.type)),
     trucker_id: actor.id,
-    town: state.town,
     providers_notified: state.provider_ids.length,
   };
   const event = { type: "post", status: request.status, actor, created_at: request.created_at };
-  if (!(await insertRequest(tx.db, request, event))) return null;
+  const inserted = await insertRequest(tx.db, request, event);
+  if (!inserted) return null;
 
   await attachPhotos(tx, request, form.photo_ids);
   tx.events.publish([actor.id], { type: "posted", request_id: request.id });
   const hasAlerts =
     request.urgency === "emergency" &&
     state.daily_emergency_count < MAX_DAILY_ALERTED_EMERGENCIES * tx.config.rateLimitFactor;
-  await publishLead(tx, request, state.provider_ids, { hasAlerts });
+  await publishLead(tx, { ...request, ...inserted }, state.provider_ids, { hasAlerts });
   return request;
 }
 
@@ -81,7 +81,7 @@ function assertBelowOpenRequestLimit({ clock, config }, { open_count, first_expi
   );
 }
 
-async function completeForm(tx, form) {
+async function completeForm(tx, form, type) {
   const now = tx.clock.now();
   const scheduled_for = form.urgency === "scheduled" ? form.scheduled_for : null;
   const problem = scheduleProblem(scheduled_for, now);
@@ -89,7 +89,7 @@ async function completeForm(tx, form) {
 
   return {
     ...form,
-    ...(await resolveService(tx, form)),
+    ...resolveService(type, form),
     address: form.address ?? (await addressOf(tx, form)),
     scheduled_for: scheduled_for && new Date(scheduled_for),
     time_zone: findTimeZone(form),

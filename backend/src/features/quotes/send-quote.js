@@ -6,7 +6,8 @@ import { MAX_QUOTES_EACH } from "@fourways/domain/limits";
 import { formatMoney } from "@fourways/domain/money";
 
 import { alertText } from "#src/features/notifications/alert-text";
-import { notifyUsers } from "#src/features/notifications/notify-users";
+import { prepareNotification } from "#src/features/notifications/notify-users";
+import { publishNotifications } from "#src/features/notifications/push-notification";
 import { lockBidder } from "#src/features/requests/lead-access";
 import { lockRequest } from "#src/features/requests/request-access";
 import { recordEvent } from "#src/features/requests/request-state";
@@ -44,11 +45,9 @@ async function createQuote(tx, actor, request, offer) {
   });
 
   const { id: quote_id, price_cents, eta_minutes } = quote;
-  await recordEvent(tx, actor, request, "send_quote", { quote_id, price_cents, eta_minutes });
-  publishQuote(tx, request, quote);
   const formatTime = (time) => formatJobTime(time, request.time_zone);
   const arrival = describeArrival(request, quote, tx.clock.now(), formatTime);
-  await notifyUsers(tx, request, [request.trucker_id], {
+  const notification = prepareNotification(tx, request, request.trucker_id, {
     type: "quote_received",
     quoteId: quote.id,
     title: `${quote.provider.business_name} sent a quote`,
@@ -58,6 +57,10 @@ async function createQuote(tx, actor, request, offer) {
     alertKey: "quote",
     isFirstOnly: true,
   });
+  const details = { quote_id, price_cents, eta_minutes };
+  await recordEvent(tx, actor, request, "send_quote", details, notification.ctes);
+  publishQuote(tx, request, quote);
+  publishNotifications(tx, notification);
   return quote;
 }
 

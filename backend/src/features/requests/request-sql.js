@@ -1,5 +1,5 @@
 import { selectBatch } from "#src/platform/batches";
-import { raw, sql } from "#src/platform/database";
+import { empty, raw, sql } from "#src/platform/database";
 
 import { buildMatchingProviderIds } from "./matching-sql.js";
 import { isListedFor, isOpenRequestOf, isParty, isPastExpiry } from "./predicates-sql.js";
@@ -79,10 +79,14 @@ export const buildEventInsert = (source, event) => sql`
     ${JSON.stringify(event.details ?? {})}, ${JSON.stringify(event.position)}, ${event.created_at}
   from ${source}`;
 
-const writeWithEvent = (db, write, event) =>
-  db.run(sql`with request as (${write}) ${buildEventInsert(sql`request`, event)}`);
+/** Resolves to `columns` of the row that `write` returns. Any `ctes` run in the same statement. */
+const writeWithEvent = (db, write, event, { ctes, columns = sql`*` } = {}) =>
+  db.first(sql`
+    with request as (${write}), event as (${buildEventInsert(sql`request`, event)})
+      ${ctes ? sql`, ${ctes}` : empty}
+    select ${columns} from request`);
 
-/** Resolves to 0 if the id is taken. */
+/** Resolves to the request's `id` and `town`, or to nothing if the id is taken. */
 export const insertRequest = (db, request, event) =>
   writeWithEvent(
     db,
@@ -97,14 +101,16 @@ export const insertRequest = (db, request, event) =>
         ${JSON.stringify(request.facts)}, ${request.summary}, ${request.status},
         ${request.providers_notified}, ${request.body_hash}, ${request.created_at},
         ${request.created_at}, ${request.expires_at}, ${request.repost_of}, ${request.time_zone})
-      on conflict (id) do nothing returning id`,
+      on conflict (id) do nothing returning id, town`,
     event,
   );
 
 /** Resolves to the ids of the providers that had the request as a lead, if it `wasOpen`. */
-export async function updateRequestState(db, request, event, { wasOpen }) {
-  const { provider_ids } = await db.first(sql`
-    with request as (
+export async function updateRequestState(db, request, event, { wasOpen, ctes }) {
+  const providerIds = wasOpen ? buildMatchingProviderIds(request) : sql`'[]'::json`;
+  const { provider_ids } = await writeWithEvent(
+    db,
+    sql`
       update service_requests
       set version = version + 1, status = ${request.status}, updated_at = ${request.updated_at},
         provider_id = ${request.provider_id}, payer_id = ${request.payer_id},
@@ -112,9 +118,10 @@ export async function updateRequestState(db, request, event, { wasOpen }) {
         ending = ${request.ending}, ending_note = ${request.ending_note}, ended_at = ${request.ended_at},
         arrived_at = ${request.arrived_at}, arrival_verified = ${request.arrival_verified},
         final_amount_cents = ${request.final_amount_cents}
-      where id = ${request.id} returning id
-    ), event as (${buildEventInsert(sql`request`, event)})
-    select ${wasOpen ? buildMatchingProviderIds(request) : sql`'[]'::json`} as provider_ids`);
+      where id = ${request.id} returning id`,
+    event,
+    { ctes, columns: sql`${providerIds} as provider_ids` },
+  );
   return provider_ids;
 }
 
@@ -123,8 +130,8 @@ export const buildVersionUpdate = (id) =>
 
 export const updateVersion = (db, id) => db.run(buildVersionUpdate(id));
 
-export const insertRequestEvent = (db, id, event) =>
-  writeWithEvent(db, buildVersionUpdate(id), event);
+export const insertRequestEvent = (db, id, event, ctes) =>
+  writeWithEvent(db, buildVersionUpdate(id), event, { ctes });
 
 export const updateArrival = (db, request, event) =>
   writeWithEvent(

@@ -10,7 +10,8 @@ import {
   updateVersion,
 } from "./request-sql.js";
 
-// Each write here takes a locked request, and keeps that object equal to its row.
+// Each write here takes a locked request, and keeps that object equal to its row. Where one takes
+// `ctes`, those are further writes, such as a notification's, that share its statement.
 
 export const getPartyIds = ({ trucker_id, payer_id, provider_id }) => [
   ...new Set([trucker_id, payer_id, provider_id].filter(Boolean)),
@@ -29,8 +30,8 @@ export async function incrementVersion({ db }, request) {
 }
 
 /** Appends what `actor` did to the request's history. `details` holds ids and amounts only. */
-export async function recordEvent({ db, clock }, actor, request, type, details) {
-  await insertRequestEvent(db, request.id, { type, actor, details, created_at: clock.now() });
+export async function recordEvent({ db, clock }, actor, request, type, details, ctes) {
+  await insertRequestEvent(db, request.id, { type, actor, details, created_at: clock.now() }, ctes);
   request.version += 1;
 }
 
@@ -51,7 +52,8 @@ export async function changeArrival(tx, actor, request, type, { details, ...chan
  * The only writer of a request's status. Applies the transition `action` of the lifecycle table,
  * with any column `changes` that belong to it, and records the event at the actor's `position`.
  */
-export async function transitionRequest(tx, actor, request, action, { position, ...changes } = {}) {
+export async function transitionRequest(tx, actor, request, action, options = {}) {
+  const { position, ctes, ...changes } = options;
   const now = tx.clock.now();
   const { permission, to: status } = TRANSITIONS[action];
   assertPermission(actor, request, permission);
@@ -61,7 +63,7 @@ export async function transitionRequest(tx, actor, request, action, { position, 
   Object.assign(request, { updated_at: now, ...changes, status, version: request.version + 1 });
   if (isEnded(status)) Object.assign(request, { ending: action, ended_at: request.updated_at });
   const event = { type: action, status, actor, position, created_at: request.updated_at };
-  const leadProviderIds = await updateRequestState(tx.db, request, event, { wasOpen });
+  const leadProviderIds = await updateRequestState(tx.db, request, event, { wasOpen, ctes });
 
   publishChange(tx, request, "status");
   tx.events.publish(leadProviderIds, { type: "lead", request_id: request.id, status });

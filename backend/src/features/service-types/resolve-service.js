@@ -4,11 +4,8 @@ import { factsOf, summaryOf } from "@fourways/domain/service-types/read-back";
 
 import { invalid } from "#src/platform/errors";
 
-import { findServiceType } from "./service-type-sql.js";
-
 /** Checks a new request's type and answers, and returns the copy of them that the request keeps. */
-export async function resolveService({ db }, form) {
-  const type = await findServiceType(db, form.service_type);
+export function resolveService(type, form) {
   if (!type) throw invalid({ service_type: "Pick one of the listed services." });
   if (!type.active) {
     throw invalid({ service_type: `${type.label} is no longer offered. Pick another service.` });

@@ -6,8 +6,10 @@ const definitionColumns = sql`
 export const selectServiceTypes = (db) =>
   db.all(sql`select ${definitionColumns}, active from service_types order by position`);
 
-export const findServiceType = (db, code) =>
-  db.first(sql`select ${definitionColumns}, active from service_types where code = ${code}`);
+export const buildServiceTypeQuery = (code) =>
+  sql`select ${definitionColumns}, active from service_types where code = ${code}`;
+
+export const findServiceType = (db, code) => db.first(buildServiceTypeQuery(code));
 
 export const selectActiveCodes = async (db) =>
   (await db.all(sql`select code from service_types where active`)).map(({ code }) => code);
