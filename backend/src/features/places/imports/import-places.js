@@ -1,3 +1,5 @@
+import { sumOf } from "@fourways/domain/earnings";
+
 import { readAddresses } from "./addresses.js";
 import { readExits } from "./exits.js";
 import { analyzePlaces, deletePlaces, insertPlaces } from "./import-sql.js";
@@ -29,11 +31,11 @@ async function importFile(db, kind, file, print) {
     if (batch.length >= BATCH_ROWS) added += await insertPlaces(db, kind, batch.splice(0));
     if (++read % REPORT_EVERY === 0) print(`${file}: ${figure(read)} so far`);
   }
-  if (read === skipped) throw new Error(`it holds no ${kind}.`);
 
   const aside = skipped ? `, and left out ${figure(skipped)} with no name or number` : "";
   print(`${file}: read ${figure(read)}${aside}`);
-  return added + (await insertPlaces(db, kind, batch));
+  added += await insertPlaces(db, kind, batch);
+  return { usableCount: read - skipped, addedCount: added };
 }
 
 /** Adds the places of one `kind` in `files`, all or none. `replace` drops the earlier ones with it. */
@@ -42,15 +44,22 @@ export async function importPlaces({ db }, { kind, files, replace, print }) {
 
   const added = await db.transaction(async (transaction) => {
     if (replace) await deletePlaces(transaction, kind);
-    let total = 0;
+    const results = [];
     for (const file of files) {
-      total += await importFile(transaction, kind, file, print).catch((cause) => {
+      const result = await importFile(transaction, kind, file, print).catch((cause) => {
         const reason = cause.code === "ENOENT" ? `${cause.path} does not exist.` : cause.message;
         throw new Error(`${file}: ${reason}\nNothing was imported.`, { cause });
       });
+      results.push(result);
+    }
+    // A county can have no rows, but --replace with only empty files would delete everything.
+    if (sumOf(results, "usableCount") === 0) {
+      throw new Error(
+        `${files.length === 1 ? files[0] : "The set of files"} holds no ${kind}.\nNothing was imported.`,
+      );
     }
     await analyzePlaces(transaction, kind);
-    return total;
+    return sumOf(results, "addedCount");
   });
   print(added > 0 ? `Done. New rows: ${figure(added)}.` : "Done. All of it was already there.");
 }
