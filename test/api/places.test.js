@@ -139,7 +139,7 @@ test("a guess is never passed off as exact", async () => {
     ["755 W Iowa 80 Rd, Davenport IA", "Davenport, IA", "town", "755 W Iowa 80 Rd, Davenport, IA"],
     [`9${TRUCK_STOP}`, "W Iowa 80 Rd, Walcott, IA 52773", "street", `9${TRUCK_STOP}`],
     ["I-80 near Walcott", "I-80, 2.0 mi N of Walcott, IA", "highway"],
-    ["I-80 mm 283", "I-80 exit 284, 2.2 mi N of Walcott, IA", "exit"],
+    ["I-80 mm 283", "I-80 mile 283, 3.0 mi NW of Walcott, IA", "highway"],
     ["I-35 exit 92, Ankeny IA", "Ankeny, IA", "town", "I-35 exit 92, Ankeny, IA"],
     ["5 miles west of Walcott IA", "5.0 mi W of Walcott, IA", "town"],
   ]) {

@@ -1,13 +1,19 @@
-import { squeezeAt } from "@fourways/domain/flat-map";
+import { MILES_IN_A_DEGREE, squeezeAt } from "@fourways/domain/flat-map";
 import { milesBetween } from "@fourways/domain/geo";
 
 // A line is a list of [lng, lat]. Its segments are short enough to be treated as flat.
 
 const pointOf = ([lng, lat]) => ({ lat, lng });
 
-const between = (from, to, share) => ({
+export const interpolatePoint = (from, to, share) => ({
   lat: from.lat + (to.lat - from.lat) * share,
   lng: from.lng + (to.lng - from.lng) * share,
+});
+
+/** The point `miles` from `point`, at a `bearing` in radians from north. */
+export const movePoint = (point, { miles, bearing }) => ({
+  lat: point.lat + (miles / MILES_IN_A_DEGREE) * Math.cos(bearing),
+  lng: point.lng + ((miles / MILES_IN_A_DEGREE) * Math.sin(bearing)) / squeezeAt(point.lat),
 });
 
 function segmentsOf(line) {
@@ -31,7 +37,7 @@ export function nearestOnLine(line, point) {
       const along = ({ lat, lng }) =>
         (lng - from.lng) * (to.lng - from.lng) * squeeze + (lat - from.lat) * (to.lat - from.lat);
       const part = Math.min(Math.max(along(point) / along(to) || 0, 0), 1);
-      const spot = between(from, to, part);
+      const spot = interpolatePoint(from, to, part);
       return {
         spot,
         miles: milesBetween(spot, point),
@@ -45,7 +51,7 @@ export function nearestOnLine(line, point) {
 export function alongLine(line, share) {
   const { segments, total } = segmentsOf(line);
   const { from, to, start, length } = segments.findLast((each) => each.start <= share * total);
-  return between(from, to, (share * total - start) / length || 0);
+  return interpolatePoint(from, to, (share * total - start) / length || 0);
 }
 
 /** The box around a line, as PostgreSQL reads it. */

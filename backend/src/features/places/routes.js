@@ -1,4 +1,5 @@
 import { PRECISIONS } from "@fourways/domain/address";
+import { getRoadAnswers } from "@fourways/domain/highway-location/parse";
 import { latitude, longitude } from "@fourways/domain/schemas/fields";
 import { geocodeSchema } from "@fourways/domain/schemas/places";
 import * as z from "zod";
@@ -16,7 +17,7 @@ const matchResponse = placeResponse.extend({
   lat: latitude,
   lng: longitude,
   approximate: z.boolean().describe("True unless the point is a house, an exit or coordinates"),
-  as_typed: z.string().optional().describe("The address asked for, when only part of it was found"),
+  as_typed: z.string().optional().describe("The typed words, when `address` leaves some out"),
 });
 
 export const routes = [
@@ -26,8 +27,17 @@ export const routes = [
     summary: "The places that typed text may mean, best first",
     actors: ["newcomer", "trucker", "provider"],
     body: geocodeSchema,
-    response: pageOf(matchResponse),
-    handle: async (context, { body }) => ({ items: await geocode(context, body), next: null }),
+    response: pageOf(matchResponse).extend({
+      road_answers: z
+        .strictObject({ highway: z.string(), direction: z.string(), mile_marker: z.number() })
+        .partial()
+        .describe("What the text gives of a request's answers, whether or not it was found"),
+    }),
+    handle: async (context, { body }) => ({
+      items: await geocode(context, body),
+      next: null,
+      road_answers: getRoadAnswers(body.query),
+    }),
   },
   {
     method: "get",

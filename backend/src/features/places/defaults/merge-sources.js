@@ -52,10 +52,22 @@ function addCensusPlaces(towns, census) {
   }
 }
 
+/** GeoNames sometimes gives a city's population to a hamlet of the same name, which the Census lacks. */
+function clearCopiedPopulations(towns, census) {
+  for (const namesakes of towns.groups()) {
+    const unlisted = namesakes.filter(
+      (town) => !census.named(town).some((place) => milesBetween(town, place) <= SAME_COUNTY_MILES),
+    );
+    if (unlisted.length < namesakes.length) for (const town of unlisted) town.population = 0;
+  }
+}
+
 /** One list of towns, each at the best point that a source has, and ZIPs spelled as their towns are. */
 export function mergeSources({ cities, censusPlaces, zipCodes }) {
   const towns = createIndex(cities.map(keyed));
-  addCensusPlaces(towns, createIndex(censusPlaces.map(keyed)));
+  const census = createIndex(censusPlaces.map(keyed));
+  clearCopiedPopulations(towns, census);
+  addCensusPlaces(towns, census);
 
   const zips = zipCodes.map(keyed).map((area) => {
     if (towns.named(area).length === 0) towns.add({ ...area, isLandmark: false });

@@ -1,66 +1,124 @@
-import { relativeToTown } from "@fourways/domain/address";
+import { relativeToTown, townLabel } from "@fourways/domain/address";
 import { milesBetween } from "@fourways/domain/geo";
+import { ADDRESS_LENGTH } from "@fourways/domain/limits";
 
-import { nearestOnLine } from "../lines.js";
-import { readLocality } from "../text/locality.js";
-import { findTowns } from "./find-towns.js";
-import { matchAt, townMatch } from "./matches.js";
-import { findExits, findHighwayPieces } from "./road-sql.js";
+import { movePoint } from "../lines.js";
+import { findLocatorPoints, findPassingPoints } from "./find-highway-points.js";
+import { findSurroundings } from "./find-surroundings.js";
+import { moveAlongHighway, snapToHighway, sortByDistance } from "./highway-geometry.js";
+import { findLocalities } from "./highway-sql.js";
+import { matchAt, MAX_MATCHES } from "./matches.js";
 
-const PASSES_TOWN_MILES = 15;
-const EXIT_NEAR_TOWN_MILES = 40;
-const EXITS_AROUND_A_MILE = 4;
+// How far a point can be from what vouches for it, in miles.
+const REACH = { certainTown: 40, uncertainTown: 15, nearOnAnyHighway: 25, near: 150 };
+// With no side given, a larger offset says too little about where the truck is.
+const MAX_UNSIDED_OFFSET_MILES = 15;
 
-// After a route, "west" is the way of travel, unless it starts a town such as West Branch.
-const LONE_HEADING = /^\W*(?:north|south|east|west|[nsew])\b/i;
+/** The `points` that agree with the typed town, or else with the state, or else with `near`. */
+function selectPlausible(points, { road }, { towns, states }, near) {
+  const ranked = near ? sortByDistance(points, near) : points;
+  const isByTown = (point, town) =>
+    milesBetween(point, town) <= (town.isCertain ? REACH.certainTown : REACH.uncertainTown);
+  const byTown = towns.flatMap((town) =>
+    sortByDistance(points, town).filter((point) => isByTown(point, town)),
+  );
 
-async function readSurroundings(db, rest, near) {
-  const whole = readLocality(rest);
-  const bare = readLocality(rest.replace(LONE_HEADING, ""));
-  const stateOnly = [whole, bare].find(({ townless, zip }) => !zip && !/\w/.test(townless));
-  if (stateOnly) return { states: stateOnly.states, towns: [] };
+  if (byTown.length > 0 || towns.some((town) => town.isCertain)) return [...new Set(byTown)];
+  if (!near || (states && road)) return ranked;
+  const reach = road || states ? REACH.near : REACH.nearOnAnyHighway;
+  return ranked.filter((point) => milesBetween(point, near) <= reach);
+}
 
-  const towns = await findTowns(db, whole, near);
+async function locateOnHighway(db, location, surroundings, near) {
+  const filters = {
+    states: surroundings.states,
+    near: surroundings.towns.find((town) => town.isCertain) ?? near,
+  };
+  for await (const points of findLocatorPoints(db, location, filters)) {
+    const plausible = selectPlausible(points, location, surroundings, near).slice(0, MAX_MATCHES);
+    if (plausible.length > 0) return plausible;
+  }
+  return [];
+}
+
+async function applyOffset(db, points, offset) {
+  if (offset?.bearing === null && offset.miles > MAX_UNSIDED_OFFSET_MILES) return [];
+  const isMoved = offset?.miles > 0 && offset.bearing !== null;
+  return Promise.all(
+    points.map((point) => {
+      if (!point.highway) return isMoved ? { ...point, ...movePoint(point, offset) } : point;
+      if (isMoved) return moveAlongHighway(db, point, offset);
+      return point.isExit ? { ...point, isApproximate: Boolean(offset) } : snapToHighway(db, point);
+    }),
+  );
+}
+
+/** The exit or mile; else the highway by the town; else the town; else the highway by `near`. */
+async function findPoints(db, location, surroundings, near) {
+  const { road, offset } = location;
+  const located = await locateOnHighway(db, location, surroundings, near);
+  if (located.length > 0) return applyOffset(db, located, offset?.isFromTown ? null : offset);
+
+  const names = road?.names ?? [];
+  const towns = surroundings.towns.filter((town) => town.isCertain || town.isIntroduced || !near);
+  const passing = await findPassingPoints(db, names, towns);
+  if (passing.length > 0) return applyOffset(db, passing, offset);
+
+  const centers = towns
+    .filter((town) => town.isCertain || (town.isIntroduced && !near))
+    .map((town) => ({ lat: town.lat, lng: town.lng, town }));
+  if (centers.length > 0 || !near) return applyOffset(db, centers, offset);
+
+  const nearby = await findPassingPoints(db, names, [near]);
+  const localities = await findLocalities(db, nearby, surroundings.states);
+  return nearby.filter((_point, index) => localities[index].is_in_states);
+}
+
+/** The typed `text` without the town or state at its end, which a match spells out itself. */
+function getOwnWords(text, { offset }, townText) {
+  if (!townText || offset?.isFromTown || !text.endsWith(townText)) return text;
+  return text.slice(0, -townText.length).replace(/[ ,]*(?:\b(?:near|in|at|by) )?$/i, "");
+}
+
+function toMatch(point, town, { ownWords, hasSpareWords }) {
+  const locality = point.town?.zip ? `${townLabel(town)} ${town.zip}` : relativeToTown(point, town);
+  const address = [point.label ?? point.highway, locality].filter(Boolean).join(", ");
+  const precision = (point.isExit && "exit") || (point.highway ? "highway" : "town");
+  const match = matchAt(point, address, precision);
+  match.approximate ||= Boolean(point.isApproximate);
+
+  const isFullyDescribed = point.label ? !hasSpareWords : ownWords === point.highway;
+  if (isFullyDescribed) return match;
+  const withLocality = `${ownWords}, ${locality}`;
   return {
-    states: whole.states,
-    towns: towns.length > 0 ? towns : await findTowns(db, bare, near),
+    ...match,
+    as_typed: withLocality.length <= ADDRESS_LENGTH.max ? withLocality : ownWords,
   };
 }
 
-const exitMatch = (exit) =>
-  matchAt(exit, `${exit.highway} exit ${exit.sign}, ${relativeToTown(exit, exit.town)}`, "exit");
+/** The spots that `text`, parsed as the highway `location`, may mean. None is better than a far one. */
+export async function findHighwaySpots(db, text, location, near) {
+  const surroundings = await findSurroundings(db, location, near);
+  const points = await findPoints(db, location, surroundings, near);
+  if (points.length === 0) return [];
 
-async function whereItPasses(db, highways, town) {
-  const [nearest] = (await findHighwayPieces(db, highways, town, PASSES_TOWN_MILES))
-    .map(({ name, line }) => ({ name, ...nearestOnLine(line, town) }))
-    .filter(({ miles }) => miles <= PASSES_TOWN_MILES)
-    .sort((a, b) => a.miles - b.miles);
-  if (!nearest) return [];
-  const { name, spot } = nearest;
-  return [matchAt(spot, `${name}, ${relativeToTown(spot, town)}`, "highway")];
-}
-
-/** The exit that was typed, or else the highway where it passes the town, or else the town. */
-export async function findHighwaySpots(db, { highways, exit, mile, rest }, near) {
-  const { states, towns } = await readSurroundings(db, rest, near);
-
-  // Most states number exits by the mile, so those around a marker are a fair place to start.
-  const wanted =
-    exit ?? (mile && highways && { number: Number(mile), spread: EXITS_AROUND_A_MILE });
-  if (wanted) {
-    const isByTown = (found) =>
-      towns.length === 0 || towns.some((town) => milesBetween(town, found) <= EXIT_NEAR_TOWN_MILES);
-    const exits = await findExits(db, { highways, exit: wanted, states, near: towns[0] ?? near });
-    const matches = exits
-      .filter(isByTown)
-      .map((found) => ({ ...exitMatch(found), approximate: !exit }));
-    if (matches.length > 0) return matches;
-  }
-
-  const passed = highways ? towns.slice(0, 3) : [];
-  const spots = (await Promise.all(passed.map((town) => whereItPasses(db, highways, town)))).flat();
-  if (spots.length > 0) return spots;
-
-  const head = [highways?.at(-1), exit && `exit ${exit.sign}`].filter(Boolean).join(" ");
-  return towns.map((town) => townMatch({ ...town, head }));
+  const { townText = "" } = surroundings;
+  const spareText = location.rest
+    .replace(townText, "")
+    .replace(/\b(?:at|on|in|of|near|the)\b/gi, "");
+  const wording = {
+    ownWords: getOwnWords(text, location, townText),
+    hasSpareWords:
+      /[\p{L}\d]/u.test(spareText) ||
+      location.hasCrossRoad ||
+      location.offset?.isFromTown === false,
+  };
+  const isBesideExit = /\b(?:past|before|after|beyond|of) (?:the )?\|/i.test(location.rest);
+  const localities = await findLocalities(db, points, null);
+  return points.map((point, index) => {
+    // With no highway, spare words may name a road that the data lacks.
+    const isApproximate =
+      point.isApproximate || isBesideExit || (!location.road && wording.hasSpareWords);
+    return toMatch({ ...point, isApproximate }, point.town ?? localities[index].town, wording);
+  });
 }

@@ -1,19 +1,15 @@
 import { relativeToTown } from "@fourways/domain/address";
-import { MILES_IN_A_DEGREE, squeezeAt } from "@fourways/domain/flat-map";
 
+import { movePoint } from "../lines.js";
 import { readLocality } from "../text/locality.js";
 import { findTowns } from "./find-towns.js";
 import { matchAt } from "./matches.js";
 
-/** The spots that lie so many miles from each town that the text may mean. */
-export async function findOffsetSpots(db, { miles, bearing, from }, near) {
-  const degrees = miles / MILES_IN_A_DEGREE;
-  const towns = await findTowns(db, readLocality(from), near);
+/** For "5 miles west of Walcott": that spot by each town that the text may mean. */
+export async function findOffsetSpots(db, { offset, rest }, near) {
+  const towns = await findTowns(db, readLocality(rest.replace(/^.*\| (?:of|from) /i, "")), near);
   return towns.map((town) => {
-    const spot = {
-      lat: town.lat + degrees * Math.cos(bearing),
-      lng: town.lng + (degrees * Math.sin(bearing)) / squeezeAt(town.lat),
-    };
+    const spot = movePoint(town, offset);
     return matchAt(spot, relativeToTown(spot, town), "town");
   });
 }

@@ -1,14 +1,14 @@
 import { milesBetween } from "@fourways/domain/geo";
+import { isHighwayLocation, parseHighwayLocation } from "@fourways/domain/highway-location/parse";
 
 import { reverse } from "../reverse.js";
 import { readCoordinates } from "../text/coordinates.js";
-import { readHighwaySpot } from "../text/highways.js";
-import { readOffset } from "../text/offsets.js";
 import { findAddresses } from "./find-addresses.js";
+import { findBusinessTowns } from "./find-business-towns.js";
 import { findHighwaySpots } from "./find-highway-spots.js";
 import { findOffsetSpots } from "./find-offset-spots.js";
+import { MAX_MATCHES } from "./matches.js";
 
-const MAX_MATCHES = 6;
 const SAME_PLACE_MILES = 2;
 
 const nameOf = ({ address }) => address.split(",")[0];
@@ -20,13 +20,15 @@ function isSamePlace(a, b) {
   return miles === 0 || (isNamesake && miles <= SAME_PLACE_MILES);
 }
 
-function findByWords(db, text, near) {
-  // "1200 US Hwy 17" is a house on a highway.
-  const spot = readHighwaySpot(text);
-  if (spot.exit || (spot.highways && !/^\d+ /.test(text))) return findHighwaySpots(db, spot, near);
+async function findByWords(db, text, near) {
+  const location = parseHighwayLocation(text);
+  if (isHighwayLocation(location)) return findHighwaySpots(db, text, location, near);
+  if (location.offset?.isFromTown && location.offset.bearing !== null) {
+    return findOffsetSpots(db, location, near);
+  }
 
-  const offset = readOffset(text);
-  return offset ? findOffsetSpots(db, offset, near) : findAddresses(db, text, near);
+  const businessTowns = await findBusinessTowns(db, text, near);
+  return businessTowns.length > 0 ? businessTowns : findAddresses(db, text, near);
 }
 
 /** The places that typed text may mean, best first. */

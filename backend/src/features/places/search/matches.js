@@ -1,6 +1,8 @@
 import { townLabel } from "@fourways/domain/address";
 import { ADDRESS_LENGTH } from "@fourways/domain/limits";
 
+export const MAX_MATCHES = 6;
+
 const rounded = (degrees) => Number(degrees.toFixed(6));
 
 /** One answer of a search. It is `approximate` unless it is a house, an exit or coordinates. */

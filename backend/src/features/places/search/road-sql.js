@@ -5,24 +5,6 @@ import { postOffice, rangeColumns } from "../reverse-sql.js";
 
 const pointOf = (near) => sql`point(${near?.lng}, ${near?.lat})`;
 
-/** Exits by number, nearest first. One imported without a state is in those of the towns around it. */
-export const findExits = (db, { highways, exit: { number, sign, spread = 0 }, states, near }) =>
-  db.all(sql`
-    select highway, sign, spot[1] as lat, spot[0] as lng, town from (
-      select * from highway_exits e
-      where number between ${number - spread} and ${number + spread}
-        and (${highways}::text[] is null or highway = any(${highways}))
-        and (${states}::text[] is null or coalesce(state = any(${states}), ${states} && array(
-          select t.state from towns t where is_landmark order by t.spot <-> e.spot limit 4)))
-      order by sign = ${sign} desc, abs(number - ${number}), spot <-> ${pointOf(near)}, highway, sign, spot[0]
-      limit 16
-    ) found, nearest_town(spot) town`);
-
-export const findHighwayPieces = (db, highways, { lat, lng }, miles) =>
-  db.all(sql`
-    select name, line from road_pieces
-    where name = any(${highways}) and bounds && (select box_around(${lat}, ${lng}, ${miles}))`);
-
 /**
  * One range for each street and ZIP among `candidates`: the one with `number`, or the closest.
  * The nearest `town` is slow to find, so it is null where the ZIP's post office names the locality.

@@ -51,16 +51,26 @@ function townSplits({ tokens, states, isGuess = false }) {
     /[a-z]/i.test(tokens[index].before) &&
     ((states && !isGuess) || wordsIn(tokens.slice(0, index)).some(isStreetType));
 
-  return tokens.flatMap((token, index) =>
-    index === 0 || index === lastComma || couldStartTown(index)
-      ? {
-          head: index === 0 ? "" : headBefore(token),
-          key: townKey(wordsIn(tokens.slice(index))),
-          states,
-          isGuess,
-        }
-      : [],
-  );
+  return tokens.flatMap((token, index) => {
+    if (index !== 0 && index !== lastComma && !couldStartTown(index)) return [];
+    const words = wordsIn(tokens.slice(index));
+    const followsText = !states && index > 0;
+    // "MO" is never the start of Modesto. "Washington" is a town only straight after the street.
+    const isOnlyState = followsText && Boolean(stateNamed(words));
+    if (isOnlyState && index !== lastComma && !isStreetType(tokens[index - 1].word)) return [];
+
+    return {
+      head: index === 0 ? "" : headBefore(token),
+      key: townKey(words),
+      states,
+      isGuess: isGuess || isOnlyState,
+      isSetOff: index === lastComma,
+      // "Lincoln Rd" is not a typo for Lincoln, nor "Park MO" for Parkman.
+      isLiteral:
+        !states &&
+        (isStreetType(words.at(-1)) || (followsText && Boolean(stateNamed(words.slice(-1))))),
+    };
+  });
 }
 
 /**
