@@ -1,5 +1,6 @@
 import { squeezeAt } from "./flat-map.js";
 import { formatCoordinates, milesBetween } from "./geo.js";
+import { capitalize } from "./service-types/words.js";
 
 /** From the most exact answer that the geocoder gives to the least. */
 export const PRECISIONS = ["address", "exit", "street", "highway", "town", "zip"];
@@ -16,7 +17,12 @@ const ROAD_POSITIONS = {
 
 // An optional spot, then the locality, which holds the town.
 const ADDRESS = /^(?:(.+), )?((?:[\d.]+ mi [NSEW]{1,2} of )?([^,]+, [A-Z]{2})(?: \d{5})?)$/;
-const HIGHWAY = /^((?:I-|US-|State \w+ )\d\S*(?: [A-Z]\w+)*)( (?:near )?exit .+)?$/;
+const HIGHWAY =
+  /^((?:I-|US-|State \w+ )\d\S*(?: [A-Z]\w+)*)( (?:(?:near |between )?exits?|mile) \d.*)?$/;
+const MILE_WORD = /\b(?:m[mp]|mile|marker)/i;
+
+const includesText = (text, part) =>
+  Boolean(part) && text.toLowerCase().includes(part.toLowerCase());
 
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
 
@@ -39,22 +45,38 @@ export function relativeToTown(point, town) {
  *   detail     "On the shoulder · 2.3 mi N of Walcott, IA", or "" with nothing to add
  *   short      "I-80 W, Walcott, IA"
  */
-export function describePlace({ address, answers, lat, lng }) {
-  const { direction, mile_marker, road_position } = answers ?? {};
+export function describePlace({ address, answers, lat, lng, location_approximate }) {
   const words = address || (lat == null ? "Pinned spot" : formatCoordinates({ lat, lng }));
-  const [, spot, locality, town] = words.match(ADDRESS) ?? [];
-  const [, highway, exit = ""] = spot?.match(HIGHWAY) ?? [];
-  const initial = direction?.[0].toUpperCase();
+  const [, spot, locality = words, town = words] = words.match(ADDRESS) ?? [];
+  const [, spotHighway, locator = ""] = spot?.match(HIGHWAY) ?? [];
+  const { highway = spotHighway, direction, road_position } = answers ?? {};
+
+  const headlineHighway = spot ? spotHighway : highway;
+  const headline = headlineHighway
+    ? joined(" ", headlineHighway, !includesText(locator, direction) && direction) + locator
+    : (spot ?? words);
 
   return {
-    headline: highway ? joined(" ", highway, direction) + exit : (spot ?? words),
+    headline,
     detail: joined(
       " · ",
-      !highway && direction && initial + direction.slice(1),
+      location_approximate && "Approximate",
+      highway && !includesText(headline, highway.match(/\d+/)?.[0] ?? highway) && highway,
+      direction && !includesText(headline, direction) && capitalize(direction),
       ROAD_POSITIONS[road_position],
-      typeof mile_marker === "number" ? `Mile ${mile_marker}` : mile_marker,
-      spot && locality,
+      describeMile(answers?.mile_marker, headline),
+      headline !== words && locality,
     ),
-    short: joined(", ", highway && joined(" ", highway, initial), town ?? words),
+    short: joined(
+      ", ",
+      highway && joined(" ", spotHighway ?? highway, direction?.[0].toUpperCase()),
+      town,
+    ),
   };
+}
+
+/** Nothing if `headline` already gives the mile. A `mile` that is no number stays as typed. */
+function describeMile(mile, headline) {
+  if (typeof mile !== "number") return mile;
+  return !(MILE_WORD.test(headline) && headline.includes(mile)) && `Mile ${mile}`;
 }

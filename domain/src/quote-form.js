@@ -97,10 +97,14 @@ export function getLineUpdates(line, offeredLines) {
   return { quantity: offered.quantity, filled_quantity: offered.quantity };
 }
 
-/** Whether the typed `line` still has the straight-line miles of a place in `answers`. */
-export function hasStraightLineMiles(line, { presets, answers }) {
-  const preset = presets.find(({ key }) => key === line.preset);
-  return answers[preset?.quantity_from]?.miles === parseQuantity(line);
+/**
+ * Why the miles that filled the typed `line` need a check: "approximate" if either end of the trip
+ * is, or else "straight_line". Null for any other line, and once the miles are edited.
+ */
+export function getMilesCaveat(line, { presets, answers, location_approximate }) {
+  const place = answers[presets.find(({ key }) => key === line.preset)?.quantity_from];
+  if (place?.miles !== parseQuantity(line)) return null;
+  return location_approximate || place.location_approximate ? "approximate" : "straight_line";
 }
 
 /** A withdrawn quote's lines, with the present quantity wherever the driver has since edited it. */

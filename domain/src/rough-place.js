@@ -11,8 +11,8 @@ export const ROUGH_STEPS_PER_DEGREE = 20;
 /** A circle of this radius around the rounded point contains the exact one. */
 export const ROUGH_RADIUS_MILES = 2.5;
 
-// "On a ramp" identifies an exit as surely as a mile marker does.
-const EXACT_ANSWER_KEYS = ["mile_marker", "road_position"];
+// "On a ramp" identifies an exit as surely as a mile marker does, and the highway is free text.
+const EXACT_ANSWER_KEYS = ["highway", "mile_marker", "road_position"];
 const UNKNOWN_TOWN = "a remote area";
 const FEDERAL_HIGHWAY = /\b(I|US)(?:nterstate| Hwy| Highway| Route)?[- ]?(\d{1,3})(?!\d)/i;
 const STATE_HIGHWAY = /\bState (?:Route|Rte|Road|Rd|Highway|Hwy|Loop|Spur) \d{1,4}\b/;
@@ -60,6 +60,7 @@ export function toRoughRequest(request, townsByAddress) {
     ...request,
     ...origin,
     location_approximate: true,
+    location_rough: true,
     address: describeRoughPlace(request),
     description: replaceAddresses(request.description, townsByAddress),
     own_words: request.own_words && replaceAddresses(request.own_words, townsByAddress),

@@ -97,6 +97,29 @@ test("OpenInterstate's exits have no state, and some have two numbers or none", 
   assert.deepEqual(await search("i80 exit 158 ohio"), []);
 });
 
+test("an exit_ref column is read, and its exit 10-11-12 is no date", async () => {
+  await load("exits", csv("state,interstate,exit_ref,lat,lon\nIA,80,10-11-12,41.616,-90.78\n"));
+  assert.match((await search("I-80 exit 11"))[0].address, /^I-80 exit 10-11-12, /);
+});
+
+test("a county file with only a header does not roll back the other counties", async () => {
+  const emptyFile = path.join(folder, "empty.csv");
+  writeFileSync(emptyFile, `${RANGES_HEADER}\n`);
+
+  await load("addresses", null, { files: [emptyFile, csv(RANGES)] });
+
+  assert.equal((await search("1101 Peña Rd 01001"))[0].precision, "address");
+});
+
+test("the console reports which of roads and exits are loaded", async () => {
+  await load("exits", csv(EXITS));
+  const operator = await world.operator();
+
+  const { has_roads, has_exits } = await operator.get("/console/api/today");
+
+  assert.deepEqual([has_roads, has_exits], [false, true]);
+});
+
 test("a descending range counts its houses from the right end, and a nameless one is left out", async () => {
   await load("addresses", csv(`${RANGES}2;98;even;;Hampden;MA;;${LINE}`));
 

@@ -117,6 +117,13 @@ test("a typed address stays with its pin around town, and no further", () => {
   expect(pinMovedTo({ lat: 41.6, lng: -91.5 }, pin).address).toBeNull();
 });
 
+test("a pin stays approximate until it is placed on a close map", () => {
+  const firstPin = pinMovedTo({ ...WALCOTT, milesAcross: 3000 });
+
+  expect(pinMovedTo({ ...WALCOTT, milesAcross: 250 }, firstPin).isApproximate).toBe(true);
+  expect(pinMovedTo({ ...WALCOTT, milesAcross: 5 }, firstPin).isApproximate).toBe(false);
+});
+
 test("directions go to the coordinates, in a browser if the maps app is gone", async () => {
   const openURL = jest.spyOn(Linking, "openURL").mockRejectedValueOnce(new Error("No such app"));
 

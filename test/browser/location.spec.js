@@ -2,6 +2,7 @@ import { milesBetween } from "@fourways/domain/geo";
 
 import { WALCOTT } from "#test/support/people";
 
+import { loseSignal, regainSignal } from "./support/drafts.js";
 import { expect, test } from "./support/fixtures.js";
 
 const SEARCH = "Address, town or exit";
@@ -19,13 +20,22 @@ async function atLocationStep({ world, openPhone }, gps = {}) {
 
   return Object.assign(phone, {
     tapMap: (x, y) => map.click({ position: { x, y } }),
-    dragPin: (x, y) =>
-      map
-        .getByRole("img", { name: "Your truck" })
-        .dragTo(map, { targetPosition: { x, y }, steps: 4 }),
+    /** Drags the map north by `points`, which leaves the pin that much further south. */
+    async dragMapNorth(points) {
+      const { x, y } = await map.boundingBox();
+      await phone.mouse.move(x + 100, y + 200);
+      await phone.mouse.down();
+      await phone.mouse.move(x + 100, y + 200 - points, { steps: 4 });
+      // A release in motion would let the map coast.
+      await phone.clock.runFor(200);
+      await phone.mouse.up();
+    },
     /** Finishes the form from the step after this one, and resolves to what the server saved. */
     async submit() {
       for (const name of ["Blowout", "Review", "Submit"]) await phone.tapOn(name);
+      return phone.getSavedRequest();
+    },
+    async getSavedRequest() {
       await phone.waitForURL(/\/request\//);
       return trucker.get(`/requests/${new URL(phone.url()).pathname.split("/").pop()}`);
     },
@@ -45,7 +55,7 @@ test("with permission, the GPS sets the pin and its address, and a drag moves bo
   await phone.sees("Pick a suggestion, or clear the search to use the pin.");
   await phone.tapOn("Clear search");
 
-  await phone.dragPin(188, 210);
+  await phone.dragMapNorth(96);
   await phone.sees(/mi S of Walcott, IA/);
   await phone.tapOn("Westbound");
   await phone.tapOn("Shoulder");
@@ -89,7 +99,7 @@ test("a GPS that never answers blocks nothing, and its late fix leaves the pin a
 
   await phone.enter(SEARCH, "durant ia");
   await phone.tapOn("Durant, IA");
-  await phone.dragPin(175, 160);
+  await phone.dragMapNorth(46);
   await phone.evaluate(setGps, { mode: "granted" });
   await phone.clock.fastForward(1000);
   await phone.sees(/mi S of Durant, IA/);
@@ -115,8 +125,64 @@ test("when geocoding fails, a pin placed by hand is enough", async ({ world, ope
   await phone.tapMap(120, 120);
   await phone.sees("No address found. The pin is enough.");
   await phone.tapOn("Confirm location");
+  await phone.tapOn("Yes, use this pin");
 
-  expect((await phone.submit()).address).toMatch(/, IA$/);
+  expect(await phone.submit()).toMatchObject({
+    address: expect.stringMatching(/, IA$/),
+    location_approximate: true,
+  });
+});
+
+test("a mile marker that cannot be placed needs only the nearest town", async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await atLocationStep({ world, openPhone }, { mode: "denied" });
+  await phone.enter(SEARCH, "I-40 mile marker 277 westbound");
+  await phone.enter("Nearest town", "santa rosa nm");
+  await phone.tapOn("Santa Rosa, NM");
+  await phone.tapOn("Confirm location");
+  await phone.tapOn("Yes, use this pin");
+
+  expect(await phone.submit()).toMatchObject({
+    address: "I-40 mile marker 277 westbound, Santa Rosa, NM",
+    answers: { highway: "I-40", direction: "westbound", mile_marker: 277 },
+    location_approximate: true,
+  });
+});
+
+async function submitWithNoSignalOrGps(fixtures, text) {
+  const phone = await atLocationStep(fixtures, { mode: "denied" });
+  await loseSignal(phone);
+  await phone.enter(SEARCH, text);
+  await phone.sees("No signal to search");
+  for (const name of ["Confirm location", "Blowout", "Review", "Submit"]) await phone.tapOn(name);
+  await phone.sees("Nobody has been told yet");
+  await regainSignal(phone);
+  return phone;
+}
+
+test("a place typed with no signal and no GPS is sent once the signal returns", async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await submitWithNoSignalOrGps({ world, openPhone }, "I-80 WB mm 283, Walcott IA");
+
+  expect(await phone.getSavedRequest()).toMatchObject({
+    address: "I-80 WB mm 283, Walcott, IA",
+    answers: { highway: "I-80", direction: "westbound", mile_marker: 283 },
+    location_approximate: true,
+  });
+});
+
+test("an ambiguous place typed with no signal returns to the driver", async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await submitWithNoSignalOrGps({ world, openPhone }, "Springfield");
+
+  await phone.sees("Not sent yet: we couldn't tell which place this is.");
+  await phone.sees("Springfield, IL");
 });
 
 test("a rough fix, or an old one, has to be confirmed", async ({ world, openPhone }) => {

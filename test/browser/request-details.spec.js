@@ -78,5 +78,5 @@ test("a destination that was typed but not picked is neither sent nor lost", asy
 
   await phone.tapOn(/^Davenport, IA/);
   await phone.tapOn("Review");
-  await phone.sees("Davenport, IA (12 mi in a straight line)");
+  await phone.sees("Davenport, IA (approximate, 12 mi in a straight line)");
 });

@@ -19,13 +19,13 @@ const JOBS = [
       ["Gross weight", "78,000 lbs"],
     ],
     summary: "Won't move · 12 mi trip · Loaded · 78,000 lb",
-    fact: "Davenport, IA (12 mi in a straight line)",
+    fact: "Davenport, IA (approximate, 12 mi in a straight line)",
     lines: [
       ["Hookup", "1", "350"],
       ["Towed miles", "12", "8.50"],
     ],
     price: "$452.00",
-    warning: "Priced on straight-line miles",
+    warning: "Priced on approximate miles",
   },
   {
     service: "Mechanical repair",

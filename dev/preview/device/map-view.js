@@ -2,6 +2,7 @@ import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import { MapMarker } from "@fourways/mobile/components/map-marker";
 import { Tap } from "@fourways/mobile/components/tap";
 import { getCircleStyle, MARKER_SIZE } from "@fourways/mobile/design/map";
+import { getMilesAcross } from "@fourways/mobile/design/map-frame";
 import { createMap, getZoom } from "@fourways/web/map/create-map.js";
 import L from "leaflet";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
@@ -12,17 +13,22 @@ const FILL = { position: "absolute", inset: 0, width: "100%", height: "100%", zI
 const loadLand = async (bounds) => (await fetch(`/dev/map?bounds=${bounds}`)).json();
 const toCssFont = ({ fontFamily, fontSize }) => `${fontSize}px ${fontFamily}`;
 
-function Marker({ map, marker: { lat, lng, label, onPress, ...look }, onPlace }) {
+function toPoint(map, latlng) {
+  const bounds = map.getBounds();
+  return {
+    ...latlng.wrap(),
+    milesAcross: getMilesAcross(latlng.lat, bounds.getEast() - bounds.getWest()),
+  };
+}
+
+function Marker({ map, marker: { lat, lng, label, onPress, ...look } }) {
   const [element] = useState(() => document.createElement("div"));
-  const draggable = Boolean(onPlace);
-  const dropped = useEffectEvent(({ target }) => onPlace({ ...target.getLatLng().wrap() }));
 
   useEffect(() => {
     const face = L.divIcon({ html: element, className: "", iconSize: [MARKER_SIZE, MARKER_SIZE] });
-    const marker = L.marker([lat, lng], { icon: face, draggable, keyboard: false });
-    marker.on("dragend", (event) => dropped(event)).addTo(map);
+    const marker = L.marker([lat, lng], { icon: face, keyboard: false }).addTo(map);
     return () => void marker.remove();
-  }, [map, element, lat, lng, draggable]);
+  }, [map, element, lat, lng]);
 
   const face = <MapMarker {...look} />;
   return createPortal(
@@ -56,7 +62,14 @@ function Circle({ map, lat, lng, miles, isRough }) {
 }
 
 /** The map port in a browser: Leaflet, over land that is drawn from our own data. */
-export function MapView({ frame: { lat, lng, scale, key }, markers, circle, onPlace, onMove }) {
+export function MapView({
+  frame: { lat, lng, scale, key },
+  markers,
+  circle,
+  onPlace,
+  onMove,
+  onMoveEnd,
+}) {
   const [map, setMap] = useState(null);
   const isMovable = Boolean(onPlace || onMove);
 
@@ -73,10 +86,12 @@ export function MapView({ frame: { lat, lng, scale, key }, markers, circle, onPl
     map?.setView([lat, lng], getZoom(lat, scale), { animate: false });
   }, [map, lat, lng, scale, key]);
 
-  const tapped = useEffectEvent(({ latlng }) => onPlace?.({ ...latlng.wrap() }));
+  const tapped = useEffectEvent(({ latlng }) => onPlace?.(toPoint(map, latlng)));
   useEffect(() => void map?.on("click", (event) => tapped(event)), [map]);
   const dragged = useEffectEvent(() => onMove?.());
   useEffect(() => void map?.on("dragstart", () => dragged()), [map]);
+  const endMove = useEffectEvent(() => onMoveEnd?.(toPoint(map, map.getCenter())));
+  useEffect(() => void map?.on("dragend", () => map.once("moveend", () => endMove())), [map]);
 
   return (
     <div ref={mount} style={FILL}>

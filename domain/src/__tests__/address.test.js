@@ -45,3 +45,22 @@ test("any other text is shown whole, and no address as coordinates", () => {
   assert.deepEqual(describePlace({ address: "Joliet, IL" }), whole("Joliet, IL"));
   assert.deepEqual(describePlace({ lat: 41.5, lng: -90.5 }), whole("41.50000, -90.50000"));
 });
+
+const ROAD_ANSWERS = { highway: "I-40", direction: "westbound", mile_marker: 277 };
+
+for (const [address, headline, detail] of [
+  ["2.0 mi E of Santa Rosa, NM", "I-40 westbound", "Mile 277 · 2.0 mi E of Santa Rosa, NM"],
+  ["I-40 mile 277, Santa Rosa, NM", "I-40 westbound mile 277", "Santa Rosa, NM"],
+  ["i40 mm 277 westbound, Santa Rosa, NM", "i40 mm 277 westbound", "Santa Rosa, NM"],
+  ["US-84, Santa Rosa, NM", "US-84 westbound", "I-40 · Mile 277 · Santa Rosa, NM"],
+]) {
+  test(`each road answer is stated once beside the address "${address}"`, () => {
+    const place = describePlace({ address, answers: ROAD_ANSWERS });
+    assert.deepEqual([place.headline, place.detail], [headline, detail]);
+  });
+}
+
+test("an approximate place says so", () => {
+  const { detail } = describePlace({ address: "Walcott, IA", location_approximate: true });
+  assert.equal(detail, "Approximate");
+});

@@ -6,7 +6,7 @@ import {
   getInitialLines,
   getLineUpdates,
   getStartingQuote,
-  hasStraightLineMiles,
+  getMilesCaveat,
   offerLines,
   quoteFormSchema,
 } from "../quote-form.js";
@@ -73,9 +73,9 @@ test("only the unedited miles of a destination count as straight-line miles", ()
   const [hookup, miles] = startQuote().line_items;
   const source = { presets: towing.presets, answers: ANSWERS };
 
-  assert.equal(hasStraightLineMiles(miles, source), true);
-  assert.equal(hasStraightLineMiles({ ...miles, quantity: "16" }, source), false);
-  assert.equal(hasStraightLineMiles(hookup, source), false);
+  assert.equal(getMilesCaveat(miles, source), "straight_line");
+  assert.equal(getMilesCaveat({ ...miles, quantity: "16" }, source), null);
+  assert.equal(getMilesCaveat(hookup, source), null);
 });
 
 test("one price and an arrival are read as typed", () => {
@@ -197,4 +197,13 @@ test("a tire quote starts from the last grade, or else the driver's choice", () 
     [getGrade("used", "new"), getGrade(null, "retread"), getGrade(null, "own_spare")],
     ["used", "retread", null],
   );
+});
+
+test("a trip's miles are flagged as approximate if either end is", () => {
+  const [, miles] = startQuote().line_items;
+  const source = { presets: towing.presets, answers: ANSWERS };
+  const destination = { ...ANSWERS.destination, location_approximate: true };
+
+  assert.equal(getMilesCaveat(miles, { ...source, location_approximate: true }), "approximate");
+  assert.equal(getMilesCaveat(miles, { ...source, answers: { destination } }), "approximate");
 });

@@ -21,6 +21,10 @@ export const newRequestSchema = z.object({
   lat: latitude,
   lng: longitude,
   address: optionalText(ADDRESS_LENGTH),
+  location_approximate: z
+    .boolean("Use true or false.")
+    .optional()
+    .describe("True if the truck can be miles from `lat` and `lng`, as from a town's center"),
   // Checked against the service type's own questions once the type is known.
   answers: anyAnswers.default({}),
   repost_of: id.optional().describe("The first request of the series, when posting one again"),
@@ -37,6 +41,7 @@ export const requestEditSchema = z
     lat: latitude,
     lng: longitude,
     address: optionalText(ADDRESS_LENGTH),
+    location_approximate: newRequestSchema.shape.location_approximate,
     keep_quotes: z
       .boolean("Use true or false.")
       .describe("If true, an edit that would withdraw pending quotes is refused with their count"),

@@ -1,4 +1,4 @@
-import { COMMON_QUESTIONS, isRoadKey } from "./common-questions.js";
+import { isRoadKey, listQuestions } from "./common-questions.js";
 import { isConditionMet } from "./conditions.js";
 import { KINDS } from "./kinds.js";
 
@@ -26,7 +26,7 @@ export function readAnswers(type, given, origin) {
   const answers = {};
   const problems = {};
 
-  for (const question of [...type.questions, ...COMMON_QUESTIONS]) {
+  for (const question of listQuestions(type)) {
     const { key, kind } = question;
     if (!isAsked(question, answers)) continue;
     asked.push(question);

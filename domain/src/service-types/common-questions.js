@@ -1,3 +1,5 @@
+const HIGHWAY = { key: "highway", kind: "text", label: "Highway", example: "I-80" };
+
 const DIRECTION = {
   key: "direction",
   kind: "choice",
@@ -33,9 +35,14 @@ const ROAD_POSITION = {
   ],
 };
 
-export const ROAD_QUESTIONS = [DIRECTION, MILE_MARKER, ROAD_POSITION];
+export const ROAD_QUESTIONS = [HIGHWAY, DIRECTION, MILE_MARKER, ROAD_POSITION];
+
+export const isRoadQuestion = (question) => ROAD_QUESTIONS.includes(question);
 
 export const isRoadKey = (key) => ROAD_QUESTIONS.some((question) => question.key === key);
+
+export const pickRoadAnswers = (answers) =>
+  Object.fromEntries(Object.entries(answers).filter(([key]) => isRoadKey(key)));
 
 /** `answers` without those that describe the truck's previous position. */
 export const omitRoadAnswers = (answers) =>
@@ -48,6 +55,14 @@ const CARRIER_QUESTIONS = [
 ];
 
 /** Every type takes these. They are facts, but no part of the description or the summary. */
-export const COMMON_QUESTIONS = [...ROAD_QUESTIONS, ...CARRIER_QUESTIONS];
+const COMMON_QUESTIONS = [...ROAD_QUESTIONS, ...CARRIER_QUESTIONS];
+
+/** A definition's own `highway` question, which 1.0 allowed, replaces the common one. */
+export const isReservedKey = (key) => key !== HIGHWAY.key && isCommonKey(key);
+
+export const listQuestions = ({ questions }) => [
+  ...questions,
+  ...COMMON_QUESTIONS.filter(({ key }) => !questions.some((question) => question.key === key)),
+];
 
 export const isCommonKey = (key) => COMMON_QUESTIONS.some((question) => question.key === key);

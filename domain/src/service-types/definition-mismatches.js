@@ -1,4 +1,4 @@
-import { isCommonKey } from "./common-questions.js";
+import { isReservedKey } from "./common-questions.js";
 import { KINDS } from "./kinds.js";
 
 const COUNTABLE_KINDS = ["number", "place", "wheels", "choices"];
@@ -33,7 +33,7 @@ function* findGradeMismatches({ options, default_from }, questions) {
 
 function* inQuestion(question, earlier) {
   const { key, kind, options = [], suggestions = [] } = question;
-  if (isCommonKey(key)) yield [["key"], `Every type already asks for ${key}.`];
+  if (isReservedKey(key)) yield [["key"], `Every type already asks for ${key}.`];
   for (const field of ["when", "verbatim_when"]) {
     if (question[field]) yield* inCondition(field, question[field], earlier);
   }

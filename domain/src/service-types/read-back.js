@@ -1,6 +1,6 @@
 import { DESCRIPTION_LENGTH } from "../limits.js";
 import { characterCount } from "../schemas/fields.js";
-import { COMMON_QUESTIONS } from "./common-questions.js";
+import { listQuestions } from "./common-questions.js";
 import { KINDS } from "./kinds.js";
 import { capitalize } from "./words.js";
 
@@ -23,7 +23,7 @@ const answered = (questions, answers) =>
     .map((question) => ({ question, ...readBack(question, answers[question.key]) }));
 
 export const factsOf = (type, answers) =>
-  answered([...type.questions, ...COMMON_QUESTIONS], answers).map(({ question, value }) => ({
+  answered(listQuestions(type), answers).map(({ question, value }) => ({
     key: question.key,
     label: question.label,
     value,

@@ -30,7 +30,10 @@ export function PlainMap({ frame, markers, circle, onPlace }) {
   const center = circle && toScreen(frame, circle);
   const circleStyle = circle && getCircleStyle(circle);
   const place = ({ nativeEvent }) =>
-    onPlace(fromScreen(frame, { x: nativeEvent.locationX, y: nativeEvent.locationY }));
+    onPlace({
+      ...fromScreen(frame, { x: nativeEvent.locationX, y: nativeEvent.locationY }),
+      milesAcross: (frame.width / frame.scale) * MILES_IN_A_DEGREE,
+    });
 
   return (
     <View style={StyleSheet.absoluteFill}>

@@ -16,6 +16,9 @@ export const fromScreen = (frame, { x, y }) => ({
   lng: frame.lng + (x - frame.width / 2) / (squeezeAt(frame.lat) * frame.scale),
 });
 
+/** The width in miles of a map at `lat` that spans `lngDegrees`. */
+export const getMilesAcross = (lat, lngDegrees) => lngDegrees * squeezeAt(lat) * MILES_IN_A_DEGREE;
+
 function extent(values) {
   const [low, high] = [Math.min(...values), Math.max(...values)];
   return { middle: (low + high) / 2, span: high - low };

@@ -8,7 +8,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { MapMarker } from "#src/components/map-marker";
 import { PlainMap } from "#src/components/plain-map";
 import { getCircleStyle, mapColors, MARKER_CAPTION_SIZE, MARKER_SIZE } from "#src/design/map";
-import { fromScreen } from "#src/design/map-frame";
+import { fromScreen, getMilesAcross } from "#src/design/map-frame";
 
 const ANIMATION_MS = 250;
 const CENTER = { x: 0.5, y: 0.5 };
@@ -45,22 +45,52 @@ function regionOf(frame) {
   };
 }
 
-function StreetMap({ frame, markers, circle, onPlace, onMove }) {
+function isSameRegion(a, b) {
+  const tolerance = a.longitudeDelta / 200;
+  return ["latitude", "longitude", "longitudeDelta"].every(
+    (key) => Math.abs(a[key] - b[key]) < tolerance,
+  );
+}
+
+function StreetMap({ frame, markers, circle, onPlace, onMove, onMoveEnd }) {
   const mapRef = useRef(null);
+  const shownRegion = useRef(regionOf(frame));
+  // `isGesture` is set only on Google's maps.
+  const wasTouched = useRef(false);
   const [isReady, setReady] = useState(false);
   const isMotionReduced = useReducedMotion();
 
-  const animateToFrame = useEffectEvent(() =>
-    mapRef.current.animateToRegion(regionOf(frame), isMotionReduced ? 0 : ANIMATION_MS),
-  );
+  const animateToFrame = useEffectEvent(() => {
+    // A frame that only follows a drag must not interrupt the next drag.
+    if (isSameRegion(regionOf(frame), shownRegion.current)) return;
+    wasTouched.current = false;
+    mapRef.current.animateToRegion(regionOf(frame), isMotionReduced ? 0 : ANIMATION_MS);
+  });
   useEffect(() => {
     if (isReady) animateToFrame();
   }, [isReady, frame.lat, frame.lng, frame.scale, frame.key]);
 
-  const placePin = ({ nativeEvent: { coordinate, action } }) => {
-    if (action !== "marker-press")
-      onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude });
-  };
+  const toPoint = ({ latitude: lat, longitude: lng }) => ({
+    lat,
+    lng,
+    milesAcross: getMilesAcross(lat, shownRegion.current.longitudeDelta),
+  });
+
+  function placePin({ nativeEvent: { coordinate, action } }) {
+    if (action !== "marker-press") onPlace?.(toPoint(coordinate));
+  }
+
+  function startMove() {
+    wasTouched.current = true;
+    onMove?.();
+  }
+
+  function endMove(region, { isGesture }) {
+    shownRegion.current = region;
+    if (isGesture || wasTouched.current) onMoveEnd?.(toPoint(region));
+    wasTouched.current = false;
+  }
+
   const isMovable = Boolean(onPlace || onMove);
   const circleStyle = circle && getCircleStyle(circle);
 
@@ -74,7 +104,9 @@ function StreetMap({ frame, markers, circle, onPlace, onMove }) {
       onMapReady={() => setReady(true)}
       onPress={placePin}
       onPoiClick={placePin}
-      onTouchMove={onMove}
+      onTouchMove={startMove}
+      onRegionChangeComplete={endMove}
+      scrollDuringRotateOrZoomEnabled={!onMoveEnd}
       scrollEnabled={isMovable}
       zoomEnabled={isMovable}
       rotateEnabled={false}
@@ -98,8 +130,6 @@ function StreetMap({ frame, markers, circle, onPlace, onMove }) {
           accessibilityLabel={marker.label}
           coordinate={coordinateOf(marker)}
           anchor={CENTER}
-          draggable={Boolean(onPlace)}
-          onDragEnd={placePin}
           onPress={() => marker.onPress?.()}
         >
           <View collapsable={false} style={marker.caption && styles.captionRoom}>
@@ -117,8 +147,9 @@ function StreetMap({ frame, markers, circle, onPlace, onMove }) {
  *   frame     what to show (see design/map-frame); it moves only when that, or its `key`, changes
  *   markers   `[{ id, lat, lng, icon, tone, label, isStale?, caption?, onPress? }]`
  *   circle    `{ lat, lng, miles, isRough? }`: a service area, or where a truck roughly is
- *   onPlace({ lat, lng })   makes it pan and zoom, and is told of a tap or of a dragged marker
+ *   onPlace({ lat, lng, milesAcross })   makes it pan and zoom, and is told of a tap
  *   onMove()   makes it pan and zoom, and is told when a finger does so
+ *   onMoveEnd({ lat, lng, milesAcross })   is told its center once a finger has moved it
  *
  * Without a key, iOS shows the system's own map. Android has none, and Google's would crash.
  */

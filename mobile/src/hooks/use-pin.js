@@ -10,9 +10,8 @@ import { useGps } from "./use-position.js";
 export function usePin(pin, onChange, search) {
   const { location } = usePorts();
   const gps = useGps();
-  // The map follows the GPS and a search, but stays where it is under a finger.
-  const [focus, setFocus] = useState({ point: pin, key: 0 });
-  const focusOn = (point) => setFocus(({ key }) => ({ point, key: key + 1 }));
+  // The GPS and a search reset the map's zoom, and a finger keeps it.
+  const [jumpCount, setJumpCount] = useState(0);
 
   // Each choice, and leaving the screen, outdates any fix that is still on its way.
   const choices = useRef(0);
@@ -23,7 +22,7 @@ export function usePin(pin, onChange, search) {
   }
   function jumpTo(next) {
     choose(next);
-    focusOn(next);
+    setJumpCount((count) => count + 1);
   }
 
   async function locate(options) {
@@ -41,22 +40,16 @@ export function usePin(pin, onChange, search) {
 
   return {
     pin,
-    focus,
-    focusOn,
+    jumpCount,
     search,
     gpsStatus: gps.status,
     isLookingUp: lookup.isFetching,
     pick: jumpTo,
     place(point) {
       search.onChange("");
-      // A first tap lands on a map of the whole country, so it is only a start.
-      if (pin) choose(pinMovedTo(point, pin));
-      else jumpTo({ ...pinMovedTo(point), isApproximate: true });
+      choose(pinMovedTo(point, pin));
     },
-    locate() {
-      search.onChange("");
-      locate({ mayPrompt: true });
-    },
+    locate: () => locate({ mayPrompt: true }),
     openSettings: () => location.openSettings().then(() => locate({ mayPrompt: false })),
   };
 }

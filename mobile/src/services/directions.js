@@ -19,12 +19,13 @@ export function openDirections(point) {
 /** Offers `{ lat, lng, address, answers }` to the share sheet, in words and as a link. */
 export async function shareLocation(place) {
   const { headline, detail } = describePlace(place);
-  const lines = [
-    `My truck is here: ${headline}`,
-    detail,
-    formatCoordinates(place),
-    `https://www.google.com/maps/search/?api=1&query=${pair(place)}`,
-  ];
+  const lines = [`My truck is here: ${headline}`, detail];
+  if (place.lat !== undefined) {
+    lines.push(
+      formatCoordinates(place),
+      `https://www.google.com/maps/search/?api=1&query=${pair(place)}`,
+    );
+  }
   // Some share sheets reject when they are dismissed, which is no failure.
   await Share.share({ message: lines.filter(Boolean).join("\n") }).catch(() => {});
 }

@@ -1,5 +1,6 @@
 import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
 import { milesBetween } from "@fourways/domain/geo";
+import { ADDRESS_LENGTH } from "@fourways/domain/limits";
 import { MINUTE } from "@fourways/domain/time";
 
 // A pin is `{ lat, lng, address }`, the address null until it is known, and says how it was set:
@@ -8,12 +9,15 @@ import { MINUTE } from "@fourways/domain/time";
 //   isApproximate   true if a person should check it
 //   typedNear       the town's center, where the address is typed text that we could not place
 //   anchor          where the phone was, if a pin that was placed by hand stands for its position
+//   roadAnswers     the highway, direction and mile in the text that was searched for
 
 const GOOD_FIX_METERS = 100;
 const FRESH_FIX = 10 * MINUTE;
 const DRIFT_MILES = 0.02;
 const MOVE_MILES = 1;
 const TOWN_REACH_MILES = 15;
+// On a wider map a fingertip covers miles.
+const MAX_EXACT_MILES_ACROSS = 20;
 
 /** A truck that has not moved keeps its address, which a weak signal might not bring back. */
 export function pinFromFix({ lat, lng, accuracy }, pin) {
@@ -41,6 +45,16 @@ export const pinFromMatch = ({ lat, lng, address, approximate, as_typed }) => ({
   ...(as_typed && { typedNear: { lat, lng } }),
 });
 
+/** `pin` with `words`, which no search could place, ahead of its address. */
+export function addWordsToPin(pin, words) {
+  const address = [words, !pin.typedNear && pin.address].filter(Boolean).join(", ");
+  return {
+    ...pin,
+    address: address.length <= ADDRESS_LENGTH.max ? address : words,
+    typedNear: { lat: pin.lat, lng: pin.lng },
+  };
+}
+
 /** Whether two positions are over a mile apart, beyond what their accuracy can explain. */
 export function hasMoved(from, to) {
   const marginMiles = ((from.accuracy ?? 0) + (to.accuracy ?? 0)) / METERS_IN_A_MILE;
@@ -57,8 +71,9 @@ export function isAnotherPlace(pin, next) {
 }
 
 /** A typed address goes along with the pin for as long as that stays around its town. */
-export function pinMovedTo({ lat, lng }, pin) {
-  const moved = { lat, lng, address: null, source: "hand", isApproximate: false };
+export function pinMovedTo({ lat, lng, milesAcross }, pin) {
+  const isApproximate = milesAcross > MAX_EXACT_MILES_ACROSS;
+  const moved = { lat, lng, address: null, source: "hand", isApproximate };
   const anchor = getPinAnchor(pin);
   if (anchor && !hasMoved(anchor, moved)) moved.anchor = anchor;
   const keepsText = pin?.typedNear && milesBetween(pin.typedNear, moved) <= TOWN_REACH_MILES;

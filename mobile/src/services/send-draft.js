@@ -3,6 +3,7 @@ import { HOUR, MINUTE, SECOND } from "@fourways/domain/time";
 import { amendSubmission, refuseDraft, requestBodyOf } from "#src/state/draft-submission";
 import { markDraftPhotos, photosThatAre, useRequestDraft } from "#src/state/request-draft";
 
+import { createGeocodeTask } from "./geocode-draft.js";
 import { hasMoved } from "./pin.js";
 import { startTasks } from "./task-runner.js";
 import { uploadPhoto } from "./upload-photo.js";
@@ -21,6 +22,9 @@ export const startDraftSender = (ports, onSaved) =>
 
 function getDraftTasks(context, { draft, submission, mayHaveArrived }) {
   if (!draft) return [];
+  if (submission && draft.unplacedAddress)
+    return [createGeocodeTask(context, draft.unplacedAddress)];
+
   const failedPhotos = photosThatAre("failed", draft);
   // In the open form a failed photo waits for Retry. After Submit, nobody may be watching.
   const retriedPhotos = submission ? failedPhotos.filter((photo) => !photo.isRefused) : [];

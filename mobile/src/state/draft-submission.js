@@ -26,6 +26,7 @@ export const requestBodyOf = (draft) => ({
   lat: draft.place?.lat,
   lng: draft.place?.lng,
   address: draft.place?.address,
+  location_approximate: draft.place?.isApproximate || undefined,
   answers: draft.answers,
   photo_ids: draft.photos.map((photo) => photo.id),
   repost_of: draft.repost_of,
@@ -33,8 +34,13 @@ export const requestBodyOf = (draft) => ({
 
 /** Hands the draft to the sender. It is checked here, since the server's word may be hours away. */
 export function submitDraft(from) {
-  const body = requestBodyOf(useRequestDraft.getState().draft);
-  const issues = newRequestSchema.safeParse(body).error?.issues ?? [];
+  const { draft } = useRequestDraft.getState();
+  const body = requestBodyOf(draft);
+  // The sender looks up an unplaced address.
+  const schema = draft.unplacedAddress
+    ? newRequestSchema.omit({ lat: true, lng: true })
+    : newRequestSchema;
+  const issues = schema.safeParse(body).error?.issues ?? [];
   const fields = Object.fromEntries(issues.map(({ path, message }) => [path.join("."), message]));
   const lateness = scheduleProblem(body.scheduled_for, Date.now());
   if (lateness) fields.scheduled_for = lateness;

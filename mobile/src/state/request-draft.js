@@ -67,9 +67,17 @@ export function resumeDraft() {
   const isPlannedStop = draft.urgency === "scheduled" && draft.place?.source !== "gps";
   updateDraft({
     step: Math.min(draft.step, STEP.location),
-    ...(!isPlannedStop && { place: null, answers: omitRoadAnswers(draft.answers) }),
+    ...(!isPlannedStop && {
+      place: null,
+      unplacedAddress: null,
+      answers: omitRoadAnswers(draft.answers),
+    }),
   });
 }
+
+/** The draft's pin, or else the words that were typed with no signal and no GPS, or else null. */
+export const getDraftPlace = ({ place, unplacedAddress }) =>
+  place ?? (unplacedAddress ? { address: unplacedAddress } : null);
 
 /** The part of a draft that a field of the API comes from. */
 export const draftKeyOf = (field) =>

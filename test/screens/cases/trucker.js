@@ -80,7 +80,13 @@ export const TRUCKER_CASES = [
     actions: [tapControls("Tow")],
     substates: {
       suggestions: [fillField("Address, town or exit", "Walcott"), waitForText("Walcott, IA")],
-      "confirm-pin": [tapControls("Walcott, IA", "Confirm location")],
+      "nearest-town": [
+        fillField("Address, town or exit", "I-40 mile marker 277 westbound"),
+        fillField("Nearest town", "Santa Rosa NM"),
+        waitForText("Santa Rosa, NM"),
+      ],
+      "road-answers": [tapControls("Santa Rosa, NM")],
+      "confirm-pin": [tapControls("Confirm location")],
       schedule: [tapControls("Yes, use this pin", "Scheduled", /^Pick a day/)],
       details: [tapControls("Close", "Stuck", "More details")],
     },

@@ -46,6 +46,8 @@ export async function planEdit(tx, request, changes) {
   const position = { lat: changes.lat ?? request.lat, lng: changes.lng ?? request.lng };
   const isMoved = position.lat !== request.lat || position.lng !== request.lng;
   const address = changes.address ?? (isMoved ? await addressOf(tx, position) : request.address);
+  const location_approximate =
+    changes.location_approximate ?? (!isMoved && request.location_approximate);
 
   const type = await findServiceType(tx.db, request.service_type);
   const { problems, fields, added, changed } = mergeAnswers(
@@ -56,9 +58,16 @@ export async function planEdit(tx, request, changes) {
   );
   if (Object.keys(problems).length > 0) throw invalid(problems);
 
-  const hasNewLocation = isMoved || address !== request.address;
+  const hasNewLocation =
+    isMoved || address !== request.address || location_approximate !== request.location_approximate;
   return {
-    fields: { ...fields, ...position, address, time_zone: findTimeZone(position) },
+    fields: {
+      ...fields,
+      ...position,
+      address,
+      location_approximate,
+      time_zone: findTimeZone(position),
+    },
     facts: [...added, ...changed, ...(hasNewLocation ? [LOCATION_FACT] : [])],
     unansweredKeys: listUnansweredQuestions(type, fields.answers).map(({ key }) => key),
     hasChangedAnswer: changed.length > 0,

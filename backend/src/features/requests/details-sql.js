@@ -19,5 +19,6 @@ export const updateRequestDetails = (db, request, { affectsPrice }) =>
       summary = ${request.summary}, description = ${request.description},
       own_words = ${request.own_words}, lat = ${request.lat}, lng = ${request.lng},
       address = ${request.address}, time_zone = ${request.time_zone},
+      location_approximate = ${request.location_approximate},
       edited_version = case when ${affectsPrice} then version else edited_version end
     where id = ${request.id}`);

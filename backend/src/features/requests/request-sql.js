@@ -8,7 +8,7 @@ const PLAIN_COLUMNS = [
   ...["id", "version", "trucker_id", "service_type", "service_label", "service_icon", "summary"],
   ...["description", "urgency", "lat", "lng", "address", "town", "status", "provider_id"],
   ...["repost_of", "accepted_quote_id", "ending", "disputed"],
-  ...["time_zone", "arrival_verified", "final_amount_cents"],
+  ...["location_approximate", "time_zone", "arrival_verified", "final_amount_cents"],
 ];
 const TIME_COLUMNS = [
   ...["scheduled_for", "promised_at", "ended_at"],
@@ -21,7 +21,7 @@ export function buildRequestViewColumns({ text: alias }) {
   const plainColumns = PLAIN_COLUMNS.map((column) => `${alias}.${column}`);
   const timeColumns = TIME_COLUMNS.map((column) => `iso_time(${alias}.${column}) as ${column}`);
   const expectedAt = `iso_time(coalesce(${alias}.expected_at, ${alias}.promised_at)) as expected_at`;
-  const otherColumns = [`${alias}.number::text`, expectedAt, "false as location_approximate"];
+  const otherColumns = [`${alias}.number::text`, expectedAt, "false as location_rough"];
   return raw([...plainColumns, ...timeColumns, ...otherColumns].join());
 }
 
@@ -93,14 +93,16 @@ export const insertRequest = (db, request, event) =>
     sql`
       insert into service_requests (id, trucker_id, service_type, service_label, service_icon,
         description, own_words, urgency, scheduled_for, lat, lng, address, answers, facts, summary,
-        status, providers_notified, body_hash, created_at, updated_at, expires_at, repost_of, time_zone)
+        status, providers_notified, body_hash, created_at, updated_at, expires_at, repost_of, time_zone,
+        location_approximate)
       values (${request.id}, ${request.trucker_id}, ${request.service_type}, ${request.service_label},
         ${request.service_icon}, ${request.description}, ${request.own_words},
         ${request.urgency}, ${request.scheduled_for},
         ${request.lat}, ${request.lng}, ${request.address}, ${JSON.stringify(request.answers)},
         ${JSON.stringify(request.facts)}, ${request.summary}, ${request.status},
         ${request.providers_notified}, ${request.body_hash}, ${request.created_at},
-        ${request.created_at}, ${request.expires_at}, ${request.repost_of}, ${request.time_zone})
+        ${request.created_at}, ${request.expires_at}, ${request.repost_of}, ${request.time_zone},
+        ${Boolean(request.location_approximate)})
       on conflict (id) do nothing returning id, town`,
     event,
   );

@@ -4,7 +4,12 @@ import { formatCoordinates, milesBetween } from "../../geo.js";
 import { ADDRESS_LENGTH } from "../../limits.js";
 import { latitude, longitude, optionalText } from "../../schemas/fields.js";
 
-const spot = z.object({ lat: latitude, lng: longitude, address: optionalText(ADDRESS_LENGTH) });
+const spot = z.object({
+  lat: latitude,
+  lng: longitude,
+  address: optionalText(ADDRESS_LENGTH),
+  location_approximate: z.boolean().optional(),
+});
 
 /** Somewhere other than the truck. Its miles are always worked out here, never taken on trust. */
 export const place = {
@@ -18,10 +23,10 @@ export const place = {
     return { answer: { ...data, address, miles } };
   },
 
-  readBack: ({ address, miles }) =>
+  readBack: ({ address, miles, location_approximate }) =>
     miles
       ? {
-          value: `${address} (${miles} mi in a straight line)`,
+          value: `${address} (${location_approximate ? "approximate, " : ""}${miles} mi in a straight line)`,
           words: address,
           brief: `${miles} mi trip`,
         }

@@ -1,5 +1,5 @@
 import { isRelocation } from "@fourways/domain/request-edit";
-import { isRoadKey, omitRoadAnswers } from "@fourways/domain/service-types/common-questions";
+import { isRoadQuestion, omitRoadAnswers } from "@fourways/domain/service-types/common-questions";
 import { useLocalSearchParams } from "expo-router";
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
@@ -75,14 +75,15 @@ function EditForm({ request }) {
     errors: {},
     onAnswer: (key, value) => setAnswers({ ...given, [key]: value }),
   });
-  const detailStates = states.filter(({ question }) => !isRoadKey(question.key));
+  const detailStates = states.filter(({ question }) => !isRoadQuestion(question));
   const labelsToFix = [
     searchText.trim() && "Location",
     ...states.map(({ error, question }) => error && question.label),
   ].filter(Boolean);
 
-  function movePin(nextPin) {
-    if (isRelocation(place, nextPin)) setEdits(omitRoadAnswers);
+  function movePin({ roadAnswers, ...nextPin }) {
+    const keptEdits = isRelocation(place, nextPin) ? omitRoadAnswers(edits) : edits;
+    setEdits({ ...keptEdits, ...roadAnswers });
     setPin(nextPin);
   }
 
@@ -91,7 +92,12 @@ function EditForm({ request }) {
     setTried(true);
     if (labelsToFix.length > 0) return;
 
-    const location = pin && { lat: pin.lat, lng: pin.lng, address: pin.address };
+    const location = pin && {
+      lat: pin.lat,
+      lng: pin.lng,
+      address: pin.address,
+      location_approximate: pin.isApproximate,
+    };
     const onSuccess = () => {
       setEdits(undefined);
       goBack();

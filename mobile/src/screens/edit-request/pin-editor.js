@@ -15,7 +15,8 @@ export function PinEditor({ request, pin, search, showsError, scrollTo, onChange
     lat: request.lat,
     lng: request.lng,
     address: request.address,
-    source: "hand",
+    source: "search",
+    isApproximate: request.location_approximate,
   };
   const picker = usePin(pin ?? postedPin, onChange, search);
 

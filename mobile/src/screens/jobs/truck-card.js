@@ -12,7 +12,7 @@ import { Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
 import { useIsNarrow } from "#src/design/breakpoints";
-import { formatJobMoment } from "#src/design/format";
+import { dotted, formatJobMoment } from "#src/design/format";
 import { useNow } from "#src/hooks/use-now";
 import { ContactButtons } from "#src/screens/chat/contact-buttons";
 import { describeExpectedArrival } from "#src/screens/request/describe-expected-arrival";
@@ -31,7 +31,11 @@ function getNextStop(request) {
     return {
       point: destination,
       headline: destination.address,
-      detail: `Drop-off · ${destination.miles} mi in a straight line`,
+      detail: dotted(
+        "Drop-off",
+        destination.location_approximate && "Approximate",
+        `${destination.miles} mi in a straight line`,
+      ),
       spokenLabel: "Directions to the drop-off",
     };
   }

@@ -1,4 +1,4 @@
-import { hasStraightLineMiles } from "@fourways/domain/quote-form";
+import { getMilesCaveat } from "@fourways/domain/quote-form";
 import { useRef, useState } from "react";
 
 import { useAnnouncement } from "#src/components/announce";
@@ -39,8 +39,7 @@ export function LeadDetailScreen({ query, type, lastQuote }) {
 function UnquotedLead({ query, type, lastQuote }) {
   const { form, offeredLines, submit } = useQuoteForm({ request: query.data, type, lastQuote });
   const scrollRef = useRef(null);
-  const { answers } = query.data;
-  const isStraightLine = (line) => hasStraightLineMiles(line, { presets: type.presets, answers });
+  const getCaveat = (line) => getMilesCaveat(line, { ...query.data, presets: type.presets });
   const changes = useRequestChanges(query.data);
   useAnnouncement(changes);
   const footer = (
@@ -55,7 +54,7 @@ function UnquotedLead({ query, type, lastQuote }) {
         request={query.data}
         grades={type.grades}
         control={form.control}
-        isStraightLine={isStraightLine}
+        getCaveat={getCaveat}
       />
       <Button
         label="Send quote"
@@ -75,7 +74,7 @@ function UnquotedLead({ query, type, lastQuote }) {
         grades={type.grades}
         form={form}
         offeredLines={offeredLines}
-        isStraightLine={isStraightLine}
+        getCaveat={getCaveat}
       />
     </LeadPage>
   );

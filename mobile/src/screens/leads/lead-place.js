@@ -7,11 +7,12 @@ import { Button } from "#src/components/button";
 import { Column, Divider, Row } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
-import { formatMiles } from "#src/design/format";
 import { space } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 import { MapCard } from "#src/screens/places/map-card";
 import { baseMarker, truckMarker } from "#src/screens/request/markers";
+
+import { formatLeadDistance } from "./format-lead-distance.js";
 
 // Wide enough that the circle fits inside the margin that the frame leaves around its center.
 const ROUGH_MILES_ACROSS = 26;
@@ -33,14 +34,14 @@ const describeExactLead = (request, provider) => ({
   ...describePlace(request),
   map: {
     markers: [baseMarker(provider), truckMarker(request)],
-    badge: { title: formatMiles(request.distance_miles), caption: "in a straight line" },
+    badge: { title: formatLeadDistance(request), caption: "in a straight line" },
   },
 });
 
 /** A card with the lead's map and place. `children` follow them inside it. */
 export function LeadPlace({ request, children }) {
   const { provider } = useUser();
-  const describeLead = request.location_approximate ? describeRoughLead : describeExactLead;
+  const describeLead = request.location_rough ? describeRoughLead : describeExactLead;
   const { headline, detail, map } = describeLead(request, provider);
 
   return (
@@ -52,7 +53,7 @@ export function LeadPlace({ request, children }) {
             <Text variant="heading">{headline}</Text>
             {detail ? <Text variant="caption">{detail}</Text> : null}
           </Column>
-          {request.location_approximate && (
+          {request.location_rough && (
             <Button
               label="Get verified ›"
               spokenLabel="Get verified"

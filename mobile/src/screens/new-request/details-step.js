@@ -1,6 +1,6 @@
 import { DESCRIPTION_LENGTH } from "@fourways/domain/limits";
 import { newRequestSchema, scheduleProblem } from "@fourways/domain/schemas/requests";
-import { ROAD_QUESTIONS } from "@fourways/domain/service-types/common-questions";
+import { isRoadQuestion } from "@fourways/domain/service-types/common-questions";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -35,7 +35,7 @@ export function DetailsStep({ draft, update, onNext, errors }) {
     origin: draft.place,
     errors,
     onAnswer: (key, value) => update((current) => giveAnswer(current, type, key, value)),
-  }).filter(({ question }) => !ROAD_QUESTIONS.includes(question));
+  }).filter(({ question }) => !isRoadQuestion(question));
   const upFront = states.filter(({ question }) => !question.folded);
 
   const { description, scheduled_for } = problemsOf(draft, now);

@@ -10,7 +10,7 @@ import { Panel } from "#src/components/panel";
 import { Pill } from "#src/components/pill";
 import { dotted } from "#src/design/format";
 import { useServiceType } from "#src/hooks/use-service-types";
-import { useRequestDraft } from "#src/state/request-draft";
+import { getDraftPlace, useRequestDraft } from "#src/state/request-draft";
 
 import { DiscardDraftSheet } from "./discard-draft-sheet.js";
 import { SubmissionStatus } from "./submission-status.js";
@@ -20,7 +20,8 @@ export function DraftCard() {
   const { draft, submission, errors } = useRequestDraft();
   const { label, icon } = useServiceType(draft.service_type);
 
-  const where = draft.place && describePlace(draft.place).short;
+  const place = getDraftPlace(draft);
+  const where = place && describePlace(place).short;
   if (submission) {
     return (
       <SubmissionStatus caption={dotted(label, where)}>

@@ -13,14 +13,18 @@ import { Text } from "#src/components/text";
 import { useServiceType } from "#src/hooks/use-service-types";
 import { useDraftTimeZone } from "#src/hooks/use-time-zone";
 import { getTypedWords } from "#src/screens/questions/draft-changes";
-import { STEP } from "#src/state/request-draft";
+import { getDraftPlace, STEP } from "#src/state/request-draft";
 
 /** The draft as providers will read it. With `onEdit(step)` each part has an Edit button. */
 export function DraftSummary({ draft, onEdit }) {
   const type = useServiceType(draft.service_type);
   const time_zone = useDraftTimeZone(draft);
   const { answers } = readAnswers(type, draft.answers, draft.place);
-  const { headline, detail } = describePlace({ ...draft.place, answers });
+  const { headline, detail } = describePlace({
+    ...getDraftPlace(draft),
+    answers,
+    location_approximate: draft.place?.isApproximate,
+  });
   // The place's own lines already say where on the road the truck is.
   const facts = factsOf(type, answers).filter((fact) => fact.private || !isCommonKey(fact.key));
   const ownWords = getTypedWords(draft, type).trim();

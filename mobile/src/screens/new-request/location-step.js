@@ -1,23 +1,28 @@
 import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
+import { getRoadAnswers } from "@fourways/domain/highway-location/parse";
 import { readAnswers } from "@fourways/domain/service-types/answers";
+import { pickRoadAnswers } from "@fourways/domain/service-types/common-questions";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { Button } from "#src/components/button";
 import { ConfirmSheet } from "#src/components/sheet";
+import { useIsOffline } from "#src/hooks/use-connection";
 import { usePin } from "#src/hooks/use-pin";
 import { PinPicker, UNPICKED_SEARCH_MESSAGE } from "#src/screens/places/pin-picker";
 import { RoadQuestions } from "#src/screens/questions/road-questions";
 import { isOldFix } from "#src/services/pin";
+import { changePlace } from "#src/services/place-change";
 
-import { changePlace } from "./place-change.js";
 import { StepScreen } from "./step-screen.js";
 
 const TRUCK = { icon: "truck", tone: "amber", label: "Your truck" };
 const FEET_IN_A_MILE = 5280;
+const OFFLINE_MESSAGE =
+  "Include the nearest town and state, then confirm. We'll look it up as soon as you have signal.";
 
 function badgeFor(pin) {
   if (!pin) return { title: "No pin yet", caption: "tap the map to place it" };
-  const caption = "drag or tap to adjust";
+  const caption = "drag the map to adjust";
   if (pin.source !== "gps" || pin.accuracy == null) {
     return { title: pin.isApproximate ? "Approximate" : "Pin set", caption };
   }
@@ -32,13 +37,21 @@ function getLocationError({ pin, search }) {
   return search.value.trim() && UNPICKED_SEARCH_MESSAGE;
 }
 
-export function LocationStep({ draft: { place, answers }, update, onNext, errors }) {
-  const [searchText, setSearchText] = useState("");
+export function LocationStep({
+  draft: { place, answers, unplacedAddress },
+  update,
+  onNext,
+  errors,
+}) {
+  const [searchText, setSearchText] = useState(unplacedAddress ?? "");
   const search = { value: searchText, onChange: setSearchText };
   const picker = usePin(place, (pin) => update((draft) => changePlace(draft, pin)), search);
   const scroller = useRef(null);
   const [wasTried, setTried] = useState(false);
   const [isChecking, setChecking] = useState(false);
+  const isOffline = useIsOffline();
+  const canDeferSearch = isOffline && !place && searchText.trim() !== "";
+  const locationError = !canDeferSearch && getLocationError(picker);
 
   // A fix is always taken afresh, but a pin that a person set is theirs to move.
   const locateUnlessSet = useEffectEvent(() => {
@@ -47,16 +60,26 @@ export function LocationStep({ draft: { place, answers }, update, onNext, errors
   });
   useEffect(() => void locateUnlessSet(), []);
 
+  function deferSearch() {
+    update({
+      unplacedAddress: searchText.trim(),
+      answers: { ...answers, ...getRoadAnswers(searchText) },
+    });
+    onNext();
+  }
+
   function confirm() {
     setTried(true);
-    if (getLocationError(picker)) return;
-    const { problems } = readAnswers({ questions: [] }, answers);
-    if (problems["answers.mile_marker"]) scroller.current.scrollToEnd();
+    if (locationError) return;
+    const { problems } = readAnswers({ questions: [] }, pickRoadAnswers(answers));
+    if (Object.keys(problems).length > 0) scroller.current.scrollToEnd();
+    else if (canDeferSearch) deferSearch();
     else if (place.isApproximate) setChecking(true);
     else onNext();
   }
 
-  const awaitsFix = !place && ["undetermined", "locating"].includes(picker.gpsStatus);
+  const awaitsFix =
+    !place && !canDeferSearch && ["undetermined", "locating"].includes(picker.gpsStatus);
   return (
     <StepScreen
       title="Where is the truck?"
@@ -68,10 +91,9 @@ export function LocationStep({ draft: { place, answers }, update, onNext, errors
         marker={TRUCK}
         badge={badgeFor(place)}
         searchLabel="Address, town or exit"
+        offlineMessage={canDeferSearch && OFFLINE_MESSAGE}
         scrollTo={(y) => scroller.current.scrollTo({ y })}
-        error={
-          (wasTried && getLocationError(picker)) || errors?.address || errors?.lat || errors?.lng
-        }
+        error={(wasTried && locationError) || errors?.address || errors?.lat || errors?.lng}
       />
       <RoadQuestions
         answers={answers}

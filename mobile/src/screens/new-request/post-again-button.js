@@ -24,6 +24,7 @@ function draftLike(request, type) {
       lng,
       address,
       source: "hand",
+      isApproximate: request.location_approximate,
       anchor: urgency === "emergency" ? { lat, lng } : null,
     },
     answers,

@@ -26,7 +26,7 @@ export function ReviewStep({ draft, update, errors }) {
         </>
       }
     >
-      <MapCard markers={[truck]} height={124} />
+      {draft.place && <MapCard markers={[truck]} height={124} />}
       <DraftSummary draft={draft} onEdit={(step) => isSending || update({ step })} />
       <DraftPhotos />
     </StepScreen>

@@ -9,11 +9,11 @@ import { countOf, formatMiles } from "#src/design/format";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { usePorts } from "#src/hooks/use-ports";
 import { pinFromFix } from "#src/services/pin";
+import { changePlace } from "#src/services/place-change";
 import { confirmPlace } from "#src/state/draft-submission";
 import { photosThatAre, removeDraftPhotos, useRequestDraft } from "#src/state/request-draft";
 
 import { FailedPhotos } from "./failed-photos.js";
-import { changePlace } from "./place-change.js";
 
 /** Why a submitted draft has not gone out, and what the trucker can do about it. */
 export function SubmissionStatus({ caption, children }) {

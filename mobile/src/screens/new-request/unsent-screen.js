@@ -10,6 +10,7 @@ import { useServiceType } from "#src/hooks/use-service-types";
 import { PhotoStrip } from "#src/screens/photos/photo-strip";
 import { SafetyActions } from "#src/screens/request/safety-actions";
 import { withdrawSubmission } from "#src/state/draft-submission";
+import { getDraftPlace } from "#src/state/request-draft";
 
 import { DiscardDraftSheet } from "./discard-draft-sheet.js";
 import { DraftSummary } from "./draft-summary.js";
@@ -43,7 +44,7 @@ export function UnsentScreen({ draft }) {
       }
     >
       <SubmissionStatus caption="Your request is saved on this phone" />
-      <SafetyActions request={{ ...draft.place, answers: draft.answers }} />
+      <SafetyActions request={{ ...getDraftPlace(draft), answers: draft.answers }} />
       <DraftSummary draft={draft} />
       <PhotoStrip photos={draft.photos} />
       {isDiscarding && (

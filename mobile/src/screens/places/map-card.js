@@ -28,8 +28,8 @@ function frameFor(size, { points, circle, milesAcross, corner }) {
 
 /**
  * A map with one fact in its corner. It fits its markers, or the circle around a lone one, or else
- * the country. With `onPlace` a person moves it, and it goes to `focus.point` when `focus` changes.
- * One that `isLive` has markers that move.
+ * the country; a `center` stays in its very middle. One that `isLive` has markers that move. For
+ * `onPlace` and `onMoveEnd`, see device/map-view.
  */
 export function MapCard({
   markers = [],
@@ -37,9 +37,10 @@ export function MapCard({
   badge,
   height = 190,
   milesAcross,
-  focus,
+  center,
   isLive,
   onPlace,
+  onMoveEnd,
   style,
   children,
 }) {
@@ -47,16 +48,15 @@ export function MapCard({
   const [size, measure] = useSize();
   const [corner, measureCorner] = useSize();
 
-  const shown = (focus ? [focus.point] : [...markers, circle?.isRough && circle]).filter(Boolean);
+  const shown = (center ? [center] : [...markers, circle?.isRough && circle]).filter(Boolean);
   const points = shown.map(({ lat, lng }) => ({ lat, lng }));
-  const frame = size && frameFor(size, { points, circle, milesAcross, corner: badge && corner });
+  const coveredCorner = badge && !center ? corner : undefined;
+  const frame = size && frameFor(size, { points, circle, milesAcross, corner: coveredCorner });
 
   return (
     <View role="group" aria-label="Map" onLayout={measure} style={[styles.card, { height }, style]}>
-      {size && isLive && <SteadyMap size={size} corner={badge && corner} markers={markers} />}
-      {frame && !isLive && (
-        <MapView frame={{ ...frame, key: focus?.key }} {...{ markers, circle, onPlace }} />
-      )}
+      {size && isLive && <SteadyMap size={size} corner={coveredCorner} markers={markers} />}
+      {frame && !isLive && <MapView {...{ frame, markers, circle, onPlace, onMoveEnd }} />}
       {badge && (
         <View onLayout={measureCorner} style={styles.corner}>
           <View style={styles.badge}>

@@ -1,18 +1,23 @@
 import { METERS_IN_A_MILE } from "@fourways/domain/flat-map";
+import { milesBetween } from "@fourways/domain/geo";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "#src/components/icon";
 import { Row } from "#src/components/layout";
+import { MapMarker } from "#src/components/map-marker";
 import { Tap } from "#src/components/tap";
+import { MARKER_SIZE } from "#src/design/map";
 import { colors, radius, space, tint, touch } from "#src/design/tokens";
 
 import { MapCard } from "./map-card.js";
 
 const SHORT_SCREEN = 700;
 const MILES_ACROSS = [0.4, 1.5, 5, 15, 60, 250, 1000];
-const TOWN_ZOOM = MILES_ACROSS.indexOf(15);
-const REGION_ZOOM = MILES_ACROSS.indexOf(250);
+const TOWN_MILES_ACROSS = 15;
+const REGION_MILES_ACROSS = 250;
+// A pinch can shift the center by up to this share of the map's width without moving the pin.
+const PINCH_DRIFT_SHARE = 0.01;
 
 const ZoomButton = ({ icon, ...tap }) => (
   <Tap isRepeatable style={styles.target} {...tap}>
@@ -23,49 +28,67 @@ const ZoomButton = ({ icon, ...tap }) => (
 );
 
 /**
- * The map on which a `picker` (see usePin) moves its pin, ringed by `radiusMiles` or else by the
+ * The map that moves under the pin of a `picker` (see usePin), ringed by `radiusMiles` or else by the
  * doubt of a rough fix. Its buttons zoom, since a gloved hand cannot pinch.
  */
-export function PinMap({ picker: { pin, focus, focusOn, place }, marker, radiusMiles, badge }) {
+export function PinMap({ picker: { pin, jumpCount, place }, marker, radiusMiles, badge }) {
   const screenHeight = useWindowDimensions().height;
   const ringMiles = radiusMiles ?? (pin?.isApproximate && pin.accuracy / METERS_IN_A_MILE);
-  const isFarOut = radiusMiles || (focus.point?.source === "hand" && focus.point.isApproximate);
 
   // A chosen zoom lasts until the map is sent somewhere else, or the radius changes.
-  const [chosen, setChosen] = useState(null);
-  const isChosen = chosen?.key === focus.key && chosen.radiusMiles === radiusMiles;
-  const openingZoom = isFarOut ? REGION_ZOOM : TOWN_ZOOM;
-  const zoom = isChosen ? chosen.zoom : openingZoom;
+  const [zoom, setZoom] = useState(null);
+  const setMilesAcross = (milesAcross) => setZoom({ milesAcross, jumpCount, radiusMiles });
+  const isChosen = zoom?.jumpCount === jumpCount && zoom.radiusMiles === radiusMiles;
+  const isFarOut = radiusMiles || (pin?.source === "hand" && pin.isApproximate);
+  const initialMilesAcross = isFarOut ? REGION_MILES_ACROSS : TOWN_MILES_ACROSS;
+  const milesAcross = isChosen ? zoom.milesAcross : initialMilesAcross;
 
-  const zoomBy = (step) => ({
-    disabled: !MILES_ACROSS[zoom + step],
-    onPress() {
-      setChosen({ zoom: zoom + step, key: focus.key + 1, radiusMiles });
-      focusOn(pin);
-    },
-  });
+  function movePin(point) {
+    // A first tap lands on a map of the whole country, so it is only a start.
+    setMilesAcross(pin ? point.milesAcross : Math.min(point.milesAcross, REGION_MILES_ACROSS));
+    if (!pin || milesBetween(pin, point) > point.milesAcross * PINCH_DRIFT_SHARE) place(point);
+  }
+
+  const getZoomProps = (step) => ({ disabled: !step, onPress: () => setMilesAcross(step) });
+  const widerStep = MILES_ACROSS.find((step) => step > milesAcross * 1.2);
+  const closerStep = MILES_ACROSS.findLast((step) => step < milesAcross / 1.2);
 
   return (
     <MapCard
-      markers={pin ? [{ id: "pin", lat: pin.lat, lng: pin.lng, ...marker }] : []}
+      center={pin}
       circle={pin && ringMiles ? { lat: pin.lat, lng: pin.lng, miles: ringMiles } : undefined}
-      milesAcross={radiusMiles && !isChosen ? undefined : MILES_ACROSS[zoom]}
+      milesAcross={radiusMiles && !isChosen ? undefined : milesAcross}
       height={screenHeight < SHORT_SCREEN ? 176 : 228}
-      onPlace={place}
-      {...{ focus, badge }}
+      badge={badge}
+      onPlace={movePin}
+      onMoveEnd={pin ? movePin : undefined}
     >
       {pin && (
-        <Row gap="none" style={styles.zoom}>
-          <ZoomButton label="Zoom out" icon="minus" {...zoomBy(1)} />
-          <ZoomButton label="Zoom in" icon="plus" {...zoomBy(-1)} />
-        </Row>
+        <>
+          <View role="img" aria-label={marker.label} style={styles.pin}>
+            <MapMarker {...marker} />
+          </View>
+          <Row gap="none" style={styles.zoom}>
+            <ZoomButton label="Zoom out" icon="minus" {...getZoomProps(widerStep)} />
+            <ZoomButton label="Zoom in" icon="plus" {...getZoomProps(closerStep)} />
+          </Row>
+        </>
       )}
     </MapCard>
   );
 }
 
 const styles = StyleSheet.create({
-  zoom: { position: "absolute", left: space.xxs, bottom: space.xxs },
+  pin: {
+    position: "absolute",
+    top: "50%",
+    left: "50%",
+    marginTop: -MARKER_SIZE / 2,
+    marginLeft: -MARKER_SIZE / 2,
+    pointerEvents: "none",
+  },
+  // The map's logo and legal link are along its bottom edge, and must stay visible.
+  zoom: { position: "absolute", left: space.xxs, top: space.xxs },
   target: { width: touch.min, height: touch.min, padding: 6 },
   disc: {
     flex: 1,

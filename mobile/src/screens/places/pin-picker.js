@@ -14,10 +14,10 @@ export const UNPICKED_SEARCH_MESSAGE = "Pick a suggestion, or clear the search t
 
 const WITHOUT_GPS = "Type an address, or tap the map.";
 
-const WHY_APPROXIMATE = {
-  gps: "The GPS fix is rough or old.",
-  search: "We found the area, not the exact spot.",
-  hand: "It was placed from far out.",
+const APPROXIMATE_MESSAGES = {
+  gps: "The GPS fix is rough or old. Drag the map to put the pin on the spot.",
+  search: "We found the area, not the exact spot. Drag the map to put the pin on it.",
+  hand: "It was placed from far out. Zoom in, and drag the map to put it on the spot.",
 };
 
 function wordsFor({ pin, gpsStatus, isLookingUp }) {
@@ -51,7 +51,7 @@ function GpsTrouble({ picker: { gpsStatus: status, openSettings } }) {
  * The map, the address and the search of a `picker` (see usePin). With `scrollTo(y)` of the page
  * that it is in, it keeps suggestions above the keyboard, and brings the map back after a pick.
  */
-export function PinPicker({ picker, searchLabel, scrollTo, error, ...map }) {
+export function PinPicker({ picker, searchLabel, scrollTo, error, offlineMessage, ...map }) {
   const { pin } = picker;
   const { headline, detail } = wordsFor(picker);
   // Trouble with the GPS matters only until the pin is set some other way.
@@ -69,6 +69,7 @@ export function PinPicker({ picker, searchLabel, scrollTo, error, ...map }) {
 
   function locate() {
     setPinWhenAsked(pin);
+    picker.search.onChange("");
     picker.locate();
   }
 
@@ -82,7 +83,7 @@ export function PinPicker({ picker, searchLabel, scrollTo, error, ...map }) {
         <Notice
           icon="triangle-alert"
           title="This pin is approximate"
-          message={`${WHY_APPROXIMATE[pin.source]} Drag the pin or tap the map to move it.`}
+          message={APPROXIMATE_MESSAGES[pin.source]}
         />
       )}
       <SearchField
@@ -91,6 +92,8 @@ export function PinPicker({ picker, searchLabel, scrollTo, error, ...map }) {
         label={searchLabel}
         hideLabel
         near={pin}
+        pin={pin}
+        offlineMessage={offlineMessage}
         onPick={pick}
         onFocus={() => (isTyping.current = true)}
         onBlur={() => (isTyping.current = false)}
@@ -100,7 +103,7 @@ export function PinPicker({ picker, searchLabel, scrollTo, error, ...map }) {
         otherwise="Or tap the map to place the pin by hand."
         error={error}
       />
-      {awaitsGps && <GpsTrouble picker={picker} />}
+      {awaitsGps && !picker.search.value && <GpsTrouble picker={picker} />}
     </Column>
   );
 }

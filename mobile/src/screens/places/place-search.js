@@ -1,5 +1,4 @@
-import { describePlace } from "@fourways/domain/address";
-import { milesBetween } from "@fourways/domain/geo";
+import { getRoadAnswers } from "@fourways/domain/highway-location/parse";
 import { PLACE_QUERY_LENGTH } from "@fourways/domain/schemas/places";
 import { useState } from "react";
 import { ActivityIndicator, Keyboard, StyleSheet } from "react-native";
@@ -7,38 +6,15 @@ import { ActivityIndicator, Keyboard, StyleSheet } from "react-native";
 import { Button } from "#src/components/button";
 import { Icon } from "#src/components/icon";
 import { Column } from "#src/components/layout";
-import { Summary } from "#src/components/list-row";
 import { Notice } from "#src/components/notice";
-import { Panel } from "#src/components/panel";
 import { Tap } from "#src/components/tap";
-import { Text } from "#src/components/text";
 import { TextField } from "#src/components/text-field";
-import { dotted, formatMiles } from "#src/design/format";
 import { colors, space, touch } from "#src/design/tokens";
 import { usePlaceSuggestions } from "#src/hooks/use-places";
-import { pinFromMatch } from "#src/services/pin";
+import { addWordsToPin, pinFromMatch } from "#src/services/pin";
 
-const ICONS = { exit: "milestone", highway: "route", street: "route" };
-
-function Suggestion({ match, near, isFirst, onPick }) {
-  const pin = pinFromMatch(match);
-  const { headline, detail } = describePlace(pin);
-  return (
-    <Tap
-      label={pin.address}
-      onPress={() => onPick(pin)}
-      style={[styles.suggestion, !isFirst && styles.divided]}
-    >
-      <Summary
-        picture={<Icon name={ICONS[match.precision] ?? "map-pin"} tone="accent" />}
-        title={headline}
-        caption={dotted(detail, match.as_typed && "approximate")}
-      >
-        {near && <Text variant="caption">{formatMiles(milesBetween(near, match))}</Text>}
-      </Summary>
-    </Tap>
-  );
-}
+import { NearestTownField } from "./nearest-town-field.js";
+import { SuggestionList } from "./suggestion-list.js";
 
 /**
  * A field that suggests places, those around `near` first, and gives `onPick` a pin (see
@@ -49,16 +25,39 @@ export function PlaceSearch(props) {
   return <SearchField {...props} typed={typed} onType={setTyped} />;
 }
 
-/** A PlaceSearch whose text its parent holds. */
-export function SearchField({ typed, onType, near, onPick, onLayout, otherwise = "", ...field }) {
+/**
+ * A PlaceSearch whose text its parent holds. Words that it cannot place can go with the present
+ * `pin`. An `offlineMessage` replaces the search's error.
+ */
+export function SearchField({
+  typed,
+  onType,
+  near,
+  pin,
+  onPick,
+  onLayout,
+  offlineMessage,
+  otherwise = "",
+  ...field
+}) {
   const { isOpen, isCurrent, matches, error, refetch } = usePlaceSuggestions(typed, near);
   const hasAnswer = isOpen && isCurrent;
 
-  function pick(pin) {
+  function pick(pickedPin) {
     onType("");
     Keyboard.dismiss();
-    onPick(pin);
+    onPick({ ...pickedPin, roadAnswers: getRoadAnswers(typed) });
   }
+
+  const pickWithWords = (pickedPin) => pick(addWordsToPin(pickedPin, typed.trim()));
+  const keepPinButton = pin && (
+    <Button
+      label="Use my words with this pin"
+      variant="secondary"
+      size="compact"
+      onPress={() => pickWithWords(pin)}
+    />
+  );
 
   return (
     <Column gap="xs" onLayout={onLayout}>
@@ -85,19 +84,11 @@ export function SearchField({ typed, onType, near, onPick, onLayout, otherwise =
         }
         {...field}
       />
-      {isOpen && matches.length > 0 && (
-        <Panel role="group" aria-label="Suggestions" style={styles.list}>
-          {matches.map((match, index) => (
-            <Suggestion
-              key={`${match.address} ${match.lat}`}
-              {...{ match, near }}
-              isFirst={index === 0}
-              onPick={pick}
-            />
-          ))}
-        </Panel>
+      {isOpen && matches.length > 0 && <SuggestionList {...{ matches, near }} onPick={pick} />}
+      {hasAnswer && error && offlineMessage && (
+        <Notice icon="wifi-off" title="No signal to search" message={offlineMessage} />
       )}
-      {hasAnswer && error && (
+      {hasAnswer && error && !offlineMessage && (
         <Notice title="Search isn't answering" message={`${error.message} ${otherwise}`.trim()}>
           <Button
             label="Search again"
@@ -105,13 +96,24 @@ export function SearchField({ typed, onType, near, onPick, onLayout, otherwise =
             size="compact"
             onPress={() => refetch()}
           />
+          {keepPinButton}
         </Notice>
       )}
       {hasAnswer && !error && matches.length === 0 && (
-        <Notice
-          title="We couldn't find that place"
-          message={`Try the nearest town and its state. ${otherwise}`.trim()}
-        />
+        <>
+          <Notice
+            title="We couldn't find that place"
+            message={`Give the nearest town, and we'll keep your words with it. ${otherwise}`.trim()}
+          >
+            {keepPinButton}
+          </Notice>
+          <NearestTownField
+            near={near}
+            onPick={pickWithWords}
+            onFocus={field.onFocus}
+            onBlur={field.onBlur}
+          />
+        </>
       )}
     </Column>
   );
@@ -125,12 +127,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  list: { gap: 0, padding: 0 },
-  suggestion: {
-    minHeight: touch.main,
-    justifyContent: "center",
-    paddingHorizontal: 14,
-    paddingVertical: space.xs,
-  },
-  divided: { borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -33,7 +33,9 @@ export function PlaceControl({ state, hideTitle }) {
           onBlur={onBlur}
           near={origin}
           otherwise="Or clear it. This answer is optional."
-          onPick={({ lat, lng, address }) => onChange({ lat, lng, address })}
+          onPick={({ lat, lng, address, isApproximate }) =>
+            onChange({ lat, lng, address, location_approximate: isApproximate })
+          }
         />
       )}
     </Field>

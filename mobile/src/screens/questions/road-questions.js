@@ -2,11 +2,11 @@ import { directionsAt } from "@fourways/domain/service-types/directions";
 import { useState } from "react";
 
 import { Chip, ChipGroup } from "#src/components/chip";
-import { Column } from "#src/components/layout";
+import { Column, Row } from "#src/components/layout";
 
 import { ChoiceControl, OptionChips } from "./choice-controls.js";
 import { questionStates } from "./question-states.js";
-import { NumberField } from "./typed-controls.js";
+import { NumberField, TextControl } from "./typed-controls.js";
 
 const IN_PAIRS = { flexBasis: "40%" };
 
@@ -14,14 +14,15 @@ const IN_PAIRS = { flexBasis: "40%" };
 export function RoadQuestions({ answers: given, onChange, errors, address }) {
   const [isMarkerAskedFor, setMarkerAskedFor] = useState(false);
   const onAnswer = (key, value) => onChange({ ...given, [key]: value });
-  const [direction, marker, position] = questionStates(
+  const [highway, direction, marker, position] = questionStates(
     { questions: [] },
     { given, errors, onAnswer },
   );
 
-  const hasMarker = isMarkerAskedFor || marker.given != null;
+  const hasMarker = isMarkerAskedFor || marker.given != null || highway.given != null;
   const directions = direction.question.options.filter(
-    ({ value }) => value === direction.answer || directionsAt(address).includes(value),
+    ({ value }) =>
+      value === direction.answer || directionsAt(highway.answer ?? address).includes(value),
   );
 
   return (
@@ -41,7 +42,16 @@ export function RoadQuestions({ answers: given, onChange, errors, address }) {
           />
         )}
       </ChipGroup>
-      {hasMarker && <NumberField state={marker} icon="milestone" autoFocus={isMarkerAskedFor} />}
+      {hasMarker && (
+        <Row align="flex-start">
+          <Column grow>
+            <TextControl state={highway} autoCapitalize="characters" />
+          </Column>
+          <Column grow>
+            <NumberField state={marker} autoFocus={isMarkerAskedFor} />
+          </Column>
+        </Row>
+      )}
       <ChoiceControl state={position} hideTitle />
     </Column>
   );

@@ -38,7 +38,7 @@ export function TextControl(field) {
   return isReference ? (
     <TypedField {...field} placeholder="Goes on your receipt" autoCapitalize="characters" />
   ) : (
-    <TypedField {...field} placeholder={example && `Like ${example}`} autoCapitalize="none" />
+    <TypedField placeholder={example && `Like ${example}`} autoCapitalize="none" {...field} />
   );
 }
 

@@ -12,17 +12,25 @@ import { space, touch } from "#src/design/tokens";
 
 import { LineFields } from "./line-fields.js";
 
+const CAVEAT_NOTES = {
+  straight_line:
+    "Measured in a straight line. The road is longer, so enter the miles you'll drive.",
+  approximate:
+    "A straight line between approximate spots, so it could be miles off. Ask the driver, or enter the miles you'll drive.",
+};
+
 /**
  * The line at `index` of `typedLines`, as it will read on the quote. It opens by itself while it is
  * unfinished, and only a tap closes it.
  */
-export function LineEditor({ control, typedLines, index, isStraightLine, onRemove }) {
+export function LineEditor({ control, typedLines, index, getCaveat, onRemove }) {
   const typed = typedLines[index];
   const { line } = readLines(typedLines.slice(0, index + 1))[index];
   const [isOpen, setOpen] = useState(false);
   if (!line && !isOpen) setOpen(true);
 
   const title = typed.preset ? typed.label : `Line ${index + 1}`;
+  const caveat = getCaveat(typed);
   const amount = line ? formatMoney(lineAmount(line)) : "No price yet";
 
   return (
@@ -52,9 +60,9 @@ export function LineEditor({ control, typedLines, index, isStraightLine, onRemov
           />
         </Column>
       )}
-      {isStraightLine(typed) && (
+      {caveat && (
         <Text variant="caption" tone="amber" style={styles.fields}>
-          Measured in a straight line. The road is longer, so enter the miles you&apos;ll drive.
+          {CAVEAT_NOTES[caveat]}
         </Text>
       )}
     </Column>

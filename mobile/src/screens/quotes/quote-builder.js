@@ -22,7 +22,7 @@ import { LineEditor } from "./line-editor.js";
 import { calloutTerms, netTerms, PriceRow } from "./quote-terms.js";
 
 /** One price, or lines that add up to it; then the arrival and a note. */
-export function QuoteBuilder({ request, grades, form, offeredLines, isStraightLine, scrollRef }) {
+export function QuoteBuilder({ request, grades, form, offeredLines, getCaveat, scrollRef }) {
   const { control, getValues, setValue } = form;
   const { fields: lines, insert, remove, replace } = useFieldArray({ control, name: "line_items" });
   const [isAdding, setAdding] = useState(false);
@@ -87,7 +87,7 @@ export function QuoteBuilder({ request, grades, form, offeredLines, isStraightLi
                   control={control}
                   typedLines={typed.line_items}
                   index={index}
-                  isStraightLine={isStraightLine}
+                  getCaveat={getCaveat}
                   onRemove={() => remove(index)}
                 />
               ))}
@@ -116,18 +116,19 @@ export function QuoteBuilder({ request, grades, form, offeredLines, isStraightLi
 }
 
 /** Sits by the Send button, since a filled-in price or arrival can be scrolled out of sight. */
-export function QuoteRecap({ request, grades, control, isStraightLine }) {
+export function QuoteRecap({ request, grades, control, getCaveat }) {
   const values = useWatch({ control });
   const { data: quote } = quoteFormSchema.safeParse(values);
   if (!quote) return null;
   const grade = grades?.options.find(({ value }) => value === quote.grade);
+  const caveat = values.line_items.map(getCaveat).find(Boolean);
   return (
     <Text variant="label" tone="soft" align="center">
       {formatMoney(quote.price_cents)} firm, arriving {formatArrival(request, quote)}
       {grade && ` · ${grade.label}`}
-      {values.line_items.some(isStraightLine) && (
+      {caveat && (
         <Text variant="label" tone="amber">
-          {"\nPriced on straight-line miles"}
+          {`\nPriced on ${caveat === "approximate" ? "approximate" : "straight-line"} miles`}
         </Text>
       )}
     </Text>

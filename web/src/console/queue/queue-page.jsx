@@ -10,6 +10,7 @@ import { useSearchParam } from "#console/use-search-param.js";
 import { Button } from "#shared/components/button.jsx";
 import { Choices } from "#shared/components/choices.jsx";
 import { Panel } from "#shared/components/panel.jsx";
+import { Pill } from "#shared/components/pill.jsx";
 import { EmptyState, QueryState } from "#shared/components/states.jsx";
 
 import { QUEUE_KIND_STYLES } from "./queue-kinds.js";
@@ -17,25 +18,41 @@ import { QueueTable } from "./queue-table.jsx";
 import { ReviewPane, useSelectedItem } from "./review-pane.jsx";
 import { filterQueue, formatQueueCount, useQueue, useQueueLimit } from "./use-queue.js";
 
+function MissingPlacesNotice({ today: { has_roads, has_exits } }) {
+  const missingKinds = [!has_roads && "roads", !has_exits && "exits"].filter(Boolean);
+  if (missingKinds.length === 0) return null;
+  return (
+    <Panel label="Map data">
+      <p>
+        <Pill tone="amber">No {missingKinds.join(" or ")} loaded</Pill> Drivers can&apos;t search by
+        exit or mile marker until you import them. See “Roads and exits” in the deployment guide.
+      </p>
+    </Panel>
+  );
+}
+
 function TodayStats() {
   const { data: today } = useConsoleQuery("/today", {
     refetchInterval: POLL_INTERVALS.slow,
     search: { tz: LOCAL_ZONE },
   });
   return (
-    <StatStrip
-      values={{
-        "Requests today": today?.request_count,
-        "Got a quote": today?.request_count
-          ? `${Math.round((100 * today.quoted_count) / today.request_count)}%`
-          : null,
-        "Median wait for a quote": today?.quoted_count
-          ? formatWait(today.median_wait_minutes)
-          : null,
-        "Jobs running": today?.running_count,
-        "Charged today": today && formatMoney(today.charged_cents),
-      }}
-    />
+    <>
+      {today && <MissingPlacesNotice today={today} />}
+      <StatStrip
+        values={{
+          "Requests today": today?.request_count,
+          "Got a quote": today?.request_count
+            ? `${Math.round((100 * today.quoted_count) / today.request_count)}%`
+            : null,
+          "Median wait for a quote": today?.quoted_count
+            ? formatWait(today.median_wait_minutes)
+            : null,
+          "Jobs running": today?.running_count,
+          "Charged today": today && formatMoney(today.charged_cents),
+        }}
+      />
+    </>
   );
 }
 

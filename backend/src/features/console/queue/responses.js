@@ -42,4 +42,6 @@ export const todayResponse = z.strictObject({
   median_wait_minutes: z.int().nullable(),
   running_count: z.int(),
   charged_cents: z.int(),
+  has_roads: z.boolean().describe("False until roads are imported"),
+  has_exits: z.boolean().describe("False until exits are imported"),
 });

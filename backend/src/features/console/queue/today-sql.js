@@ -11,7 +11,8 @@ export const selectTotalsSince = (db, since) =>
         as median_wait_minutes,
       (select count(*) from service_requests job where ${isRunningJob(sql`job`)}) as running_count,
       (select coalesce(sum(amount_cents), 0) from payments
-        where captured_at >= ${since} and ${isStateIn(sql`state`, "collected")}) as charged_cents
+        where captured_at >= ${since} and ${isStateIn(sql`state`, "collected")}) as charged_cents,
+      exists (select from road_pieces) as has_roads, exists (select from highway_exits) as has_exits
     from service_requests r,
       lateral (select min(created_at) as created_at from quotes where request_id = r.id) first_quote
     where r.created_at >= ${since}`);
