@@ -64,3 +64,12 @@ insert into processor_cursor default values;
 
 -- Changes to refs that we lack, until each has been looked up.
 create table unknown_changes (ref uuid primary key, type text not null, account_ref text);
+
+-- Providers whose payout came due while no 1.0 server ran on this database. If it is a restored dump,
+-- 1.0 may have paid them since, under a random ref that cannot be looked up.
+create table missed_payouts (provider_id uuid primary key references provider_profiles);
+insert into missed_payouts
+select user_id from provider_profiles
+where payout_account_ref is not null and payout_due_at <= now() and 0 < (
+  select sum(net_cents) from earning_entries
+  where provider_id = user_id and payout_status <> 'paid');

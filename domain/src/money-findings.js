@@ -38,6 +38,10 @@ export const FINDING_KINDS = {
     "Unrecorded payout",
     "The provider's payouts are stopped. Recording it marks their oldest earnings as paid out.",
   ),
+  unknown_legacy_payout: createUnrecordedKind(
+    "Payout to confirm",
+    "It came due before the upgrade, so release 1.0 may have sent it after this database was dumped. The provider's payouts are stopped. Record the amount that was sent, or 0 if none was.",
+  ),
   unknown_refund: createUnrecordedKind(
     "Unrecorded refund",
     "The provider's payouts are stopped. Recording it takes it off their earnings.",
@@ -51,3 +55,7 @@ export const FINDING_KINDS = {
     "Recording it releases a hold. Money that was captured must be settled at the processor.",
   ),
 };
+
+/** Whether the operator must give the amount, because the processor did not. */
+export const needsAmount = ({ kind, amount_cents }) =>
+  amount_cents === null && ["unknown_payout", "unknown_legacy_payout"].includes(kind);

@@ -16,7 +16,7 @@ export const readFixture = (name) => readFileSync(new URL(name, FIXTURE_DIRECTOR
 
 export const manifest = JSON.parse(readFixture("manifest.json"));
 
-async function createUpgradedDatabase() {
+async function createUpgradedDatabase(laterStatements) {
   const database = await createEmptyDatabase();
   await runner({
     databaseUrl: database.url,
@@ -32,17 +32,18 @@ async function createUpgradedDatabase() {
 
   const client = new pg.Client(database.url);
   await client.connect();
-  await client.query(readFixture("database.sql")).finally(() => client.end());
+  await client.query(readFixture("database.sql") + laterStatements).finally(() => client.end());
   await migrate({ databaseUrl: database.url, log: createLogger("error") });
   return database;
 }
 
 /**
  * This release, serving the migrated fixture at its capture time. Sweeps run only on `sweep()`.
- * `accounts` has an API client for each account of the manifest.
+ * `accounts` has an API client for each account of the manifest. `laterStatements` is SQL that
+ * changes the 1.0 data before it is migrated.
  */
-export async function startUpgradedWorld(options) {
-  const database = await createUpgradedDatabase();
+export async function startUpgradedWorld({ laterStatements = "", ...options } = {}) {
+  const database = await createUpgradedDatabase(laterStatements);
   const world = await startWorld({ database, sweeps: [], ...options });
   world.clock.set(manifest.capturedAt);
   await cp(new URL("photos", FIXTURE_DIRECTORY), world.photoDir, { recursive: true });

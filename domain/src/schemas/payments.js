@@ -54,7 +54,7 @@ export const captureSchema = requestPaymentSchema.extend(paymentChoiceSchema.sha
 
 export const authorizeSchema = captureSchema.extend({ quote_id: id });
 
-export const PAYOUT_CENTS = { min: 1, max: 100_000_000_000 };
+export const PAYOUT_CENTS = { min: 0, max: 100_000_000_000 };
 
 export const findingResolutionSchema = z.object({
   reason: optionalText(NOTE_LENGTH),

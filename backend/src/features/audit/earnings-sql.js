@@ -31,5 +31,7 @@ export const selectPayoutsToCompare = (db, since, { after, limit }) =>
       (select coalesce(sum(net_cents), 0) from earning_entries where payout_id = payout.id) as entry_cents
     from payouts payout
     where (created_at >= ${since} or status in ('pending', 'in_transit'))
+      and not exists (
+        select from money_findings where ref = payout.id and kind = 'unknown_legacy_payout')
       ${after ? sql`and (created_at, id) > (${after.created_at}, ${after.id})` : empty}
     order by created_at, id limit ${limit}`);

@@ -71,7 +71,8 @@ async function payAccount(context, account, takeTurn) {
 
 /** The ref is looked up even with nothing to pay, so that a lost payout is found within a day. */
 async function preparePayout(context, account) {
-  if (account.is_stopped) return { delayReason: "A finding is not recorded." };
+  if (account.is_stopped)
+    return { delayReason: "Our records may lack some of this provider's money." };
   const ref = await getNextPayoutRef(context, account.provider_id);
   if (!ref) return { delayReason: "The processor may have a payout that our records lack." };
 

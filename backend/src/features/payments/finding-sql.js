@@ -3,9 +3,10 @@ import { sql } from "#src/platform/database";
 // The predicate of the index one_finding_until_recorded.
 const isUnrecorded = sql`resolved_at is null and starts_with(kind, 'unknown_')`;
 
-/** Whether the processor knows money of the provider aliased `profile` that our records lack. */
+/** Whether the processor may know money of the provider aliased `profile` that our records lack. */
 export const hasUnrecordedMoney = (profile) => sql`exists (
   select from money_findings where provider_id = ${profile}.user_id and ${isUnrecorded}
+  union all select from missed_payouts where provider_id = ${profile}.user_id
 )`;
 
 /** Unrecorded money that is found again updates its open finding. */

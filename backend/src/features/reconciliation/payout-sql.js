@@ -1,3 +1,4 @@
+import { selectBatch } from "#src/platform/batches";
 import { sql } from "#src/platform/database";
 
 /**
@@ -28,3 +29,14 @@ export const insertRecordedPayout = (db, payout, paymentIds) =>
       and e.payment_id = any (${paymentIds})`);
 
 export const findPayout = (db, id) => db.first(sql`select * from payouts where id = ${id}`);
+
+export const selectMissedPayouts = (db, page) =>
+  selectBatch(db, sql`select provider_id as id from missed_payouts`, page);
+
+export const deleteMissedPayout = (db, providerId) =>
+  db.run(sql`delete from missed_payouts where provider_id = ${providerId}`);
+
+/** Keeps them while a payout that the processor listed has yet to become a finding. */
+export const clearMissedPayouts = (db) =>
+  db.run(sql`
+    delete from missed_payouts where not exists (select from unknown_changes where type = 'payout')`);

@@ -14,31 +14,44 @@ import {
   schedulePayoutRechecks,
   selectUnknownChanges,
 } from "./change-sql.js";
+import { reportMissedPayouts } from "./missed-payouts.js";
+import { clearMissedPayouts } from "./payout-sql.js";
 
-/** Follows the optional `listChanges`. A change that cannot be looked up stays queued. */
+/**
+ * Follows the optional `listChanges`. A change that cannot be looked up stays queued. The whole
+ * list also shows which missed payouts were sent; without it, only the operator can tell.
+ */
 export async function readChanges(context) {
-  let hasMore = Boolean(context.processor.listChanges);
-  while (hasMore && !context.stopSignal?.aborted) hasMore = await readPage(context);
+  if (!context.processor.listChanges) return reportMissedPayouts(context);
+
+  const isUpToDate = await readPages(context);
   await sweepRows(
     context,
     (page) => selectUnknownChanges(context.db, page),
     (change) => reportUnknownChange(context, change),
   );
+  if (isUpToDate) await clearMissedPayouts(context.db);
 }
 
-async function readPage(context) {
+/** Resolves to whether it reached the end of the list. */
+async function readPages(context) {
   const { db, clock } = context;
-  const cursor = await getCursor(db);
-  const page = await askProcessor(context, "listChanges", { cursor });
-  if (page === UNKNOWN || page.cursor === null || page.cursor === cursor) return false;
+  while (!context.stopSignal?.aborted) {
+    const cursor = await getCursor(db);
+    const page = await askProcessor(context, "listChanges", { cursor });
+    if (page === UNKNOWN) return false;
+    if (page.cursor === null || page.cursor === cursor) return true;
 
-  const refs = page.changes.map(({ ref }) => ref);
-  await scheduleLookups(db, refs, clock.now());
-  await schedulePayoutRechecks(db, refs, clock.now());
+    const refs = page.changes.map(({ ref }) => ref);
+    await scheduleLookups(db, refs, clock.now());
+    await schedulePayoutRechecks(db, refs, clock.now());
 
-  // A ref is committed before it is sent, so one that we lack was lost with a restore.
-  await insertUnknownChanges(db, page.changes);
-  return (await advanceCursor(db, cursor, page.cursor)) > 0;
+    // A ref is committed before it is sent, so one that we lack was lost with a restore.
+    await insertUnknownChanges(db, page.changes);
+    const isTakenOver = (await advanceCursor(db, cursor, page.cursor)) === 0;
+    if (isTakenOver) return false;
+  }
+  return false;
 }
 
 async function reportUnknownChange(context, change) {

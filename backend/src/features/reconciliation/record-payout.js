@@ -6,7 +6,7 @@ import { insertAdjustment } from "#src/features/earnings/entry-sql";
 import { insertRecordedPayout, selectEarningsPayableBy } from "./payout-sql.js";
 
 /**
- * Adds the payout of an `unknown_payout` finding, and marks `amountCents` of the provider's earnings
+ * Adds the payout of a finding, and marks `amountCents` of the provider's earnings
  * as paid by it. Resolves to a sentence for the operator if the earnings fall short of it.
  */
 export async function recordPayout(tx, { ref, provider_id, created_at }, amountCents) {

@@ -1,3 +1,4 @@
+import { updatePayoutStatus } from "#src/features/earnings/payout-sql";
 import { isRunning } from "@fourways/domain/lifecycle";
 
 import { completeJob } from "#src/features/bookings/complete-job";
@@ -29,6 +30,18 @@ const RESOLVERS = {
     const warning = await commit((tx) => recordPayout(tx, finding, amountCents));
     await followPayout(context, await findPayout(context.db, finding.ref));
     return warning;
+  },
+
+  async unknown_legacy_payout(_context, { finding, amountCents, commit }) {
+    if (amountCents === 0) return commit();
+    if (!amountCents) throw invalid({ amount_cents: "Give the amount that was sent, or 0." });
+
+    // The processor does not know this ref, so a payout that was left pending would be sent.
+    return commit(async (tx) => {
+      const warning = await recordPayout(tx, finding, amountCents);
+      await updatePayoutStatus(tx.db, finding.ref, "paid");
+      return warning;
+    });
   },
 
   async unknown_refund(context, { actor, finding, commit }) {

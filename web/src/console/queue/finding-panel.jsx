@@ -1,8 +1,8 @@
 import { formatMoney } from "@fourways/domain/money";
-import { FINDING_KINDS } from "@fourways/domain/money-findings";
+import { FINDING_KINDS, needsAmount } from "@fourways/domain/money-findings";
 import { typedMoney } from "@fourways/domain/schemas/fields";
 import { requiredReasonSchema } from "@fourways/domain/schemas/moderation";
-import { REFUND_CENTS } from "@fourways/domain/schemas/refunds";
+import { PAYOUT_CENTS } from "@fourways/domain/schemas/payments";
 
 import { AccountLink, JobLink } from "#console/components/links.jsx";
 import { usePostAction } from "#console/queries.js";
@@ -11,13 +11,13 @@ import { Fact, Panel } from "#shared/components/panel.jsx";
 import { FormError, TextField } from "#shared/components/text-field.jsx";
 import { useApiForm } from "#shared/use-api-form.js";
 
-const schemaWithAmount = requiredReasonSchema.extend({ amount_cents: typedMoney(REFUND_CENTS) });
+const schemaWithAmount = requiredReasonSchema.extend({ amount_cents: typedMoney(PAYOUT_CENTS) });
 
 export function FindingPanel({ item }) {
   const { kind, amount_cents } = item.finding;
   const { label, explanation, actionLabel } = FINDING_KINDS[kind];
-  const needsAmount = amount_cents === null;
-  const form = useApiForm(needsAmount ? schemaWithAmount : requiredReasonSchema, {
+  const hasAmountField = needsAmount(item.finding);
+  const form = useApiForm(hasAmountField ? schemaWithAmount : requiredReasonSchema, {
     reason: "",
     amount_cents: "",
   });
@@ -33,7 +33,7 @@ export function FindingPanel({ item }) {
       </p>
       <p>{explanation}</p>
       <form className="stack" onSubmit={form.createSubmitHandler(resolveFinding)}>
-        {needsAmount ? (
+        {hasAmountField ? (
           <TextField
             label="Amount"
             prefix="$"
