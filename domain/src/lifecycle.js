@@ -34,7 +34,7 @@ export const TRANSITIONS = {
   truck_gone: { permission: "work", from: ["on_site"], to: "cancelled" },
   cannot_repair: { permission: "work", from: ["on_site"], to: "cancelled" },
   back_out: { permission: "work", from: RUNNING_STATUSES, to: "cancelled" },
-  operator_cancel: { permission: "override", from: RUNNING_STATUSES, to: "cancelled" },
+  operator_cancel: { permission: "override", from: ["open", ...RUNNING_STATUSES], to: "cancelled" },
   operator_complete: { permission: "override", from: RUNNING_STATUSES, to: "completed" },
 };
 

@@ -26,6 +26,7 @@ POST /console/api/accounts/:id/verify           applied  204
 POST /console/api/accounts/:id/reject           applied  204
 POST /console/api/accounts/:id/suspend          applied  204
 POST /console/api/accounts/:id/unsuspend        applied  204
+POST /console/api/accounts/:id/waive            applied  409
 POST /console/api/ratings/:id/remove            reported 204
 POST /console/api/ratings/:id/remove-comment    reported 204
 POST /console/api/reports/:id/close             reported 204

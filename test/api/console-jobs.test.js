@@ -5,9 +5,9 @@ import { describe, test } from "node:test";
 import { formatPhone } from "@fourways/domain/phone";
 
 import { worldForFile } from "#test/support/api-world";
-import { chargesOf, operator as runCommand } from "#test/support/books";
+import { chargesOf, newsFor, operator as runCommand } from "#test/support/books";
 import { paidJob } from "#test/support/earnings";
-import { bookJob, takeStep } from "#test/support/jobs";
+import { bookJob, quotedJob, takeStep } from "#test/support/jobs";
 import { newPhone, northOf, WALCOTT } from "#test/support/people";
 import { addPhoto } from "#test/support/photos";
 import { postRequest } from "#test/support/requests";
@@ -171,5 +171,24 @@ describe("an action", () => {
     for (let count = 0; count < 2; count++) await postToJob(job, "refund", refund);
     assert.equal((await job.trucker.get(`/requests/${job.request.id}`)).refunded_cents, 5000);
     assert.deepEqual(await listActivity(job), [["refund_job", "Sam Ortiz", "Late"]]);
+  });
+});
+
+describe("taking down an open request", () => {
+  async function createTakenDownJob() {
+    const job = await quotedJob(world);
+    await postToJob(job, "cancel", { reason: "Advertising" });
+    return job;
+  }
+
+  test("removes it from the leads", async () => {
+    const { provider } = await createTakenDownJob();
+    assert.deepEqual((await provider.get("/leads")).items, []);
+  });
+
+  test("tells the driver, who can read why", async () => {
+    const { trucker, request } = await createTakenDownJob();
+    assert.deepEqual(await newsFor(trucker, request), ["Support took down your request"]);
+    assert.equal((await trucker.get(`/requests/${request.id}`)).ending_note, "Advertising");
   });
 });

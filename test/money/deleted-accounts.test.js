@@ -296,6 +296,18 @@ describe("a provider's negative balance", () => {
     assert.equal((await provider.get("/payouts")).balance_cents, 0);
   });
 
+  test("is shown in the console until it is waived there", async () => {
+    const job = await createPaidOutDispute();
+    await resolveDispute(world, job, "100");
+    const path = `/console/api/accounts/${(await recreateAccount(job.provider)).id}`;
+    const consoleClient = await world.operator();
+    assert.equal((await consoleClient.get(path)).inherited_debt_cents, 9000);
+
+    await consoleClient.post(`${path}/waive`, { reason: "New holder" });
+
+    assert.equal((await consoleClient.get(path)).inherited_debt_cents, 0);
+  });
+
   test("is inherited when a dispute is decided after the deletion", async () => {
     const job = await createPaidOutDispute();
     const provider = await recreateAccount(job.provider);

@@ -67,7 +67,7 @@ test("the operator completes a job from any running status", async () => {
   assert.deepEqual(await chargesOf(world, request), ["captured 25000"]);
 });
 
-test("the operator cannot rule on anything but a running job", async () => {
+test("the operator cannot complete an open request, or cancel a paid job", async () => {
   const { request: open } = await quotedJob(world);
   const paid = await finishedRequest();
   await assert.rejects(operator(world, `requests complete ${open.id}`), /is open/);

@@ -329,7 +329,7 @@ describe("a payout", () => {
       const job = await createPaidOutJob();
       await books.returnPayoutToAccount((await job.provider.get("/payouts")).items[0].id);
       await sweepAfter(world, DAY);
-      await sweepAfter(world, DAY);
+      await sweepAfter(world, HOUR);
       return job;
     }
 
@@ -337,6 +337,15 @@ describe("a payout", () => {
       const { provider } = await createReturnedPayout();
       const { items } = await provider.get("/notifications");
       assert.equal(items.filter(({ title }) => title === "Your $225.00 payout failed").length, 1);
+    });
+
+    test("is among the console's failed payouts", async () => {
+      const { provider } = await createReturnedPayout();
+      const { failed_payouts } = await (await world.operator()).get("/console/api/money");
+      assert.equal(
+        failed_payouts.find(({ user_id }) => user_id === provider.id).amount_cents,
+        22_500,
+      );
     });
 
     test("is not sent a second time, and arrives once the bank details are fixed", async () => {

@@ -1,3 +1,4 @@
+import { followPayouts } from "@fourways/backend/features/earnings/run-payouts";
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
@@ -17,6 +18,7 @@ async function restoreDump(t) {
     laterStatements: "update public.provider_profiles set payout_due_at = 'epoch';",
   });
   t.after(world.close);
+  await followPayouts(world.context);
   return world;
 }
 

@@ -20,7 +20,7 @@ async function overrideJob(context, actor, requestId, { action, reason, operatio
   return payments;
 }
 
-/** Cancels a running job at no charge. Both parties read `reason`. */
+/** Cancels an open request, or a running job at no charge. Its parties read `reason`. */
 export const cancelJobAsOperator = (context, actor, requestId, { reason }) =>
   overrideJob(context, actor, requestId, {
     action: "cancel_job",

@@ -13,7 +13,7 @@ export const requestCommands = [
   {
     group: "requests",
     usage: "cancel <job>",
-    summary: "cancel a running job, and void its holds",
+    summary: "cancel an open request or a running job, and void its holds",
     options: [["--note <text>", "what both parties are told"]],
     needsProcessor: true,
     run: createOverride(cancelJobAsOperator),

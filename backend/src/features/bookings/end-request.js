@@ -31,6 +31,7 @@ export async function endRequest(tx, actor, request, action, { feeCents = 0, not
   const attempts = await transitionRequestPayments(tx, request, "abandoned");
   if (!request.provider_id) {
     await declineQuotes(tx, request);
+    if (action === "operator_cancel") await notifyOfTakedown(tx, request, note);
     return attempts;
   }
 
@@ -60,6 +61,13 @@ async function declineQuotes(tx, request) {
     body: describeLead(request),
   });
 }
+
+const notifyOfTakedown = (tx, request, note) =>
+  notifyUsers(tx, request, [request.trucker_id], {
+    title: "Support took down your request",
+    body: note ?? request.service_label,
+    alert: alertText`Support took down your request. No help is coming for it.`,
+  });
 
 async function chargeCalloutFee(tx, request, feeCents) {
   const hold = await lowerToCalloutFee(tx.db, request.id, feeCents);

@@ -18,7 +18,7 @@ const HEADLINES = {
     truck_gone: "The provider couldn't find your truck",
     cannot_repair: "The provider couldn't do the repair",
     back_out: "The provider backed out",
-    operator_cancel: "Fourways support cancelled this job",
+    operator_cancel: "Fourways support cancelled this request",
   },
   provider: {
     cancel: "The driver cancelled before you left",

@@ -5,7 +5,7 @@ import { OperatorNotes } from "#console/activity/operator-notes.jsx";
 import { Page, SplitView } from "#console/components/page.jsx";
 import { dotted, formatLocalDate, ROLE_LABELS } from "#console/format.js";
 import { JobsTable } from "#console/jobs/jobs-table.jsx";
-import { DebtPanel } from "#console/money/debt-panel.jsx";
+import { DebtPanel, InheritedDebtPanel } from "#console/money/debt-panel.jsx";
 import { useConsoleQuery, usePagedQuery } from "#console/queries.js";
 import { QueryState } from "#shared/components/states.jsx";
 
@@ -21,6 +21,7 @@ function AccountDecisions({ account }) {
       {account.debts.map((debt) => (
         <DebtPanel key={debt.request_id} debt={debt} />
       ))}
+      {account.inherited_debt_cents > 0 && <InheritedDebtPanel account={account} />}
       {account.verification && !account.deleted_at && (
         <VerificationPanel
           key={account.verification.submission?.id}

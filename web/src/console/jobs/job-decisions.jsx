@@ -1,3 +1,4 @@
+import { DecisionForm } from "#console/components/decision-form.jsx";
 import { sumOf } from "@fourways/domain/earnings";
 import { isRunning } from "@fourways/domain/lifecycle";
 
@@ -26,9 +27,33 @@ function MainDecision({ job }) {
   return sumOf(job.refundable_captures, "gross_cents") > 0 && <RefundPanel job={job} />;
 }
 
+const TakedownPanel = ({ request }) => (
+  <Panel title="Take it down">
+    <p className="caption">Shops stop seeing the request, and its quotes are turned down.</p>
+    <DecisionForm
+      hint="Logged. The driver reads it."
+      actions={[
+        {
+          label: "Take down request",
+          variant: "danger",
+          path: `/jobs/${request.id}/cancel`,
+          confirmation: `Request ${request.number} is taken down.`,
+        },
+      ]}
+    />
+  </Panel>
+);
+
 export function JobDecisions({ job }) {
-  const { id, number, provider_id, due_cents } = job.request;
-  if (!provider_id) return <NearestShopsPanel job={job} />;
+  const { id, number, status, provider_id, due_cents } = job.request;
+  if (!provider_id) {
+    return (
+      <>
+        <NearestShopsPanel job={job} />
+        {status === "open" && <TakedownPanel request={job.request} />}
+      </>
+    );
+  }
   return (
     <>
       <JobMoneyPanel job={job} />

@@ -4,6 +4,14 @@ import { DecisionForm } from "#console/components/decision-form.jsx";
 import { JobLink } from "#console/components/links.jsx";
 import { Panel } from "#shared/components/panel.jsx";
 
+const WaiverForm = ({ path, amount }) => (
+  <DecisionForm
+    actions={[
+      { label: `Waive ${amount}`, variant: "danger", path, confirmation: `${amount} waived.` },
+    ]}
+  />
+);
+
 export function DebtPanel({ debt: { request_id, number, amount_cents } }) {
   const amount = formatMoney(amount_cents);
   return (
@@ -11,16 +19,20 @@ export function DebtPanel({ debt: { request_id, number, amount_cents } }) {
       <p className="caption">
         Waiving lets the driver book again. The provider is not paid for it.
       </p>
-      <DecisionForm
-        actions={[
-          {
-            label: `Waive ${amount}`,
-            variant: "danger",
-            path: `/jobs/${request_id}/waive`,
-            confirmation: `${amount} waived.`,
-          },
-        ]}
-      />
+      <WaiverForm path={`/jobs/${request_id}/waive`} amount={amount} />
+    </Panel>
+  );
+}
+
+export function InheritedDebtPanel({ account: { id, inherited_debt_cents } }) {
+  const amount = formatMoney(inherited_debt_cents);
+  return (
+    <Panel title={`${amount} inherited`}>
+      <p className="caption">
+        A deleted account with the same sign-in left this debt, and it comes off this one&apos;s
+        earnings. Waive it if the number or address has a new owner.
+      </p>
+      <WaiverForm path={`/accounts/${id}/waive`} amount={amount} />
     </Panel>
   );
 }

@@ -13,6 +13,8 @@ const CONTENT_LABELS = {
 export function ReportPanel({ item }) {
   const { report } = item;
   const closePath = `/reports/${item.id}/close`;
+  const canTakeDown = report.subject === "request" && report.is_request_open;
+  const takedownPaths = canTakeDown ? [`/jobs/${item.request_id}/cancel`] : [];
   return (
     <Panel variant="leading" title={REPORT_REASONS[report.reason]}>
       <p className="caption">
@@ -31,7 +33,11 @@ export function ReportPanel({ item }) {
         </Fact>
       )}
       <DecisionForm
-        hint="Logged. If you suspend, the account's owner reads it."
+        hint={
+          canTakeDown
+            ? "Logged. The driver reads it if you take the request down, which suspending does too."
+            : "Logged. If you suspend, the account's owner reads it."
+        }
         actions={[
           report.subject === "comment" &&
             report.content && {
@@ -40,10 +46,16 @@ export function ReportPanel({ item }) {
               path: [`/ratings/${report.rating_id}/remove-comment`, closePath],
               confirmation: "Comment removed, and report closed.",
             },
+          canTakeDown && {
+            label: "Take down",
+            variant: "danger",
+            path: [...takedownPaths, closePath],
+            confirmation: "Request taken down, and report closed.",
+          },
           {
             label: "Suspend",
             variant: "danger",
-            path: [`/accounts/${item.user_id}/suspend`, closePath],
+            path: [`/accounts/${item.user_id}/suspend`, ...takedownPaths, closePath],
             confirmation: `${report.reported_name} is suspended.`,
           },
           {

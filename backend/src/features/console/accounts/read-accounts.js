@@ -1,3 +1,4 @@
+import { getInheritedBalance } from "#src/features/liabilities/liability-sql";
 import { selectBalance } from "#src/features/earnings/balance-sql";
 import { showVerification } from "#src/features/verification/show-verification";
 import { notFound } from "#src/platform/errors";
@@ -26,6 +27,7 @@ export async function showAccount(context, userId) {
     ...details,
     verification: details.provider && (await showVerification(context, userId)),
     balance: details.provider && (await selectBalance(db, userId, now)),
+    inherited_debt_cents: Math.max(-(await getInheritedBalance(db, userId)), 0),
     debts: await selectJobDebts(db, { debtorId: userId }),
   };
 }

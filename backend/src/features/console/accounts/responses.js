@@ -41,6 +41,7 @@ export const accountDetailResponse = accountRowResponse.extend({
   balance: z
     .looseObject({ balance_cents: z.int(), held_cents: z.int(), frozen_cents: z.int() })
     .nullable(),
+  inherited_debt_cents: z.int().describe("The negative balance that came from a deleted account"),
   debts: z.array(debtResponse),
   reports: z
     .array(

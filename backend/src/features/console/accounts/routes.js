@@ -1,3 +1,4 @@
+import { waiveInheritedBalance } from "#src/features/resolutions/waive-debt";
 import { searchText } from "@fourways/domain/schemas/console";
 import {
   approvalSchema,
@@ -73,6 +74,11 @@ export const accountRoutes = [
     summary: "End a suspension",
     body: requiredReasonSchema,
     operation: unsuspendAccount,
+  }),
+  defineAction("/accounts/:id/waive", {
+    summary: "Cancel the negative balance that a provider inherited",
+    body: requiredReasonSchema,
+    operation: waiveInheritedBalance,
   }),
   defineAction("/ratings/:id/remove", {
     summary: "Remove a rating and its comment",

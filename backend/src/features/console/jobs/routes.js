@@ -54,7 +54,7 @@ export const jobRoutes = [
     },
   }),
   defineAction("/jobs/:id/cancel", {
-    summary: "Cancel a running job at no charge",
+    summary: "Take down an open request, or cancel a running job at no charge",
     body: requiredReasonSchema,
     operation: cancelJobAsOperator,
   }),

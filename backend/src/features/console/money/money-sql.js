@@ -3,16 +3,14 @@ import { empty, sql } from "#src/platform/database";
 
 import { buildUserName } from "../fragments-sql.js";
 
-const debtorId = sql`coalesce(r.debtor_id, p.payer_id)`;
-
 /** What is uncollected on each job, largest first. `options` can give a `debtorId` and a `limit`. */
 export const selectJobDebts = (db, options) =>
   db.all(sql`
     select debt.*, ${buildUserName(sql`debt.user_id`)} as name from (
-      select r.id as request_id, r.number::text, ${debtorId} as user_id, sum(p.amount_cents) as amount_cents
+      select r.id as request_id, r.number::text, p.payer_id as user_id, sum(p.amount_cents) as amount_cents
       from payments p join service_requests r on r.id = p.request_id
-      where p.state = 'uncollected' ${options.debtorId ? sql`and ${debtorId} = ${options.debtorId}` : empty}
-      group by r.id, ${debtorId} order by amount_cents desc, r.number limit ${options.limit}
+      where p.state = 'uncollected' ${options.debtorId ? sql`and p.payer_id = ${options.debtorId}` : empty}
+      group by r.id, p.payer_id order by amount_cents desc, r.number limit ${options.limit}
     ) debt`);
 
 const providerBalances = sql`
@@ -46,12 +44,19 @@ export const selectProviderDebts = (db, { now, limit }) =>
     from (${buildBalanceParts(now)}) parts where payable_cents < 0
     order by payable_cents, user_id limit ${limit}`);
 
-/** Each provider's latest failed payout, until a later payout has taken its entries. */
+/** Returned payouts, and each provider's latest failed one until a later one has taken its entries. */
 export const selectFailedPayouts = (db, { limit }) =>
   db.all(sql`
-    select balance.user_id, ${buildUserName(sql`balance.user_id`)} as name, payout.*
-    from (${providerBalances}) balance, lateral (
-      select id, amount_cents, created_at from payouts
-      where provider_id = balance.user_id and status = 'failed' order by created_at desc limit 1
+    select id, provider_id as user_id, ${buildUserName(sql`payout.provider_id`)} as name,
+      amount_cents, created_at
+    from (
+      select * from payouts where is_returned
+      union all
+      select latest.* from (${providerBalances}) balance,
+        lateral (
+          select * from payouts where provider_id = balance.user_id and status = 'failed'
+          order by created_at desc limit 1
+        ) latest
+      where has_failed_payout
     ) payout
-    where has_failed_payout order by payout.created_at limit ${limit}`);
+    order by created_at limit ${limit}`);

@@ -55,12 +55,13 @@ const selectVerifications = (db, { limit }) =>
       join provider_profiles p on p.user_id = v.provider_id
     order by v.submitted_at`);
 
-const selectReports = (db, { limit }) =>
+const selectReports = (db, { now, limit }) =>
   db.all(sql`
     select report.id, report.created_at as waiting_since, ${jobColumns}, reported_id as user_id,
       json_build_object('subject', subject, 'reason', reason, 'description', report.description,
         'reporter_id', reporter_id, 'reporter_name', ${buildUserName(sql`reporter_id`)},
         'reported_name', ${buildUserName(sql`reported_id`)}, 'rating_id', rating_id,
+        'is_request_open', ${isOpen(r, now)},
         'content', case subject
           when 'request' then r.description
           when 'question' then ${buildTypedQuestions(sql`r.id`, sql`reported_id`)}

@@ -12,6 +12,7 @@ const report = z.strictObject({
   reporter_name: z.string(),
   reported_name: z.string(),
   rating_id: z.guid().nullable(),
+  is_request_open: z.boolean(),
   content: z.string().nullable().describe("The reported description or comment"),
 });
 
