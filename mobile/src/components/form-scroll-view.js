@@ -15,6 +15,8 @@ const CARET_CLEARANCE = space.xl + touch.min;
 export const FormScrollView = ({ footerHeight, ...props }) => (
   <KeyboardAwareScrollView
     bottomOffset={footerHeight + CARET_CLEARANCE}
+    // Scrolling back would undo a form's own scroll, to its map or its first error.
+    disableScrollOnKeyboardHide
     keyboardShouldPersistTaps="handled"
     // iOS has no system Back button to dismiss the keyboard of a multiline input.
     keyboardDismissMode={Platform.select({ ios: "on-drag" })}
