@@ -74,7 +74,7 @@ test("a phone build still reads every setting of 1.0", () => {
     ...["API_URL", "APP_ID", "BUILD_NUMBER"],
     ...["GOOGLE_MAPS_IOS_KEY", "GOOGLE_MAPS_ANDROID_KEY"],
   ];
-  const actual = readRepoFile("mobile/app.config.js").match(/(?<=env\.)\w+/g);
+  const actual = readRepoFile("mobile/config/build-settings.js").match(/(?<=env\.)\w+/g);
   assert.deepEqual(subtract(expected, actual), []);
 });
 
