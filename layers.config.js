@@ -5,7 +5,7 @@ export const LAYERS = {
     ["erasures", "notifications", "map"],
     ["operators"],
     ["payments", "extras", "tracking"],
-    ["inquiries"],
+    ["inquiries", "payers"],
     ["photos", "quotes", "ratings", "earnings"],
     ["disputes", "liabilities"],
     ["chat", "suspension", "verification", "reports", "refunds"],

@@ -55,3 +55,6 @@ export const CHAT_STAYS_OPEN = DAY;
 export const MAX_DAILY_REQUESTS = 30;
 /** A trucker's later emergencies of the day notify providers in the app only. */
 export const MAX_DAILY_ALERTED_EMERGENCIES = 5;
+
+/** How long a payment link's token and a payer's outlive their request. */
+export const PAYER_TOKEN_LIFETIME = 30 * DAY;

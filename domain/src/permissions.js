@@ -6,9 +6,15 @@ const PERMISSIONS_BY_ROLE = {
   requester: [
     ...["view", "view_all_quotes", "edit", "book", "cancel"],
     ...["answer_extra", "pay", "chat", "rate", "dispute"],
-    ...["authorize_work", "view_position"],
+    ...["authorize_work", "view_position", "share_link", "edit_billing"],
   ],
-  payer: ["view", "view_all_quotes", "answer_extra", "pay", "view_position", "dispute"],
+  payer: [
+    ...["view", "view_all_quotes", "book", "answer_extra", "pay"],
+    ...["view_position", "dispute", "edit_billing"],
+  ],
+  linkHolder: ["view_shared", "view_all_quotes"],
+  // Anyone with the link can become one, so it sees no more than the link does.
+  prospectivePayer: ["view_shared", "view_all_quotes", "book"],
   debtor: ["view", "pay"],
   provider: ["view", "work", "refund", "chat"],
   bidder: ["view_lead", "quote"],
@@ -16,10 +22,13 @@ const PERMISSIONS_BY_ROLE = {
   system: ["automate", "override"],
 };
 
-function getRoles({ kind, id }, request, isMatch) {
+function getRoles({ kind, id, link_id }, request, isMatch) {
+  const hasOpenLink = request.status === "open" && link_id === request.payment_link_id;
   const isHeldByRole = {
     requester: kind === "trucker" && id === request.trucker_id,
-    payer: kind === "trucker" && id === request.payer_id,
+    payer: kind === "payer" && id === request.payer_id,
+    linkHolder: kind === "link" && hasOpenLink,
+    prospectivePayer: kind === "payer" && hasOpenLink,
     debtor: kind === "trucker" && id === request.debtor_id,
     provider: kind === "provider" && id === request.provider_id,
     bidder: kind === "provider" && isMatch && request.status === "open",
@@ -35,3 +44,7 @@ function getRoles({ kind, id }, request, isMatch) {
  */
 export const getPermissions = (actor, request, { isMatch = false } = {}) =>
   new Set(getRoles(actor, request, isMatch).flatMap((role) => PERMISSIONS_BY_ROLE[role]));
+
+/** The id of the payer who booked `request` through its payment link, or null. */
+export const getCompanyPayerId = ({ payer_id, trucker_id }) =>
+  payer_id && payer_id !== trucker_id ? payer_id : null;

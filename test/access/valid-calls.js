@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { after, DAY } from "@fourways/domain/time";
 import { TEST_CARDS } from "@fourways/dev/test-cards";
 
+import { createPayerDetails } from "#test/support/payers";
 import { newPhone, WALCOTT } from "#test/support/people";
 import { SMALL_JPEG } from "#test/support/photos";
 import { requestBody } from "#test/support/requests";
@@ -118,6 +119,11 @@ const INPUTS = {
 
   "POST /payments/authorize": (job) => naming(job, { quote_id: job.quote.id }),
   "POST /payments/capture": naming,
+  "POST /requests/:id/payers": () => ({ body: createPayerDetails() }),
+  "PUT /requests/:id/billing": () => ({ body: { company: "Ozark Freight", po_number: "88214" } }),
+  "PUT /me/invoice-details": () => ({
+    body: { legal_name: "QC Tire LLC", street_address: "1 Main St, Dixon, IA" },
+  }),
   "POST /payments/void": naming,
   "POST /payment-methods": () => ({ body: { token: TEST_CARDS.mastercard.token } }),
   "POST /payment-methods/hosted-entry": () => ({ body: { return_to: "app" } }),

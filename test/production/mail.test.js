@@ -50,6 +50,7 @@ test("with only SMTP set, sign-in offers only email", async () => {
     support_contact: "+18005550199",
     terms_url: "https://example.com/terms",
     privacy_url: null,
+    payment_links: false,
   });
   await assert.rejects(signIn({ phone: "563-555-0142" }), { status: 422, message: /email/ });
 });

@@ -18,6 +18,8 @@ import { notifications } from "./notifications/index.js";
 import { operators } from "./operators/index.js";
 import { authenticateOperator, isOperatorToken } from "./operators/sessions.js";
 import { passes } from "./passes/index.js";
+import { payers } from "./payers/index.js";
+import { authenticatePaymentToken, isPaymentToken } from "./payers/tokens.js";
 import { payments } from "./payments/index.js";
 import { photos } from "./photos/index.js";
 import { places } from "./places/index.js";
@@ -57,6 +59,7 @@ const features = [
   erasures,
   liabilities,
   serviceTypes,
+  payers,
   payments,
   disputes,
   resolutions,
@@ -77,6 +80,7 @@ const collectParts = (part) => features.flatMap((feature) => feature[part] ?? []
 /** Resolves to the actor of a bearer token, or to nothing. */
 export function authenticateToken(context, token) {
   if (isOperatorToken(token)) return authenticateOperator(context, token);
+  if (isPaymentToken(token)) return authenticatePaymentToken(context, token);
   return authenticate(context, token);
 }
 

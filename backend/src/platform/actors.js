@@ -18,8 +18,11 @@ export function assertActorKind(actor, kinds) {
   throw wrongRole(`Only a ${kinds.join(" or ")} can do this.`);
 }
 
-/** Throws a 403 that gives the reason, if `actor` is a suspended account. */
-export function assertNotSuspended({ suspension_reason }) {
+/** Throws a 403 if `actor` is a suspended account, or pays for one. Only the account is told why. */
+export function assertNotSuspended({ suspension_reason, is_trucker_suspended }) {
+  if (is_trucker_suspended) {
+    throw new ApiError(403, "suspended", "This request can't be booked. Check with the driver.");
+  }
   if (!suspension_reason) return;
   throw new ApiError(403, "suspended", `Your account is suspended: ${suspension_reason}`);
 }

@@ -15,8 +15,11 @@ test("an unknown kind of actor has no permission, even with a party's id", () =>
 });
 
 test("a payer who is not the requester can pay, but not cancel, chat or rate", () => {
-  const expected = ["view", "view_all_quotes", "answer_extra", "pay", "view_position", "dispute"];
-  assert.deepEqual(listPermissions({ kind: "trucker", id: "payer" }, JOB), expected);
+  const expected = [
+    ...["view", "view_all_quotes", "book", "answer_extra", "pay"],
+    ...["view_position", "dispute", "edit_billing"],
+  ];
+  assert.deepEqual(listPermissions({ kind: "payer", id: "payer" }, JOB), expected);
 });
 
 test("a matching provider can quote on an open request", () => {

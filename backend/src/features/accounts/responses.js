@@ -51,6 +51,7 @@ export const configResponse = z.strictObject({
   support_contact: z.string().nullable().describe("A phone number or an email address"),
   terms_url: z.url().nullable(),
   privacy_url: z.url().nullable(),
+  payment_links: z.boolean().describe("Whether a trucker can ask someone else to pay"),
 });
 
 export const sessionsResponse = pageOf(

@@ -19,6 +19,7 @@ export const routes = [
       support_contact: context.config.supportContact,
       terms_url: context.config.termsUrl,
       privacy_url: context.config.privacyUrl,
+      payment_links: Boolean(context.config.publicUrl),
     }),
   },
   {

@@ -27,7 +27,7 @@ const getAddressQuotas = (config, limits, { address, ip }) =>
   ]);
 
 /** Counts in the database, so that limits hold across servers. A 429 rolls the counts back. */
-async function consumeQuotas({ db, clock }, quotas, { factor = 1, message }) {
+export async function consumeQuotas({ db, clock }, quotas, { factor = 1, message }) {
   const now = clock.now();
   for (const { key, max, period } of quotas) {
     const { used, resets_at } = await countUse(db, key, now, after(now, period));

@@ -6,7 +6,11 @@ import { notifyUsers, prepareNotification } from "#src/features/notifications/no
 import { publishNotifications } from "#src/features/notifications/push-notification";
 import { decidePendingQuotes, findQuote } from "#src/features/quotes/quote-sql";
 import { publishQuote } from "#src/features/quotes/quote-state";
-import { createStatusError, transitionRequest } from "#src/features/requests/request-state";
+import {
+  createStatusError,
+  getCustomerIds,
+  transitionRequest,
+} from "#src/features/requests/request-state";
 import { assertNotSuspended } from "#src/platform/actors";
 import { conflict, notFound } from "#src/platform/errors";
 
@@ -70,7 +74,16 @@ async function assignJob(tx, actor, request, quoteId) {
     title: "The driver chose another quote",
     body: describeLead(request),
   });
+  if (actor.kind === "payer") await notifyOfCompanyBooking(tx, request, quote);
 }
+
+const notifyOfCompanyBooking = (tx, request, { price_cents: cents }) =>
+  notifyUsers(tx, request, getCustomerIds(request), {
+    title: "Your company booked help",
+    body: `${request.service_label}. ${formatMoney(cents)} is held on their card.`,
+    alert: alertText`Your company booked help.`,
+    payerAlert: alertText`Booked, with ${{ cents }} held. Keep this link private: it can spend your card.`,
+  });
 
 function assertOpen(request) {
   if (!canTake("accept", request)) throw createStatusError(request);

@@ -1,6 +1,8 @@
 import { sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
+import { getCompanyPayerId } from "@fourways/domain/permissions";
 
+import { alertPayer } from "#src/features/notifications/alert-payer";
 import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers, prepareNotification } from "#src/features/notifications/notify-users";
 import { publishNotifications } from "#src/features/notifications/push-notification";
@@ -67,6 +69,13 @@ const recordCapture = (context, payment, charge) =>
       publishChange(tx, request, "money");
     }
 
+    if (charged.every(isCollected)) {
+      await alertPayer(tx, request, {
+        alert: alertText`Your receipt for ${{ cents: sumOf(charged, "amount_cents") }} is ready.`,
+        enclosureName: "receipt",
+      });
+    }
+
     // A callout fee that is collected at once is already in the news of the cancellation.
     const isFeePaidLate =
       request.status === "cancelled" && payment.created_at > new Date(request.ended_at);
@@ -121,8 +130,9 @@ export async function notifyOfAmountDue(tx, request, payment) {
     body: `${amount} is still due. Pick a card and pay again.`,
     alert: alertText`Your payment of ${{ cents: payment.amount_cents }} didn't go through.`,
   });
+  const payerName = payment.payer_id === getCompanyPayerId(request) ? "company" : "driver";
   await notifyUsers(tx, request, [request.provider_id], {
-    title: "The driver's payment didn't go through",
+    title: `The ${payerName}'s payment didn't go through`,
     body: `We've asked them to pay ${amount} again.`,
   });
 }

@@ -19,7 +19,10 @@ export async function expireBankCheck(context, attempt) {
     await incrementVersion(tx, request);
     publishChange(tx, request, "money");
     const cents = attempt.amount_cents;
-    await notifyUsers(tx, request, [attempt.payer_id], {
+    // Anyone with a payment link can type any address, so a payer is sent nothing until it books.
+    const knownIds = [request.trucker_id, request.payer_id, request.debtor_id];
+    const recipientIds = knownIds.includes(attempt.payer_id) ? [attempt.payer_id] : [];
+    await notifyUsers(tx, request, recipientIds, {
       title:
         request.status === "open" ? "Your booking wasn't finished" : "Your payment wasn't finished",
       body: `${formatMoney(cents)} stopped at your bank's check, and wasn't charged.`,

@@ -19,7 +19,7 @@ export const gatewayRoutes = [
     method: "post",
     path: "/payments/authorize",
     summary: "The same as accepting the quote",
-    actors: ["trucker"],
+    actors: ["trucker", "payer"],
     body: authorizeSchema,
     response: paymentOutcomeResponse,
     async handle(context, { actor, body }) {
@@ -30,8 +30,8 @@ export const gatewayRoutes = [
   {
     method: "post",
     path: "/payments/capture",
-    summary: "Retry a capture. From the trucker, pay again for one that failed",
-    actors: ["trucker", "provider"],
+    summary: "Retry a capture. From the trucker or the payer, pay again for one that failed",
+    actors: ["trucker", "provider", "payer"],
     body: captureSchema,
     response: paymentOutcomeResponse,
     handle: async (context, { actor, body }) =>

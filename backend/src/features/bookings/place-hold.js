@@ -6,6 +6,7 @@ import {
   noPaymentMethod,
   paymentInProgress,
 } from "#src/features/payments/errors";
+import { consumePayerQuota } from "#src/features/payments/link-quotas";
 import { findPayment, selectPayerStanding } from "#src/features/payments/payment-sql";
 import { startPayment, transitionPayment } from "#src/features/payments/payment-state";
 import { askAboutCharge } from "#src/features/payments/processor";
@@ -73,8 +74,9 @@ async function openAttempt(tx, actor, purchase, methodId) {
   const isLive = earlier && !hasPassed(earlier.check_at, tx.clock.now());
   const isInFlight = isLive && earlier.state === "authorizing";
 
+  const isSameCard = earlier?.payer_id === actor.id && earlier.method_ref === card?.method_ref;
   // A repeated call continues under the same ref, so it cannot place a second hold.
-  if (isLive && isSameItem(earlier, item) && earlier.method_ref === card?.method_ref) {
+  if (isLive && isSameItem(earlier, item) && isSameCard) {
     if (isInFlight) return { attempt: earlier, isShared: true };
     await incrementVersion(tx, request);
     return { attempt: await transitionPayment(tx, earlier, "authorizing") };
@@ -85,6 +87,7 @@ async function openAttempt(tx, actor, purchase, methodId) {
   if (isInFlight) throw paymentInProgress();
   if (unpaid_request_id && request.status === "open") throw balanceDue(unpaid_request_id);
   if (!card) throw noPaymentMethod(methodId);
+  await consumePayerQuota(tx, "holds", actor);
 
   if (earlier) await transitionPayment(tx, earlier, "abandoned");
   return { attempt: await startPayment(tx, { ...item, payer_id: actor.id, amount_cents }, card) };

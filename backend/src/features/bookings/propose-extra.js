@@ -7,7 +7,7 @@ import { countExtras, findExistingExtra, insertExtra } from "#src/features/extra
 import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { lockRequestAs } from "#src/features/requests/request-access";
-import { publishChange, recordEvent } from "#src/features/requests/request-state";
+import { getCustomerIds, publishChange, recordEvent } from "#src/features/requests/request-state";
 import { transact } from "#src/platform/context";
 import { conflict } from "#src/platform/errors";
 import { insertOnce } from "#src/platform/idempotency";
@@ -32,7 +32,7 @@ async function createExtra(tx, actor, request, work) {
   const details = { extra_id: extra.id, amount_cents: extra.amount_cents };
   await recordEvent(tx, actor, request, "propose_extra", details);
   publishChange(tx, request, "money");
-  await notifyUsers(tx, request, [request.trucker_id], {
+  await notifyUsers(tx, request, getCustomerIds(request), {
     title: `Approve ${formatMoney(extra.amount_cents)} of extra work?`,
     body: extra.description,
     alert: alertText`Approve ${{ cents: extra.amount_cents }} of extra work?`,

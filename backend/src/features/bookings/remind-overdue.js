@@ -22,7 +22,7 @@ async function remindParties(tx, id) {
 
   await notifyUsers(tx, request, [request.trucker_id], {
     title: "Is this job still going?",
-    body: `${request.service_label}. Your card stays on hold until it is completed or cancelled.`,
+    body: `${request.service_label}. The payment stays on hold until it is completed or cancelled.`,
   });
   await notifyUsers(tx, request, [request.provider_id], {
     title: "Is this job still going?",

@@ -12,6 +12,7 @@ import { readRequestAs } from "#src/features/requests/request-access";
 import {
   changeArrival,
   createStatusError,
+  getCustomerIds,
   publishChange,
   recordEvent,
 } from "#src/features/requests/request-state";
@@ -87,7 +88,7 @@ export async function recordUnheld(tx, request, hold) {
 
 async function notifyOfUnheld(tx, request) {
   const alertOptions = { alertKey: UNHELD_ALERT_KEY, alertStatuses: Object.keys(UNHELD_WARNINGS) };
-  await notifyUsers(tx, request, [...new Set([request.payer_id, request.trucker_id])], {
+  await notifyUsers(tx, request, getCustomerIds(request), {
     title: "Your job needs a card",
     body: `${request.service_label}. The hold couldn't be renewed, so the provider is waiting.`,
     alert: alertText`Your job needs a card. The hold couldn't be renewed, so the provider is waiting.`,

@@ -4,9 +4,11 @@ import { buildPaymentSum } from "#src/features/payments/money-totals-sql";
 import { isStateIn } from "#src/features/payments/state-groups";
 import { empty, raw, sql } from "#src/platform/database";
 
-/** `userId` is a SQL expression. A provider's name is that of its business. */
+/** `userId` is a SQL expression. A provider or a payer is named by its business. */
 export const buildUserName = (userId) =>
-  sql`(select named.display_name from users named where named.id = ${userId})`;
+  sql`coalesce(
+    (select named.display_name from users named where named.id = ${userId}),
+    (select named.company from payers named where named.id = ${userId}))`;
 
 /** What the job costs as it stands, before refunds. */
 export const buildTotal = (request) => sql`(

@@ -5,6 +5,7 @@ import { eraseNotifications } from "#src/features/notifications/notification-sql
 import { markMethodsRemoved } from "#src/features/payments/method-sql";
 import { clearCardsFromPayments } from "#src/features/payments/payment-sql";
 import { deletePhotosOfUploader } from "#src/features/photos/photo-sql";
+import { deleteInvoiceDetails } from "#src/features/receipts/invoice-sql";
 import { eraseReceiptParty } from "#src/features/receipts/receipt-sql";
 import { eraseRefundReasons } from "#src/features/refunds/refund-sql";
 import { deletePassesOfProvider } from "#src/features/requests/pass-sql";
@@ -42,6 +43,7 @@ export async function eraseAccount(tx, userId) {
   await markMethodsRemoved(db, userId, clock.now());
   await clearCardsFromPayments(db, userId);
   await eraseReceiptParty(db, userId);
+  await deleteInvoiceDetails(db, userId);
   await eraseRefundReasons(db, userId);
   await eraseTrustRecords(db, userId);
   await anonymizeProfile(db, userId);

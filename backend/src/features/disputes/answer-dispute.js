@@ -1,4 +1,5 @@
 import { cancelAlerts } from "#src/features/notifications/alert-sql";
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { lockRequestAs } from "#src/features/requests/request-access";
 import { getPartyIds, publishChange, recordEvent } from "#src/features/requests/request-state";
@@ -29,6 +30,7 @@ export const respondToDispute = (context, actor, disputeId, { response }) =>
     await notifyUsers(tx, request, otherPartyIds, {
       title: "The provider responded to the report",
       body: response,
+      payerAlert: alertText`The provider responded to the report.`,
     });
   });
 

@@ -58,6 +58,7 @@ export async function closeDisputes(tx, actor, request, disputes, closure) {
   const otherPartyIds = getPartyIds(request).filter((id) => id !== actor.id);
   await notifyUsers(tx, request, otherPartyIds, {
     body: note,
+    payerAlert: alertText`The report on your job is closed.`,
     ...NOTIFICATIONS_BY_OUTCOME[outcome],
   });
 }

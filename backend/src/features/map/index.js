@@ -11,7 +11,7 @@ export const map = {
       method: "get",
       path: "/map",
       summary: "The land, roads and towns that a web page's map draws",
-      actors: ["operator"],
+      actors: ["operator", "payer", "link"],
       query: z.object({ bounds: boundsSchema }),
       response: z.strictObject({
         areas: z.array(z.looseObject({ rings: z.array(line), shade: z.int() })),

@@ -26,6 +26,13 @@ export const insertAddressAlerts = (db, recipients, alert) =>
     select channel, address, ${alert.request_id}, ${alert.text}, ${alert.enclosure}, ${alert.due_at}
     from json_to_recordset(${JSON.stringify(recipients)}) as recipient (channel text, address text)`);
 
+export const insertPayerAlert = (db, payerId, alert) =>
+  db.run(sql`
+    insert into alerts (channel, address, request_id, key, statuses, text, enclosure, due_at)
+    select channel, address, request_id, ${alert.key}, ${alert.statuses}, ${alert.text},
+      ${alert.enclosure}, ${alert.due_at}
+    from payers where id = ${payerId} and address is not null`);
+
 /** Ends the unsent alerts with `key` on a request, whose subject is over. */
 export const cancelAlerts = (db, requestId, key) =>
   db.run(

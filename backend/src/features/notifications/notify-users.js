@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import { ALERT_DELAY } from "@fourways/domain/alerts";
+import { getCompanyPayerId } from "@fourways/domain/permissions";
 import { after } from "@fourways/domain/time";
 
 import { publishAccountChange } from "#src/features/accounts/account-events";
 
+import { alertPayer } from "./alert-payer.js";
 import { unwrapAlertText } from "./alert-text.js";
 import { buildNotificationCtes, insertNotifications } from "./notification-sql.js";
 import { publishNotifications } from "./push-notification.js";
@@ -14,6 +16,7 @@ import { publishNotifications } from "./push-notification.js";
  *
  *   type, quoteId, title, body
  *   alert           an `alertText`, which is texted or mailed unless a person reads the notification
+ *   payerAlert      what a company payer is sent instead of `alert`. It gets no notification
  *   alertStatuses   the alert is dropped once the request has none of these
  *   alertKey        merges repeats into one alert each MIN_ALERT_INTERVAL; see also `cancelAlerts`
  *   isImmediate     the alert does not wait for ALERT_DELAY
@@ -21,8 +24,14 @@ import { publishNotifications } from "./push-notification.js";
  *
  * Account deletion keeps a title, so only those of "message" and "quote_received" can name a user.
  */
-export const notifyUsers = (tx, request, userIds, content) =>
-  recordNotifications(tx, { request_id: request.id }, userIds, content);
+export async function notifyUsers(tx, request, userIds, content) {
+  const payerId = getCompanyPayerId(request);
+  const accountIds = userIds.filter((id) => id !== payerId);
+  await recordNotifications(tx, { request_id: request.id }, accountIds, content);
+
+  const alert = content.payerAlert ?? content.alert;
+  if (alert && userIds.includes(payerId)) await alertPayer(tx, request, { ...content, alert });
+}
 
 /** As `notifyUsers`, about one of the NOTIFICATION_TOPICS instead of a request. */
 export async function notifyAccount(tx, userId, { topic, ...content }) {

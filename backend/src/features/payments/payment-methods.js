@@ -4,6 +4,7 @@ import { publishAccountChange } from "#src/features/accounts/account-events";
 import { conflict, invalid, notFound } from "#src/platform/errors";
 import { sweepRows } from "#src/platform/sweeps";
 
+import { consumePayerQuota } from "./link-quotas.js";
 import {
   deleteRemovedMethod,
   findUnusedRemovedMethod,
@@ -20,10 +21,13 @@ import { getReturnUrl } from "./return-urls.js";
 const METHODS_BY_ENTRY_MODE = { form: "startCardEntry", hosted: "startHostedEntry" };
 export const ENTRY_MODES = Object.keys(METHODS_BY_ENTRY_MODE);
 
-export const listPaymentMethods = async ({ db, processor }, user) => ({
-  items: await selectMethods(db, user.id),
+export const listEntryModes = ({ processor }) =>
+  ENTRY_MODES.filter((mode) => processor[METHODS_BY_ENTRY_MODE[mode]]);
+
+export const listPaymentMethods = async (context, user) => ({
+  items: await selectMethods(context.db, user.id),
   next: null,
-  entry_modes: ENTRY_MODES.filter((mode) => processor[METHODS_BY_ENTRY_MODE[mode]]),
+  entry_modes: listEntryModes(context),
 });
 
 /** Resolves to `{ url }`: where the `form` mode posts a card, or the page that `hosted` opens. */
@@ -33,6 +37,7 @@ export async function startCardEntry(context, user, mode, returnTo) {
     throw conflict("entry_mode_unavailable", "Cards can't be added this way. Update the app.");
   }
   const returnUrl = getReturnUrl(context.config, returnTo);
+  await consumePayerQuota(context, "cardEntries", user);
   return needProcessor(context, method, { userId: user.id, ...(returnUrl && { returnUrl }) });
 }
 
@@ -43,6 +48,7 @@ export async function savePaymentMethod(context, user, token) {
     throw invalid({ token: `You have ${saved.length} saved cards. Remove one to add another.` });
   }
 
+  await consumePayerQuota(context, "cards", user);
   const card = await needProcessor(context, "saveMethod", { userId: user.id, token });
   if (!card) throw invalid({ token: "That card couldn't be saved. Enter it again." });
   const method = await upsertMethod(db, user.id, card, clock.now());

@@ -27,7 +27,11 @@ export const loadPhoto = (photoStore, key, size) =>
   size === "thumb" ? thumbnails.fetch(key, { context: photoStore }) : readFile(photoStore, key);
 
 // For each kind of photo, any one of these permissions is enough.
-const VIEW_PERMISSIONS = { request: ["view", "view_lead"], completion: ["view"], chat: ["chat"] };
+const VIEW_PERMISSIONS = {
+  request: ["view", "view_lead", "view_shared"],
+  completion: ["view"],
+  chat: ["chat"],
+};
 
 function canViewPhoto(actor, { kind, uploaded_by, is_match, request }, now) {
   if (uploaded_by === actor.id) return true;

@@ -31,7 +31,7 @@ export const routes = [
     method: "get",
     path: "/photos/:key",
     summary: "A photo or its thumbnail, as a JPEG",
-    actors: ["trucker", "provider"],
+    actors: ["trucker", "provider", "payer", "link"],
     query: photoSizeQuery,
     responseType: "image/jpeg",
     async handle(context, { actor, params, query, res }) {

@@ -2,8 +2,10 @@ import { sumOf } from "@fourways/domain/earnings";
 import { summarizeJobMoney } from "@fourways/domain/job-money";
 import { formatInZone } from "@fourways/domain/job-time";
 import { STATUS_LABELS } from "@fourways/domain/lifecycle";
-import { describeRate, formatMoney, lineAmount } from "@fourways/domain/money";
+import { describeRate, formatMoney, lineAmount, linesTotal } from "@fourways/domain/money";
 import { formatPhone } from "@fourways/domain/phone";
+import { BILLING_LABELS } from "@fourways/domain/schemas/invoices";
+import { TAX_PRESET } from "@fourways/domain/service-types/presets";
 
 const getStepLabels = ({ ending }) => ({
   ...STATUS_LABELS,
@@ -15,6 +17,9 @@ const CALLOUT_CAPTIONS = {
   truck_gone: "The provider arrived, and the truck was gone",
   cannot_repair: "The provider arrived, and could not do the repair",
 };
+// Answers of the request that are also billing fields.
+const REFERENCE_KEYS = ["trailer_number", "po_number"];
+
 const MARKS_BY_STATE = {
   paid: { label: "Paid", tone: "success" },
   processing: { label: "Partly paid", tone: "amber" },
@@ -30,7 +35,9 @@ const factRows = (facts) => facts.map(({ label, value }) => row(label, value));
 export function describeReceipt(record) {
   const format = (time, style) => formatInZone(time, record.time_zone, style);
   const moment = (time) => `${format(time, "date")}, ${format(time, "clockWithZone")}`;
-  const { provider, trucker, facts, captures, refunds } = record;
+  const { provider, trucker, facts, refunds } = record;
+  const billing = getBilling(record);
+  const listBillingRows = (...keys) => keys.map((key) => row(BILLING_LABELS[key], billing[key]));
   const money = summarizeJobMoney({ status: record.status, ...record.money });
   const { captured_cents, refunded_cents } = record.money;
   const chargebackCents = captured_cents - refunded_cents - money.paidCents;
@@ -50,19 +57,23 @@ export function describeReceipt(record) {
     total: moneyRow(
       refunds.length > 0 ? "Total after refunds" : "Total paid",
       money.paidCents,
-      dotted(...cardsOf(captures), "Tax included"),
+      dotted(...listCards(record), describeTax(record, money)),
     ),
     sections: [
       section("Provider", [
         row("Business", nameOf(provider)),
+        row("Legal name", provider.legal_name),
         row("Phone", phoneOf(provider)),
         row("Address", provider.address),
+        row("Tax or permit no.", provider.tax_number),
       ]),
       section("Customer", [
+        ...listBillingRows("company"),
         row("Driver", nameOf(trucker)),
         row("Phone", phoneOf(trucker)),
-        row("Unit", trucker.unit),
-        ...factRows(facts.filter((fact) => fact.private)),
+        ...listBillingRows("unit", "vin"),
+        ...factRows(facts.filter((fact) => fact.private && !REFERENCE_KEYS.includes(fact.key))),
+        ...listBillingRows(...REFERENCE_KEYS),
       ]),
       section("Job", [
         row("Service", record.service_label),
@@ -75,16 +86,44 @@ export function describeReceipt(record) {
       ),
     ],
     report: row("As reported", record.own_words ?? record.description),
+    billing,
   };
+}
+
+/** What the customer last saved, or else what the request and its payer gave. */
+function getBilling({ billing, payer, trucker, facts }) {
+  const getFact = (key) => facts.find((fact) => fact.key === key)?.value ?? null;
+  return {
+    company: payer?.company ?? null,
+    po_number: payer?.po_number ?? getFact("po_number"),
+    unit: trucker.unit ?? null,
+    trailer_number: getFact("trailer_number"),
+    vin: null,
+    ...billing,
+  };
+}
+
+/** The quote's tax is stated only while all of the quote stays paid. */
+function describeTax({ line_items, price_cents }, { paidCents }) {
+  const taxCents = linesTotal(line_items.filter((line) => line.preset === TAX_PRESET.key));
+  const isStated = taxCents > 0 && paidCents >= price_cents;
+  return isStated ? `Includes ${formatMoney(taxCents)} sales tax` : "Tax included";
 }
 
 const nameOf = (party) => party.name ?? "Deleted account";
 const phoneOf = (party) => party.phone && formatPhone(party.phone);
-const cardOf = ({ card_brand, card_last4 }) =>
-  card_brand ? `${card_brand} •••• ${card_last4}` : "Card";
+
+function describeCard(capture, { payer, payer_id }) {
+  const { is_card_visible, card_brand, card_last4 } = capture;
+  if (is_card_visible && card_brand) return `${card_brand} •••• ${card_last4}`;
+  if (!payer) return "Card";
+  return capture.payer_id === payer_id ? `Paid by ${payer.company}` : "Paid by the driver";
+}
 
 /** Each capture is a line of its own on a card statement, so several are spelled out. */
-function cardsOf(captures) {
+function listCards(record) {
+  const { captures } = record;
+  const cardOf = (capture) => describeCard(capture, record);
   if (captures.length === 1) return captures.map(cardOf);
   return [...new Set(captures.map(cardOf))].map((card) => {
     const onCard = captures.filter((capture) => cardOf(capture) === card);

@@ -1,3 +1,4 @@
+import { billingSchema, invoiceDetailsSchema } from "@fourways/domain/schemas/invoices";
 import * as z from "zod";
 
 const row = z.strictObject({
@@ -17,5 +18,8 @@ export const receiptResponse = z
     total: row,
     sections: z.array(z.strictObject({ title: z.string(), rows: z.array(row) })),
     report: row,
+    billing: z.record(billingSchema.keyof(), z.string().nullable()),
   })
   .meta({ id: "Receipt" });
+
+export const invoiceDetailsResponse = z.record(invoiceDetailsSchema.keyof(), z.string().nullable());

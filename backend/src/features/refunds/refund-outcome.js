@@ -1,6 +1,7 @@
 import { sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { getPartyIds } from "#src/features/requests/request-state";
 
@@ -25,16 +26,25 @@ export function describeRefundStatus({ id, amount_cents, status }) {
   return `Refund ${id} of ${formatMoney(amount_cents)} ${outcome}.`;
 }
 
+/** Tells each of those who paid how much of `refund` goes to their own card. */
+async function notifyCardholders(tx, request, { parts }) {
+  for (const payerId of new Set(parts.map((part) => part.payer_id))) {
+    const ownParts = parts.filter((part) => part.payer_id === payerId);
+    const cents = sumParts({ parts: ownParts }, "refunded");
+    if (cents === 0) continue;
+    await notifyUsers(tx, request, [payerId], {
+      title: `${formatMoney(cents)} refunded`,
+      body: `${request.service_label}. It can take a few days to reach your card.`,
+      payerAlert: alertText`${{ cents }} refunded. It can take a few days to reach your card.`,
+    });
+  }
+}
+
 /** Notifies the parties, once every part of `refund` has an outcome. */
 export async function notifyOfRefund(tx, request, refund) {
   const refundedCents = sumParts(refund, "refunded");
   const title = `${formatMoney(refundedCents)} refunded`;
-  if (refundedCents > 0) {
-    await notifyUsers(tx, request, [request.payer_id], {
-      title,
-      body: `${request.service_label}. It can take a few days to reach your card.`,
-    });
-  }
+  await notifyCardholders(tx, request, refund);
   if (refundedCents > 0 && refund.issued_by !== request.provider_id) {
     await notifyUsers(tx, request, [request.provider_id], {
       title: `${title} by support`,
@@ -47,6 +57,7 @@ export async function notifyOfRefund(tx, request, refund) {
     await notifyUsers(tx, request, getPartyIds(request), {
       title: "A refund didn't go through",
       body: failure,
+      payerAlert: alertText`A refund didn't go through.`,
     });
   }
 }

@@ -51,7 +51,7 @@ export const selectRefund = (db, id) =>
   db.first(sql`
     select f.id, f.request_id, f.issued_by, f.reason, f.created_at, (
       select json_agg(part) from (
-        select part.*, payment.processor_txn_id
+        select part.*, payment.processor_txn_id, payment.payer_id
         from refund_parts part join payments payment on payment.id = part.payment_id
         where part.refund_id = f.id
       ) part

@@ -31,7 +31,7 @@ const moneyFields = {
   chargeback_cents: z.int().describe("What the cardholder's bank has taken back"),
   captured_cents: z.int(),
   captured_at: time.nullable().describe("The latest capture"),
-  due_cents: z.int().describe("What failed to capture, for the trucker to pay again"),
+  due_cents: z.int().describe("What failed to capture, and is to be paid again"),
   waived_cents: z.int().describe("What was due, and no longer is"),
   unpaid_reason: z
     .enum(["account_deleted", "waived"])
@@ -124,6 +124,19 @@ export const requestResponse = requestCore
       })
       .nullable(),
     provider: providerSummary.extend({ phone: z.string().nullable() }).nullable(),
+    has_payment_link: z.boolean(),
+    payer: z
+      .strictObject({
+        name: z.string().nullable().describe("Null once the payer's token has ended"),
+        company: z.string(),
+        po_number: z.string().nullable(),
+        covered_cents: z
+          .int()
+          .describe("The part of the total that the payer's cards hold or paid"),
+        due_cents: z.int().describe("The part of `due_cents` that failed on the payer's cards"),
+      })
+      .nullable()
+      .describe("Who booked by the payment link or, while it is open, the latest to begin paying"),
     provider_position: providerPosition
       .nullable()
       .describe("The service truck, while it is en route. It changes without the version"),

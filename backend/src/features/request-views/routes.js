@@ -30,7 +30,7 @@ export const routes = [
     method: "get",
     path: "/requests/:id",
     summary: "One request, with its timeline, photos, quotes and money",
-    actors: ["trucker", "provider"],
+    actors: ["trucker", "provider", "payer", "link"],
     response: requestResponse,
     handle: (context, { actor, params }) => showRequest(context, actor, params.id),
   },

@@ -5,6 +5,7 @@ import {
   hasDeletedParty,
 } from "#src/features/chat/message-sql";
 import { buildInquiryList } from "#src/features/inquiries/inquiry-sql";
+import { payerSummary } from "#src/features/payers/payer-sql";
 import { buildPaymentAction } from "#src/features/payments/attempt-sql";
 import { buildDisputeList } from "#src/features/disputes/dispute-sql";
 import { buildMoneyTotals } from "#src/features/payments/money-totals-sql";
@@ -44,6 +45,7 @@ const detailColumns = sql`
   ${buildQuoteList(r)} as quotes,
   ${buildInquiryList(r)} as inquiries, coalesce(r.own_words, r.description) as own_words,
   r.debtor_id, ${buildDisputeList(r)} as disputes,
+  r.payment_link_id, r.payment_link_id is not null as has_payment_link, ${payerSummary} as payer,
   ${isRatingRemoved(sql`r.id`)} as rating_removed,
   ${buildRating(r)} as rating`;
 
@@ -52,15 +54,15 @@ const buildViewerDistance = (now) => sql`case
   when p.user_id is not null then ${buildLeadDistance(p, r, now)} end`;
 
 // pg decodes one JSON column faster than it does thirty-odd separate ones.
-export const selectRequestDetail = (db, id, viewerId, now) =>
+export const selectRequestDetail = (db, id, viewer, now) =>
   db.first(sql`
-    select ${buildMoney(r, viewerId)} as money, ${isMatch(p, r)} as is_match,
+    select ${buildMoney(r, viewer)} as money, ${isMatch(p, r)} as is_match,
       ${buildLeadContext(p, r, now)} as lead_context, (
       select to_json(detail)
       from (select ${detailColumns}, ${buildViewerDistance(now)} as distance_miles,
-        ${buildUnreadCount(r, viewerId)} as unread_messages) detail
+        ${buildUnreadCount(r, viewer.id)} as unread_messages) detail
     ) as request
-    from service_requests r left join provider_profiles p on p.user_id = ${viewerId}
+    from service_requests r left join provider_profiles p on p.user_id = ${viewer.id}
     where r.id = ${id}`);
 
 // A job that only waits for its payment needs nobody on the road, so it is due last.

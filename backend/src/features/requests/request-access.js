@@ -29,9 +29,12 @@ export async function lockRequestAs(tx, actor, id, permission) {
   return request;
 }
 
+export const readRequest = async ({ db, clock }, id) =>
+  toCurrentRequest(await selectRequest(db, id), clock);
+
 /** As `lockRequestAs`, without the lock. */
-export async function readRequestAs({ db, clock }, actor, id, permission) {
-  const request = toCurrentRequest(await selectRequest(db, id), clock);
+export async function readRequestAs(context, actor, id, permission) {
+  const request = await readRequest(context, id);
   assertPermission(actor, request, permission);
   return request;
 }

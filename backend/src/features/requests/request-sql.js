@@ -28,7 +28,7 @@ export function buildRequestViewColumns({ text: alias }) {
 /** The request as operations read it. pg decodes one JSON column faster than twenty plain ones. */
 export const buildRequestJson = (request) => sql`(
   select to_json(fields) from (select ${buildRequestViewColumns(request)}, ${request}.payer_id,
-    ${request}.debtor_id, ${request}.edited_version) fields
+    ${request}.debtor_id, ${request}.payment_link_id, ${request}.edited_version) fields
 )`;
 
 export const buildTimeline = (request) => sql`(

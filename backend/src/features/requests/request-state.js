@@ -17,6 +17,10 @@ export const getPartyIds = ({ trucker_id, payer_id, provider_id }) => [
   ...new Set([trucker_id, payer_id, provider_id].filter(Boolean)),
 ];
 
+/** The trucker, and whoever pays for them. */
+export const getCustomerIds = (request) =>
+  getPartyIds(request).filter((id) => id !== request.provider_id);
+
 export const createStatusError = ({ status }) =>
   conflict(
     "wrong_status",

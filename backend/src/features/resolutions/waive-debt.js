@@ -8,6 +8,7 @@ import {
   revertInheritedBalance,
 } from "#src/features/liabilities/liability-sql";
 import { markJobUnpaid } from "#src/features/liabilities/unpaid-jobs";
+import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers } from "#src/features/notifications/notify-users";
 import { logOperatorAction } from "#src/features/operators/activity-log";
 import { paymentInProgress } from "#src/features/payments/errors";
@@ -62,6 +63,7 @@ export async function waivePayments(tx, actor, request, payments) {
   await notifyUsers(tx, request, getPartyIds(request), {
     title: `${formatMoney(amountCents)} waived`,
     body: `Fourways cancelled what was still due on job ${request.number}.`,
+    payerAlert: alertText`The ${{ cents: amountCents }} that was still due is waived.`,
   });
   return amountCents;
 }

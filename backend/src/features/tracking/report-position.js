@@ -1,5 +1,5 @@
 import { assertPermission } from "#src/features/requests/request-access";
-import { createStatusError, getPartyIds } from "#src/features/requests/request-state";
+import { createStatusError, getCustomerIds } from "#src/features/requests/request-state";
 import { notFound } from "#src/platform/errors";
 
 import { upsertPosition } from "./position-sql.js";
@@ -19,6 +19,9 @@ export async function reportPosition({ db, clock, events }, actor, requestId, fo
   if (request.status !== "en_route") throw createStatusError(request);
   if (!request.is_saved) return;
 
-  const viewerIds = getPartyIds(request).filter((id) => id !== request.provider_id);
-  events.publish(viewerIds, { type: "position", request_id: request.id, ...position });
+  events.publish(getCustomerIds(request), {
+    type: "position",
+    request_id: request.id,
+    ...position,
+  });
 }

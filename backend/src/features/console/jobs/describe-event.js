@@ -8,6 +8,8 @@ const EVENT_LABELS = {
   send_inquiry: "Asked a question",
   answer_inquiry: "Answered a question",
   withdraw_quote: "Withdrew a quote",
+  share_link: "Made a payment link",
+  revoke_link: "Revoked the payment link",
   depart: "En route",
   authorize_work: "Authorized the work",
   report_absence: "Said nobody's here",
