@@ -24,7 +24,8 @@ import {
 import { newPhone } from "#test/support/people";
 import { reread } from "#test/support/requests";
 import { findStored } from "#test/support/stored-text";
-import { createVerificationFields } from "#test/support/verification";
+import { verify } from "#test/support/trust";
+import { createVerificationFields, submitVerification } from "#test/support/verification";
 import { startWorld } from "#test/support/world";
 
 const logLines = [];
@@ -197,7 +198,9 @@ describe("the receipt as an invoice", () => {
   });
 
   test("takes them from a verification, if the shop has set none", async () => {
-    const provider = await world.verifiedProvider();
+    const provider = await world.provider();
+    await submitVerification(provider);
+    await verify(world, provider);
     const section = await getSection(await paidJob(world, { provider }), "Provider");
     assert.equal(section["Legal name"], createVerificationFields().legal_name);
   });
