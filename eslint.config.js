@@ -96,7 +96,11 @@ export default defineConfig([
             { target: SHIPPED, from: ["./dev", "./test", "./bench"] },
             { target: ["./mobile", "./domain"], from: "./backend" },
             { target: ["./backend", "./domain"], from: "./mobile" },
-            { target: "./web", from: "./mobile", except: ["./src/design"] },
+            {
+              target: "./web",
+              from: "./mobile",
+              except: ["./src/design", "./src/services/post-card.js"],
+            },
             { target: "./web/src/shared", from: "./web/src", except: ["./shared"] },
             { target: "./backend/src/platform", from: "./backend/src/features" },
             {

@@ -16,10 +16,25 @@ export function forward(server, options) {
   return proxy;
 }
 
+/** Lets the preview show the payer's page in a frame beside the phones. */
+function allowSameOriginFrames({ headers }) {
+  headers["content-security-policy"] &&= headers["content-security-policy"].replace(
+    "frame-ancestors 'none'",
+    "frame-ancestors 'self'",
+  );
+}
+
 /** What a browser sees on one origin: the API under /api, the stand-ins under /dev, and the app. */
 export function serveSite(server, { apiUrl, context, outbox, processor, preview }) {
   const site = express();
-  site.use(forward(server, { target: apiUrl, pathFilter: "/api/", pathRewrite: { "^/api": "" } }));
+  site.use(
+    forward(server, {
+      target: apiUrl,
+      pathFilter: "/api/",
+      pathRewrite: { "^/api": "" },
+      on: { proxyRes: allowSameOriginFrames },
+    }),
+  );
   site.get("/dev/outbox", (_req, res) => res.json(outbox.messages.slice(-20).reverse()));
   site.use("/dev/processor", processor.pages);
   site.get("/dev/map", async (req, res) =>

@@ -9,7 +9,9 @@ export default defineConfig({
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 800,
     rolldownOptions: {
-      input: ["console", "delete-account"].map((name) => `${import.meta.dirname}/${name}.html`),
+      input: ["console", "delete-account", "pay"].map(
+        (name) => `${import.meta.dirname}/${name}.html`,
+      ),
     },
   },
 });

@@ -12,6 +12,7 @@ import { notifier } from "./device/notifier.js";
 import { openSocket } from "./device/socket.js";
 import { storage, tokenStore } from "./device/storage.js";
 import { handedToken } from "./handed-token.js";
+import { installShareSheet } from "./stage/share-sheet.js";
 
 const API_URL = `${window.location.origin}/api`;
 
@@ -37,6 +38,7 @@ export function startPhone() {
     files,
     browser,
   });
+  installShareSheet();
   openSession(ports.session, handedToken);
   return function Phone() {
     return <App ports={ports} />;

@@ -46,7 +46,7 @@ function readExpiry(typed, context) {
 
 const codeSize = (card) => brandOf(card.number).code.size;
 
-/** Reads the card form into what the processor takes. Only the phone ever holds these values. */
+/** Reads the card form into what the processor takes. The server never holds these values. */
 export const typedCardSchema = z
   .object({
     number: z

@@ -18,3 +18,6 @@ export function getRatingScore({ track_record: { rating_avg, rating_count } }) {
   if (rating_count === 0) return 0;
   return (rating_avg * rating_count + PRIOR.stars * PRIOR.count) / (rating_count + PRIOR.count);
 }
+
+export const isNewProvider = ({ rating_count, track_record }) =>
+  rating_count === 0 && track_record.drivers_served === 0;

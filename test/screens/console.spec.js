@@ -9,9 +9,7 @@ import { operator as runCommand } from "#test/support/books";
 import { reportProblem } from "#test/support/disputes";
 import { paidJob } from "#test/support/earnings";
 
-import { auditScreen } from "./support/audit-screen.js";
-import { waitForStableDom } from "./support/page-functions.js";
-import { findAxeViolations } from "./support/violations.js";
+import { expectAccessiblePage, trackLoading } from "./support/web-pages.js";
 
 const SERVER_ERROR = {
   status: 500,
@@ -88,24 +86,6 @@ const PAGE_PATHS = {
   activity: "/activity",
 };
 
-async function expectAccessiblePage(page, fileStem) {
-  const pathPrefix = `${browserTest.info().project.outputDir}/console/${fileStem}`;
-  expect.soft(await auditScreen(page, pathPrefix), fileStem).toEqual([]);
-  expect.soft(await findAxeViolations(page), fileStem).toEqual([]);
-}
-
-/** Returns a function that waits until the page has no request under way, and no skeleton. */
-function trackLoading(page) {
-  let pendingCount = 0;
-  page.on("request", () => pendingCount++);
-  page.on("requestfinished", () => pendingCount--).on("requestfailed", () => pendingCount--);
-  async function countPending() {
-    await page.evaluate(waitForStableDom);
-    return pendingCount + (await page.getByRole("status", { name: "Loading" }).count());
-  }
-  return () => expect.poll(countPending).toBe(0);
-}
-
 for (const [name, [path, ...actions]] of Object.entries(SEEDED_CASES)) {
   seededTest(
     `console ${name} is accessible on a desktop and a phone`,
@@ -122,7 +102,7 @@ for (const [name, [path, ...actions]] of Object.entries(SEEDED_CASES)) {
       })) {
         await page.setViewportSize(viewport);
         await waitUntilLoaded();
-        await expectAccessiblePage(page, `${size}/${name}`);
+        await expectAccessiblePage(page, `console/${size}/${name}`);
       }
     },
   );
@@ -139,11 +119,11 @@ for (const [name, path] of Object.entries(PAGE_PATHS)) {
           newPage.route(/\/console\/api\//, async (route) => route.fulfill(await errorResponse)),
       });
       await expect(page.getByRole("status", { name: "Loading" })).toBeVisible();
-      await expectAccessiblePage(page, `loading/${name}`);
+      await expectAccessiblePage(page, `console/loading/${name}`);
 
       failRequests();
       await page.sees(SERVER_ERROR.json.error.message);
-      await expectAccessiblePage(page, `error/${name}`);
+      await expectAccessiblePage(page, `console/error/${name}`);
 
       await page.unrouteAll();
       // A real log always has the entry that added its first operator.
@@ -152,7 +132,7 @@ for (const [name, path] of Object.entries(PAGE_PATHS)) {
       );
       await page.tapOn("Retry");
       await page.sees(/^Nothing is waiting|^No \w+ yet|Nobody owes|was not found/);
-      await expectAccessiblePage(page, `empty/${name}`);
+      await expectAccessiblePage(page, `console/empty/${name}`);
     },
   );
 }
@@ -160,10 +140,10 @@ for (const [name, path] of Object.entries(PAGE_PATHS)) {
 emptyTest("console sign-in is accessible", async ({ openPhone }) => {
   const page = await openConsole(openPhone, null);
   await page.enter("Phone or email", "sam@fourways.example");
-  await expectAccessiblePage(page, "desktop/sign-in");
+  await expectAccessiblePage(page, "console/desktop/sign-in");
   await page.tapOn("Send code");
   await page.enter("Code", "123");
   await page.tapOn("Sign in");
   await page.sees("Enter the six digits.");
-  await expectAccessiblePage(page, "desktop/sign-in-code");
+  await expectAccessiblePage(page, "console/desktop/sign-in-code");
 });

@@ -4,6 +4,7 @@ import { formatMoney } from "@fourways/domain/money";
 import { useEffect, useState } from "react";
 
 import { PositionControl } from "./position-control.js";
+import { findPaymentLink, openOnStage } from "./share-sheet.js";
 
 const { visa, bankCheck, declined, captureFails } = TEST_CARDS;
 
@@ -51,6 +52,7 @@ function Outbox() {
     <blockquote key={to + sent_at + text}>
       <small>To {to}</small>
       {text}
+      {findPaymentLink(text) && <button onClick={() => openOnStage(text)}>Open the link</button>}
     </blockquote>
   ));
 }

@@ -59,6 +59,7 @@
   gap: 8px;
 }
 .stage a,
+.stage button,
 .stage select,
 .stage blockquote {
   padding: 10px 12px;
@@ -89,6 +90,13 @@
 }
 .stage blockquote {
   margin: 0 0 8px;
+  overflow-wrap: anywhere;
+}
+
+.stage button {
+  width: 100%;
+  margin-top: 8px;
+  cursor: pointer;
 }
 .stage small {
   display: block;

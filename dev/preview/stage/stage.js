@@ -6,6 +6,7 @@ import { useFonts } from "expo-font";
 
 import { handedToken } from "../handed-token.js";
 import { Controls } from "./controls.js";
+import { useSharedLink } from "./share-sheet.js";
 
 const address = new URL(window.location);
 if (handedToken) address.searchParams.set("token", handedToken);
@@ -20,10 +21,12 @@ const phones = showsBoth
 
 export function Stage() {
   useFonts(fonts);
+  const link = useSharedLink();
+  const frames = link ? [...phones, { name: "dispatcher", src: link }] : phones;
   return (
     <main className="stage">
-      {phones.map(({ name, src }) => (
-        <div key={name} className="phone">
+      {frames.map(({ name, src }) => (
+        <div key={src} className="phone">
           <iframe name={name} title={name} src={src} />
         </div>
       ))}

@@ -1,5 +1,5 @@
 import { formatJobClock, getZoneLabel } from "@fourways/domain/job-time";
-import { MAIN_PATH, STATUS_LABELS } from "@fourways/domain/lifecycle";
+import { listTimelineSteps, STEP_LABELS } from "@fourways/domain/timeline";
 import { StyleSheet, View } from "react-native";
 
 import { useIsNarrow } from "#src/design/breakpoints";
@@ -11,23 +11,9 @@ import { Row } from "./layout.js";
 import { Panel } from "./panel.js";
 import { Text } from "./text.js";
 
-const LABELS = { ...STATUS_LABELS, open: "Posted", completed: "Done" };
-
-/** The steps taken, then those still ahead. A request that left the main path has none ahead. */
-function stepsOf(timeline) {
-  const { status: latest } = timeline.at(-1);
-  const position = MAIN_PATH.indexOf(latest);
-  const ahead = position < 0 ? [] : MAIN_PATH.slice(position + 1);
-  const latestState = position < 0 ? "stopped" : ahead.length > 0 ? "current" : "done";
-  return [
-    ...timeline.map((step) => ({ ...step, state: step.status === latest ? latestState : "done" })),
-    ...ahead.map((status) => ({ status, state: "ahead" })),
-  ];
-}
-
 export function Timeline({ request: { timeline, time_zone } }) {
   const viewerZone = currentTimeZone();
-  const steps = stepsOf(
+  const steps = listTimelineSteps(
     timeline.map((step) => ({ ...step, time: formatJobClock(step.at, time_zone, { viewerZone }) })),
   );
   const zoneLabel = getZoneLabel(timeline.at(-1).at, time_zone, viewerZone);
@@ -54,7 +40,7 @@ function Step({ status, at, time, state, isFirst, next }) {
     <View
       accessible
       role="listitem"
-      aria-label={`${LABELS[status]}, ${time ?? "not yet"}`}
+      aria-label={`${STEP_LABELS[status]}, ${time ?? "not yet"}`}
       style={[styles.step, !isNarrow && styles.equalWidth]}
     >
       <Row gap="none" style={styles.rail}>
@@ -69,7 +55,7 @@ function Step({ status, at, time, state, isFirst, next }) {
         align="center"
         allowFontScaling={false}
       >
-        {LABELS[status]}
+        {STEP_LABELS[status]}
       </Text>
       {time && (
         <Text variant="tiny" weight="medium" tone="muted" allowFontScaling={false}>

@@ -8,6 +8,7 @@ import BatteryCharging from "lucide-react-native/icons/battery-charging";
 import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import BellRing from "lucide-react-native/icons/bell-ring";
+import Building2 from "lucide-react-native/icons/building-2";
 import Cable from "lucide-react-native/icons/cable";
 import Calendar from "lucide-react-native/icons/calendar";
 import Camera from "lucide-react-native/icons/camera";
@@ -98,6 +99,7 @@ export const icons = {
   bell: Bell,
   "bell-off": BellOff,
   "bell-ring": BellRing,
+  "building-2": Building2,
   cable: Cable,
   calendar: Calendar,
   camera: Camera,

@@ -4,6 +4,7 @@ export const queryKeys = {
   config: ["config"],
   deletion: ["deletion"],
   verification: ["account", "verification"],
+  invoiceDetails: ["account", "invoice-details"],
   blocks: ["blocks"],
   sessions: ["sessions"],
   serviceTypes: ["service-types"],

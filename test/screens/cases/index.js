@@ -1,5 +1,6 @@
 import { DISPUTE_CASES } from "./disputes.js";
 import { INQUIRY_CASES } from "./inquiries.js";
+import { PAYER_CASES } from "./payers.js";
 import { PROVIDER_CASES } from "./provider.js";
 import { SHARED_CASES } from "./shared.js";
 import { TRUCKER_CASES } from "./trucker.js";
@@ -24,6 +25,7 @@ export const SCREEN_CASES = [
   ...DISPUTE_CASES,
   ...TRUST_CASES,
   ...INQUIRY_CASES,
+  ...PAYER_CASES,
   ...TRUCKER_CASES.map((screenCase) => ({ user: "trucker", ...screenCase })),
   ...PROVIDER_CASES.map((screenCase) => ({ user: "provider", ...screenCase })),
 ].map((screenCase) => ({ ...DEFAULTS, ...screenCase }));

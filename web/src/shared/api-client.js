@@ -11,11 +11,10 @@ class ApiError extends Error {
   }
 }
 
-/** A client for the server that served this page. `onUnauthenticated` runs on a 401. */
-export function createApiClient({ getToken, onUnauthenticated }) {
-  async function sendRequest(method, path, body) {
-    const token = getToken();
-    const response = await fetch(path, {
+/** A client for the server that served this page. `onUnauthenticated(token)` runs on a 401. */
+export function createApiClient({ basePath = "", getToken, onUnauthenticated }) {
+  async function sendRequest(method, path, body, token) {
+    const response = await fetch(basePath + path, {
       method,
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
@@ -30,10 +29,11 @@ export function createApiClient({ getToken, onUnauthenticated }) {
 
   /** Resolves to the response's JSON, or to a Blob for any other type. */
   async function callApi(method, path, body) {
-    const { status, data } = await sendRequest(method, path, body).catch(() => {
+    const token = getToken();
+    const { status, data } = await sendRequest(method, path, body, token).catch(() => {
       throw new ApiError(0);
     });
-    if (status === 401) onUnauthenticated();
+    if (status === 401) onUnauthenticated(token);
     if (status >= 400) throw new ApiError(status, data.error);
     return data;
   }
@@ -44,5 +44,6 @@ export function createApiClient({ getToken, onUnauthenticated }) {
       return callApi("GET", `${path}?${search}`);
     },
     post: (path, body = {}) => callApi("POST", path, body),
+    put: (path, body) => callApi("PUT", path, body),
   };
 }

@@ -31,11 +31,12 @@ const HEADLINES = {
   },
 };
 
-function costOf({ total_cents, accepted_quote_id }, role) {
+function costOf({ total_cents, accepted_quote_id, payer }, role) {
   const fee = total_cents > 0 && formatMoney(total_cents);
   if (role === "provider") {
     return fee ? `Your ${fee} callout fee applies.` : "The driver was not charged.";
   }
+  if (fee && payer) return `Only the ${fee} callout fee applies.`;
   if (fee) return `You pay only the ${fee} callout fee.`;
   return accepted_quote_id
     ? "No charge. The hold is released, though your bank can take a few days to show it."

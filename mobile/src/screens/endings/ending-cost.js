@@ -12,11 +12,13 @@ export function EndingCost({ request, feeCents }) {
   const isProvider = useUser()?.role === "provider";
   const releasedCents = request.held_cents - feeCents;
   const earnsFee = isProvider && feeCents > 0;
+  const costTitle = request.payer?.covered_cents > 0 ? "Your company pays" : "You pay";
+  const releaseLabel = isProvider ? "Released to the driver" : "Released to your card";
 
   return (
     <Panel>
       <Summary
-        title={isProvider ? "You earn" : "You pay"}
+        title={isProvider ? "You earn" : costTitle}
         caption={earnsFee && `${formatMoney(feeCents)} less the ${FEE_PERCENT}% fee`}
       >
         <Text variant="price">{formatMoney(isProvider ? netOf(feeCents) : feeCents)}</Text>
@@ -25,7 +27,7 @@ export function EndingCost({ request, feeCents }) {
         <>
           <Divider />
           <Fact
-            label={isProvider ? "Released to the driver" : "Released to your card"}
+            label={request.payer ? "Hold released" : releaseLabel}
             value={formatMoney(releasedCents)}
           />
         </>

@@ -1,5 +1,7 @@
 import { formatMoney } from "@fourways/domain/money";
+import { findBankCheck } from "@fourways/domain/payment-attempts";
 import { router } from "expo-router";
+import { useState } from "react";
 
 import { Button } from "#src/components/button";
 import { Row } from "#src/components/layout";
@@ -17,6 +19,15 @@ import { ChargeNotice } from "#src/screens/payment/charge-notice";
 
 const SECONDARY = { variant: "secondary", size: "compact", style: { flexGrow: 1 } };
 
+const ExtraLine = ({ extra }) => (
+  <Row gap="md">
+    <Text tone="soft" grow>
+      {extra.description}
+    </Text>
+    <Text variant="section">{formatMoney(extra.amount_cents)}</Text>
+  </Row>
+);
+
 /** Asks the trucker about one extra. Approving it places a hold of its own on the card shown. */
 export function ExtraApproval({ request, extra, index }) {
   const approval = useApproveExtra(request, extra);
@@ -27,9 +38,42 @@ export function ExtraApproval({ request, extra, index }) {
   // When the extra above is answered, this one moves to where the thumb just was.
   const guardKey = `${index}/${selected?.id}`;
 
+  // The company answers for its own card, so the trucker's comes out only on request.
+  const [usesOwnCard, setUsesOwnCard] = useState(Boolean(findBankCheck(request, extra.id)));
+
   function changeCard() {
     approval.forget();
     router.push("/payment-methods");
+  }
+
+  const declineButton = (
+    <Button
+      {...SECONDARY}
+      label="Decline"
+      guardKey={guardKey}
+      busy={decline.isPending}
+      disabled={isDisabled}
+      onPress={() => decline.mutate()}
+    />
+  );
+
+  if (request.payer && !usesOwnCard) {
+    return (
+      <Panel>
+        <Summary
+          icon="building-2"
+          iconTone="amber"
+          title={`Waiting for ${request.payer.company}`}
+          caption="We've asked them to approve this extra work."
+        />
+        <ExtraLine extra={extra} />
+        <ErrorNotice error={decline.error} />
+        <Row wrap>
+          {declineButton}
+          <Button {...SECONDARY} label="Use my own card" onPress={() => setUsesOwnCard(true)} />
+        </Row>
+      </Panel>
+    );
   }
 
   return (
@@ -40,12 +84,7 @@ export function ExtraApproval({ request, extra, index }) {
         title="Extra work needs your OK"
         caption={`Brings the total to ${formatMoney(request.total_cents + extra.amount_cents)}`}
       />
-      <Row gap="md">
-        <Text tone="soft" grow>
-          {extra.description}
-        </Text>
-        <Text variant="section">{formatMoney(extra.amount_cents)}</Text>
-      </Row>
+      <ExtraLine extra={extra} />
       {!request.work_authorized_at && (
         <Text variant="caption">
           Approving also starts the work, so you can&apos;t call off the job.
@@ -66,14 +105,7 @@ export function ExtraApproval({ request, extra, index }) {
         />
       )}
       <Row wrap>
-        <Button
-          {...SECONDARY}
-          label="Decline"
-          guardKey={guardKey}
-          busy={decline.isPending}
-          disabled={isDisabled}
-          onPress={() => decline.mutate()}
-        />
+        {declineButton}
         {methods?.length > 0 && (
           <Button {...SECONDARY} label="Change card" disabled={isDisabled} onPress={changeCard} />
         )}

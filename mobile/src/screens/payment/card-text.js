@@ -1,9 +1,12 @@
 /** "Visa •••• 4242" */
 export const cardName = ({ brand, last4 }) => `${brand} •••• ${last4}`;
 
-/** "Visa •••• 4242" or, for several `cards`, "2 cards". The receipt lists each. */
-export const formatCards = (cards) =>
-  cards.length === 1 ? cardName(cards[0]) : `${cards.length} cards`;
+/** What pays for a request: "Visa •••• 4242", "2 cards" or "the company's card". The receipt lists each. */
+export function formatCards({ cards, payer }, formatCard = cardName) {
+  const ownCards = cards.length === 1 ? formatCard(cards[0]) : `${cards.length} cards`;
+  if (!payer?.covered_cents) return ownCards;
+  return cards.length > 0 ? `the company's card and ${ownCards}` : "the company's card";
+}
 
 /** `cardName` for a screen reader, which would read out each dot. */
 export const spokenCardName = ({ brand, last4 }) => `${brand} ending in ${last4}`;

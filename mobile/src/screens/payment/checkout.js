@@ -25,6 +25,7 @@ import { getCardProps } from "./card-text.js";
 import { ChargeNotice } from "./charge-notice.js";
 import { HostedEntryButton } from "./hosted-entry-button.js";
 import { LeavePayment } from "./leave-payment.js";
+import { PaymentLinkRow } from "./payment-link-row.js";
 
 const NO_CARD = (
   <ListRow
@@ -115,6 +116,7 @@ export function Checkout({ request, bill }) {
           <HostedEntryButton label="Wallet" icon="wallet" {...entryProps} />
         )}
       </Row>
+      <PaymentLinkRow request={request} hasDivider />
       <Footnote icon="shield-check" tone="success">
         {bill.terms}
       </Footnote>

@@ -8,6 +8,7 @@ import { ListRow, Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 import { useUser } from "#src/hooks/use-account";
 
+import { CompanyPayingCard, WaitingOnCompanyCard } from "./company-cards.js";
 import { PaymentPrompt } from "./payment-prompts.js";
 import { UnheldCard } from "./unheld-card.js";
 import {
@@ -23,6 +24,11 @@ function Failed({ request, isTrucker }) {
     return <DeletedDebtorCard request={request} />;
   }
   const due = formatMoney(request.due_cents);
+  const isCompanyDebt = request.payer?.due_cents === request.due_cents;
+  if (isTrucker && isCompanyDebt) {
+    const caption = `Their ${due} payment failed, and we've asked them to pay again. You owe nothing.`;
+    return <WaitingOnCompanyCard request={request} caption={caption} />;
+  }
   return (
     <Panel leading tone={isTrucker ? "danger" : "amber"}>
       <Summary
@@ -32,7 +38,7 @@ function Failed({ request, isTrucker }) {
         caption={
           isTrucker
             ? `${due} couldn't be charged. Pick a card to settle up.`
-            : `${due} is still owed. We've asked the driver to pay again.`
+            : `${due} is still owed. We've asked the ${isCompanyDebt ? "driver's company" : "driver"} to pay again.`
         }
       />
       {isTrucker && (
@@ -55,16 +61,19 @@ const Processing = ({ request, isTrucker }) => (
   />
 );
 
-const Held = ({ request, isTrucker }) =>
-  !isTrucker &&
-  request.held_cents > 0 && (
-    <ListRow
-      icon="lock"
-      iconTone="success"
-      title={`${formatMoney(request.held_cents)} is held`}
-      caption={`You get ${formatMoney(request.net_cents)} when it's done`}
-    />
+function Held({ request, isTrucker }) {
+  if (isTrucker) return request.payer?.covered_cents > 0 && <CompanyPayingCard request={request} />;
+  return (
+    request.held_cents > 0 && (
+      <ListRow
+        icon="lock"
+        iconTone="success"
+        title={`${formatMoney(request.held_cents)} is held`}
+        caption={`You get ${formatMoney(request.net_cents)} when it's done`}
+      />
+    )
   );
+}
 
 const CARDS_BY_STATE = {
   running: Held,

@@ -14,12 +14,13 @@ function describePaidAmount(request) {
   return request.refunded_cents > 0 ? `${amount} after refunds` : `${amount} paid`;
 }
 
-function describeCharge({ captured_cents, refunded_cents, chargeback_cents, cards }) {
+function describeCharge(request) {
+  const { captured_cents, refunded_cents, chargeback_cents } = request;
   const charge =
     refunded_cents + chargeback_cents > 0
       ? `${formatMoney(captured_cents)} was charged`
       : "Charged";
-  return `${charge} to ${formatCards(cards)}`;
+  return `${charge} to ${formatCards(request)}`;
 }
 
 function describeEarnings({ net_cents, available_at }, now) {
@@ -54,7 +55,7 @@ export const RefundedCard = ({ request, isTrucker }) => (
     icon="undo-2"
     iconTone="violet"
     title="Refunded in full"
-    caption={`${formatMoney(request.refunded_cents)} goes back to ${isTrucker ? formatCards(request.cards) : "the card that paid"}`}
+    caption={`${formatMoney(request.refunded_cents)} goes back to ${isTrucker ? formatCards(request) : "the card that paid"}`}
   />
 );
 

@@ -6,6 +6,8 @@ import { Button } from "#src/components/button";
 import { Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 
+import { WaitingOnCompanyCard } from "./company-cards.js";
+
 /** For a running job with a hold that could not be renewed. */
 export function UnheldCard({ request, isTrucker }) {
   const amount = formatMoney(request.unheld_cents);
@@ -20,6 +22,10 @@ export function UnheldCard({ request, isTrucker }) {
         />
       </Panel>
     );
+  }
+  if (request.payer) {
+    const caption = `The ${amount} hold couldn't be renewed, so the provider is waiting. We've asked your company for a card.`;
+    return <WaitingOnCompanyCard request={request} caption={caption} />;
   }
   return (
     <Panel leading tone="amber">

@@ -1,5 +1,4 @@
-import { promisedArrival } from "@fourways/domain/lifecycle";
-import { getRatingScore } from "@fourways/domain/track-record";
+import { listPendingQuotes, listQuoteMarks, QUOTE_ORDERS } from "@fourways/domain/quote-comparison";
 import { useState } from "react";
 
 import { Button } from "#src/components/button";
@@ -11,28 +10,11 @@ import { useNow } from "#src/hooks/use-now";
 
 import { QuoteCard } from "./quote-card.js";
 
-/** The ways to compare quotes. The lowest `rank` sorts first, and earns the `mark`. */
-const ORDERS = [
-  { label: "Soonest", rank: (quote) => quote.arrival.getTime(), mark: "Soonest" },
-  { label: "Cheapest", rank: (quote) => quote.price_cents, mark: "Lowest price" },
-  { label: "Top rated", rank: (quote) => -getRatingScore(quote.provider) },
-];
-
-function marksOf(quote, quotes) {
-  const leads = ({ rank }) =>
-    quotes.every((other) => rank(quote) <= rank(other)) &&
-    quotes.some((other) => rank(quote) < rank(other));
-  return ORDERS.filter((order) => order.mark && leads(order)).map((order) => order.mark);
-}
-
 export function QuoteList({ request }) {
-  const [order, setOrder] = useState(ORDERS[0]);
+  const [order, setOrder] = useState(QUOTE_ORDERS[0]);
   const [isSorting, setSorting] = useState(false);
   const now = useNow();
-  const quotes = request.quotes
-    .filter(({ status }) => status === "pending")
-    .map((quote) => ({ ...quote, arrival: promisedArrival(request, quote, now) }))
-    .sort((a, b) => order.rank(a) - order.rank(b));
+  const quotes = listPendingQuotes(request, now).sort((a, b) => order.rank(a) - order.rank(b));
 
   if (quotes.length === 0) {
     return (
@@ -66,7 +48,7 @@ export function QuoteList({ request }) {
       </SectionTitle>
       {isSorting && (
         <ChipGroup label="Sort quotes">
-          {ORDERS.map((option) => (
+          {QUOTE_ORDERS.map((option) => (
             <Chip
               key={option.label}
               label={option.label}
@@ -78,7 +60,12 @@ export function QuoteList({ request }) {
         </ChipGroup>
       )}
       {quotes.map((quote) => (
-        <QuoteCard key={quote.id} request={request} quote={quote} marks={marksOf(quote, quotes)} />
+        <QuoteCard
+          key={quote.id}
+          request={request}
+          quote={quote}
+          marks={listQuoteMarks(quote, quotes)}
+        />
       ))}
     </>
   );

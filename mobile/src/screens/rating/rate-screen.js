@@ -93,7 +93,7 @@ function RatingForm({ request }) {
 
 function describePayment(request) {
   const { state, amountCents, breakdown } = summarizeJobMoney(request);
-  const cards = formatCards(request.cards);
+  const cards = formatCards(request);
   if (state === "refunded") return `${formatMoney(amountCents)} refunded to ${cards}`;
   const isUnadjusted = state === "paid" && breakdown.length === 1;
   return isUnadjusted ? `${formatMoney(amountCents)} paid with ${cards}` : dotted(...breakdown);

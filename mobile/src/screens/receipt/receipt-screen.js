@@ -12,14 +12,18 @@ import { Screen } from "#src/components/screen";
 import { QueryFallback } from "#src/components/states";
 import { Text } from "#src/components/text";
 import { dotted } from "#src/design/format";
+import { useUser } from "#src/hooks/use-account";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { receiptPath, useReceipt } from "#src/hooks/use-receipt";
 import { useShareFile } from "#src/hooks/use-share-file";
 import { SupportRow } from "#src/screens/support/support-row";
 
+import { BillingRow } from "./billing-row.js";
+
 export function ReceiptScreen() {
   const { id } = useLocalSearchParams();
   const query = useReceipt(id);
+  const isTrucker = useUser()?.role === "trucker";
   const receipt = query.data;
 
   if (!receipt) {
@@ -54,6 +58,7 @@ export function ReceiptScreen() {
         <Divider />
         <Facts rows={receipt.lines} />
       </Panel>
+      {isTrucker && receipt.billing && <BillingRow requestId={id} billing={receipt.billing} />}
       {receipt.sections.map(({ title, rows }) => (
         <Section key={title} title={title}>
           <Facts rows={rows} />

@@ -2,6 +2,7 @@ import { listWaitingInquiries } from "@fourways/domain/inquiries";
 import { useState } from "react";
 
 import { InquiryPrompt } from "#src/screens/inquiries/inquiry-prompt";
+import { PaymentLinkRow } from "#src/screens/payment/payment-link-row";
 import { QuoteList } from "#src/screens/quotes/quote-list";
 import { ReportSheet } from "#src/screens/reports/report-sheet";
 
@@ -22,6 +23,7 @@ export function OpenRequestCards({ request }) {
       )}
       <MissedScheduleNotice request={request} />
       <QuoteList request={request} />
+      <PaymentLinkRow request={request} />
       {hasInquiry && <WaitingCard request={request} isCompact />}
       {reportedId && (
         <ReportSheet

@@ -10,11 +10,12 @@ import { ProviderPills } from "#src/screens/reviews/provider-pills";
 
 import { ExpectedArrival } from "./expected-arrival.js";
 
-function describeHold({ held_cents, cards }) {
+function describeHold(request) {
+  const { held_cents, cards } = request;
   if (held_cents === 0) return null;
   const held = `${formatMoney(held_cents)} held`;
   if (cards.length === 0) return held;
-  return `${held} on ${cards.length === 1 ? cards[0].brand : formatCards(cards)}`;
+  return `${held} on ${formatCards(request, (card) => card.brand)}`;
 }
 
 export function ProviderCard({ request }) {

@@ -70,9 +70,10 @@ const AwaitedJob = ({ request }) => (
   </>
 );
 
-/** An extra comes before the question about the arrival, since approving it answers both. */
+/** The trucker's own extra comes before the question about the arrival, since approving it answers both. */
 function OnSiteQuestions({ request }) {
-  const hasPendingExtra = request.extras.some(({ status }) => status === "pending");
+  const hasPendingExtra =
+    !request.payer && request.extras.some(({ status }) => status === "pending");
   return (
     <>
       {!hasPendingExtra && <ArrivalQuestion request={request} isLeading />}

@@ -1,12 +1,12 @@
+import { isNewProvider } from "@fourways/domain/track-record";
+
 import { Row } from "#src/components/layout";
 import { Pill, RatingPill } from "#src/components/pill";
 
 /** Verified, or New for an unverified provider with no history, or nothing. */
-export function StandingPill({ provider: { verified, rating_count, track_record } }) {
-  if (verified) return <Pill label="Verified" icon="badge-check" tone="success" />;
-  return (
-    rating_count === 0 && track_record.drivers_served === 0 && <Pill label="New" tone="violet" />
-  );
+export function StandingPill({ provider }) {
+  if (provider.verified) return <Pill label="Verified" icon="badge-check" tone="success" />;
+  return isNewProvider(provider) && <Pill label="New" tone="violet" />;
 }
 
 export const ProviderPills = ({ provider }) => (

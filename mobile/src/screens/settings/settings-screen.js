@@ -6,6 +6,7 @@ import { useUser } from "#src/hooks/use-account";
 import { PayoutAccountRow } from "#src/screens/earnings/payout-account-row";
 import { PushPermissionRow } from "#src/screens/notifications/push-permission-row";
 import { PaymentMethodsRow } from "#src/screens/payment/payment-methods-row";
+import { InvoiceDetailsRow } from "#src/screens/receipt/invoice-details-row";
 import { BlockedAccountsRow } from "#src/screens/reports/blocked-accounts-row";
 import { LegalLinks } from "#src/screens/support/legal-links";
 import { SupportRow } from "#src/screens/support/support-row";
@@ -26,6 +27,7 @@ const ProviderRows = () => (
     <VerificationRow />
     <AvailabilityRow />
     <PayoutAccountRow />
+    <InvoiceDetailsRow />
   </>
 );
 

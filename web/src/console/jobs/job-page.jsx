@@ -62,7 +62,7 @@ export function JobPage() {
       <QueryState query={query}>
         {(job) => (
           <SplitView pane={<JobDecisions job={job} />}>
-            <PartiesPanel request={request} />
+            <PartiesPanel job={job} />
             <div className="job-columns">
               <div className="stack">
                 <HistoryPanel job={job} />

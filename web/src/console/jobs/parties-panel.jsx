@@ -1,4 +1,7 @@
+import { formatContact } from "@fourways/domain/phone";
+
 import { AccountLink, PhoneLink } from "#console/components/links.jsx";
+import { dotted } from "#console/format.js";
 
 const Party = ({ id, name, role, phone, children }) => (
   <div>
@@ -24,9 +27,18 @@ const Statement = ({ label, text, fallback }) => (
   </>
 );
 
+const PayerLine = ({ payer: { name, company, po_number }, contact }) => (
+  <p className="row wrap">
+    <strong className="user-text">{company}</strong>
+    <span className="caption user-text">
+      {dotted("Payer", name, contact && formatContact(contact), po_number && `PO ${po_number}`)}
+    </span>
+  </p>
+);
+
 /** Both sides, each with what it said in any dispute. */
-export function PartiesPanel({ request }) {
-  const { trucker, provider, disputes } = request;
+export function PartiesPanel({ job: { request, payer_contact } }) {
+  const { trucker, provider, payer, disputes } = request;
   return (
     <section className="panel parties" aria-label="Parties">
       <Party
@@ -35,6 +47,7 @@ export function PartiesPanel({ request }) {
         role="Driver"
         phone={trucker.phone}
       >
+        {provider && payer && <PayerLine payer={payer} contact={payer_contact} />}
         {disputes.map(({ id, reporter, description, automatic }) => (
           <Statement
             key={id}

@@ -17,7 +17,7 @@ export function DebtPanel({ debt: { request_id, number, amount_cents } }) {
   return (
     <Panel title={`${amount} unpaid`} note={<JobLink id={request_id} number={number} />}>
       <p className="caption">
-        Waiving lets the driver book again. The provider is not paid for it.
+        A driver who owes this can book again once it is waived. The provider is not paid for it.
       </p>
       <WaiverForm path={`/jobs/${request_id}/waive`} amount={amount} />
     </Panel>

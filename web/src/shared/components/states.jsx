@@ -2,7 +2,7 @@ import { CircleAlert, RefreshCw, WifiOff } from "lucide-react";
 
 import { Button } from "./button.jsx";
 
-const Skeleton = () => (
+export const Skeleton = () => (
   <div className="skeleton" role="status" aria-label="Loading">
     {Array.from({ length: 6 }, (_, index) => (
       <div key={index} />

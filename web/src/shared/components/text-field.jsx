@@ -1,7 +1,7 @@
 import { useId } from "react";
 
 /** `note` sits beside the label, and `hint` under the field. With `rows` it is a text area. */
-export function TextField({ label, note, hint, error, prefix, ...inputProps }) {
+export function TextField({ label, note, hint, error, prefix, trailing, ...inputProps }) {
   const id = useId();
   const Input = inputProps.rows ? "textarea" : "input";
   return (
@@ -19,6 +19,7 @@ export function TextField({ label, note, hint, error, prefix, ...inputProps }) {
           autoComplete="off"
           {...inputProps}
         />
+        {trailing}
       </div>
       <div id={`${id}-help`}>
         <FormError message={error} />

@@ -1,0 +1,1 @@
+export const formatCard = ({ brand, last4 }) => `${brand} •••• ${last4}`;
