@@ -1,6 +1,7 @@
 import { TEST_CARDS } from "@fourways/dev/test-cards";
+import { MINUTE } from "@fourways/domain/time";
 
-import { chargesOf } from "#test/support/books";
+import { chargesOf, sweepAfter } from "#test/support/books";
 import { accept, advanceTo, proposeExtra, quotedJob } from "#test/support/jobs";
 import { createCompanyJob, listPayerMessages, shareLink } from "#test/support/payers";
 import { reread, sendQuote } from "#test/support/requests";
@@ -132,6 +133,19 @@ test("going back from the bank keeps the details, and books nothing", async ({
   await page.goBack();
   await page.sees("Your bank's check wasn't finished");
   await expect(page.field("Phone or email")).toHaveValue("(417) 555-0142");
+});
+
+test("coming back after a bank check has expired starts no new payment", async ({
+  world,
+  openPhone,
+}) => {
+  const { page, request } = await openFilledLink(world, openPhone);
+  await payWith(page, TEST_CARDS.bankCheck);
+  await page.sees("Is this you?");
+  await sweepAfter(world, 16 * MINUTE);
+  await page.goBack();
+  await page.sees("Your bank's check wasn't finished");
+  expect(await chargesOf(world, request)).toHaveLength(1);
 });
 
 test("a wallet on the processor's page books", async ({ world, openPhone }) => {

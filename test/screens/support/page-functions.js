@@ -15,11 +15,12 @@ export async function waitForStableDom() {
 
 /** Scrolls the innermost scroll view to page `pageIndex`. Returns whether more content follows. */
 export function scrollToPage(root, pageIndex) {
-  const scrollView = [...root.querySelectorAll('div:not([aria-hidden="true"] *)')].findLast(
-    (element) =>
-      element.scrollHeight > element.clientHeight && getComputedStyle(element).overflowY === "auto",
-  );
-  if (!scrollView) return false;
+  const scrollView =
+    [...root.querySelectorAll('div:not([aria-hidden="true"] *)')].findLast(
+      (element) =>
+        element.scrollHeight > element.clientHeight &&
+        getComputedStyle(element).overflowY === "auto",
+    ) ?? document.scrollingElement;
   // Pages overlap by a line of text, plus the tab bar's height if it covers their bottom.
   const hasTabBar = root.querySelector('[role="tablist"]:not([aria-hidden="true"] *)') !== null;
   const pageHeight = scrollView.clientHeight - (hasTabBar ? 120 : 30);

@@ -6,7 +6,7 @@ const EMPTY_SESSION = {
   payerToken: null,
   // What `payerToken` was issued for.
   payerDetails: null,
-  // The payment that left for a processor's page, as `{ path, body, needsCard?, actionUrl? }`.
+  // The payment that left for a processor's page, as `{ path, body, actionUrl? }`.
   interruptedPayment: null,
 };
 

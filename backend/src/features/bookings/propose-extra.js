@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { formatMoney } from "@fourways/domain/money";
+import { getCompanyPayerId } from "@fourways/domain/permissions";
 import { MAX_EXTRAS } from "@fourways/domain/schemas/bookings";
 
 import { countExtras, findExistingExtra, insertExtra } from "#src/features/extras/extra-sql";
@@ -32,10 +32,16 @@ async function createExtra(tx, actor, request, work) {
   const details = { extra_id: extra.id, amount_cents: extra.amount_cents };
   await recordEvent(tx, actor, request, "propose_extra", details);
   publishChange(tx, request, "money");
+  const cents = extra.amount_cents;
+  const question = alertText`Approve ${{ cents }} of extra work?`;
+  const alert = getCompanyPayerId(request)
+    ? alertText`We asked your company to approve ${{ cents }} of extra work.`
+    : question;
   await notifyUsers(tx, request, getCustomerIds(request), {
-    title: `Approve ${formatMoney(extra.amount_cents)} of extra work?`,
+    title: alert.text,
     body: extra.description,
-    alert: alertText`Approve ${{ cents: extra.amount_cents }} of extra work?`,
+    alert,
+    payerAlert: question,
     alertStatuses: ["on_site"],
     alertKey: extra.id,
   });

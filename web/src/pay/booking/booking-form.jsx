@@ -14,7 +14,7 @@ import { useApiForm } from "#shared/use-api-form.js";
 
 const CONTACT_LABELS = { phone: "Phone", email: "Email" };
 
-function getDefaultValues() {
+function getDefaultValues({ answers }) {
   const {
     name = "",
     company = "",
@@ -27,7 +27,7 @@ function getDefaultValues() {
     name,
     company,
     contact: contact ? formatContact(contact) : "",
-    po_number: po_number ?? "",
+    po_number: po_number ?? answers.po_number ?? "",
   };
 }
 
@@ -57,8 +57,8 @@ function CallOffTerms({ quote }) {
 }
 
 export function BookingForm({ link, request, quote }) {
-  const { form, getFieldProps } = useApiForm(typedPayerSchema, getDefaultValues());
-  const payment = usePayment(`/requests/${request.id}/accept`, { quote_id: quote?.id });
+  const { form, getFieldProps } = useApiForm(typedPayerSchema, getDefaultValues(request));
+  const payment = usePayment(request, `/requests/${request.id}/accept`, { quote_id: quote?.id });
   const problem = describeQuoteProblem(quote);
   const channels = link.contact_channels;
 

@@ -10,6 +10,9 @@ import { Pill } from "#shared/components/pill.jsx";
 
 import { FactRow } from "./rows.jsx";
 
+// Wide enough to show the towns by which a dispatcher places the truck.
+const MAP_MILES_ACROSS = 16;
+
 function listMarkers({ lat, lng, provider_position }, now) {
   const truck = { lat, lng, label: "The truck", tone: "amber", icon: Truck };
   if (!provider_position) return [truck];
@@ -49,7 +52,7 @@ export function RequestPanel({ request, now, children }) {
   const { headline, detail } = describePlace(request);
   return (
     <section className="panel request-panel" data-variant="flush" aria-label="Request">
-      <MapCard markers={listMarkers(request, now)} />
+      <MapCard markers={listMarkers(request, now)} milesAcross={MAP_MILES_ACROSS} />
       <span className="map-badge">
         <UrgencyPill request={request} now={now} />
       </span>

@@ -26,7 +26,7 @@ function useIsGuarded(key) {
 }
 
 export function ExtraApproval({ link, request, extra, index }) {
-  const approval = usePayment(`/extras/${extra.id}/approve`);
+  const approval = usePayment(request, `/extras/${extra.id}/approve`);
   const decline = useRequestMutation(() => api.post(`/extras/${extra.id}/decline`));
   const cards = useCardsQuery();
   const [wantsNewCard, setWantsNewCard] = useState(false);

@@ -62,8 +62,8 @@ export function HoldPanel({ request }) {
   );
 }
 
-function CardPrompt({ link, path, body, title, caption, label }) {
-  const payment = usePayment(path, body);
+function CardPrompt({ link, request, path, body, title, caption, label }) {
+  const payment = usePayment(request, path, body);
   return (
     <Panel variant="attention" label={title}>
       <Summary icon={CircleAlert} tone="amber" title={title} caption={caption} />
@@ -73,11 +73,13 @@ function CardPrompt({ link, path, body, title, caption, label }) {
 }
 
 /** Asks for a card after a charge failed, or a hold could not be renewed. */
-export function OutstandingPayment({ link, request: { id, due_cents, unheld_cents } }) {
+export function OutstandingPayment({ link, request }) {
+  const { id, due_cents, unheld_cents } = request;
   if (due_cents > 0) {
     return (
       <CardPrompt
         link={link}
+        request={request}
         path="/payments/capture"
         body={{ request_id: id }}
         title="The payment didn't go through"
@@ -90,6 +92,7 @@ export function OutstandingPayment({ link, request: { id, due_cents, unheld_cent
     unheld_cents > 0 && (
       <CardPrompt
         link={link}
+        request={request}
         path={`/requests/${id}/hold`}
         title="This job needs a card"
         caption="The hold couldn't be renewed, so the provider is waiting."

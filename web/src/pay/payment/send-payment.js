@@ -6,6 +6,9 @@ import { getToken, returnedCardToken, session } from "#pay/session.js";
 
 // In each function, `call` is the `{ path, body }` of a route that places a hold.
 
+const UNFINISHED_BANK_CHECK =
+  "Your bank's check wasn't finished, so nothing was charged. Try again.";
+
 // A retry with the same card must name the same saved one, so that it continues the same attempt.
 let lastSaved = null;
 
@@ -22,9 +25,7 @@ async function sendCall({ path, body, actionUrl }) {
     await api.post(path, { ...body, return_to: "web" });
   } catch (error) {
     if (error.code !== "action_required") throw error;
-    if (error.action_url === actionUrl) {
-      throw new Error("Your bank's check wasn't finished, so nothing was charged. Try again.");
-    }
+    if (error.action_url === actionUrl) throw new Error(UNFINISHED_BANK_CHECK);
     await redirectToProcessor(error.action_url, { path, body, actionUrl: error.action_url });
   }
 }
@@ -45,12 +46,16 @@ export async function payWithTypedCard(call, card) {
 
 export async function payOnHostedPage(call) {
   const { url } = await api.post("/payment-methods/hosted-entry", { return_to: "web" });
-  await redirectToProcessor(url, { ...call, needsCard: true });
+  await redirectToProcessor(url, call);
 }
 
 /** Continues the payment that left for a processor's page. */
-export async function resumePayment(call) {
-  if (!call.needsCard) return sendCall(call);
+export async function resumePayment(call, { isBankCheckOpen }) {
+  if (call.actionUrl) {
+    // Repeating the call after its attempt has expired would place a hold that nobody asked for.
+    if (!isBankCheckOpen) throw new Error(UNFINISHED_BANK_CHECK);
+    return sendCall(call);
+  }
   if (!returnedCardToken) throw new Error("No card was entered, so nothing was charged.");
   return payWithSavedCard(call, await api.post("/payment-methods", { token: returnedCardToken }));
 }

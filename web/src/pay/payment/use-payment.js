@@ -1,3 +1,4 @@
+import { findBankCheck } from "@fourways/domain/payment-attempts";
 import { useEffect } from "react";
 
 import { useRequestMutation } from "#pay/queries.js";
@@ -9,15 +10,16 @@ import { resumePayment } from "./send-payment.js";
  * A payment by the route at `path`. `start(pay)` runs `pay(call)`, one of send-payment.js's
  * functions. It resumes by itself on the way back from a processor's page.
  */
-export function usePayment(path, body = {}) {
+export function usePayment(request, path, body = {}) {
   const { mutate, isPending, error } = useRequestMutation((run) => run());
+  const isBankCheckOpen = Boolean(findBankCheck(request));
 
   useEffect(() => {
     const { interruptedPayment } = session.getState();
     if (interruptedPayment?.path !== path) return;
     session.setState({ interruptedPayment: null });
-    mutate(() => resumePayment(interruptedPayment));
-  }, [path, mutate]);
+    mutate(() => resumePayment(interruptedPayment, { isBankCheckOpen }));
+  }, [path, mutate, isBankCheckOpen]);
 
   return { start: (pay) => mutate(() => pay({ path, body })), isPending, error };
 }

@@ -5,10 +5,10 @@ const MarkerMap = lazy(() =>
   import("../map/marker-map.jsx").catch(() => ({ default: () => null })),
 );
 
-export const MapCard = ({ markers }) => (
+export const MapCard = (props) => (
   <section className="map-card" aria-label="Map">
     <Suspense>
-      <MarkerMap markers={markers} />
+      <MarkerMap {...props} />
     </Suspense>
   </section>
 );

@@ -46,7 +46,7 @@ function Marker({ map, marker: { lat, lng, label, tone, icon: Icon, number, isBa
 }
 
 /** Frames its `markers`, each `{ lat, lng, label }` with a `tone` and an `icon`, or a `number`. */
-export default function MarkerMap({ markers }) {
+export default function MarkerMap({ markers, milesAcross = MIN_MILES_ACROSS }) {
   const api = use(ApiContext);
   const [map, setMap] = useState(null);
 
@@ -62,7 +62,7 @@ export default function MarkerMap({ markers }) {
 
   const frameMarkers = useEffectEvent(() => {
     const { x: width, y: height } = map.getSize();
-    const frame = frameOfPoints({ width, height }, markers, { milesAcross: MIN_MILES_ACROSS });
+    const frame = frameOfPoints({ width, height }, markers, { milesAcross });
     map.setView([frame.lat, frame.lng], getZoom(frame.lat, frame.scale), { animate: false });
   });
   const coordinates = markers.map(({ lat, lng }) => `${lat},${lng}`).join(" ");
