@@ -10,25 +10,34 @@ import { createQueryClient } from "@fourways/mobile/services/query-cache";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { act, renderHook } from "@testing-library/react-native";
 
+const mockNavigation = { isFocused: jest.fn(), addListener: jest.fn(() => () => {}) };
+jest.mock("expo-router", () => ({ useNavigation: () => mockNavigation }));
+
 const id = "request-id";
-const ASSIGNED = { id, version: 1, status: "assigned" };
-const EN_ROUTE = { id, version: 2, status: "en_route" };
-const CANCELLED = { id, version: 3, status: "cancelled" };
+const JOB = { id, trucker_id: "trucker-id", provider_id: "provider-id", quotes: [] };
+const ASSIGNED = { ...JOB, version: 1, status: "assigned" };
+const EN_ROUTE = { ...JOB, version: 2, status: "en_route" };
+const CANCELLED = { ...JOB, version: 3, status: "cancelled" };
 
 const advanceTimers = (milliseconds = 2000) =>
   act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  mockNavigation.isFocused.mockReturnValue(true);
+  mockNavigation.addListener.mockClear();
+});
 
 /** Mounts a request, its lists and a write, over a server whose `request` the test sets. */
-async function renderRequest() {
-  const server = { request: ASSIGNED, paths: [] };
+async function renderRequest({ isListed = true } = {}) {
+  const server = { request: ASSIGNED, isListed, paths: [] };
   const realtime = createLocalRealtime();
   const api = {
     async get(path, query) {
       server.paths.push(path);
       if (path !== "/requests") return server.request;
-      return { items: query.group === "active" ? [server.request] : [], next: null };
+      const hasRow = server.isListed && query.group === "active";
+      return { items: hasRow ? [server.request] : [], next: null };
     },
   };
   const queryClient = createQueryClient();
@@ -121,4 +130,52 @@ test("a list follows a fetch that was ahead of its event", async () => {
   await advanceTimers();
 
   expect(result.current.listedStatus).toBe("en_route");
+});
+
+describe("a hidden list", () => {
+  beforeEach(() => mockNavigation.isFocused.mockReturnValue(false));
+
+  async function focusScreen() {
+    mockNavigation.isFocused.mockReturnValue(true);
+    for (const [, listener] of mockNavigation.addListener.mock.calls) listener();
+    await advanceTimers();
+  }
+
+  test("takes a change from the request's own response, with no call", async () => {
+    const { result, server, publishChange } = await renderRequest();
+
+    publishChange(EN_ROUTE);
+    await advanceTimers();
+
+    expect(result.current.listedStatus).toBe("en_route");
+    expect(server.paths).toEqual([`/requests/${id}`]);
+  });
+
+  test("is refetched on focus after a change", async () => {
+    const { server, publishChange } = await renderRequest();
+    publishChange(EN_ROUTE);
+    await advanceTimers();
+
+    await focusScreen();
+
+    expect(server.paths).toContain("/requests");
+  });
+
+  test("is not refetched on focus if nothing changed", async () => {
+    const { server } = await renderRequest();
+
+    await focusScreen();
+
+    expect(server.paths).toEqual([]);
+  });
+
+  test("is refetched at once if it has no row for an active request", async () => {
+    const { result, server, publishChange } = await renderRequest({ isListed: false });
+    server.isListed = true;
+
+    publishChange(EN_ROUTE);
+    await advanceTimers();
+
+    expect(result.current.listedStatus).toBe("en_route");
+  });
 });

@@ -4,19 +4,19 @@ import { useCallback } from "react";
 import { queryKeys } from "#src/services/query-keys";
 import { currentTimeZone } from "#src/design/time-zone";
 
-import { usePagedQuery } from "./use-paged-query.js";
+import { useLiveList } from "./use-live-list.js";
 import { usePorts } from "./use-ports.js";
 import { useRequestMutation } from "./use-requests.js";
 
 /** `month` is "YYYY-MM", or null for whichever month it is now. */
 export const useEarnings = (month) =>
-  usePagedQuery({
+  useLiveList({
     queryKey: queryKeys.monthEarnings(month),
     path: "/earnings",
     query: { month, tz: currentTimeZone() },
   });
 
-export const usePayouts = () => usePagedQuery({ queryKey: queryKeys.payouts, path: "/payouts" });
+export const usePayouts = () => useLiveList({ queryKey: queryKeys.payouts, path: "/payouts" });
 
 /** Opens the processor's page for bank details, and is pending until its outcome shows. */
 export function usePayoutSetup() {

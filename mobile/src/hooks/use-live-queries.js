@@ -1,8 +1,10 @@
 import { useQueryClient } from "@tanstack/react-query";
 
+import { removeOpenRows } from "#src/services/list-cache";
+import { receiveNotification, refreshChatNotification } from "#src/services/notification-cache";
 import { queryKeys } from "#src/services/query-keys";
 import { applyReadMark } from "#src/services/read-marks";
-import { refreshQueries } from "#src/services/refresh-queries";
+import { refreshQueries, refreshVisibleQueries } from "#src/services/refresh-queries";
 import { handleRequestEvent } from "#src/services/request-cache";
 import { handleMessageNotification, receiveMessage } from "#src/services/thread-cache";
 import { useRequestDraft } from "#src/state/request-draft";
@@ -16,7 +18,10 @@ const EVENT_HANDLERS = {
   quote: handleRequestEvent,
   status: handleRequestEvent,
   message: receiveMessage,
-  read: applyReadMark,
+  read(queryClient, mark) {
+    applyReadMark(queryClient, mark);
+    if (mark.request_id) refreshChatNotification(queryClient, mark.request_id);
+  },
   account(queryClient, { change }) {
     if (change === "cards") refreshQueries(queryClient, [queryKeys.paymentMethods]);
     else refreshQueries(queryClient);
@@ -26,12 +31,13 @@ const EVENT_HANDLERS = {
     const isOwnDraft = request_id === useRequestDraft.getState().draft?.id;
     if (!isOwnDraft) handleRequestEvent(queryClient, { request_id, version: 1 });
   },
-  lead(queryClient, { request_id }) {
+  lead(queryClient, { request_id, status }) {
+    if (status !== "open") removeOpenRows(queryClient, request_id);
     const keys = [queryKeys.leads, queryKeys.notifications, queryKeys.request(request_id)];
-    refreshQueries(queryClient, keys);
+    refreshVisibleQueries(queryClient, keys);
   },
   notification(queryClient, { request_id, notification }) {
-    refreshQueries(queryClient, [queryKeys.notifications]);
+    receiveNotification(queryClient, notification);
     if (notification.type === "message") handleMessageNotification(queryClient, request_id);
   },
   connected: (queryClient) => refreshQueries(queryClient),

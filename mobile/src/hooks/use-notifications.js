@@ -4,9 +4,11 @@ import { useCallback } from "react";
 import { queryKeys } from "#src/services/query-keys";
 import { markRead } from "#src/services/read-marks";
 
+import { useLiveList } from "./use-live-list.js";
 import { usePagedQuery } from "./use-paged-query.js";
 
 const queryKey = queryKeys.notifications;
+const path = "/notifications";
 
 const PATHS_BY_TOPIC = { payouts: "/earnings", verification: "/verification" };
 
@@ -16,7 +18,10 @@ export function screenOf({ type, topic, request_id }) {
   return `/request/${request_id}${type === "message" ? "/chat" : ""}`;
 }
 
-export const useNotifications = () => usePagedQuery({ queryKey, path: "/notifications" });
+export const useNotifications = () => useLiveList({ queryKey, path });
+
+/** The response, for the parts that events keep current with no call: `unread`, `items` and `active`. */
+export const useInbox = () => usePagedQuery({ queryKey, path, isVisible: () => false }).data;
 
 /** Returns a function that marks the given `ids` as read, or every notification received so far. */
 export function useMarkRead() {

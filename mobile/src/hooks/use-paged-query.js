@@ -7,8 +7,11 @@ import { usePorts } from "./use-ports.js";
 
 const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap((page) => page.items) });
 
-/** One of the API's lists. Its `data` is the first page, with the items of every page loaded. */
-export function usePagedQuery({ queryKey, path, query }) {
+/**
+ * One of the API's lists. Its `data` is the first page, with the items of every page loaded. The
+ * optional `isVisible()` tells `refreshVisibleQueries` whether the caller has the list on screen.
+ */
+export function usePagedQuery({ queryKey, path, query, isVisible }) {
   const { api } = usePorts();
   const queryClient = useQueryClient();
   const result = useInfiniteQuery({
@@ -17,6 +20,7 @@ export function usePagedQuery({ queryKey, path, query }) {
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: joinPages,
+    meta: { isVisible },
   });
 
   /**

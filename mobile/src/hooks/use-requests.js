@@ -4,8 +4,8 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { queryKeys } from "#src/services/query-keys";
 import { fetchRequest, refetchRequest, storeRequest } from "#src/services/request-cache";
 
+import { useLiveList } from "./use-live-list.js";
 import { useOfflineExpiry } from "./use-offline-expiry.js";
-import { usePagedQuery } from "./use-paged-query.js";
 import { usePorts } from "./use-ports.js";
 
 export function useRequest(id, queryOptions) {
@@ -20,8 +20,11 @@ export function useRequest(id, queryOptions) {
   return request === query.data ? query : { ...query, data: request };
 }
 
+/** As `useRequest`, but it leaves a cached copy to be refetched by events and reconnects. */
+export const useCachedRequest = (id) => useRequest(id, { staleTime: Infinity });
+
 const useGroup = (group) =>
-  usePagedQuery({
+  useLiveList({
     queryKey: queryKeys.requestList(group),
     path: "/requests",
     query: { group, order: group === "active" ? "due" : undefined },
@@ -30,7 +33,7 @@ const useGroup = (group) =>
 /** The active request that was posted again from the same original as `request`, if there is one. */
 export function useActiveRepost({ id, repost_of }) {
   const originalId = repost_of ?? id;
-  return useGroup("active", "due").data?.items.find(
+  return useGroup("active").data?.items.find(
     (row) => row.repost_of === originalId && row.id !== id,
   );
 }
@@ -66,7 +69,7 @@ export function useOwnRequests() {
 }
 
 export function useLeads() {
-  const query = usePagedQuery({ queryKey: queryKeys.leads, path: "/leads" });
+  const query = useLiveList({ queryKey: queryKeys.leads, path: "/leads" });
   const applyExpiry = useOfflineExpiry();
   if (!query.data) return query;
 

@@ -1,3 +1,3 @@
-import { useNotifications } from "./use-notifications.js";
+import { useInbox } from "./use-notifications.js";
 
-export const useUnreadCount = () => useNotifications().data?.unread ?? 0;
+export const useUnreadCount = () => useInbox()?.unread ?? 0;

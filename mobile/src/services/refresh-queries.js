@@ -1,25 +1,38 @@
 const BATCH_WINDOW_MS = 50;
 
-const scheduledQueries = new WeakSet();
+/** By query: whether its scheduled refresh is to fetch it even if it is hidden. */
+const scheduledQueries = new WeakMap();
+
+const isVisible = (query) =>
+  query.observers.some(({ options }) => options.meta?.isVisible?.() ?? true);
 
 /**
- * Refetches the queries under each of `keys`, or all of them, once for a whole burst of calls. A
- * fetch in flight may predate the change, so another follows it; cancelling it instead would starve
- * a slow link.
+ * Invalidates `query` once for a whole burst of calls. A fetch in flight may predate the change, so
+ * another follows it; cancelling it instead would starve a slow link.
  */
-export function refreshQueries(queryClient, keys = [[]]) {
-  async function refreshQuery(query) {
-    scheduledQueries.add(query);
-    await new Promise((resolve) => setTimeout(resolve, BATCH_WINDOW_MS));
-    await query.promise?.catch(() => {});
-    scheduledQueries.delete(query);
-    queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
-  }
+async function scheduleRefresh(queryClient, query, includesHidden) {
+  const isScheduled = scheduledQueries.has(query);
+  scheduledQueries.set(query, includesHidden || scheduledQueries.get(query));
+  if (isScheduled) return;
 
-  const queries = keys.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }));
-  for (const query of queries) {
-    if (!scheduledQueries.has(query)) refreshQuery(query);
-  }
+  await new Promise((resolve) => setTimeout(resolve, BATCH_WINDOW_MS));
+  await query.promise?.catch(() => {});
+  const refetchType = scheduledQueries.get(query) || isVisible(query) ? "active" : "none";
+  scheduledQueries.delete(query);
+  queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true, refetchType });
+}
+
+const findQueries = (queryClient, keys) =>
+  keys.flatMap((queryKey) => queryClient.getQueryCache().findAll({ queryKey }));
+
+/** Refetches the mounted queries under each of `keys`, or all of them, and invalidates the others. */
+export function refreshQueries(queryClient, keys = [[]]) {
+  for (const query of findQueries(queryClient, keys)) scheduleRefresh(queryClient, query, true);
+}
+
+/** As `refreshQueries`, but a list that is mounted and hidden is only invalidated. */
+export function refreshVisibleQueries(queryClient, keys) {
+  for (const query of findQueries(queryClient, keys)) scheduleRefresh(queryClient, query, false);
 }
 
 /**

@@ -1,8 +1,9 @@
 import { SECOND } from "@fourways/domain/time";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
+import { updateRequestRows } from "./list-cache.js";
 import { queryKeys } from "./query-keys.js";
-import { refreshQueries } from "./refresh-queries.js";
+import { refreshQueries, refreshVisibleQueries } from "./refresh-queries.js";
 
 // An event usually precedes the response to the write that caused it, but that response can be lost.
 const WRITE_RESPONSE_TIMEOUT = SECOND;
@@ -17,6 +18,13 @@ const getDependentKeys = (id) => [
   queryKeys.deletion,
 ];
 
+/** A mounted request is about to be fetched, and its response then updates the hidden lists. */
+function refreshDependents(queryClient, id) {
+  const query = queryClient.getQueryCache().find({ queryKey: queryKeys.request(id) });
+  if (query?.isActive()) refreshVisibleQueries(queryClient, getDependentKeys(id));
+  else refreshQueries(queryClient, getDependentKeys(id));
+}
+
 /** The `structuralSharing` of a request's query: a delayed response cannot replace a newer one. */
 export const keepNewerRequest = (cached, received) =>
   cached?.version > received.version ? cached : replaceEqualDeep(cached, received);
@@ -24,13 +32,14 @@ export const keepNewerRequest = (cached, received) =>
 /** Caches the request that a write responded with. */
 export function storeRequest(queryClient, request) {
   queryClient.setQueryData(queryKeys.request(request.id), request);
-  refreshQueries(queryClient, getDependentKeys(request.id));
+  updateRequestRows(queryClient, request);
+  refreshVisibleQueries(queryClient, getDependentKeys(request.id));
 }
 
 /** For a write that did not respond with the request. Resolves once that has been fetched. */
 export async function refetchRequest(queryClient, id) {
   const queryKey = queryKeys.request(id);
-  refreshQueries(queryClient, getDependentKeys(id));
+  refreshDependents(queryClient, id);
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 }
@@ -57,7 +66,8 @@ export async function handleRequestEvent(queryClient, { request_id, version }) {
   const queryKey = queryKeys.request(request_id);
   await waitForWrites(queryClient, request_id);
   if (queryClient.getQueryData(queryKey)?.version >= version) return;
-  refreshQueries(queryClient, [queryKey, ...getDependentKeys(request_id)]);
+  refreshQueries(queryClient, [queryKey]);
+  refreshDependents(queryClient, request_id);
 }
 
 /** Fetches a request. A version that arrives this way may be ahead of its event, which is then ignored. */
@@ -67,6 +77,7 @@ export async function fetchRequest({ api, queryClient }, id) {
     .getQueriesData({ queryKey: queryKeys.requestLists, fetchStatus: "idle" })
     .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
     .some((row) => row.id === id && row.version < request.version);
-  if (isListOutdated) refreshQueries(queryClient, getDependentKeys(id));
+  if (isListOutdated) refreshVisibleQueries(queryClient, getDependentKeys(id));
+  updateRequestRows(queryClient, request);
   return request;
 }

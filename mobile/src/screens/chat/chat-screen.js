@@ -17,7 +17,7 @@ import { gutter } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 import { useUnsentMessages } from "#src/hooks/use-chat-outbox";
 import { useNow } from "#src/hooks/use-now";
-import { useRequest } from "#src/hooks/use-requests";
+import { useCachedRequest } from "#src/hooks/use-requests";
 import { useThread } from "#src/hooks/use-thread";
 import { ReportButton } from "#src/screens/reports/report-button";
 import { isGone, RequestFallback } from "#src/screens/request/request-fallback";
@@ -34,7 +34,7 @@ const WHAT_TO_SAY = {
 
 export function ChatScreen() {
   const { id } = useLocalSearchParams();
-  const request = useRequest(id);
+  const request = useCachedRequest(id);
   const thread = useThread(id);
   if (!request.data || isGone(request)) return <RequestFallback title="Chat" query={request} />;
   return <Chat request={request.data} {...thread} />;

@@ -1,5 +1,5 @@
-import { useNotifications } from "#src/hooks/use-notifications";
-import { useRequest } from "#src/hooks/use-requests";
+import { useInbox } from "#src/hooks/use-notifications";
+import { useCachedRequest } from "#src/hooks/use-requests";
 import { useThreadSync } from "#src/hooks/use-thread";
 
 // Each costs one call after a reconnect.
@@ -7,13 +7,12 @@ const MAX_SYNCED_JOBS = 10;
 
 /** Keeps the running jobs and their chats saved as they change, whichever screen is open. */
 export function JobSync() {
-  const jobs = useNotifications().data?.active ?? [];
+  const jobs = useInbox()?.active ?? [];
   return jobs.slice(0, MAX_SYNCED_JOBS).map(({ id }) => <SyncedJob key={id} id={id} />);
 }
 
 function SyncedJob({ id }) {
-  // Events and reconnects invalidate the request, so age alone is no reason to refetch it.
-  const { data: request } = useRequest(id, { staleTime: Infinity });
+  const { data: request } = useCachedRequest(id);
   return request ? <SyncedThread request={request} /> : null;
 }
 

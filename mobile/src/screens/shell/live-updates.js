@@ -6,7 +6,7 @@ import { announceMessage } from "#src/components/announce";
 import { useIdleTimer, useIsAttended } from "#src/hooks/use-is-attended";
 import { useIsForeground } from "#src/hooks/use-is-foreground";
 import { useLiveQueries } from "#src/hooks/use-live-queries";
-import { screenOf, useMarkRead, useNotifications } from "#src/hooks/use-notifications";
+import { screenOf, useInbox, useMarkRead } from "#src/hooks/use-notifications";
 import { usePorts } from "#src/hooks/use-ports";
 import { usePushPermission } from "#src/hooks/use-push-permission";
 import { useStayConnected } from "#src/hooks/use-realtime";
@@ -78,8 +78,8 @@ function useReadOnSight() {
   const pathname = usePathname();
   const isAttended = useIsAttended();
   const markRead = useMarkRead();
-  const inSight = useNotifications()
-    .data?.items.filter((notification) => !notification.read && screenOf(notification) === pathname)
+  const inSight = useInbox()
+    ?.items.filter((notification) => !notification.read && screenOf(notification) === pathname)
     .map(({ id }) => id)
     .join();
 
