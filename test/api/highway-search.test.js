@@ -76,6 +76,11 @@ for (const query of ["I-80 exit 284 off ramp", "Pilot I-80 exit 284"]) {
   });
 }
 
+test("a town that the words relate the truck to stays in them", async () => {
+  const [match] = await findMatches("I-80 WB between Walcott and Durant", WALCOTT);
+  assert.match(match.as_typed, /^I-80 WB between Walcott and Durant, /);
+});
+
 test("a typed state is never taken for the start of a town", async () => {
   const matches = await findMatches("100 Main St Sunrise Park MO");
   assert.deepEqual(

@@ -13,6 +13,7 @@ import { matchAt, MAX_MATCHES } from "./matches.js";
 const REACH = { certainTown: 40, uncertainTown: 15, nearOnAnyHighway: 25, near: 150 };
 // With no side given, a larger offset says too little about where the truck is.
 const MAX_UNSIDED_OFFSET_MILES = 15;
+const RELATION_TO_TOWN = /(?:\b(?:of|from|and|past|before|after|outside|around|on|off|the)|&) $/i;
 
 /** The `points` that agree with the typed town, or else with the state, or else with `near`. */
 function selectPlausible(points, { road }, { towns, states }, near) {
@@ -77,7 +78,8 @@ async function findPoints(db, location, surroundings, near) {
 /** The typed `text` without the town or state at its end, which a match spells out itself. */
 function getOwnWords(text, { offset }, townText) {
   if (!townText || offset?.isFromTown || !text.endsWith(townText)) return text;
-  return text.slice(0, -townText.length).replace(/[ ,]*(?:\b(?:near|in|at|by) )?$/i, "");
+  const head = text.slice(0, -townText.length);
+  return RELATION_TO_TOWN.test(head) ? text : head.replace(/[ ,]*(?:\b(?:near|in|at|by) )?$/i, "");
 }
 
 function toMatch(point, town, { ownWords, hasSpareWords }) {
