@@ -96,3 +96,17 @@ function describeDecisionOptions(request) {
   const remainder = request.refunded_cents > 0 ? "the other" : "the";
   return `refund all, part or none of ${remainder} ${formatMoney(paidCents)}`;
 }
+
+/** What withdrawing `dispute` does, for its reporter. */
+export function describeWithdrawal(dispute, request) {
+  const effect = describeWithdrawalEffect(dispute, request);
+  return dispute.automatic ? effect : `${effect} You can't report this job again.`;
+}
+
+function describeWithdrawalEffect(dispute, request) {
+  if (request.disputes.some(({ id, closed_at }) => id !== dispute.id && !closed_at)) {
+    return "The other report on this job stays open.";
+  }
+  if (request.total_cents === 0) return "Nothing was charged, and that stays so.";
+  return `The ${formatMoney(summarizeJobMoney(request).amountCents)} charge stands, and the provider gets paid.`;
+}

@@ -53,7 +53,7 @@ function ReportSheet({ request, onClose }) {
       message={describeEffect(request)}
       form={form}
       field={{ name: "description", label: "What happened" }}
-      footnote="The provider and Fourways read this. You can report a job once, and book other help meanwhile."
+      footnote={`The provider${request.payer ? ", your company" : ""} and Fourways read this. You can report a job once, and book other help meanwhile.`}
       submitLabel="Send report"
       mutation={report}
       onSent={deleteDraft}

@@ -38,7 +38,7 @@ function ResponseSheet({ dispute, request, onClose }) {
       message={`This job is ${amount}. Once you respond, nothing is refunded unless you or Fourways decide so.`}
       form={form}
       field={{ name: "response", label: "Your side" }}
-      footnote="The driver and Fourways read this. You respond once, so send photos and anything more in the chat."
+      footnote={`The driver${request.payer ? ", their company" : ""} and Fourways read this. You respond once, so send photos and anything more in the chat.`}
       submitLabel="Send response"
       mutation={respond}
       onSent={deleteDraft}

@@ -1,5 +1,4 @@
-import { summarizeJobMoney } from "@fourways/domain/job-money";
-import { formatMoney } from "@fourways/domain/money";
+import { describeWithdrawal } from "@fourways/domain/dispute-steps";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -9,14 +8,6 @@ import { ConfirmSheet } from "#src/components/sheet";
 import { space } from "#src/design/tokens";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useWithdrawDispute } from "#src/hooks/use-disputes";
-
-function describeEffect(dispute, request) {
-  const charge =
-    request.total_cents > 0
-      ? `The ${formatMoney(summarizeJobMoney(request).amountCents)} charge stands, and the provider gets paid.`
-      : "Nothing was charged, and that stays so.";
-  return dispute.automatic ? charge : `${charge} You can't report this job again.`;
-}
 
 export function WithdrawReportLink({ dispute, request }) {
   const [isOpen, setOpen] = useState(false);
@@ -30,7 +21,7 @@ export function WithdrawReportLink({ dispute, request }) {
       {isOpen && (
         <ConfirmSheet
           title="Withdraw your report?"
-          message={describeEffect(dispute, request)}
+          message={describeWithdrawal(dispute, request)}
           confirm={{
             label: "Withdraw report",
             variant: "danger",

@@ -1,4 +1,4 @@
-import { listDisputeSteps } from "@fourways/domain/dispute-steps";
+import { describeWithdrawal, listDisputeSteps } from "@fourways/domain/dispute-steps";
 import { DISPUTE_REASON_LABELS } from "@fourways/domain/disputes";
 import { formatJobTime } from "@fourways/domain/job-time";
 import { formatMoney } from "@fourways/domain/money";
@@ -15,7 +15,7 @@ import { FormError } from "#shared/components/text-field.jsx";
 
 import { StepDot } from "./timeline.jsx";
 
-function WithdrawButton({ dispute }) {
+function WithdrawButton({ dispute, request }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const withdrawal = useRequestMutation(() => api.post(`/disputes/${dispute.id}/withdraw`));
   if (!isConfirming) {
@@ -27,9 +27,7 @@ function WithdrawButton({ dispute }) {
   }
   return (
     <div className="stack divided">
-      <p data-tone="soft">
-        The provider is then paid as usual, and you can&apos;t report this job again.
-      </p>
+      <p data-tone="soft">{describeWithdrawal(dispute, request)}</p>
       <FormError message={withdrawal.error?.message} />
       <div className="columns">
         <Button onClick={() => setIsConfirming(false)}>Keep it open</Button>
@@ -77,7 +75,7 @@ export function DisputePanel({ request, dispute, now }) {
           </li>
         ))}
       </ol>
-      {isOwn && isOpen && <WithdrawButton dispute={dispute} />}
+      {isOwn && isOpen && <WithdrawButton dispute={dispute} request={request} />}
     </Panel>
   );
 }
