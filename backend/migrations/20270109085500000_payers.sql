@@ -19,6 +19,9 @@ create table payers (
 );
 create index payers_by_request on payers (request_id);
 create index payers_by_erasure on payers (erased_at);
+create index payers_by_address on payers (address);
+create index payers_by_po_number on payers (lower(po_number));
+create index payers_by_name on payers using gin (split_name(company || ' ' || coalesce(name, '')));
 
 -- Each of these columns now holds the id of either an account or a payer.
 alter table service_requests drop constraint service_requests_payer_id_fkey;

@@ -1,3 +1,4 @@
+import { createSharedJob } from "#test/support/payers";
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
@@ -42,6 +43,9 @@ const searched = await bookJob(world, {
   trucker: await signUpByEmail("jose@example.com", { display_name: "José O’Brien-Núñez", phone }),
   provider: await world.provider({ business_name: "A&B Wrecker" }),
 });
+const shared = await createSharedJob(world, {
+  payer: { email: "lee@ozark.example", po_number: "A-88214" },
+});
 
 describe("search", () => {
   const { number, id } = searched.request;
@@ -59,6 +63,17 @@ describe("search", () => {
   for (const [name, search] of Object.entries(MATCHING_SEARCHES)) {
     test(`finds a job by ${name}`, async () =>
       assert.deepEqual(await searchNumbers(search), [number]));
+  }
+
+  for (const search of [
+    "ozark fr",
+    "okafor ozark",
+    "Lee@Ozark.example",
+    "a-88214",
+    "PO #A-88214",
+  ]) {
+    test(`finds a job by its payer, given ${search}`, async () =>
+      assert.deepEqual(await searchNumbers(search), [shared.request.number]));
   }
 
   for (const search of ["%", "jose | dana", "!:*", "\\", "' or 1=1 --", "99999999999999999999"]) {

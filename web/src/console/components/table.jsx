@@ -75,7 +75,7 @@ export const PagedTable = ({ query, columns, empty, ...panelProps }) => (
         <>
           {is_truncated && (
             <p className="stale-notice" data-tone="amber">
-              Too many accounts match to show them all. Type more of the name.
+              Too many names match to show them all. Type more of the name.
             </p>
           )}
           {items.length === 0 ? (

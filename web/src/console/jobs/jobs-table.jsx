@@ -21,7 +21,7 @@ const COLUMNS = [
     header: "Driver and provider",
     render: (job) => (
       <>
-        {job.trucker_name}
+        {dotted(job.trucker_name, job.payer_company)}
         <p className="caption">{job.provider_name ?? "No provider"}</p>
       </>
     ),

@@ -7,6 +7,7 @@ import { empty, sql } from "#src/platform/database";
 import { buildNewestPage } from "../fragments-sql.js";
 
 const MAX_MATCH_COUNT = 100;
+const PO_PREFIX = /^p\.?o\.?[\s#:-]*/i;
 const contactSchema = phoneNumber.or(emailAddress);
 
 export const ACCOUNT_FILTERS = {
@@ -32,6 +33,20 @@ export async function searchAccounts(db, search, filter) {
     select u.id from users u where ${buildSearchCondition(search)} ${ACCOUNT_FILTERS[filter] ?? empty}
     limit ${MAX_MATCH_COUNT + 1}`);
   return { userIds: rows.map((row) => row.id), isTruncated: rows.length > MAX_MATCH_COUNT };
+}
+
+/** The `requestIds` of the payers that a phone, an email, a name, a company or a PO number finds. */
+export async function searchPayers(db, search) {
+  const poNumbers = [search, search.replace(PO_PREFIX, "")].map((text) => text.toLowerCase());
+  const rows = await db.all(sql`
+    select request_id from payers
+    where address = ${contactSchema.safeParse(search).data} or lower(po_number) = any (${poNumbers})
+      or split_name(company || ' ' || coalesce(name, '')) @@ to_name_query(${search})
+    order by created_at desc limit ${MAX_MATCH_COUNT + 1}`);
+  return {
+    requestIds: rows.map((row) => row.request_id),
+    isTruncated: rows.length > MAX_MATCH_COUNT,
+  };
 }
 
 /** A page of accounts, among `userIds` if that is given. */

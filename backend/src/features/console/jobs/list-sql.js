@@ -19,8 +19,8 @@ function buildPageIds(condition, { filter, now, ...page }) {
 }
 
 // Each account contributes at most one page, from its own index.
-const buildMatchingIds = ({ requestId, number, userIds }, query) => sql`(
-  ${buildPageIds(sql`(r.id = ${requestId} or r.number = ${number})`, query)}
+const buildMatchingIds = ({ requestIds, number, userIds }, query) => sql`(
+  ${buildPageIds(sql`(r.id = any (${requestIds}) or r.number = ${number})`, query)}
   union
   select found.* from unnest(${userIds}::uuid[]) account (user_id), lateral (
     ${buildPageIds(sql`r.trucker_id = account.user_id`, query)}
@@ -28,13 +28,14 @@ const buildMatchingIds = ({ requestId, number, userIds }, query) => sql`(
   ) found
   order by created_at desc, id desc limit ${query.limit + 1})`;
 
-/** A page of jobs. With `match`, only those of its `requestId`, its `number` or its `userIds`. */
+/** A page of jobs. With `match`, only those of its `requestIds`, its `number` or its `userIds`. */
 export const selectJobRows = (db, match, query) =>
   db.all(sql`
     select r.id, r.number::text, r.service_label, r.urgency, r.address, r.disputed, r.time_zone, r.created_at,
       case when ${isPastExpiry(r, query.now)} then 'expired' else r.status end as status,
       ${buildTotal(r)} as total_cents, ${buildUserName(sql`r.trucker_id`)} as trucker_name,
-      ${buildUserName(sql`r.provider_id`)} as provider_name
+      ${buildUserName(sql`r.provider_id`)} as provider_name,
+      (select company from payers where id = r.payer_id) as payer_company
     from service_requests r
     where r.id = any (array(
       select id from ${match ? buildMatchingIds(match, query) : buildPageIds(sql`true`, query)} page))

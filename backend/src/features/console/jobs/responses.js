@@ -16,6 +16,7 @@ export const jobRowResponse = z.strictObject({
   disputed: z.boolean(),
   trucker_name: z.string(),
   provider_name: z.string().nullable(),
+  payer_company: z.string().nullable(),
   total_cents: z.int(),
   time_zone: z.string(),
   created_at: time,

@@ -26,7 +26,7 @@ const filter = z.enum(Object.keys(JOB_FILTERS), "Choose open, running or dispute
 
 export const jobRoutes = [
   defineRoute("get", "/jobs", {
-    summary: "Jobs, newest first. `q` is a job number, a name, a phone, an email or an id",
+    summary: "Jobs, newest first. `q` is a job or PO number, a name, a phone, an email or an id",
     query: pageQuery(timeAndId).extend({ q: searchText.optional(), filter: filter.optional() }),
     response: pageOf(jobRowResponse).extend({ is_truncated: isTruncated }),
     handle: (context, { query }) => listJobs(context, query),
