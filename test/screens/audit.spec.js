@@ -21,6 +21,10 @@ const INVALID_PAGES = {
     '<div role="tablist" style="position: fixed; inset: 0"></div><div>Last row</div>',
   'text "Faint" has contrast 2.85':
     '<div style="color: #FFF; background: linear-gradient(#999, #999)">Faint</div>',
+  "screen has 2 leading cards: Paid, Late":
+    '<div data-testid="leading-card">Paid</div><div data-testid="leading-card">Late</div>',
+  "screen has 2 primary buttons: Pay, Rate":
+    '<div data-testid="primary-button">Pay</div><div data-testid="primary-button">Rate</div>',
 };
 
 for (const [expected, html] of Object.entries(INVALID_PAGES)) {

@@ -43,6 +43,7 @@ export function Button({
   return (
     <Tap
       label={offline ? `${spokenLabel} · ${OFFLINE_REASON}` : spokenLabel}
+      testID={`${appearance}-button`}
       aria-busy={busy}
       disabled={disabled || busy || offline}
       style={[styles.base, styles[appearance], { minHeight }, grow && styles.grow, style]}

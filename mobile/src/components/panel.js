@@ -14,6 +14,7 @@ export function Panel({ leading, tone, selected, style, children, ...rest }) {
   const outline = selected ? "accent" : tone;
   return (
     <Frame
+      testID={leading ? "leading-card" : undefined}
       style={[
         styles.panel,
         leading && styles.leading,

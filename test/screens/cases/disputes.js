@@ -1,19 +1,16 @@
 import { runPayouts } from "@fourways/backend/features/earnings/run-payouts";
 
-import { reportProblem, resolveDispute, respondToDispute } from "#test/support/disputes";
+import { resolveDispute, respondToDispute } from "#test/support/disputes";
 
 import { tapControls, waitForText } from "../support/actions.js";
 import {
   addPartialRefund,
   createJob,
   createPastJobs,
+  openDispute,
   saveCards,
   saveUncapturableCard,
 } from "../support/setup.js";
-
-async function openDispute(fixture) {
-  fixture.dispute = await reportProblem(fixture, { description: fixture.data.report });
-}
 
 const addResponse = (fixture) => respondToDispute(fixture, fixture.data.response);
 

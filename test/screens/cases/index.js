@@ -1,3 +1,4 @@
+import { COMBINED_CASES } from "./combined.js";
 import { DISPUTE_CASES } from "./disputes.js";
 import { INQUIRY_CASES } from "./inquiries.js";
 import { PAYER_CASES } from "./payers.js";
@@ -21,6 +22,7 @@ const DEFAULTS = { setup: [], device: {}, actions: [], substates: {}, hasNetwork
  * - `hasNetworkStates`: whether to also capture it loading, failed and offline.
  */
 export const SCREEN_CASES = [
+  ...COMBINED_CASES,
   ...SHARED_CASES,
   ...DISPUTE_CASES,
   ...TRUST_CASES,

@@ -1,16 +1,23 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { measureControls, measureTexts, scrollToPage, waitForStableDom } from "./page-functions.js";
+import {
+  listEmphasizedTexts,
+  measureControls,
+  measureTexts,
+  scrollToPage,
+  waitForStableDom,
+} from "./page-functions.js";
 import {
   findContrastViolations,
   findControlViolations,
+  findEmphasisViolations,
   findLayoutViolations,
   findTabBarViolations,
 } from "./violations.js";
 
 /**
  * Scrolls through the foreground screen or sheet, and saves each page as `<pathPrefix>-<n>.png`.
- * Returns its violations of the label, target size, layout and contrast rules.
+ * Returns its violations of the label, target size, layout, contrast and emphasis rules.
  */
 export async function auditScreen(page, pathPrefix) {
   const root = page.locator('body, [aria-modal="true"]').last();
@@ -30,6 +37,7 @@ export async function auditScreen(page, pathPrefix) {
     );
   }
   await root.evaluate(scrollToPage, 0);
+  violations.push(...findEmphasisViolations(await root.evaluate(listEmphasizedTexts)));
   return [...new Set(violations)];
 }
 

@@ -41,6 +41,19 @@ export function measureControls(root) {
     });
 }
 
+/** Returns the text of each rendered leading card and primary button. */
+export function listEmphasizedTexts(root) {
+  const listTexts = (selector) =>
+    [...root.querySelectorAll(selector)]
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .map((element) => element.innerText.split("\n")[0]);
+  return {
+    // A card that is a button is one option in a list.
+    leadingCards: listTexts('[data-testid="leading-card"]:not([role="button"])'),
+    primaryButtons: listTexts('[data-testid="primary-button"]'),
+  };
+}
+
 /** Returns the geometry and the color of each rendered text node. */
 export function measureTexts(root) {
   const TOLERANCE = 1;

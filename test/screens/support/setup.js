@@ -8,6 +8,7 @@ import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { NO_SHOW_GRACE, QUOTING_WINDOW } from "@fourways/domain/limits";
 import { DAY, MINUTE, SECOND } from "@fourways/domain/time";
 
+import { reportProblem } from "#test/support/disputes";
 import { createPayableJob, giveRefund, setUpPayouts } from "#test/support/earnings";
 import {
   accept,
@@ -174,6 +175,10 @@ export const backOutOfJob = ({ provider, request, data }) =>
 
 export const rateJob = ({ trucker, request, data }) =>
   trucker.post(`/requests/${request.id}/rating`, { stars: 5, comment: data.comment });
+
+export async function openDispute(fixture) {
+  fixture.dispute = await reportProblem(fixture, { description: fixture.data.report });
+}
 
 export const addPartialRefund = (fixture) =>
   giveRefund(fixture, fixture.quote.price_cents / 4, { reason: fixture.data.refundReason });

@@ -33,6 +33,17 @@ export function findControlViolations(controls) {
   return violations;
 }
 
+/** Takes the result of listEmphasizedTexts. Identical buttons, as on quotes, count as one. */
+export function findEmphasisViolations({ leadingCards, primaryButtons }) {
+  const textsByKind = {
+    "leading cards": leadingCards,
+    "primary buttons": [...new Set(primaryButtons)],
+  };
+  return Object.entries(textsByKind)
+    .filter(([, texts]) => texts.length > 1)
+    .map(([kind, texts]) => `screen has ${texts.length} ${kind}: ${texts.join(", ")}`);
+}
+
 /** `texts` is the result of measureTexts. An ellipsis may shorten any text except an amount. */
 export function findLayoutViolations(texts) {
   const violations = [];

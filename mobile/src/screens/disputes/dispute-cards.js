@@ -15,18 +15,26 @@ import { DisputeSteps } from "./dispute-steps.js";
 import { RespondButton } from "./respond-button.js";
 import { WithdrawReportLink } from "./withdraw-report-link.js";
 
+const findNewestOpen = ({ disputes }) => disputes.findLast(({ status }) => status === "open");
+
 /** A job's disputes for either party, the newest first. */
 export const DisputeCards = ({ request }) =>
   [...request.disputes]
     .reverse()
-    .map((dispute) => <DisputeCard key={dispute.id} dispute={dispute} request={request} />);
+    .map((dispute) => (
+      <DisputeCard
+        key={dispute.id}
+        {...{ dispute, request }}
+        isLeading={dispute === findNewestOpen(request)}
+      />
+    ));
 
 function getTitle({ reporter, status }, role) {
   if (reporter === role) return `Your report is ${status}`;
   return status === "open" ? "A problem was reported" : "The report is closed";
 }
 
-function DisputeCard({ dispute, request }) {
+function DisputeCard({ dispute, request, isLeading }) {
   const role = useUser()?.role;
   const now = useNow();
   const formatTime = (time) => formatJobMoment(time, request, now);
@@ -34,7 +42,10 @@ function DisputeCard({ dispute, request }) {
   const canRespond = isOpen && role === "provider";
 
   return (
-    <Panel leading={isOpen} tone={canRespond && isAwaitingResponse(dispute) ? "amber" : undefined}>
+    <Panel
+      leading={isLeading}
+      tone={canRespond && isAwaitingResponse(dispute) ? "amber" : undefined}
+    >
       <Summary
         icon="flag"
         iconTone={isOpen ? "amber" : "muted"}
@@ -56,7 +67,7 @@ function DisputeCard({ dispute, request }) {
               <Button label="Refund" variant="secondary" grow onPress={onPress} />
             )}
           />
-          {!dispute.response && <RespondButton dispute={dispute} request={request} />}
+          {!dispute.response && <RespondButton {...{ dispute, request, isLeading }} />}
         </Row>
       )}
       {isOpen && dispute.reporter === role && (

@@ -11,11 +11,16 @@ import { useFormDraft } from "#src/hooks/use-form-draft";
 
 import { StatementSheet } from "./statement-sheet.js";
 
-export function RespondButton({ dispute, request }) {
+export function RespondButton({ dispute, request, isLeading }) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button label="Respond" grow onPress={() => setOpen(true)} />
+      <Button
+        label="Respond"
+        variant={isLeading ? "primary" : "secondary"}
+        grow
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <ResponseSheet dispute={dispute} request={request} onClose={() => setOpen(false)} />
       )}

@@ -44,13 +44,13 @@ function costOf({ total_cents, accepted_quote_id, payer }, role) {
 }
 
 /** How a cancelled or expired request ended, and its cost unless that is owed or refunded. */
-export function EndedCard({ request }) {
+export function EndedCard({ request, isLeading }) {
   const role = useUser()?.role;
   const headline = HEADLINES[role]?.[request.ending];
   if (!headline) return null;
 
   return (
-    <Panel leading>
+    <Panel leading={isLeading}>
       <Summary
         icon={request.ending === "expire" ? "hourglass" : "circle-x"}
         iconTone="muted"

@@ -16,6 +16,7 @@ import { usePaymentMethods } from "#src/hooks/use-payment-methods";
 import { AddCardButton } from "#src/screens/payment/add-card-button";
 import { getCardProps } from "#src/screens/payment/card-text";
 import { ChargeNotice } from "#src/screens/payment/charge-notice";
+import { getLeadingCard } from "#src/screens/request/leading-card";
 
 const SECONDARY = { variant: "secondary", size: "compact", style: { flexGrow: 1 } };
 
@@ -37,6 +38,7 @@ export function ExtraApproval({ request, extra, index }) {
   const isDisabled = isOffline || approval.isBusy || decline.isPending;
   // When the extra above is answered, this one moves to where the thumb just was.
   const guardKey = `${index}/${selected?.id}`;
+  const isLeading = index === 0 && getLeadingCard(request, "trucker") === "extra";
 
   // The company answers for its own card, so the trucker's comes out only on request.
   const [usesOwnCard, setUsesOwnCard] = useState(Boolean(findBankCheck(request, extra.id)));
@@ -77,7 +79,7 @@ export function ExtraApproval({ request, extra, index }) {
   }
 
   return (
-    <Panel leading tone="amber">
+    <Panel leading={isLeading} tone="amber">
       <Summary
         icon="receipt-text"
         iconTone="amber"
@@ -97,6 +99,7 @@ export function ExtraApproval({ request, extra, index }) {
       {methods?.length > 0 && (
         <Button
           label="Approve"
+          variant={isLeading ? "primary" : "secondary"}
           {...getCardProps(selected)}
           guardKey={guardKey}
           busy={approval.isBusy}

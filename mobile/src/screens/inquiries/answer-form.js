@@ -70,6 +70,8 @@ function ControlForm({ request, type, question, isSending, onSend }) {
         <Button
           label="Send answer"
           icon="send"
+          variant="secondary"
+          tone="accent"
           size="compact"
           busy={isSending}
           offline={offline}

@@ -90,6 +90,8 @@ function ReplyForm({ request, inquiry, isSending, onSend, onReport }) {
           grow
           label="Send answer"
           icon="send"
+          variant="secondary"
+          tone="accent"
           size="compact"
           busy={isSending}
           disabled={!text.trim()}

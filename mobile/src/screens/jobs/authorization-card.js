@@ -7,6 +7,7 @@ import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
 import { formatJobMoment } from "#src/design/format";
 import { useNow } from "#src/hooks/use-now";
+import { getLeadingCard } from "#src/screens/request/leading-card";
 
 function describeAbsence(request, now) {
   const noShowTime = getNoShowTime(request);
@@ -29,11 +30,12 @@ export function AuthorizationCard({ request }) {
   const now = useNow();
   const { work_authorized_at, absence_reported_at, arrival_verified, trucker } = request;
   const formatTime = (time) => formatJobMoment(time, request, now);
+  const isLeading = getLeadingCard(request, "provider") === "status";
 
   if (work_authorized_at) {
     return (
       <ListRow
-        leading
+        leading={isLeading}
         tone="success"
         icon="check"
         iconTone="success"
@@ -44,7 +46,7 @@ export function AuthorizationCard({ request }) {
   }
   if (absence_reported_at) {
     return (
-      <Panel leading tone="amber">
+      <Panel leading={isLeading} tone="amber">
         <Summary
           icon="triangle-alert"
           iconTone="amber"
@@ -56,7 +58,7 @@ export function AuthorizationCard({ request }) {
     );
   }
   return (
-    <Panel leading>
+    <Panel leading={isLeading}>
       <Summary
         icon="hourglass"
         title="No answer from the driver yet"

@@ -13,6 +13,7 @@ import { PaymentStanding } from "#src/screens/payment/payment-standing";
 import { FinalPhotoCard } from "#src/screens/photos/final-photo-card";
 import { MapCard } from "#src/screens/places/map-card";
 import { AcceptedQuote } from "#src/screens/quotes/accepted-quote";
+import { getLeadingCard } from "#src/screens/request/leading-card";
 import { truckMarker } from "#src/screens/request/markers";
 import { RequestFacts } from "#src/screens/request/request-facts";
 import { RequestPage } from "#src/screens/request/request-page";
@@ -43,7 +44,7 @@ function WayToTruck({ request }) {
 const JobProgress = ({ request }) => (
   <>
     <Timeline request={request} />
-    <EndedCard request={request} />
+    <EndedCard request={request} isLeading={getLeadingCard(request, "provider") === "status"} />
     {request.status === "on_site" && <AuthorizationCard request={request} />}
     <TruckCard request={request} />
     <PaymentStanding request={request} />

@@ -56,7 +56,7 @@ export function NextStepButton({ request }) {
     <>
       <Button
         {...BUTTONS[action]}
-        variant={isUnheld ? "secondary" : "primary"}
+        variant={isUnheld || request.disputed ? "secondary" : "primary"}
         offline={isOffline}
         onPress={openSheet}
       />

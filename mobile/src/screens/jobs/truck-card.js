@@ -16,6 +16,7 @@ import { dotted, formatJobMoment } from "#src/design/format";
 import { useNow } from "#src/hooks/use-now";
 import { ContactButtons } from "#src/screens/chat/contact-buttons";
 import { describeExpectedArrival } from "#src/screens/request/describe-expected-arrival";
+import { getLeadingCard } from "#src/screens/request/leading-card";
 import { openDirections } from "#src/services/directions";
 
 import { UpdateArrivalSheet } from "./update-arrival-sheet.js";
@@ -109,7 +110,7 @@ export function TruckCard({ request }) {
   const { point, headline, detail, spokenLabel } = getNextStop(request);
   const isAwaited = isAwaitingArrival(request.status);
   return (
-    <Panel leading={isAwaited}>
+    <Panel leading={isAwaited && getLeadingCard(request, "provider") === "status"}>
       <Summary title={headline} caption={detail} />
       <Row gap="xs">
         <Button

@@ -7,7 +7,7 @@ import { Button } from "#src/components/button";
 import { Column, Divider, Row } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
-import { space } from "#src/design/tokens";
+import { radius, space } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 import { MapCard } from "#src/screens/places/map-card";
 import { baseMarker, truckMarker } from "#src/screens/request/markers";
@@ -45,7 +45,7 @@ export function LeadPlace({ request, children }) {
   const { headline, detail, map } = describeLead(request, provider);
 
   return (
-    <Panel leading style={styles.card}>
+    <Panel style={styles.card}>
       <MapCard {...map} height={130} style={styles.map} />
       <Column gap="xs" style={styles.body}>
         <Row gap="xs" wrap>
@@ -70,7 +70,7 @@ export function LeadPlace({ request, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0 },
+  card: { gap: 0, padding: 0, borderRadius: radius.leading },
   map: { borderWidth: 0, borderBottomWidth: 1, borderRadius: 0 },
   body: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm },
   place: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },

@@ -30,6 +30,8 @@ export function PushPrompt() {
         <Button
           label="Turn on"
           spokenLabel="Turn on notifications"
+          variant="secondary"
+          tone="accent"
           size="compact"
           grow
           onPress={ask}

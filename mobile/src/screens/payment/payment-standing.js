@@ -7,6 +7,7 @@ import { Button } from "#src/components/button";
 import { ListRow, Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 import { useUser } from "#src/hooks/use-account";
+import { getLeadingCard } from "#src/screens/request/leading-card";
 
 import { CompanyPayingCard, WaitingOnCompanyCard } from "./company-cards.js";
 import { PaymentPrompt } from "./payment-prompts.js";
@@ -19,9 +20,9 @@ import {
   WaivedCard,
 } from "./settled-cards.js";
 
-function Failed({ request, isTrucker }) {
+function Failed({ request, isTrucker, isLeading }) {
   if (!isTrucker && request.unpaid_reason === "account_deleted") {
-    return <DeletedDebtorCard request={request} />;
+    return <DeletedDebtorCard request={request} isLeading={isLeading} />;
   }
   const due = formatMoney(request.due_cents);
   const isCompanyDebt = request.payer?.due_cents === request.due_cents;
@@ -30,7 +31,7 @@ function Failed({ request, isTrucker }) {
     return <WaitingOnCompanyCard request={request} caption={caption} />;
   }
   return (
-    <Panel leading tone={isTrucker ? "danger" : "amber"}>
+    <Panel leading={isLeading} tone={isTrucker ? "danger" : "amber"}>
       <Summary
         icon="circle-alert"
         iconTone={isTrucker ? "danger" : "amber"}
@@ -42,7 +43,11 @@ function Failed({ request, isTrucker }) {
         }
       />
       {isTrucker && (
-        <Button label="Pay again" onPress={() => router.push(`/request/${request.id}/pay`)} />
+        <Button
+          label="Pay again"
+          variant={isLeading ? "primary" : "secondary"}
+          onPress={() => router.push(`/request/${request.id}/pay`)}
+        />
       )}
     </Panel>
   );
@@ -88,11 +93,13 @@ const CARDS_BY_STATE = {
 
 /** Where a job's money stands, for either party. */
 export function PaymentStanding({ request }) {
-  const isTrucker = useUser()?.role === "trucker";
+  const role = useUser()?.role;
   if (request.status === "open" && findBankCheck(request)) {
     return <PaymentPrompt request={request} action="bank_check" />;
   }
-  if (request.unheld_cents > 0) return <UnheldCard request={request} isTrucker={isTrucker} />;
-  const Card = CARDS_BY_STATE[summarizeJobMoney(request).state];
-  return Card ? <Card request={request} isTrucker={isTrucker} /> : null;
+  const Card =
+    request.unheld_cents > 0 ? UnheldCard : CARDS_BY_STATE[summarizeJobMoney(request).state];
+  if (!Card) return null;
+  const isLeading = getLeadingCard(request, role) === "payment";
+  return <Card request={request} isTrucker={role === "trucker"} isLeading={isLeading} />;
 }

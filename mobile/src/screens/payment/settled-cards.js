@@ -31,13 +31,13 @@ function describeEarnings({ net_cents, available_at }, now) {
 }
 
 /** An open dispute's card takes its place. */
-export function PaidCard({ request, isTrucker }) {
+export function PaidCard({ request, isTrucker, isLeading }) {
   const now = useNow();
   if (request.disputed) return null;
   return (
     <>
       <ListRow
-        leading
+        leading={isLeading}
         tone="success"
         icon="check"
         iconTone="success"
@@ -49,9 +49,9 @@ export function PaidCard({ request, isTrucker }) {
   );
 }
 
-export const RefundedCard = ({ request, isTrucker }) => (
+export const RefundedCard = ({ request, isTrucker, isLeading }) => (
   <ListRow
-    leading
+    leading={isLeading}
     icon="undo-2"
     iconTone="violet"
     title="Refunded in full"
@@ -59,9 +59,9 @@ export const RefundedCard = ({ request, isTrucker }) => (
   />
 );
 
-export const ChargebackCard = ({ request }) => (
+export const ChargebackCard = ({ request, isLeading }) => (
   <ListRow
-    leading
+    leading={isLeading}
     icon="landmark"
     iconTone="violet"
     title="Charged back"
@@ -78,9 +78,9 @@ export const WaivedCard = ({ request, isTrucker }) => (
   />
 );
 
-export const DeletedDebtorCard = ({ request }) => (
+export const DeletedDebtorCard = ({ request, isLeading }) => (
   <ListRow
-    leading
+    leading={isLeading}
     icon="circle-alert"
     iconTone="amber"
     title={`${formatMoney(request.due_cents)} unpaid`}

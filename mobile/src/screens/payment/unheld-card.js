@@ -9,11 +9,11 @@ import { Panel } from "#src/components/panel";
 import { WaitingOnCompanyCard } from "./company-cards.js";
 
 /** For a running job with a hold that could not be renewed. */
-export function UnheldCard({ request, isTrucker }) {
+export function UnheldCard({ request, isTrucker, isLeading }) {
   const amount = formatMoney(request.unheld_cents);
   if (!isTrucker) {
     return (
-      <Panel leading tone="danger">
+      <Panel leading={isLeading} tone="danger">
         <Summary
           icon="circle-alert"
           iconTone="danger"
@@ -28,14 +28,18 @@ export function UnheldCard({ request, isTrucker }) {
     return <WaitingOnCompanyCard request={request} caption={caption} />;
   }
   return (
-    <Panel leading tone="amber">
+    <Panel leading={isLeading} tone="amber">
       <Summary
         icon="credit-card"
         iconTone="amber"
         title="Your job needs a card"
         caption={`The ${amount} hold couldn't be renewed, so the provider is waiting.`}
       />
-      <Button label="Pick a card" onPress={() => router.push(`/request/${request.id}/pay`)} />
+      <Button
+        label="Pick a card"
+        variant={isLeading ? "primary" : "secondary"}
+        onPress={() => router.push(`/request/${request.id}/pay`)}
+      />
     </Panel>
   );
 }

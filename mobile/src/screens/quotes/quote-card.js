@@ -28,7 +28,7 @@ export function QuoteCard({ request, quote, marks }) {
   }
 
   return (
-    <Panel leading role="group" aria-label={`Quote from ${name}`} style={styles.card}>
+    <Panel role="group" aria-label={`Quote from ${name}`} style={styles.card}>
       <Row align="flex-start">
         <Column gap="xxs" grow>
           <Text variant="heading" numberOfLines={2}>

@@ -12,6 +12,7 @@ import { formatJobMoment } from "#src/design/format";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useAnswerArrival } from "#src/hooks/use-job-step";
 import { useNow } from "#src/hooks/use-now";
+import { getLeadingCard } from "#src/screens/request/leading-card";
 
 /** What a trucker who answered "Nobody's here" can do next, and from when. */
 function describeWayOut(request, now) {
@@ -41,10 +42,11 @@ function getWords(request, now) {
 }
 
 /** Asks the trucker whether a provider who marked On site is there, and then shows the answer. */
-export function ArrivalQuestion({ request, isLeading }) {
+export function ArrivalQuestion({ request }) {
   const answer = useAnswerArrival(request.id);
   const isOffline = useIsOffline();
   const now = useNow();
+  const isLeading = getLeadingCard(request, "trucker") === "status";
 
   if (request.work_authorized_at) {
     return (

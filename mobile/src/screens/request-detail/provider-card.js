@@ -6,6 +6,7 @@ import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
 import { ContactButtons } from "#src/screens/chat/contact-buttons";
 import { formatCards } from "#src/screens/payment/card-text";
+import { getLeadingCard } from "#src/screens/request/leading-card";
 import { ProviderPills } from "#src/screens/reviews/provider-pills";
 
 import { ExpectedArrival } from "./expected-arrival.js";
@@ -24,7 +25,7 @@ export function ProviderCard({ request }) {
   const hold = describeHold(request);
 
   return (
-    <Panel leading={isAwaited}>
+    <Panel leading={isAwaited && getLeadingCard(request, "trucker") === "status"}>
       {isAwaited && <ExpectedArrival request={request} note={hold} />}
       <Row>
         <Column gap="xxs" align="flex-start" grow>

@@ -23,6 +23,7 @@ import { PaymentStanding } from "#src/screens/payment/payment-standing";
 import { FinalPhotoCard } from "#src/screens/photos/final-photo-card";
 import { MapCard } from "#src/screens/places/map-card";
 import { AcceptedQuote } from "#src/screens/quotes/accepted-quote";
+import { getLeadingCard } from "#src/screens/request/leading-card";
 import { truckMarker } from "#src/screens/request/markers";
 import { RequestFacts } from "#src/screens/request/request-facts";
 import { RequestPage } from "#src/screens/request/request-page";
@@ -76,7 +77,7 @@ function OnSiteQuestions({ request }) {
     !request.payer && request.extras.some(({ status }) => status === "pending");
   return (
     <>
-      {!hasPendingExtra && <ArrivalQuestion request={request} isLeading />}
+      {!hasPendingExtra && <ArrivalQuestion request={request} />}
       <ExtraWork request={request} />
       {hasPendingExtra && <ArrivalQuestion request={request} />}
     </>
@@ -86,7 +87,7 @@ function OnSiteQuestions({ request }) {
 const RequestProgress = ({ request }) => (
   <>
     <Timeline request={request} />
-    <EndedCard request={request} />
+    <EndedCard request={request} isLeading={getLeadingCard(request, "trucker") === "status"} />
     <PaymentStanding request={request} />
     {request.status === "open" && (
       <>

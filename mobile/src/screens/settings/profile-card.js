@@ -25,8 +25,10 @@ const BusinessFacts = ({ provider }) => (
   </>
 );
 
-export const ProfileCard = ({ user: { display_name, phone, truck_unit, provider } }) => (
-  <Panel leading>
+export const ProfileCard = ({
+  user: { display_name, phone, truck_unit, provider, suspension },
+}) => (
+  <Panel leading={!suspension}>
     <Row>
       <IconBadge name={provider ? "wrench" : "truck"} tone="violet" size={56} />
       <Column gap="xxs" grow>
