@@ -23,8 +23,9 @@ export function listDisputeSteps(dispute, request, viewer, formatTime) {
 
   const deadline = formatTime(dispute.deadline_at);
   const consequence = describeTimeout(request);
+  const options = summarizeJobMoney(request).paidCents > 0 ? "Respond or refund" : "Respond";
   const nextResponse = isProvider
-    ? { title: "Next: you respond", text: `Respond or refund by ${deadline}, or ${consequence}.` }
+    ? { title: "Next: you respond", text: `${options} by ${deadline}, or ${consequence}.` }
     : {
         title: `Next: ${providerName} responds`,
         text: `If they don't by ${deadline}, ${consequence}.`,

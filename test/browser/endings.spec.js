@@ -84,6 +84,7 @@ test("a provider backs out with a reason that the trucker reads", async ({ world
   const shop = await openPhone(job.provider, detailPath(job));
   const phone = await openPhone(job.trucker, detailPath(job));
 
+  await shop.tapOn("Can't finish?");
   await shop.tapOn("Back out");
   await expect(shop.getByRole("dialog")).toContainText("You earn$0.00");
   await shop.tapOn("Back out");
@@ -127,6 +128,7 @@ test("Nobody's here alerts the shop, and leads to a free no-show", async ({ worl
 test("a shop whose customer drove off earns its callout fee", async ({ world, openPhone }) => {
   const { job, shop, phone } = await openOnSiteJob({ world, openPhone }, WALCOTT);
 
+  await shop.tapOn("Can't finish?");
   await shop.tapOn("Truck is gone");
   await expect(shop.getByRole("dialog")).toContainText("$112.50");
   await shop.tapOn("End job and charge $125.00");
@@ -139,6 +141,7 @@ test("a shop whose customer drove off earns its callout fee", async ({ world, op
 test("a shop that can't repair earns nothing if unverified", async ({ world, openPhone }) => {
   const { job, shop, phone } = await openOnSiteJob({ world, openPhone });
 
+  await shop.tapOn("Can't finish?");
   await shop.tapOn("Can't repair it");
   await shop.sees("neither GPS nor the driver confirmed your arrival");
   await shop.tapOn("Needs a tow");

@@ -92,7 +92,7 @@ export const PROVIDER_CASES = [
     name: "job-nobody-here",
     path: DETAIL_PATH,
     setup: [saveCards, createJob("on_site"), reportAbsence],
-    substates: { "truck-gone": [tapControls("Truck is gone")] },
+    substates: { "truck-gone": [tapControls("Can't finish?", "Truck is gone")] },
   },
   {
     name: "job-on-site",
@@ -101,7 +101,7 @@ export const PROVIDER_CASES = [
     substates: {
       "add-extra": [tapControls("Add extra work")],
       complete: [tapControls("Close", "Complete"), fillField("Final amount", "640.00")],
-      "cannot-repair": [tapControls("Close", "Can't repair it")],
+      "cannot-repair": [tapControls("Close", "Can't finish?", "Can't repair it")],
     },
   },
   {

@@ -138,6 +138,7 @@ export const TRUCKER_CASES = [
     path: DETAIL_PATH,
     setup: [saveCards, createJob("assigned")],
     substates: {
+      quote: [tapControls(/^Accepted quote/)],
       "cancel-too-late": [
         departBeforeCancellation,
         tapControls("Cancel", "Cancel request"),

@@ -8,6 +8,7 @@ import * as z from "zod";
 
 import { Button } from "#src/components/button";
 import { Chip, ChipGroup } from "#src/components/chip";
+import { Disclosure } from "#src/components/disclosure";
 import { Row } from "#src/components/layout";
 import { FormField } from "#src/components/text-field";
 import { useFormDraft } from "#src/hooks/use-form-draft";
@@ -81,15 +82,22 @@ function EndingButton({ request, action, now }) {
 
 /** The ways in which the provider can end the job now, each behind a sheet with what it pays. */
 export function ProviderEndings({ request }) {
+  const [isOpen, setOpen] = useState(false);
   const now = useNow();
   const actions = PROVIDER_ENDINGS.filter((action) => canTake(action, request));
   if (actions.length === 0) return null;
 
-  return (
+  const buttons = (
     <Row wrap>
       {actions.map((action) => (
         <EndingButton key={action} request={request} action={action} now={now} />
       ))}
     </Row>
+  );
+  if (actions.length === 1) return buttons;
+  return (
+    <Disclosure label="Can't finish?" isOpen={isOpen} onChange={setOpen}>
+      {buttons}
+    </Disclosure>
   );
 }

@@ -40,7 +40,7 @@ const Warnings = ({ request }) => (
       <Notice
         icon="triangle-alert"
         title="The driver says nobody's there"
-        message="Completing now opens a dispute, and your pay waits until it is settled."
+        message="Completing now opens a problem report, and your pay waits until it is settled."
       />
     )}
     {request.extras

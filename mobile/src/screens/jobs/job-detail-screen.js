@@ -49,7 +49,6 @@ const JobProgress = ({ request }) => (
     <TruckCard request={request} />
     <PaymentStanding request={request} />
     <ExtraWork request={request} />
-    {request.status === "on_site" && <SectionTitle title="Can't finish?" />}
     <ProviderEndings request={request} />
     <FinalPhotoCard request={request} />
   </>

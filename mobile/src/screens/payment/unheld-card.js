@@ -33,7 +33,7 @@ export function UnheldCard({ request, isTrucker, isLeading }) {
         icon="credit-card"
         iconTone="amber"
         title="Your job needs a card"
-        caption={`The ${amount} hold couldn't be renewed, so the provider is waiting.`}
+        caption={`The ${amount} hold couldn't be renewed, so the work may wait.`}
       />
       <Button
         label="Pick a card"

@@ -1,10 +1,6 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
-import { Icon } from "#src/components/icon";
-import { Tap } from "#src/components/tap";
-import { Text } from "#src/components/text";
-import { space, touch } from "#src/design/tokens";
+import { Disclosure } from "#src/components/disclosure";
 
 import { Question } from "./question.js";
 
@@ -15,32 +11,15 @@ export function MoreDetails({ states }) {
   const answered = states.filter((state) => state.answer !== undefined).length;
 
   return (
-    <>
-      <Tap
-        label="More details"
-        aria-expanded={isOpen}
-        onPress={() => setOpen(!isOpen)}
-        style={styles.row}
-      >
-        <Text variant="label" tone="accent">
-          More details
-        </Text>
-        <Text variant="caption" align="right" grow>
-          {answered > 0 ? `${answered} added` : "Optional"}
-        </Text>
-        <Icon name={isOpen ? "chevron-up" : "chevron-down"} tone="accent" />
-      </Tap>
-      {isOpen && states.map((state) => <Question key={state.question.key} state={state} />)}
-    </>
+    <Disclosure
+      label="More details"
+      caption={answered > 0 ? `${answered} added` : "Optional"}
+      isOpen={isOpen}
+      onChange={setOpen}
+    >
+      {states.map((state) => (
+        <Question key={state.question.key} state={state} />
+      ))}
+    </Disclosure>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: touch.min,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.xs,
-    marginVertical: -space.xs,
-  },
-});

@@ -72,7 +72,7 @@ export function ArrivalQuestion({ request }) {
   });
 
   return (
-    <Panel leading={isLeading} tone="amber">
+    <Panel leading={isLeading} tone={isLeading && "amber"}>
       <Summary icon="map-pin-check" iconTone="amber" title={title} caption={caption} />
       <Text tone="soft">{message}</Text>
       <Column gap="xs">

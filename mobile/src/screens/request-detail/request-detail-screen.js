@@ -58,7 +58,9 @@ function nextStepOf(request) {
   }
   if (awaitsRating(request))
     return <Button label="Rate provider" icon="star" onPress={() => offerRating(request)} />;
-  return isUnserved(request) && <PostAgainButton request={request} />;
+  // A fee that is due blocks the next booking, so Pay again is the primary button.
+  const variant = request.due_cents > 0 ? "secondary" : "primary";
+  return isUnserved(request) && <PostAgainButton request={request} variant={variant} />;
 }
 
 /** While help is on its way, the page leads with where it is and when it is due. */

@@ -20,7 +20,7 @@ export function SupportRow({ jobNumber }) {
     <ListRow
       icon="life-buoy"
       title="Contact support"
-      caption={dotted(formatContact(contact), jobNumber && `Mention job ${jobNumber}`)}
+      caption={dotted(formatContact(contact), jobNumber && `Job ${jobNumber}`)}
       onPress={() => (isEmail(contact) ? openEmail(contact, jobNumber) : dial(contact))}
     />
   );
