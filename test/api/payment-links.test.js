@@ -78,6 +78,15 @@ describe("the link", () => {
     });
   });
 
+  test("is no way around a debt that arose after it was made", async () => {
+    const job = await createSharedJob(world);
+    await createUnpaidJob(world, { trucker: job.trucker });
+    await assert.rejects(acceptAsPayer(job), {
+      code: "balance_due",
+      message: /Check with the driver/,
+    });
+  });
+
   test("saves six cards a day, however many payers try", async () => {
     const job = await createSharedJob(world);
     for (let count = 1; count < 6; count++) await addCard(job.payer);

@@ -11,6 +11,7 @@ import {
   addCard,
   addExtra,
   advanceTo,
+  answerArrival,
   answerPage,
   bookJob,
   cancel,
@@ -200,6 +201,22 @@ describe("a payer's debt", () => {
     assert.deepEqual([status, payer.covered_cents], ["paid", 0]);
   });
 
+  test("keeps the payer's contact for the operator, after its token has ended", async () => {
+    const job = await createCompanyJob(world);
+    await advanceTo(job, "paid");
+    await world.processor.books.failCapture(job.request.payment.id);
+    await world.sweep();
+    await recordFindings(world);
+
+    await sweepAfter(world, 31 * DAY);
+
+    const { output } = await operator(world, `requests show ${job.request.number}`);
+    assert.ok(
+      output.includes(`Payer:  Ozark Freight  Lee Okafor  ${job.payer.email}  PO 88214`),
+      output,
+    );
+  });
+
   test("is listed in the console under the company", async () => {
     const { request } = await createCompanyDebt();
     const { debts } = await (await world.operator()).get("/console/api/money");
@@ -221,4 +238,12 @@ test("the payer's card leaves the processor once the job is paid", async () => {
   await advanceTo(job, "paid");
   await world.sweep();
   assert.ok(!(await books.cards()).some((card) => card.method_ref === cardRef));
+});
+
+test("the payer is told when the job is completed over the driver's \"Nobody's here\"", async () => {
+  const job = await createCompanyJob(world);
+  await advanceTo(job, "on_site");
+  await answerArrival(job, false);
+  await advanceTo(job, "paid");
+  assert.ok((await listSubjects(job)).includes("The driver reported a problem"));
 });

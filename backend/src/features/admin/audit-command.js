@@ -19,9 +19,8 @@ async function runAudit(context, { options, print }) {
   const { checkedCount, problems } = await auditBooks(context, since);
 
   // Both sets of books agree on a debt, so it is listed without failing the audit.
-  for (const { request_id, cents, is_deleted } of await selectDebts(context.db)) {
-    const debtor = is_deleted ? "A deleted account" : "The trucker";
-    print(`${debtor} owes ${formatMoney(cents)} on request ${request_id}.`);
+  for (const debt of await selectDebts(context.db)) {
+    print(`${describeDebtor(debt)} owes ${formatMoney(debt.cents)} on request ${debt.request_id}.`);
   }
   for (const { user_id, cents } of await selectDeletedProviderDebts(context.db)) {
     print(`Deleted account ${user_id} has a balance of ${formatMoney(cents)}.`);
@@ -29,4 +28,9 @@ async function runAudit(context, { options, print }) {
   for (const problem of problems) print(problem);
   print(`Payments checked: ${checkedCount}. Problems: ${problems.length}.`);
   return problems.length > 0 ? 1 : 0;
+}
+
+function describeDebtor({ is_company, is_deleted }) {
+  if (is_company) return "The company";
+  return is_deleted ? "A deleted account" : "The trucker";
 }

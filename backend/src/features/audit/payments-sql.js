@@ -50,6 +50,7 @@ export const selectPaymentsWithWrongFee = (db, since) =>
 
 export const selectDebts = (db) =>
   db.all(sql`
-    select p.request_id, sum(p.amount_cents) as cents, bool_or(u.deleted_at is not null) as is_deleted
+    select p.request_id, sum(p.amount_cents) as cents, bool_or(u.deleted_at is not null) as is_deleted,
+      every(u.id is null) as is_company
     from payments p left join users u on u.id = p.payer_id
     where p.state = 'uncollected' group by p.request_id order by p.request_id`);

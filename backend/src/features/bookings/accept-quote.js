@@ -1,3 +1,4 @@
+import { selectPayerStanding } from "#src/features/payments/payment-sql";
 import { canTake, promisedArrival } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 
@@ -12,7 +13,7 @@ import {
   transitionRequest,
 } from "#src/features/requests/request-state";
 import { assertNotSuspended } from "#src/platform/actors";
-import { conflict, notFound } from "#src/platform/errors";
+import { conflict, notFound, paymentRefused } from "#src/platform/errors";
 
 import { describeJob, describeLead } from "./describe-job.js";
 import { placeHold } from "./place-hold.js";
@@ -39,7 +40,16 @@ async function getQuotePrice(tx, actor, request, quoteId) {
   if (quote?.request_id !== request.id) throw notFound("quote");
   assertOpen(request);
   if (quote.status !== "pending") throw createWithdrawnError();
+  if (actor.kind === "payer") await assertTruckerHasNoDebt(tx, request);
   return quote.price_cents;
+}
+
+// A trucker can open their own link, and may have made it before the debt arose.
+async function assertTruckerHasNoDebt({ db }, { id, trucker_id }) {
+  const standing = await selectPayerStanding(db, trucker_id, { request_id: id, extra_id: null });
+  if (standing.unpaid_request_id) {
+    throw paymentRefused("balance_due", "This request can't be booked. Check with the driver.");
+  }
 }
 
 async function assignJob(tx, actor, request, quoteId) {

@@ -1,7 +1,7 @@
 import { DISPUTE_REASON_LABELS } from "@fourways/domain/disputes";
 import { formatJobTime } from "@fourways/domain/job-time";
 import { formatMoney } from "@fourways/domain/money";
-import { formatPhone } from "@fourways/domain/phone";
+import { formatContact, formatPhone } from "@fourways/domain/phone";
 import { formatMinutes } from "@fourways/domain/time";
 
 import { resolveRequestId } from "#src/features/requests/resolve-request";
@@ -23,8 +23,17 @@ const formatLine = (...cells) =>
 const formatParty = (label, name, phone, id) =>
   formatLine(label, name, phone && formatPhone(phone), id);
 
-function listJobLines({ request, events, earnings, nearest_providers }) {
-  const { trucker, provider } = request;
+const formatPayer = ({ company, name, po_number }, contact) =>
+  formatLine(
+    "Payer:",
+    company,
+    name,
+    contact && formatContact(contact),
+    po_number && `PO ${po_number}`,
+  );
+
+function listJobLines({ request, events, earnings, nearest_providers, payer_contact }) {
+  const { trucker, provider, payer } = request;
   const amounts = MONEY_FIELDS.map(
     (name) => `${name} ${formatMoney(request[`${name}_cents`] ?? 0)}`,
   );
@@ -41,6 +50,7 @@ function listJobLines({ request, events, earnings, nearest_providers }) {
     formatParty("Driver:", trucker.display_name, trucker.phone, request.trucker_id),
     provider &&
       formatParty("Provider:", provider.business_name, provider.phone, request.provider_id),
+    payer && formatPayer(payer, payer_contact),
     provider && formatLine("Money:", ...amounts),
     earnings && formatLine("Earnings:", formatMoney(earnings.net_cents), earnings.status),
     ...request.disputes.flatMap(({ reason, outcome, description, response, note }) => [

@@ -1,3 +1,4 @@
+import { alertPayer } from "#src/features/notifications/alert-payer";
 import { randomUUID } from "node:crypto";
 
 import {
@@ -103,6 +104,9 @@ async function openDispute(tx, actor, request, fields) {
     alert: alertText`A problem was reported. Respond within ${RESPONSE_HOURS} hours, or you lose this job's unpaid earnings.`,
     alertKey: DISPUTE_ALERT_KEY,
   });
+  if (fields.reporter.kind === "trucker") {
+    await alertPayer(tx, request, { alert: alertText`The driver reported a problem.` });
+  }
   await alertOperators(tx, {
     key: `dispute:${dispute.id}`,
     alert: alertText`Dispute on job ${Number(request.number)}: ${{ disputeReason: dispute.reason }}.`,

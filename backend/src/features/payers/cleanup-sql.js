@@ -27,9 +27,11 @@ export const selectPayersWithUnneededCards = (db, now, page) =>
     page,
   );
 
-// An open dispute still needs the statement and the address of the job's payer.
+// An open dispute or a debt still needs the statement and the address of the job's payer.
 const isErasable = (now) => sql`
-  payer.erased_at is null and not ${hasValidToken(now)} and not (r.disputed and r.payer_id = payer.id)`;
+  payer.erased_at is null and not ${hasValidToken(now)} and not (r.disputed and r.payer_id = payer.id)
+  and not exists (
+    select from payments where request_id = r.id and payer_id = payer.id and state = 'uncollected')`;
 
 export const selectErasablePayers = (db, now, page) => selectPayers(db, isErasable(now), page);
 

@@ -40,7 +40,16 @@ export const insertPayer = (db, request, payer, now) =>
       ${payer.po_number}, ${payer.channel}, ${payer.address}, ${now})
     returning id`);
 
-/** The `payer` field of request `r`: whoever booked it by the link, or the latest to begin. */
+// Whoever booked the request by its link, or the latest to begin paying for an open one.
+const shownPayer = sql`
+  from payers payer
+  where payer.request_id = r.id and payer.company is not null and ${isCurrentPayer}
+    and (r.payer_id is not null or r.status = 'open')
+  order by payer.created_at desc limit 1`;
+
+export const payerAddress = sql`(select payer.address ${shownPayer})`;
+
+/** The `payer` field of request `r`. */
 export const payerSummary = sql`(
   select (
     select json_build_object('name', payer.name, 'company', payer.company,
@@ -48,8 +57,5 @@ export const payerSummary = sql`(
       'covered_cents', ${buildPaymentSum(sql`${isStateIn(sql`state`, "approved")} and state <> 'uncollected'`)},
       'due_cents', ${buildPaymentSum(sql`state = 'uncollected'`)})
     from payments where request_id = r.id and payer_id = payer.id)
-  from payers payer
-  where payer.request_id = r.id and payer.company is not null and ${isCurrentPayer}
-    and (r.payer_id is not null or r.status = 'open')
-  order by payer.created_at desc limit 1
+  ${shownPayer}
 )`;

@@ -27,11 +27,11 @@ const Statement = ({ label, text, fallback }) => (
   </>
 );
 
-const PayerLine = ({ payer: { name, company, po_number }, contact }) => (
+const PayerLine = ({ payer: { name, company, po_number }, contact, role }) => (
   <p className="row wrap">
     <strong className="user-text">{company}</strong>
     <span className="caption user-text">
-      {dotted("Payer", name, contact && formatContact(contact), po_number && `PO ${po_number}`)}
+      {dotted(role, name, contact && formatContact(contact), po_number && `PO ${po_number}`)}
     </span>
   </p>
 );
@@ -47,7 +47,13 @@ export function PartiesPanel({ job: { request, payer_contact } }) {
         role="Driver"
         phone={trucker.phone}
       >
-        {provider && payer && <PayerLine payer={payer} contact={payer_contact} />}
+        {payer && (
+          <PayerLine
+            payer={payer}
+            contact={payer_contact}
+            role={provider ? "Payer" : "Started paying"}
+          />
+        )}
         {disputes.map(({ id, reporter, description, automatic }) => (
           <Statement
             key={id}

@@ -1,3 +1,4 @@
+import { payerAddress } from "#src/features/payers/payer-sql";
 import { buildOperatorName } from "#src/features/operators/operator-sql";
 import { hasBlocked } from "#src/features/requests/blocking-sql";
 import { isVerified } from "#src/features/requests/matching-sql";
@@ -20,7 +21,7 @@ export const selectJobEvents = (db, requestId) =>
 export const selectJobTotals = (db, requestId, now) =>
   db.first(sql`
     select coalesce((select last_seq from chat_channels where request_id = r.id), 0) as message_count,
-      (select address from payers where id = r.payer_id) as payer_contact,
+      ${payerAddress} as payer_contact,
       (
         select json_build_object(
           'net_cents', sum(net_cents), 'available_at', iso_time(max(available_at)),

@@ -54,7 +54,7 @@ export const jobResponse = z.strictObject({
   request: requestResponse,
   events: z.array(historyEntry),
   message_count: z.int(),
-  payer_contact: z.string().nullable().describe("The phone or email of the company that booked"),
+  payer_contact: z.string().nullable().describe("The phone or email of the request's `payer`"),
   earnings: earnings.nullable(),
   refundable_captures: z.array(z.looseObject({ gross_cents: z.int(), fee_cents: z.int() })),
   nearest_providers: z.array(nearbyProvider).describe("Empty once the job has a provider"),
