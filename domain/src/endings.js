@@ -1,3 +1,4 @@
+import { METERS_IN_A_MILE } from "./flat-map.js";
 import { milesBetween } from "./geo.js";
 import { canTake, isAwaitingArrival } from "./lifecycle.js";
 import {
@@ -40,8 +41,10 @@ export const getEndingFee = (action, request, quote, now) =>
 export const getDriverEnding = (request, now) =>
   ["no_show", "cancel", "call_off"].find((action) => !getEndingRefusal(action, request, now));
 
+/** A phone that gives only its approximate location can be miles from the point that it reports. */
 export const isAtPin = (request, position) =>
-  milesBetween(request, position) <= VERIFIED_ARRIVAL_MILES;
+  milesBetween(request, position) <= VERIFIED_ARRIVAL_MILES &&
+  (position.accuracy_m ?? 0) <= VERIFIED_ARRIVAL_MILES * METERS_IN_A_MILE;
 
 /** Whether the provider was told not to roll, because the job's hold could not be renewed. */
 export const isWaitingForCard = (request) =>

@@ -57,6 +57,11 @@ describe("arrival", () => {
     });
   }
 
+  test("a position that is accurate only to three miles verifies nothing", async () => {
+    const { request } = await createOnSiteJob({ ...WALCOTT, accuracy_m: 5000 });
+    assert.equal(request.arrival_verified, false);
+  });
+
   test("repeating On site from the pin does not verify one tapped from the yard", async () => {
     const job = await createOnSiteJob(YARD);
     assert.deepEqual(await takeStep(job, "on_site", { position: WALCOTT }), job.request);
