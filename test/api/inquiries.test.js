@@ -157,6 +157,16 @@ for (const [name, removeProvider] of Object.entries({
   });
 }
 
+test("a provider that no longer matches is not notified of the photo that it asked for", async () => {
+  const { trucker, provider, request } = await openLead();
+  await sendInquiry(provider, request, { question_key: "photo" });
+  await suspend(world, provider);
+
+  await addPhoto(trucker, request);
+
+  assert.ok(!(await listTitles(provider)).includes("The driver answered"));
+});
+
 test("only the type's own unanswered questions can be asked", async () => {
   const { provider, request } = await openLead({ answers: { load: "empty" } });
 

@@ -136,3 +136,23 @@ test("a refund is issued once", async ({ world, openPhone }) => {
   await phone.sees("All or part of $230.00");
   expect((await reread(job.trucker, job.request)).refunds).toMatchObject([{ amount_cents: 2000 }]);
 });
+
+test("a refund that is sent again after a restart is issued once", async ({ world, openPhone }) => {
+  const job = await paidJob(world);
+  const phone = await openPhone(job.provider, detailPath(job));
+  await phone.tapOn(/^Give a refund/);
+  await phone.enter("Amount", "20");
+  await phone.enter("Reason", "Arrived late");
+  // The phone does not learn of the refund from the request either.
+  const staleRequest = await reread(job.provider, job.request);
+  await phone.route(`**/api/requests/${job.request.id}`, (route) =>
+    route.fulfill({ json: staleRequest }),
+  );
+  await tapAndLoseResponse(phone, "Refund $20.00", "**/refunds");
+
+  await phone.reload();
+  await phone.tapOn(/^Give a refund/);
+  await Promise.all([phone.waitForResponse("**/refunds"), phone.tapOn("Refund $20.00")]);
+
+  expect((await reread(job.trucker, job.request)).refunds).toMatchObject([{ amount_cents: 2000 }]);
+});

@@ -38,7 +38,15 @@ const TRUCKER_CASES = [
     setup: [createTireRequest, quoteNewTire, addCheaperQuote, askDriver({ question_key: "load" })],
     substates: { answered: [tapControls("Loaded"), waitForText("Added after this quote")] },
   },
-  { name: "inquiry-words", path: DETAIL_PATH, setup: [createTireRequest, askDriver(OWN_WORDS)] },
+  {
+    name: "inquiry-words",
+    path: DETAIL_PATH,
+    setup: [createTireRequest, askDriver(OWN_WORDS)],
+    substates: {
+      report: [tapControls("Report this question")],
+      block: [tapControls("Block this provider")],
+    },
+  },
   {
     name: "inquiry-photo",
     path: DETAIL_PATH,

@@ -106,12 +106,7 @@ export async function applyEdit(tx, actor, request, edit, { keepsQuotes } = {}) 
     throw createQuotesAtStakeError(outdatedQuotes.length);
   await withdrawOutdatedQuotes(tx, actor, request, outdatedQuotes, facts);
 
-  await notifyOfFacts(
-    tx,
-    request,
-    facts,
-    askerIds.filter((id) => providerIds.includes(id)),
-  );
+  await notifyOfFacts(tx, request, facts, askerIds);
 
   if (edit.isMoved || edit.hasChangedAnswer) {
     await updateNotifiedCount(tx.db, request.id, providerIds.length);

@@ -38,7 +38,7 @@ export const insertAsker = (db, asker) =>
     values (${asker.id}, ${asker.inquiry_id}, ${asker.provider_id}, ${asker.body_hash})
     on conflict do nothing returning inquiry_id`);
 
-/** Closes the waiting inquiries that meet `condition`. Resolves to the askers that have not passed. */
+/** Closes the waiting inquiries that meet `condition`. Resolves to the askers that still have the lead. */
 async function closeInquiries(db, condition, status, answer = null) {
   const rows = await db.all(sql`
     with closed as (
@@ -46,7 +46,9 @@ async function closeInquiries(db, condition, status, answer = null) {
       where status = 'waiting' and ${condition} returning id, request_id
     )
     select distinct a.provider_id from closed join inquiry_askers a on a.inquiry_id = closed.id
-    where not ${isPassed(sql`a.provider_id`, sql`closed.request_id`)}`);
+      join provider_profiles p on p.user_id = a.provider_id
+      join service_requests r on r.id = closed.request_id
+    where ${isMatch(sql`p`, sql`r`)} is true and not ${isPassed(sql`p.user_id`, sql`r.id`)}`);
   return rows.map((row) => row.provider_id);
 }
 

@@ -5,7 +5,7 @@ const UNANSWERED = {
   waiting: { text: "Waiting for the driver", tone: "amber" },
   skipped: { text: "The driver couldn't say", tone: "muted" },
 };
-const WITHHELD = { text: "Answered. Only verified shops see the exact spot.", tone: "muted" };
+const WITHHELD = { text: "Answered, for verified shops only", tone: "muted" };
 
 function describeAnswer({ kind, status, answer, question_key }, { facts }) {
   if (status !== "answered") return UNANSWERED[status];
