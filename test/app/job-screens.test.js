@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Linking } from "react-native";
 
-import { getApi, openApp, POSITION, sees, tapOn } from "./support/phone.js";
+import { enter, getApi, openApp, POSITION, sees, tapOn } from "./support/phone.js";
 import { createBookedJob, createTowRequest } from "./support/requests.js";
 
 const FIVE_MILES_NORTH = { lat: POSITION.lat + 0.0724, lng: POSITION.lng };
@@ -99,6 +99,22 @@ test("Update arrival sends the minutes picked", async () => {
 
   const { expected_at } = await getRequest(request);
   expect((new Date(expected_at) - Date.now()) / HOUR).toBeCloseTo(1, 1);
+});
+
+test.each([
+  ["Back out", "Reason", "The wrecker broke down"],
+  ["Complete", "Final amount", "180"],
+])("what is typed under %s outlasts the screen", async (button, field, text) => {
+  const request = await createBookedJob({ steps: ["en_route", "on_site"] });
+  await openRequest("provider", request);
+  await tapOn(button);
+  await enter(field, text);
+
+  act(() => router.back());
+  act(() => router.push(`/request/${request.id}`));
+  await tapOn(button);
+
+  expect(await screen.findByDisplayValue(text)).toBeOnTheScreen();
 });
 
 test("En route four days ahead asks first", async () => {

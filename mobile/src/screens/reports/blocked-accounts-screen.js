@@ -8,7 +8,11 @@ import { EmptyState } from "#src/components/states";
 import { dotted, formatDay } from "#src/design/format";
 import { useBlocks, useUnblock } from "#src/hooks/use-reports";
 
-const ANONYMOUS_AUTHORS = { request: "A driver", comment: "A comment's author" };
+const ANONYMOUS_AUTHORS = {
+  request: "A driver",
+  comment: "A comment's author",
+  question: "A question's author",
+};
 
 export function BlockedAccountsScreen() {
   const query = useBlocks();

@@ -7,6 +7,8 @@ import { MapCard } from "#src/screens/places/map-card";
 
 import { truckMarker } from "./markers.js";
 
+const CAPTION_GAP_MILES = 1;
+
 /**
  * The truck, and the service truck at `position` with its miles. With no position it shows the
  * `fallback` props of a MapCard, at the same height so that nothing moves when one arrives.
@@ -17,6 +19,10 @@ export function TrackingMap({ request, position, height, milesSuffix, showsLiveA
 
   const isLive = isPositionLive(position, now);
   const age = describePositionAge(position, now);
+  const miles = milesBetween(request, position);
+  // The caption faces away from the truck. A long one would run under the badge, so it goes between
+  // the markers if they are far enough apart.
+  const isCaptionAbove = position.lat > request.lat && (isLive || miles < CAPTION_GAP_MILES);
   const serviceTruck = {
     id: "service-truck",
     lat: position.lat,
@@ -27,11 +33,11 @@ export function TrackingMap({ request, position, height, milesSuffix, showsLiveA
     label: `The service truck. ${age}`,
     caption: (showsLiveAge || !isLive) && {
       text: age,
-      side: position.lat > request.lat ? "above" : "below",
+      side: isCaptionAbove ? "above" : "below",
     },
   };
   const badge = {
-    title: `${milesBetween(request, position).toFixed(1)} mi ${milesSuffix}`,
+    title: `${miles.toFixed(1)} mi ${milesSuffix}`,
     caption: isLive ? "in a straight line" : "when last seen",
   };
   return (
