@@ -1,10 +1,4 @@
-import {
-  answerInquiry,
-  editRequest,
-  postRequest,
-  sendInquiry,
-  sendQuote,
-} from "#test/support/requests";
+import { answerInquiry, editRequest, postRequest, sendInquiry } from "#test/support/requests";
 
 import { fillField, tapControls, waitForText } from "../support/actions.js";
 import { addCheaperQuote, createQuotedRequest, createTireRequest } from "../support/setup.js";
@@ -17,9 +11,6 @@ const askDriver = (body) => (fixture) => sendInquiry(fixture.provider, fixture.r
 async function answerInWords(fixture) {
   await answerInquiry(fixture.trucker, await askDriver(OWN_WORDS)(fixture), "Yes, about six feet");
 }
-
-const quoteNewTire = ({ provider, request, data }) =>
-  sendQuote(provider, request, { ...data.quote, grade: "new" });
 
 const changeSize = ({ trucker, request }) =>
   editRequest(trucker, request, { answers: { size: "11R24.5" } });
@@ -35,7 +26,7 @@ const TRUCKER_CASES = [
   {
     name: "inquiry-choice",
     path: DETAIL_PATH,
-    setup: [createTireRequest, quoteNewTire, addCheaperQuote, askDriver({ question_key: "load" })],
+    setup: [createQuotedRequest, addCheaperQuote, askDriver({ question_key: "load" })],
     substates: { answered: [tapControls("Loaded"), waitForText("Added after this quote")] },
   },
   {

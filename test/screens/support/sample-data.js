@@ -12,7 +12,7 @@ export const TYPICAL_DATA = {
       { preset: "tire", label: "Tire", rate_cents: 42_000 },
       { label: "Mount and disposal", rate_cents: 6700 },
     ],
-    note: "New tire, mounted.",
+    note: "In stock, on the truck.",
   },
   extra: { description: "Replace torn mud flap", amount_cents: 4800 },
   comment: "Out in the rain at 3 a.m. and still friendly.",

@@ -112,7 +112,8 @@ export async function createTowRequest(fixture) {
 
 export async function createQuotedRequest(fixture) {
   await createTireRequest(fixture);
-  fixture.quote = await sendQuote(fixture.provider, fixture.request, fixture.data.quote);
+  const { provider, request, data } = fixture;
+  fixture.quote = await sendQuote(provider, request, { ...data.quote, grade: "new" });
 }
 
 export async function addCheaperQuote({ world, data, request }) {

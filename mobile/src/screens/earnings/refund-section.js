@@ -19,10 +19,14 @@ const PILLS = {
 export function RefundSection({ request }) {
   const user = useUser();
   if (!request.captured_cents) return null;
+  // A dispute's card lists its refunds and offers one, and the receipt lists them all.
+  const refunds = request.refunds.filter(
+    ({ status }) => status === "pending" || request.disputes.length === 0,
+  );
 
   return (
     <>
-      {request.refunds.map(({ id, amount_cents, reason, status, created_at }) => (
+      {refunds.map(({ id, amount_cents, reason, status, created_at }) => (
         <Panel key={id} style={{ padding: space.sm }}>
           <Summary
             icon="banknote"
@@ -42,14 +46,16 @@ export function RefundSection({ request }) {
       {user.id === request.provider_id && (
         <GiveRefund
           request={request}
-          renderTrigger={(onPress) => (
-            <ListRow
-              icon="undo-2"
-              title="Give a refund"
-              caption={`All or part of ${formatMoney(summarizeJobMoney(request).paidCents)}`}
-              onPress={onPress}
-            />
-          )}
+          renderTrigger={(onPress) =>
+            !request.disputed && (
+              <ListRow
+                icon="undo-2"
+                title="Give a refund"
+                caption={`All or part of ${formatMoney(summarizeJobMoney(request).paidCents)}`}
+                onPress={onPress}
+              />
+            )
+          }
         />
       )}
     </>

@@ -47,8 +47,8 @@ export function HomeScreen() {
                 size="hero"
                 onPress={() => startRequest("/new-request")}
               />
-              <PaymentPrompts />
               <Shortcuts onSelect={(code) => startRequest(`/new-request?type=${code}`)} />
+              <PaymentPrompts />
             </>
           )
         }

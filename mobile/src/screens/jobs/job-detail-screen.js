@@ -46,8 +46,8 @@ const JobProgress = ({ request }) => (
     <Timeline request={request} />
     <EndedCard request={request} isLeading={getLeadingCard(request, "provider") === "status"} />
     {request.status === "on_site" && <AuthorizationCard request={request} />}
-    <TruckCard request={request} />
     <PaymentStanding request={request} />
+    <TruckCard request={request} />
     <ExtraWork request={request} />
     <ProviderEndings request={request} />
     <FinalPhotoCard request={request} />
@@ -77,7 +77,7 @@ export function JobDetailScreen({ query }) {
         withPlace={!isRunning(status) || Boolean(getDropOff(request))}
       />
       <AcceptedQuote request={request} />
-      {!isOnTheWay && <MapCard markers={[truckMarker(request)]} height={150} />}
+      {status === "on_site" && <MapCard markers={[truckMarker(request)]} height={150} />}
       {isOnTheWay && <ProviderEndings request={request} />}
       <SupportRow jobNumber={request.number} />
     </RequestPage>

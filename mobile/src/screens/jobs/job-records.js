@@ -1,3 +1,4 @@
+import { Column, Row } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
 import { useUser } from "#src/hooks/use-account";
 import { RefundSection } from "#src/screens/earnings/refund-section";
@@ -18,8 +19,14 @@ function RatingCard({ rating }) {
   const isAboutUser = useUser().id === rating.provider_id;
   return (
     <Panel>
-      <Review rating={rating} />
-      {isAboutUser && rating.comment && <ReportButton subject="comment" id={rating.id} />}
+      <Row align="flex-start">
+        <Column grow>
+          <Review rating={rating} />
+        </Column>
+        {isAboutUser && rating.comment && (
+          <ReportButton isIconOnly subject="comment" id={rating.id} />
+        )}
+      </Row>
     </Panel>
   );
 }

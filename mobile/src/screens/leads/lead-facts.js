@@ -43,7 +43,7 @@ export function LeadFacts({ request }) {
           icon={request.service_icon}
           title={title}
           caption={!isOpen && describeRest(request, replies)}
-          captionLines={2}
+          captionLines={1}
         >
           <Icon name={isOpen ? "chevron-up" : "chevron-down"} tone="muted" />
         </Summary>

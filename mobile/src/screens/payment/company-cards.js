@@ -1,4 +1,3 @@
-import { sumOf } from "@fourways/domain/earnings";
 import { formatMoney } from "@fourways/domain/money";
 import { router } from "expo-router";
 
@@ -7,29 +6,19 @@ import { ListRow, Summary } from "#src/components/list-row";
 import { Panel } from "#src/components/panel";
 import { dotted } from "#src/design/format";
 
-/** Tells the trucker who is paying for a running job, and what waits on them. */
-export function CompanyPayingCard({ request: { payer, extras } }) {
-  const pendingCents = sumOf(
-    extras.filter(({ status }) => status === "pending"),
-    "amount_cents",
-  );
-  const standing =
-    pendingCents > 0
-      ? `Asked to approve ${formatMoney(pendingCents)} more`
-      : `${formatMoney(payer.covered_cents)} on their card`;
-  return (
-    <ListRow
-      icon="building-2"
-      iconTone="violet"
-      title={`${payer.company} is paying`}
-      caption={dotted(payer.name, standing)}
-    />
-  );
-}
+/** Tells the trucker who is paying for a running job. */
+export const CompanyPayingCard = ({ request: { payer } }) => (
+  <ListRow
+    icon="building-2"
+    iconTone="violet"
+    title={`${payer.company} is paying`}
+    caption={dotted(payer.name, `${formatMoney(payer.covered_cents)} on their card`)}
+  />
+);
 
 /** A payment that waits on the company, and that the trucker is free to make instead. */
-export const WaitingOnCompanyCard = ({ request, caption }) => (
-  <Panel leading>
+export const WaitingOnCompanyCard = ({ request, caption, isLeading }) => (
+  <Panel leading={isLeading}>
     <Summary
       icon="building-2"
       iconTone="amber"

@@ -7,12 +7,12 @@ const PROMPTS = {
   bank_check: ({ status, service_label }) => ({
     icon: "landmark",
     title: status === "open" ? "Finish your booking" : "Finish your payment",
-    caption: `${service_label} is waiting for you to confirm`,
+    caption: `${service_label} · Confirm with your bank`,
   }),
   new_card: ({ service_label }) => ({
     icon: "credit-card",
     title: "Your job needs a card",
-    caption: `${service_label} waits until you pick one`,
+    caption: `${service_label} · Pick one to keep it going`,
   }),
 };
 

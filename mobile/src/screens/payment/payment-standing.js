@@ -28,7 +28,7 @@ function Failed({ request, isTrucker, isLeading }) {
   const isCompanyDebt = request.payer?.due_cents === request.due_cents;
   if (isTrucker && isCompanyDebt) {
     const caption = `Their ${due} payment failed, and we've asked them to pay again. You owe nothing.`;
-    return <WaitingOnCompanyCard request={request} caption={caption} />;
+    return <WaitingOnCompanyCard {...{ request, caption, isLeading }} />;
   }
   return (
     <Panel leading={isLeading} tone={isTrucker ? "danger" : "amber"}>

@@ -38,7 +38,7 @@ export function PaidCard({ request, isTrucker, isLeading }) {
     <>
       <ListRow
         leading={isLeading}
-        tone="success"
+        tone={isLeading && "success"}
         icon="check"
         iconTone="success"
         title={describePaidAmount(request)}

@@ -24,8 +24,8 @@ export function UnheldCard({ request, isTrucker, isLeading }) {
     );
   }
   if (request.payer) {
-    const caption = `The ${amount} hold couldn't be renewed, so the provider is waiting. We've asked your company for a card.`;
-    return <WaitingOnCompanyCard request={request} caption={caption} />;
+    const caption = `The ${amount} hold couldn't be renewed, so the work may wait. We've asked your company for a card.`;
+    return <WaitingOnCompanyCard {...{ request, caption, isLeading }} />;
   }
   return (
     <Panel leading={isLeading} tone="amber">

@@ -13,7 +13,13 @@ const BUTTON = { variant: "secondary", size: "compact", grow: true };
 export function AddedPhotos({ request }) {
   const { photos, picker, hasFailed, error, retryFailed, removeFailed } = useAddedPhotos(request);
   return (
-    <PhotoField label="Photos" photos={photos} limit={MAX_REQUEST_PHOTOS} picker={picker}>
+    <PhotoField
+      label="Photos"
+      hint={`Up to ${MAX_REQUEST_PHOTOS}`}
+      photos={photos}
+      limit={MAX_REQUEST_PHOTOS}
+      picker={picker}
+    >
       {hasFailed && (
         <Notice
           tone="danger"

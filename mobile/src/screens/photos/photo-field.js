@@ -24,7 +24,15 @@ function useTileSize() {
 }
 
 /** Photos that are being sent, and with a `picker` the buttons that add more, up to `limit`. */
-export function PhotoField({ label, photos, limit, picker, onRemove, children }) {
+export function PhotoField({
+  label,
+  hint = "Optional",
+  photos,
+  limit,
+  picker,
+  onRemove,
+  children,
+}) {
   const [viewed, setViewed] = useState(null);
   const size = useTileSize();
   const isPreparing = picker?.preparing > 0;
@@ -38,7 +46,7 @@ export function PhotoField({ label, photos, limit, picker, onRemove, children })
           {label}
         </Text>
         <Text variant="caption" figures>
-          {photos.length > 0 && limit > 1 ? `${photos.length} of ${limit}` : "Optional"}
+          {photos.length > 0 && limit > 1 ? `${photos.length} of ${limit}` : hint}
         </Text>
       </Row>
       <Row gap="xs" align="stretch" wrap>

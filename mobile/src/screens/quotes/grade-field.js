@@ -7,7 +7,7 @@ import { Field } from "#src/components/text-field";
 export function GradeField({ control, grades }) {
   const { field, fieldState } = useController({ control, name: "grade" });
   return (
-    <Field error={fieldState.error?.message}>
+    <Field label={grades.label} error={fieldState.error?.message}>
       <ChipGroup label={grades.label}>
         {grades.options.map(({ value, label }) => (
           <Chip

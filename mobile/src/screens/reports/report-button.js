@@ -4,7 +4,7 @@ import { Button, IconButton } from "#src/components/button";
 
 import { ReportSheet } from "./report-sheet.js";
 
-/** A link, or with `isIconOnly` a header's button, that opens a ReportSheet with the other props. */
+/** A link, or with `isIconOnly` a square button, that opens a ReportSheet with the other props. */
 export function ReportButton({ isIconOnly, ...sheet }) {
   const [isOpen, setOpen] = useState(false);
   const button = {

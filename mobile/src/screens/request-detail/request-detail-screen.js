@@ -43,6 +43,7 @@ function offerRating(request) {
 }
 
 const isActive = ({ status }) => status === "open" || isRunning(status);
+const isHeld = ({ status, unheld_cents }) => isRunning(status) && unheld_cents === 0;
 const isUnserved = ({ status }) => ["cancelled", "expired"].includes(status);
 
 /** A request that ended without help leaves the truck where it was, for a while at least. */
@@ -58,15 +59,15 @@ function nextStepOf(request) {
   }
   if (awaitsRating(request))
     return <Button label="Rate provider" icon="star" onPress={() => offerRating(request)} />;
-  // A fee that is due blocks the next booking, so Pay again is the primary button.
-  const variant = request.due_cents > 0 ? "secondary" : "primary";
+  // The trucker's own debt blocks the next booking, so Pay again is the primary button.
+  const variant = request.due_cents > (request.payer?.due_cents ?? 0) ? "secondary" : "primary";
   return isUnserved(request) && <PostAgainButton request={request} variant={variant} />;
 }
 
 /** While help is on its way, the page leads with where it is and when it is due. */
 const AwaitedJob = ({ request }) => (
   <>
-    <PaymentStanding request={request} />
+    {!isHeld(request) && <PaymentStanding request={request} />}
     {request.status === "en_route" && <ProviderMap request={request} />}
     <ProviderCard request={request} />
     <Timeline request={request} />
@@ -90,7 +91,7 @@ const RequestProgress = ({ request }) => (
   <>
     <Timeline request={request} />
     <EndedCard request={request} isLeading={getLeadingCard(request, "trucker") === "status"} />
-    <PaymentStanding request={request} />
+    {!isHeld(request) && <PaymentStanding request={request} />}
     {request.status === "open" && (
       <>
         <OpenRequestCards request={request} />
@@ -121,6 +122,7 @@ export function RequestDetailScreen({ query }) {
     >
       <DisputeCards request={request} />
       <LeadingCards request={request} />
+      {isHeld(request) && <PaymentStanding request={request} />}
       <JobRecords request={request} />
       {isRequester && !isActive(request) && <ReportProblemLink request={request} />}
       {request.status !== "en_route" && <MapCard markers={[truckMarker(request)]} height={150} />}

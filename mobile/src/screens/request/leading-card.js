@@ -7,5 +7,7 @@ export function getLeadingCard(request, role) {
   if (disputed) return "dispute";
   if (unheld_cents > 0 || due_cents > 0 || ["completed", "paid"].includes(status)) return "payment";
   const hasPendingExtra = extras.some((extra) => extra.status === "pending");
-  return role === "trucker" && hasPendingExtra ? "extra" : "status";
+  // A company answers its own extras, so the trucker answers about the arrival first.
+  const isArrivalFirst = request.payer && !request.work_authorized_at;
+  return role === "trucker" && hasPendingExtra && !isArrivalFirst ? "extra" : "status";
 }

@@ -36,11 +36,8 @@ export const RequestRow = memo(function RequestRow({ request, role, now }) {
   const money = summarizeJobMoney(request);
   const mark = getMark(request, money);
   const amount = money.amountCents > 0 && formatMoney(money.amountCents);
-  const caption = dotted(
-    describeTime(request, now),
-    role === "provider" && request.trucker_name,
-    describePlace(request).short,
-  );
+  const timeAndPlace = dotted(describeTime(request, now), describePlace(request).short);
+  const driverName = role === "provider" && request.trucker_name;
 
   return (
     <ListRow
@@ -48,12 +45,13 @@ export const RequestRow = memo(function RequestRow({ request, role, now }) {
         request.service_label,
         mark?.label ?? STATUS_LABELS[request.status],
         amount,
-        caption,
+        timeAndPlace,
+        driverName,
       )}
       icon={request.service_icon}
       iconTone={getIconTone(request)}
       title={request.service_label}
-      caption={caption}
+      caption={driverName ? `${timeAndPlace}\n${driverName}` : timeAndPlace}
       lines={2}
       onPress={() => router.push(`/request/${request.id}`)}
     >
