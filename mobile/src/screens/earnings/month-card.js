@@ -5,6 +5,7 @@ import { Stat } from "#src/components/facts";
 import { Column, Row } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
 import { Text } from "#src/components/text";
+import { countOf, dotted } from "#src/design/format";
 
 import { DayChart } from "./day-chart.js";
 import { monthAndYear } from "./months.js";
@@ -16,7 +17,9 @@ export function MonthCard({ earnings }) {
   return (
     <Panel leading>
       <Column gap="none">
-        <Text variant="caption">Total {period}, after fees</Text>
+        <Text variant="caption">
+          {dotted(`Total ${period}, after fees`, job_count > 0 && countOf(job_count, "job"))}
+        </Text>
         <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(earnings.month_total_cents)}
         </Text>
@@ -32,7 +35,6 @@ export function MonthCard({ earnings }) {
             <Stat label="Refunds" value={formatMoney(month_refunded_cents)} />
           )}
           <Stat label="Fees" value={formatMoney(earnings.month_fee_cents)} />
-          <Stat label="Jobs" value={job_count.toLocaleString("en-US")} />
         </Row>
       )}
     </Panel>

@@ -103,8 +103,8 @@ function QuotedLead({ query, type, quote }) {
         <SectionTitle title="Quote sent">
           <Pill label="Pending" icon="hourglass" tone="amber" />
         </SectionTitle>
-        <QuoteTerms request={query.data} quote={quote} priceCaption={netTerms(quote.price_cents)} />
         <Footnote icon="bell">{"Don't roll yet. We'll tell you when the driver accepts."}</Footnote>
+        <QuoteTerms request={query.data} quote={quote} priceCaption={netTerms(quote.price_cents)} />
       </Panel>
       {isConfirming && (
         <ConfirmSheet

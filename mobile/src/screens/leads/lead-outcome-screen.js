@@ -80,7 +80,7 @@ export function LeadOutcomeScreen({ requestQuery }) {
     },
     suspended: { label: "Open Settings", onPress: () => router.dismissTo("/settings") },
     available: { label: "Open it", onPress: () => requestQuery.refetch() },
-  }[outcome.reason] ?? { label: "See what's open", onPress: () => router.dismissTo("/leads") };
+  }[outcome.reason] ?? { label: "See leads", onPress: () => router.dismissTo("/leads") };
 
   return (
     <Screen
