@@ -6,15 +6,18 @@ const isDisputed = (requestId) =>
   sql`${requestId} in (select id from service_requests where disputed)`;
 
 /**
- * The provider's captures that no payout can take at `now`, as rows of `payment_id`, `request_id`,
- * `cents` and `is_frozen`. The refund of a capture that was paid out is a debt, and never withheld.
+ * The captures that no payout can take at `now`, as rows of `provider_id`, `payment_id`,
+ * `request_id`, `cents` and `is_frozen`. The refund of a capture that was paid out is a debt, and
+ * never withheld.
  */
-export const buildWithheldCaptures = (providerId, now) => sql`
-  select payment_id, request_id, sum(net_cents) as cents, ${isDisputed(sql`request_id`)} as is_frozen
+export const buildAllWithheldCaptures = (now) => sql`
+  select provider_id, payment_id, request_id, sum(net_cents) as cents, ${isDisputed(sql`request_id`)} as is_frozen
   from earning_entries
-  where provider_id = ${providerId} and payout_id is null
-    and (available_at > ${now} or ${isDisputed(sql`request_id`)})
-  group by payment_id, request_id having sum(net_cents) >= 0`;
+  where payout_id is null and (available_at > ${now} or ${isDisputed(sql`request_id`)})
+  group by provider_id, payment_id, request_id having sum(net_cents) >= 0`;
+
+const buildWithheldCaptures = (providerId, now) =>
+  sql`select * from (${buildAllWithheldCaptures(now)}) capture where provider_id = ${providerId}`;
 
 /** Whether a payout to `providerId` at `now` takes the entry. */
 export const isPayable = (entry, providerId, now) => sql`(

@@ -1,4 +1,4 @@
-import { buildWithheldCaptures } from "#src/features/earnings/balance-sql";
+import { buildAllWithheldCaptures } from "#src/features/earnings/balance-sql";
 import { empty, sql } from "#src/platform/database";
 
 import { buildUserName } from "../fragments-sql.js";
@@ -19,12 +19,13 @@ const providerBalances = sql`
   from earning_entries where payout_id is null group by provider_id`;
 
 const buildBalanceParts = (now) => sql`
-  select balance.user_id, withheld.*, balance_cents - held_cents - frozen_cents as payable_cents
-  from (${providerBalances}) balance, lateral (
-    select coalesce(sum(cents) filter (where not is_frozen), 0) as held_cents,
-      coalesce(sum(cents) filter (where is_frozen), 0) as frozen_cents
-    from (${buildWithheldCaptures(sql`balance.user_id`, now)}) capture
-  ) withheld`;
+  select user_id, held_cents, frozen_cents, balance_cents - coalesce(withheld_cents, 0) as payable_cents
+  from (${providerBalances}) balance left join (
+    select provider_id as user_id, sum(cents) as withheld_cents,
+      sum(cents) filter (where not is_frozen) as held_cents,
+      sum(cents) filter (where is_frozen) as frozen_cents
+    from (${buildAllWithheldCaptures(now)}) capture group by provider_id
+  ) withheld using (user_id)`;
 
 export const selectMoneyTotals = (db, { now, paidSince }) =>
   db.first(sql`
