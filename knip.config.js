@@ -15,6 +15,8 @@ export default {
       ],
       jest: { config: "test/app/jest.config.js" },
       playwright: { config: "test/*/playwright.config.js" },
+      // Part of PostgreSQL.
+      ignoreBinaries: ["pg_restore"],
       ignoreDependencies: [
         // Hoists version 8, the optional peer of @hookform/resolvers, over ESLint's version 6.
         "ajv",
@@ -25,7 +27,7 @@ export default {
     domain: { ...LIBRARY, entry: "src/**/*.test.js" },
     backend: {
       ...LIBRARY,
-      entry: "src/**/*.test.js",
+      entry: ["src/**/*.test.js", "migrations/*.js"],
       // Its font files are read by path.
       ignoreDependencies: ["@expo-google-fonts/noto-sans"],
     },
@@ -33,7 +35,8 @@ export default {
     dev: LIBRARY,
   },
   ignoreIssues: {
-    // Loaded by path: a worker thread's module, and a PROCESSOR_MODULE.
+    // Loaded by path: a worker thread's module, a migration, and a PROCESSOR_MODULE.
+    "backend/migrations/*.js": ["exports"],
     "backend/src/features/receipts/receipt-pdf.js": ["exports"],
     "dev/stand-ins/processor/index.js": ["exports"],
   },
