@@ -20,7 +20,7 @@ export function RequestFallback({ title, query }) {
           message="It was taken, cancelled or ran out of time."
         >
           <Button
-            label="See leads"
+            label="See what's open"
             variant="secondary"
             size="compact"
             onPress={() => router.dismissTo("/")}
