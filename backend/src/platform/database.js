@@ -90,9 +90,13 @@ export function openDatabase({ url, log, poolSize = 10, statementTimeout = 10_00
     idleTimeoutMillis: 300_000,
     // A frozen server cannot enforce its own timeout.
     query_timeout: statementTimeout && statementTimeout + SECOND,
-    // PgBouncer refuses this setting as a startup parameter.
+    // PgBouncer refuses these settings as startup parameters. JIT compiles a statement on every
+    // call once its tables are large, which takes longer than running it.
     onConnect: (client) =>
-      client.query("select set_config('statement_timeout', $1, false)", [statementTimeout]),
+      client.query(
+        "select set_config('statement_timeout', $1, false), set_config('jit', 'off', false)",
+        [statementTimeout],
+      ),
   });
   // Without listeners a dropped connection ends the process, whether it is idle or checked out.
   const logDisconnect = (err) => log.warn({ err }, "database connection lost");
