@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { space, touch } from "#src/design/tokens";
@@ -33,12 +34,13 @@ function Bar({ leading, title, variant = "section", subtitle, badge, children })
   );
 }
 
+const BackButton = memo(function BackButton({ onPress }) {
+  return <IconButton icon="chevron-left" label="Back" isRepeatable onPress={onPress} />;
+});
+
 /** The header of a stack screen. `badge` is a pill beside the title; `children` are actions. */
 export const Header = ({ onBack = goBack, ...bar }) => (
-  <Bar
-    leading={<IconButton icon="chevron-left" label="Back" isRepeatable onPress={onBack} />}
-    {...bar}
-  />
+  <Bar leading={<BackButton onPress={onBack} />} {...bar} />
 );
 
 /** For each role's first tab. */

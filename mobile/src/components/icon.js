@@ -14,7 +14,7 @@ export const Icon = memo(function Icon({ name, tone = "soft", size = 20, filled 
   );
 });
 
-export function IconBadge({ name, tone = "accent", size = 44 }) {
+export const IconBadge = memo(function IconBadge({ name, tone = "accent", size = 44 }) {
   return (
     <View
       style={{
@@ -31,4 +31,4 @@ export function IconBadge({ name, tone = "accent", size = 44 }) {
       <Icon name={name} tone={tone} size={Math.round(size * 0.47)} />
     </View>
   );
-}
+});

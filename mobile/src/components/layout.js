@@ -1,28 +1,40 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { createKeywordStyles, createTokenStyles } from "#src/design/create-styles";
 import { colors, space } from "#src/design/tokens";
 
-function Flex({ direction, gap, align, justify, wrap, grow, style, ...rest }) {
-  return (
-    <View
-      style={[
-        {
-          flexDirection: direction,
-          gap: space[gap] ?? 0,
-          alignItems: align,
-          justifyContent: justify,
-        },
-        wrap && { flexWrap: "wrap" },
-        grow && { flex: 1 },
-        style,
-      ]}
-      {...rest}
-    />
-  );
-}
+const getViewProps = (baseStyle, { gap = "sm", align, justify, wrap, grow, style, ...rest }) => ({
+  ...rest,
+  style: [
+    baseStyle,
+    gapStyles[gap],
+    alignStyles[align],
+    justifyStyles[justify],
+    wrap && styles.wrap,
+    grow && styles.grow,
+    style,
+  ],
+});
 
 /** `gap` names a step of the spacing scale, or is "none". */
-export const Column = (props) => <Flex direction="column" gap="sm" {...props} />;
-export const Row = (props) => <Flex direction="row" gap="sm" align="center" {...props} />;
+export const Column = (props) => <View {...getViewProps(null, props)} />;
+export const Row = (props) => <View {...getViewProps(styles.row, props)} />;
 
-export const Divider = () => <View style={{ height: 1, backgroundColor: colors.border }} />;
+export const Divider = () => <View style={styles.divider} />;
+
+const POSITIONS = ["flex-start", "center", "flex-end"];
+const gapStyles = createTokenStyles("gap", space);
+const alignStyles = createKeywordStyles("alignItems", [...POSITIONS, "stretch", "baseline"]);
+const justifyStyles = createKeywordStyles("justifyContent", [
+  ...POSITIONS,
+  "space-between",
+  "space-around",
+  "space-evenly",
+]);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" },
+  grow: { flex: 1 },
+  divider: { height: 1, backgroundColor: colors.border },
+});

@@ -1,4 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, gradients, radius, space, tint } from "#src/design/tokens";
@@ -24,13 +25,17 @@ export function Panel({ leading, tone, selected, style, children, ...rest }) {
       ]}
       {...rest}
     >
-      {!selected && (
-        <LinearGradient colors={gradients.panel} style={[StyleSheet.absoluteFill, styles.behind]} />
-      )}
+      {!selected && <PanelFill />}
       {children}
     </Frame>
   );
 }
+
+const PanelFill = memo(function PanelFill() {
+  return (
+    <LinearGradient colors={gradients.panel} style={[StyleSheet.absoluteFill, styles.behind]} />
+  );
+});
 
 const styles = StyleSheet.create({
   panel: {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatRating } from "#src/design/format";
@@ -7,7 +8,7 @@ import { Icon } from "./icon.js";
 import { Row } from "./layout.js";
 import { Text } from "./text.js";
 
-export function Pill({ label, tone = "accent", icon, filledIcon }) {
+export const Pill = memo(function Pill({ label, tone = "accent", icon, filledIcon }) {
   return (
     <Row gap="xxs" style={[styles.pill, { backgroundColor: tint(tone, 0.13) }]}>
       {icon && <Icon name={icon} tone={tone} size={14} filled={filledIcon} />}
@@ -16,7 +17,7 @@ export function Pill({ label, tone = "accent", icon, filledIcon }) {
       </Text>
     </Row>
   );
-}
+});
 
 /** Shows nothing for a provider with no ratings, which is not the same as a bad one. */
 export const RatingPill = ({ provider }) =>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { gutter, space } from "#src/design/tokens";
 
+import { useIsPastFirstFrame } from "./deferred.js";
 import { SectionTitle } from "./header.js";
 import { LastUpdated } from "./last-updated.js";
 import { Column } from "./layout.js";
@@ -25,12 +26,14 @@ export const section = (title, items) =>
 export function QueryList({ query, items, renderItem, header, empty }) {
   const paddingBottom = useFootClearance();
   const refreshControl = usePullToRefresh(query.refetch);
+  // FlashList mounts and measures its first rows in several passes, which would block the first frame.
+  const showsRows = useIsPastFirstFrame();
   // A failure resizes the footer, which reports the end of the list again.
   const canLoadNextPage = query.hasNextPage && !query.isFetchingNextPage && !query.isError;
 
   return (
     <FlashList
-      data={items}
+      data={showsRows ? items : null}
       keyExtractor={(item) => item.id}
       getItemType={(item) => (item.sectionTitle ? "title" : "row")}
       renderItem={({ item }) => (
@@ -44,7 +47,7 @@ export function QueryList({ query, items, renderItem, header, empty }) {
           {header}
         </Column>
       }
-      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} />}
+      ListEmptyComponent={query.data ? showsRows && empty : <QueryFallback query={query} />}
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={() => canLoadNextPage && query.fetchNextPage()}
       onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y <= 0 && query.dropLaterPages()}

@@ -1,4 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, gradients, radius, space, tabBarHeight, tint, touch } from "#src/design/tokens";
@@ -17,32 +18,40 @@ export function TabBar({ tabs, current, onSelect }) {
     <LinearGradient colors={gradients.bottomFade} style={[styles.backdrop, { paddingBottom }]}>
       <View role="tablist" style={styles.bar}>
         <Frost />
-        {tabs.map(({ name, label, icon, count }) => {
-          const isCurrent = name === current;
-          const tone = isCurrent ? "text" : "muted";
-          return (
-            <Tap
-              key={name}
-              role="tab"
-              label={count ? `${label}, ${count} unread` : label}
-              aria-selected={isCurrent}
-              onPress={() => onSelect(name)}
-              style={[styles.tab, tabs.length <= 3 && styles.evenTab, isCurrent && styles.current]}
-            >
-              <View>
-                <Icon name={icon} tone={tone} />
-                <CountBadge count={count} style={styles.count} />
-              </View>
-              <Text variant="tiny" tone={tone} allowFontScaling={false}>
-                {label}
-              </Text>
-            </Tap>
-          );
-        })}
+        {tabs.map((tab) => (
+          <Tab
+            key={tab.name}
+            {...tab}
+            isCurrent={tab.name === current}
+            isEven={tabs.length <= 3}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
     </LinearGradient>
   );
 }
+
+const Tab = memo(function Tab({ name, label, icon, count, isCurrent, isEven, onSelect }) {
+  const tone = isCurrent ? "text" : "muted";
+  return (
+    <Tap
+      role="tab"
+      label={count ? `${label}, ${count} unread` : label}
+      aria-selected={isCurrent}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, isEven && styles.evenTab, isCurrent && styles.current]}
+    >
+      <View>
+        <Icon name={icon} tone={tone} />
+        <CountBadge count={count} style={styles.count} />
+      </View>
+      <Text variant="tiny" tone={tone} allowFontScaling={false}>
+        {label}
+      </Text>
+    </Tap>
+  );
+});
 
 const styles = StyleSheet.create({
   // Hides the content that would scroll into view between the bar and the bottom edge.

@@ -6,11 +6,12 @@ import { usePorts } from "./use-ports.js";
 import { useRequestMutation } from "./use-requests.js";
 
 /** The provider's last quote and last-used rates for each service. */
-export function useQuoteDefaults() {
+export function useQuoteDefaults({ enabled }) {
   const { api } = usePorts();
   return useQuery({
     queryKey: queryKeys.quoteDefaults,
     queryFn: async () => (await api.get("/quote-defaults")).items,
+    enabled,
   });
 }
 

@@ -5,6 +5,7 @@ import { useMemo, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { IconButton } from "#src/components/button";
+import { Deferred } from "#src/components/deferred";
 import { Header } from "#src/components/header";
 import { LastUpdated } from "#src/components/last-updated";
 import { Divider } from "#src/components/layout";
@@ -94,11 +95,13 @@ function Chat({ request, query, older }) {
     <Screen scroll={false} header={header} footer={footer}>
       <Divider />
       {rows.length > 0 ? (
-        <MessageList
-          requestId={request.id}
-          timeZone={request.time_zone}
-          {...{ listRef, rows, older, otherName, now }}
-        />
+        <Deferred>
+          <MessageList
+            requestId={request.id}
+            timeZone={request.time_zone}
+            {...{ listRef, rows, older, otherName, now }}
+          />
+        </Deferred>
       ) : (
         <ScrollView contentContainerStyle={styles.empty}>
           {query.data || state === "unopened" ? (

@@ -5,6 +5,7 @@ import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "#src/components/button";
+import { Deferred } from "#src/components/deferred";
 import { goBack, Header } from "#src/components/header";
 import { ErrorNotice } from "#src/components/notice";
 import { Screen } from "#src/components/screen";
@@ -131,17 +132,19 @@ function EditForm({ request }) {
         .map((state) => (
           <Question key={state.question.key} state={state} />
         ))}
-      <MoreDetails states={detailStates.filter(({ question }) => question.folded)} />
-      <AddedPhotos request={request} />
-      <PinEditor
-        request={request}
-        pin={pin}
-        search={{ value: searchText, onChange: setSearchText }}
-        showsError={hasTried}
-        scrollTo={(y) => scrollRef.current.scrollTo({ y })}
-        onChange={movePin}
-      />
-      <RoadQuestions answers={given} onChange={setAnswers} errors={{}} address={place.address} />
+      <Deferred>
+        <MoreDetails states={detailStates.filter(({ question }) => question.folded)} />
+        <AddedPhotos request={request} />
+        <PinEditor
+          request={request}
+          pin={pin}
+          search={{ value: searchText, onChange: setSearchText }}
+          showsError={hasTried}
+          scrollTo={(y) => scrollRef.current.scrollTo({ y })}
+          onChange={movePin}
+        />
+        <RoadQuestions answers={given} onChange={setAnswers} errors={{}} address={place.address} />
+      </Deferred>
       {isAboutQuotes(edit.error) && (
         <ConfirmSheet
           title={`Withdraw ${countOf(edit.error.quotes, "quote")}?`}

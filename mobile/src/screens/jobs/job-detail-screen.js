@@ -1,5 +1,6 @@
 import { isAwaitingArrival, isRunning } from "@fourways/domain/lifecycle";
 
+import { Deferred } from "#src/components/deferred";
 import { SectionTitle } from "#src/components/header";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Timeline } from "#src/components/timeline";
@@ -68,18 +69,20 @@ export function JobDetailScreen({ query }) {
     >
       <DisputeCards request={request} />
       {isOnTheWay ? <WayToTruck request={request} /> : <JobProgress request={request} />}
-      <JobRecords request={request} />
-      <SectionTitle title="The job">
-        <UrgencyPill request={request} />
-      </SectionTitle>
-      <RequestFacts
-        request={request}
-        withPlace={!isRunning(status) || Boolean(getDropOff(request))}
-      />
-      <AcceptedQuote request={request} />
-      {status === "on_site" && <MapCard markers={[truckMarker(request)]} height={150} />}
-      {isOnTheWay && <ProviderEndings request={request} />}
-      <SupportRow jobNumber={request.number} />
+      <Deferred>
+        <JobRecords request={request} />
+        <SectionTitle title="The job">
+          <UrgencyPill request={request} />
+        </SectionTitle>
+        <RequestFacts
+          request={request}
+          withPlace={!isRunning(status) || Boolean(getDropOff(request))}
+        />
+        <AcceptedQuote request={request} />
+        {status === "on_site" && <MapCard markers={[truckMarker(request)]} height={150} />}
+        {isOnTheWay && <ProviderEndings request={request} />}
+        <SupportRow jobNumber={request.number} />
+      </Deferred>
     </RequestPage>
   );
 }

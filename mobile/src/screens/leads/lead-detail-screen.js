@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 
 import { useAnnouncement } from "#src/components/announce";
 import { Button } from "#src/components/button";
+import { Deferred } from "#src/components/deferred";
 import { goBack, SectionTitle } from "#src/components/header";
 import { ErrorNotice, Footnote } from "#src/components/notice";
 import { Panel } from "#src/components/panel";
@@ -141,8 +142,10 @@ function LeadPage({ query, type, isQuoted, children, ...page }) {
         <LeadFacts request={request} />
         <LeadActions request={request} type={type} isQuoted={isQuoted} />
       </LeadPlace>
-      {children}
-      <ReportButton subject="request" id={request.id} onBlocked={goBack} />
+      <Deferred>
+        {children}
+        <ReportButton subject="request" id={request.id} onBlocked={goBack} />
+      </Deferred>
     </RequestPage>
   );
 }

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { Button } from "#src/components/button";
+import { Deferred } from "#src/components/deferred";
 import { Footnote } from "#src/components/notice";
 import { FieldError, TextField } from "#src/components/text-field";
 import { useNow } from "#src/hooks/use-now";
@@ -73,21 +74,23 @@ export function DetailsStep({ draft, update, onNext, errors }) {
           hideTitle={index === 0 && state.question.kind === "choice" && !state.question.prompt}
         />
       ))}
-      <MoreDetails states={states.filter(({ question }) => question.folded)} />
-      <TextField
-        label="Description"
-        multiline
-        placeholder={draft.description ? "Anything to add? (optional)" : ASK_FOR_WORDS}
-        limit={DESCRIPTION_LENGTH.max}
-        value={getTypedWords(draft, type)}
-        onChangeText={(text) => update((current) => setOwnWords(current, type, text))}
-        error={(hasTried && description) || errors.description}
-      />
-      <DraftPhotos />
-      <Footnote>
-        Nearby providers see your description and photos. Only verified ones, and the one you book,
-        see your exact spot.
-      </Footnote>
+      <Deferred>
+        <MoreDetails states={states.filter(({ question }) => question.folded)} />
+        <TextField
+          label="Description"
+          multiline
+          placeholder={draft.description ? "Anything to add? (optional)" : ASK_FOR_WORDS}
+          limit={DESCRIPTION_LENGTH.max}
+          value={getTypedWords(draft, type)}
+          onChangeText={(text) => update((current) => setOwnWords(current, type, text))}
+          error={(hasTried && description) || errors.description}
+        />
+        <DraftPhotos />
+        <Footnote>
+          Nearby providers see your description and photos. Only verified ones, and the one you book,
+          see your exact spot.
+        </Footnote>
+      </Deferred>
     </StepScreen>
   );
 }

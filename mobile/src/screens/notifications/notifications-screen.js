@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useEffect, useState } from "react";
+import { memo, useDeferredValue, useEffect, useState } from "react";
 
 import { Button } from "#src/components/button";
 import { TabHeader } from "#src/components/header";
@@ -9,7 +9,7 @@ import { EmptyState } from "#src/components/states";
 import { useUser } from "#src/hooks/use-account";
 import { useIsAttended } from "#src/hooks/use-is-attended";
 import { useIsLooking } from "#src/hooks/use-is-looking";
-import { useMarkRead, useNotifications } from "#src/hooks/use-notifications";
+import { useInbox, useMarkRead, useNotifications } from "#src/hooks/use-notifications";
 import { useNow } from "#src/hooks/use-now";
 import { useOfflineExpiry } from "#src/hooks/use-offline-expiry";
 
@@ -31,10 +31,15 @@ const WHEN_EMPTY = {
 };
 
 export function NotificationsScreen() {
+  // Deferred, because leaving the tab clears the ids, and the hidden list need not delay that tap.
+  const newIds = useDeferredValue(useNewThisVisit(useInbox()));
+  return <NotificationList newIds={newIds} />;
+}
+
+const NotificationList = memo(function NotificationList({ newIds }) {
   const { role } = useUser();
   const now = useNow();
   const query = useNotifications();
-  const newIds = useNewThisVisit(query.data);
   const applyExpiry = useOfflineExpiry();
   const pending = query.data?.pending.filter((item) => applyExpiry(item).status !== "expired");
 
@@ -54,7 +59,7 @@ export function NotificationsScreen() {
       />
     </Screen>
   );
-}
+});
 
 const AllLeadsRow = () => (
   <Button label="See all leads" variant="link" onPress={() => router.navigate("/leads")} />

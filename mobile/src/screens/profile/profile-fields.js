@@ -1,6 +1,7 @@
 import { useController } from "react-hook-form";
 
 import { Chip, ChipGroup } from "#src/components/chip";
+import { Deferred } from "#src/components/deferred";
 import { SectionTitle } from "#src/components/header";
 import { Field, FormField, MoneyField } from "#src/components/text-field";
 import { useServiceTypes } from "#src/hooks/use-service-types";
@@ -52,13 +53,15 @@ export const ProviderFields = ({ control, scrollRef }) => (
     />
     <PhoneField control={control} hint="The driver sees it once they accept your quote." />
     <Services control={control} />
-    <ServiceArea control={control} scrollRef={scrollRef} />
-    <MoneyField
-      control={control}
-      name="callout_fee_cents"
-      label="Callout fee (optional)"
-      hint="It counts inside each quote, and is charged if the driver calls off after you leave."
-    />
+    <Deferred>
+      <ServiceArea control={control} scrollRef={scrollRef} />
+      <MoneyField
+        control={control}
+        name="callout_fee_cents"
+        label="Callout fee (optional)"
+        hint="It counts inside each quote, and is charged if the driver calls off after you leave."
+      />
+    </Deferred>
   </>
 );
 

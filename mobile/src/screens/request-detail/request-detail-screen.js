@@ -4,6 +4,7 @@ import { after, DAY, hasPassed } from "@fourways/domain/time";
 import { router } from "expo-router";
 
 import { Button } from "#src/components/button";
+import { Deferred } from "#src/components/deferred";
 import { SectionTitle } from "#src/components/header";
 import { UrgencyPill } from "#src/components/status-pill";
 import { Timeline } from "#src/components/timeline";
@@ -123,19 +124,21 @@ export function RequestDetailScreen({ query }) {
       <DisputeCards request={request} />
       <LeadingCards request={request} />
       {isHeld(request) && <PaymentStanding request={request} />}
-      <JobRecords request={request} />
-      {isRequester && !isActive(request) && <ReportProblemLink request={request} />}
-      {request.status !== "en_route" && <MapCard markers={[truckMarker(request)]} height={150} />}
-      {mayBeStranded(request) && <SafetyActions request={request} />}
-      {request.status === "open" && <SuggestedQuestions request={request} />}
-      <SectionTitle title="Your request">
-        <UrgencyPill request={request} />
-      </SectionTitle>
-      <RequestFacts request={request} withPlace />
-      <EditRequestButton request={request} />
-      <AcceptedQuote request={request} />
-      {mayStillCallOff && <ReportProblemLink request={request} />}
-      <SupportRow jobNumber={request.number} />
+      <Deferred>
+        <JobRecords request={request} />
+        {isRequester && !isActive(request) && <ReportProblemLink request={request} />}
+        {request.status !== "en_route" && <MapCard markers={[truckMarker(request)]} height={150} />}
+        {mayBeStranded(request) && <SafetyActions request={request} />}
+        {request.status === "open" && <SuggestedQuestions request={request} />}
+        <SectionTitle title="Your request">
+          <UrgencyPill request={request} />
+        </SectionTitle>
+        <RequestFacts request={request} withPlace />
+        <EditRequestButton request={request} />
+        <AcceptedQuote request={request} />
+        {mayStillCallOff && <ReportProblemLink request={request} />}
+        <SupportRow jobNumber={request.number} />
+      </Deferred>
     </RequestPage>
   );
 }

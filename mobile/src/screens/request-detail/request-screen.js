@@ -30,8 +30,8 @@ function ForTrucker({ query }) {
 
 function ForProvider({ query }) {
   const type = useServiceType(query.data?.service_type);
-  const defaults = useQuoteDefaults();
   const request = query.data;
+  const defaults = useQuoteDefaults({ enabled: !request?.provider_id });
   // The quote form is filled in once, so it waits for the first answer about last-used rates.
   const awaitsDefaults =
     request?.status === "open" && defaults.isLoading && defaults.failureCount === 0;

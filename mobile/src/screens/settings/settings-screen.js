@@ -1,5 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 
+import { Deferred } from "#src/components/deferred";
 import { SectionTitle, TabHeader } from "#src/components/header";
 import { Screen } from "#src/components/screen";
 import { useUser } from "#src/hooks/use-account";
@@ -50,13 +51,15 @@ export function SettingsScreen() {
       <AlertsRow value={alerts.value} onChange={alerts.set} />
       <NotSavedSheet change={alerts.change} />
 
-      <SectionTitle title="Account" />
-      <SupportRow />
-      <BlockedAccountsRow />
-      <SignedInPhonesRow />
-      <SignOutRow />
-      <DeleteAccountRow />
-      <LegalLinks />
+      <Deferred>
+        <SectionTitle title="Account" />
+        <SupportRow />
+        <BlockedAccountsRow />
+        <SignedInPhonesRow />
+        <SignOutRow />
+        <DeleteAccountRow />
+        <LegalLinks />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { Button } from "#src/components/button";
+import { Deferred } from "#src/components/deferred";
 import { Header } from "#src/components/header";
 import { LastUpdated } from "#src/components/last-updated";
 import { Summary } from "#src/components/list-row";
@@ -93,17 +94,19 @@ function VerificationForm({ query, header }) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <CertificateField control={control} />
-      <FormField
-        control={control}
-        name="insurance_expires_on"
-        label="Insurance expires"
-        placeholder="Month, day and year"
-        hint="Verified ends on this date. We remind you first."
-        icon="calendar"
-        autoCorrect={false}
-        onBlur={reformatExpiry}
-      />
+      <Deferred>
+        <CertificateField control={control} />
+        <FormField
+          control={control}
+          name="insurance_expires_on"
+          label="Insurance expires"
+          placeholder="Month, day and year"
+          hint="Verified ends on this date. We remind you first."
+          icon="calendar"
+          autoCorrect={false}
+          onBlur={reformatExpiry}
+        />
+      </Deferred>
     </Screen>
   );
 }
