@@ -47,3 +47,14 @@ test("a chat's delayed notification does not replace a later one", () => {
 
   expect(receiveInto([newer], createNotification(1))).toEqual({ items: [newer], unread: 0 });
 });
+
+test("a notification does not hide that the list's refresh failed", async () => {
+  const queryClient = createQueryClient();
+  const queryKey = queryKeys.notifications;
+  queryClient.setQueryData(queryKey, { pages: [{ items: [], unread: 0 }] }, { updatedAt: 1 });
+  await queryClient.prefetchQuery({ queryKey, queryFn: () => Promise.reject({ status: 429 }) });
+
+  receiveNotification(queryClient, createNotification(1));
+
+  expect(queryClient.getQueryState(queryKey).status).toBe("error");
+});

@@ -43,9 +43,10 @@ export function patchQueryData(queryClient, queryKey, update) {
   const query = queryClient.getQueryCache().find({ queryKey });
   function applyUpdate() {
     const updatedAt = query.state.dataUpdatedAt;
-    const { isInvalidated } = query.state;
+    const { isInvalidated, error } = query.state;
     queryClient.setQueryData(queryKey, (data) => data && update(data), { updatedAt });
     if (isInvalidated) query.invalidate();
+    if (error) query.setState({ status: "error", error });
   }
 
   if (!query) return;
