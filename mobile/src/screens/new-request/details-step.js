@@ -87,8 +87,8 @@ export function DetailsStep({ draft, update, onNext, errors }) {
         />
         <DraftPhotos />
         <Footnote>
-          Nearby providers see your description and photos. Only verified ones, and the one you book,
-          see your exact spot.
+          Nearby providers see your description and photos. Only verified ones, and the one you
+          book, see your exact spot.
         </Footnote>
       </Deferred>
     </StepScreen>
