@@ -102,17 +102,17 @@ test("Update arrival sends the minutes picked", async () => {
 });
 
 test.each([
-  ["Back out", "Reason", "The wrecker broke down"],
-  ["Complete", "Final amount", "180"],
-])("what is typed under %s outlasts the screen", async (button, field, text) => {
+  [["Can't finish?", "Back out"], "Reason", "The wrecker broke down"],
+  [["Complete"], "Final amount", "180"],
+])("what is typed under %j outlasts the screen", async (labels, field, text) => {
   const request = await createBookedJob({ steps: ["en_route", "on_site"] });
   await openRequest("provider", request);
-  await tapOn(button);
+  for (const label of labels) await tapOn(label);
   await enter(field, text);
 
   act(() => router.back());
   act(() => router.push(`/request/${request.id}`));
-  await tapOn(button);
+  for (const label of labels) await tapOn(label);
 
   expect(await screen.findByDisplayValue(text)).toBeOnTheScreen();
 });
