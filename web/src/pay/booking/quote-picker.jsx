@@ -12,6 +12,8 @@ export function QuotePicker({ request, now, isLive, quoteId, onPick }) {
   const quotes = listPendingQuotes(request, now).sort((a, b) =>
     a.created_at.localeCompare(b.created_at),
   );
+  // A provider who came on duty later was not notified, but can still have quoted.
+  const providerCount = Math.max(request.providers_notified, quotes.length);
 
   return (
     <section className="stack quote-picker" aria-label="Quotes">
@@ -39,7 +41,7 @@ export function QuotePicker({ request, now, isLive, quoteId, onPick }) {
         </div>
       )}
       <Footnote icon={Radar} tone="accent">
-        {countOf(request.providers_notified, "provider")} notified. New quotes show up here.
+        {countOf(providerCount, "provider")} notified. New quotes show up here.
       </Footnote>
     </section>
   );
