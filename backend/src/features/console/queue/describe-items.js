@@ -84,7 +84,12 @@ const describeFinding = ({ finding, provider_name }) => ({
     FINDING_KINDS[finding.kind].label,
     finding.amount_cents && formatMoney(finding.amount_cents),
   ],
-  detail: [provider_name, "Found at the processor"],
+  detail: [
+    provider_name,
+    provider_name && FINDING_KINDS[finding.kind].isUnrecorded
+      ? "Payouts stopped"
+      : "Found at the processor",
+  ],
 });
 
 /** Each takes a row and `now`, and returns the parts of a `title` and of a `detail`. */
