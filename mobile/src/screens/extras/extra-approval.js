@@ -39,6 +39,7 @@ export function ExtraApproval({ request, extra, index }) {
   // When the extra above is answered, this one moves to where the thumb just was.
   const guardKey = `${index}/${selected?.id}`;
   const isLeading = index === 0 && getLeadingCard(request, "trucker") === "extra";
+  const variant = isLeading ? "primary" : "secondary";
 
   // The company answers for its own card, so the trucker's comes out only on request.
   const [usesOwnCard, setUsesOwnCard] = useState(Boolean(findBankCheck(request, extra.id)));
@@ -95,11 +96,11 @@ export function ExtraApproval({ request, extra, index }) {
       <ChargeNotice charge={approval} />
       <ErrorNotice error={decline.error} />
       {!methods && <QueryFallback query={query} rows={1} />}
-      {methods?.length === 0 && <AddCardButton />}
+      {methods?.length === 0 && <AddCardButton variant={variant} />}
       {methods?.length > 0 && (
         <Button
           label="Approve"
-          variant={isLeading ? "primary" : "secondary"}
+          variant={variant}
           {...getCardProps(selected)}
           guardKey={guardKey}
           busy={approval.isBusy}
