@@ -29,6 +29,8 @@ export const getApi = (role) => createClient(process.env.API_URL, accounts[role]
 
 /** Presses the last control with `label`, once it is enabled. */
 export async function tapOn(label) {
+  // Unlike a polled `get`, `find` does not print the whole tree at each failed try.
+  await screen.findAllByLabelText(label);
   const getControl = () => screen.getAllByLabelText(label).at(-1);
   await waitFor(() => expect(getControl()).toBeEnabled());
   fireEvent.press(getControl());
