@@ -7,6 +7,8 @@ import { useSession } from "@fourways/mobile/state/session";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook } from "@testing-library/react-native";
 
+import { createTestLocation } from "./support/location.js";
+
 let keychainToken, revokedHeaders, isReachable, isAccountDeleted;
 
 async function handleFetch(url, { headers }) {
@@ -23,6 +25,7 @@ async function launchApp() {
   useConnection.setState(useConnection.getInitialState());
   const ports = createPorts("https://api.example.com", {
     storage: AsyncStorage,
+    location: createTestLocation(),
     camera: { discardAll: async () => {} },
     files: { clearCache: async () => {} },
     tokenStore: {
