@@ -14,6 +14,7 @@ import { QueryFallback } from "./states.js";
 
 // New rows arrive at the top, where they must come into view.
 const FOLLOW_NEW_ROWS = { disabled: true };
+const NO_ITEMS = [];
 
 /** Items under a heading, for a QueryList. A section with no items leaves no heading. */
 export const section = (title, items) =>
@@ -33,9 +34,10 @@ export function QueryList({ query, items, renderItem, header, empty }) {
 
   return (
     <FlashList
-      data={showsRows ? items : null}
+      data={(showsRows && items) || NO_ITEMS}
       keyExtractor={(item) => item.id}
-      getItemType={(item) => (item.sectionTitle ? "title" : "row")}
+      // When its size changes, FlashList asks for the type of row 0 even if there is none.
+      getItemType={(item) => (item?.sectionTitle ? "title" : "row")}
       renderItem={({ item }) => (
         <View style={styles.row}>
           {item.sectionTitle ? <SectionTitle title={item.sectionTitle} /> : renderItem(item)}
