@@ -9,6 +9,8 @@ jest.mock("expo-constants", () => ({
 }));
 // The events below have the arguments that the library's MapView.tsx passes to its props.
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "NativeMap" }));
+// The library's own mock lacks this hook.
+jest.requireMock("react-native-reanimated").useReducedMotion = () => false;
 
 const PIN = { lat: 41.6165, lng: -90.783, source: "gps" };
 const REGION = { latitude: PIN.lat, longitude: PIN.lng, latitudeDelta: 0.1, longitudeDelta: 0.2 };
