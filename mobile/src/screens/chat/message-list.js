@@ -38,7 +38,7 @@ export function MessageList({ listRef, requestId, rows, older, otherName, now, t
         tabIndex={0}
         data={rows}
         keyExtractor={(message) => message.id}
-        getItemType={(message) => (message.text ? "text" : "photo")}
+        getItemType={(message) => (message?.text ? "text" : "photo")}
         renderItem={({ item }) => (
           <MessageRow
             message={item}
