@@ -61,7 +61,7 @@ export function EarningsScreen() {
           earnings && (
             <>
               {payouts.data?.payout_failed && <FailedPayoutCard />}
-<MonthCard earnings={earnings} />
+              <MonthCard earnings={earnings} />
               {!pastMonth && <PayoutCard query={payouts} />}
             </>
           )

@@ -39,7 +39,8 @@ export function DeletionConsequences({ role, preview }) {
       )}
       {retained_jobs > 0 && (
         <Footnote icon="flag">
-          Your messages, photos and locations on {countOf(retained_jobs, "job")} stay for now. We erase them from each job once {RETENTION_ENDS[role]}.
+          Your messages, photos and locations on {countOf(retained_jobs, "job")} stay for now. We
+          erase them from each job once {RETENTION_ENDS[role]}.
         </Footnote>
       )}
       {address_retention_days && (
