@@ -9,15 +9,16 @@ import { castEveryone, stageJob } from "./scene.js";
 import { ROWS } from "./table.js";
 import { validInput } from "./valid-calls.js";
 
-const world = await startWorld({ config: { rateLimitFactor: 1000 } });
+// A sweep would change row counts between the two calls.
+const world = await startWorld({ config: { rateLimitFactor: 1000 }, sweeps: [] });
 after(world.close);
 
 const findAllowedCaller = ({ statuses }) =>
   Object.keys(statuses).find((name) => statuses[name] < 400);
 
-// A repeated sign-in is meant to send another code.
+// A repeat of these is meant to issue another single-use code or page.
 const isIdempotent = ({ call }) =>
-  /^(POST|PUT|PATCH|DELETE) /.test(call) && !call.includes("/sign-in");
+  /^(POST|PUT|PATCH|DELETE) /.test(call) && !/\/(sign-in|hosted-entry)/.test(call);
 const rowsByEndpoint = new Map(
   ROWS.filter((row) => isIdempotent(row) && findAllowedCaller(row)).map((row) => [
     endpointOf(row.call),

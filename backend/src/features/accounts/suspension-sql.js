@@ -10,4 +10,5 @@ export const updateSuspension = (db, userId, reason, now) =>
     where id = ${userId}`);
 
 export const lockSuspension = (db, userId) =>
-  db.first(sql`select suspended_at from users where id = ${userId} for no key update`);
+  db.first(sql`
+    select suspension_reason, deleted_at from users where id = ${userId} for no key update`);

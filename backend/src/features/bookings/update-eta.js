@@ -15,14 +15,13 @@ export const updateEta = (context, actor, requestId, etaMinutes) =>
 
     const now = tx.clock.now();
     const expectedAt = after(now, etaMinutes * MINUTE);
-    // A retry moves the time by seconds, which is no news to the trucker.
-    const isNews = Math.abs(expectedAt - new Date(request.expected_at)) >= MINUTE;
+    // A retry would move the time by seconds.
+    if (Math.abs(expectedAt - new Date(request.expected_at)) < MINUTE) return;
+
     await changeArrival(tx, actor, request, "update_eta", {
       expected_at: expectedAt,
       details: { eta_minutes: etaMinutes },
     });
-    if (!isNews) return;
-
     const formatTime = (time) => formatJobTime(time, request.time_zone, { now });
     await notifyUsers(tx, request, [request.trucker_id], {
       title: `Now expected ${formatTime(expectedAt)}`,

@@ -1,5 +1,4 @@
 import { publishAccountChange } from "#src/features/accounts/account-events";
-import { lockUser } from "#src/features/accounts/account-sql";
 import { lockSuspension, updateSuspension } from "#src/features/accounts/suspension-sql";
 import { withdrawUnmatchedInquiries } from "#src/features/inquiries/withdraw-inquiries";
 import { alertText } from "#src/features/notifications/alert-text";
@@ -12,7 +11,10 @@ import { notFound } from "#src/platform/errors";
 /** The account's owner reads `reason`. Repeating the call replaces it. */
 export const suspendAccount = (context, actor, userId, { reason }) =>
   transact(context, async (tx) => {
-    if (!(await lockUser(tx.db, userId))) throw notFound("account");
+    const account = await lockSuspension(tx.db, userId);
+    if (!account || account.deleted_at) throw notFound("account");
+    if (account.suspension_reason === reason) return;
+
     await updateSuspension(tx.db, userId, reason, tx.clock.now());
     await withdrawUnmatchedQuotes(tx, actor, userId);
     await withdrawUnmatchedInquiries(tx, userId);
@@ -26,10 +28,10 @@ export const suspendAccount = (context, actor, userId, { reason }) =>
 
 export const unsuspendAccount = (context, actor, userId, { reason }) =>
   transact(context, async (tx) => {
-    // Not `lockUser`: a deleted account's payouts also wait until it is unsuspended.
+    // A deleted account's payouts also wait until it is unsuspended.
     const account = await lockSuspension(tx.db, userId);
     if (!account) throw notFound("account");
-    if (!account.suspended_at) return;
+    if (account.suspension_reason === null) return;
 
     await updateSuspension(tx.db, userId, null, tx.clock.now());
     await notifyOfSuspension(tx, userId, {

@@ -31,7 +31,8 @@ async function lockVerification({ db }, providerId, expectedId) {
 export const approveVerification = (context, actor, providerId, decision) =>
   transact(context, async (tx) => {
     const now = tx.clock.now();
-    const { submission } = await lockVerification(tx, providerId, decision.verification_id);
+    const verification = await lockVerification(tx, providerId, decision.verification_id);
+    const { submission, verified_until } = verification;
     const expiresOn =
       decision.expires_on ??
       submission?.insurance_expires_on ??
@@ -40,6 +41,10 @@ export const approveVerification = (context, actor, providerId, decision) =>
     if (problem) throw invalid({ expires_on: problem });
 
     const lapseTime = getLapseTime(expiresOn);
+    const isRetry =
+      submission?.status !== "pending" && verified_until?.getTime() === lapseTime.getTime();
+    if (isRetry) return;
+
     await updateDecision(tx.db, providerId, { status: "approved" }, now);
     await updateVerifiedUntil(tx.db, providerId, lapseTime, after(lapseTime, -RENEWAL_WINDOW));
     await notifyOfVerification(tx, providerId, {
@@ -55,7 +60,10 @@ export const approveVerification = (context, actor, providerId, decision) =>
 /** Also ends a current verification. The provider reads `reason`. */
 export const rejectVerification = (context, actor, providerId, { verification_id, reason }) =>
   transact(context, async (tx) => {
-    await lockVerification(tx, providerId, verification_id);
+    const { submission } = await lockVerification(tx, providerId, verification_id);
+    const isRetry = submission?.status === "rejected" && submission.rejection_reason === reason;
+    if (isRetry) return;
+
     await updateDecision(tx.db, providerId, { status: "rejected", reason }, tx.clock.now());
     await clearVerifiedUntil(tx.db, providerId);
     await notifyOfVerification(tx, providerId, { title: "We couldn't verify you", body: reason });
