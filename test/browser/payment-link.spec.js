@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { TEST_CARDS } from "@fourways/dev/test-cards";
-import { MINUTE } from "@fourways/domain/time";
+import { MINUTE, SECOND } from "@fourways/domain/time";
 
 import { chargesOf, sweepAfter } from "#test/support/books";
 import { accept, advanceTo, proposeExtra, quotedJob } from "#test/support/jobs";
@@ -121,6 +123,19 @@ test("a bank check returns and books, with no token in any URL or Referer", asyn
   await page.sees("$250.00 is held");
   expect(sent.join()).not.toMatch(/(link|payer)\.[\w-]{43}/);
   expect(page.url()).not.toContain("payer.");
+});
+
+test("a bank check books though its page takes longer to load than a poll", async ({
+  world,
+  openPhone,
+}) => {
+  const { page } = await openFilledLink(world, openPhone);
+  await page.route("**/bank/*", (route) => sleep(3 * SECOND).then(() => route.continue()), {
+    times: 1,
+  });
+  await payWith(page, TEST_CARDS.bankCheck);
+  await page.tapOn("Approve");
+  await page.sees("$250.00 is held");
 });
 
 test("going back from the bank keeps the details, and books nothing", async ({

@@ -19,6 +19,9 @@ export const session = createStore(
   }),
 );
 
+/** The `interruptedPayment` of an earlier page load. A later one has yet to leave this page. */
+export const returnedPayment = session.getState().interruptedPayment;
+
 /** The card token with which the processor's hosted page returned, if it did. */
 export const returnedCardToken = new URLSearchParams(location.search).get("token");
 

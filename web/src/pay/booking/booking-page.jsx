@@ -6,7 +6,7 @@ import { useState } from "react";
 import { createLazyPart } from "#pay/components/lazy-part.jsx";
 import { PageTitle } from "#pay/components/page.jsx";
 import { RequestPanel } from "#pay/components/request-panel.jsx";
-import { session } from "#pay/session.js";
+import { returnedPayment } from "#pay/session.js";
 import { Panel } from "#shared/components/panel.jsx";
 
 import { QuotePicker } from "./quote-picker.jsx";
@@ -14,7 +14,7 @@ import { QuotePicker } from "./quote-picker.jsx";
 const BookingForm = createLazyPart(async () => (await import("./booking-form.jsx")).BookingForm);
 
 export function BookingPage({ link, request, now, isLive }) {
-  const [quoteId, setQuoteId] = useState(session.getState().interruptedPayment?.body.quote_id);
+  const [quoteId, setQuoteId] = useState(returnedPayment?.body.quote_id);
   const { trucker, service_label, created_at, expires_at, time_zone } = request;
   const minutesLeft = Math.max(1, Math.floor((new Date(expires_at) - now) / MINUTE));
 

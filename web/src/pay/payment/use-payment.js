@@ -2,7 +2,7 @@ import { findBankCheck } from "@fourways/domain/payment-attempts";
 import { useEffect } from "react";
 
 import { useRequestMutation } from "#pay/queries.js";
-import { session } from "#pay/session.js";
+import { returnedPayment, session } from "#pay/session.js";
 
 import { resumePayment } from "./send-payment.js";
 
@@ -15,10 +15,10 @@ export function usePayment(request, path, body = {}) {
   const isBankCheckOpen = Boolean(findBankCheck(request));
 
   useEffect(() => {
-    const { interruptedPayment } = session.getState();
-    if (interruptedPayment?.path !== path) return;
+    const isResumed = session.getState().interruptedPayment !== returnedPayment;
+    if (isResumed || returnedPayment?.path !== path) return;
     session.setState({ interruptedPayment: null });
-    mutate(() => resumePayment(interruptedPayment, { isBankCheckOpen }));
+    mutate(() => resumePayment(returnedPayment, { isBankCheckOpen }));
   }, [path, mutate, isBankCheckOpen]);
 
   return { start: (pay) => mutate(() => pay({ path, body })), isPending, error };
