@@ -1,6 +1,7 @@
 import which from "which";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell builds no browser window for each context, so it takes less CPU time.
+const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
