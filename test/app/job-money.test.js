@@ -1,6 +1,7 @@
 import { after, DAY } from "@fourways/domain/time";
 import { useConnection } from "@fourways/mobile/state/connection";
-import { act, screen } from "@testing-library/react-native";
+import { useSession } from "@fourways/mobile/state/session";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { getApi, openApp, sees, tapOn } from "./support/phone.js";
@@ -103,6 +104,8 @@ test("offline, the payout history says when it was last updated", async () => {
   const api = await openAppWithFailedPayout();
   await tapOn("Earnings");
   await sees("A payout failed");
+  // Any later response would set `isOnline` again.
+  await waitFor(() => expect(useSession.getState().queryClient.isFetching()).toBe(0));
   jest.spyOn(api, "checkConnection").mockResolvedValue();
   act(() => useConnection.setState({ isOnline: false }));
   const captionCount = (await screen.findAllByText(/^Last updated/)).length;
