@@ -54,7 +54,9 @@ const INPUTS = {
   "GET /console/api/accounts": () => ({ query: { q: "Dana" } }),
   "GET /console/api/photos/:key": (job) => ({ params: { key: job.photo.storage_key } }),
   "GET /console/api/photos/:key (chat)": (job) => ({ params: { key: job.chatImage.storage_key } }),
-  "POST /console/api/jobs/:id/refund": () => ({ body: { id: randomUUID(), amount_cents: 500, reason: "Late" } }),
+  "POST /console/api/jobs/:id/refund": () => ({
+    body: { id: randomUUID(), amount_cents: 500, reason: "Late" },
+  }),
   "POST /console/api/jobs/:id/resolve": () => ({ body: { refund_cents: 500, note: "Late" } }),
 };
 

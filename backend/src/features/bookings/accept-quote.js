@@ -1,11 +1,11 @@
-import { selectPayerStanding } from "#src/features/payments/payment-sql";
 import { canTake, promisedArrival } from "@fourways/domain/lifecycle";
 import { formatMoney } from "@fourways/domain/money";
 
 import { alertText } from "#src/features/notifications/alert-text";
 import { notifyUsers, prepareNotification } from "#src/features/notifications/notify-users";
 import { publishNotifications } from "#src/features/notifications/push-notification";
-import { decidePendingQuotes, findQuote } from "#src/features/quotes/quote-sql";
+import { selectPayerStanding } from "#src/features/payments/payment-sql";
+import { decidePendingQuotes, findQuotePrice } from "#src/features/quotes/quote-sql";
 import { publishQuote } from "#src/features/quotes/quote-state";
 import {
   createStatusError,
@@ -36,8 +36,8 @@ async function getQuotePrice(tx, actor, request, quoteId) {
   if (request.accepted_quote_id === quoteId && request.status !== "cancelled") return null;
 
   assertNotSuspended(actor);
-  const quote = await findQuote(tx.db, quoteId);
-  if (quote?.request_id !== request.id) throw notFound("quote");
+  const quote = await findQuotePrice(tx.db, request.id, quoteId);
+  if (!quote) throw notFound("quote");
   assertOpen(request);
   if (quote.status !== "pending") throw createWithdrawnError();
   if (actor.kind === "payer") await assertTruckerHasNoDebt(tx, request);

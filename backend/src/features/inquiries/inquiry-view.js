@@ -12,6 +12,7 @@ function toInquiryView({ asker_ids, ...inquiry }, actor, answers) {
  * answers come from `view.answers`, so they hide whatever that does.
  */
 export function withInquiries(view, actor) {
+  if (view.inquiries.length === 0) return view;
   const isVisible = ({ kind, answer, is_own }) =>
     actor.kind !== "provider" || is_own || kind !== "text" || answer !== null;
   const inquiries = view.inquiries.map((inquiry) => toInquiryView(inquiry, actor, view.answers));

@@ -57,7 +57,9 @@ function createNotifications({ clock }, subject, userIds, content) {
   const now = clock.now();
   const { type = "status_changed", quoteId, title, body } = content;
   const shared = { ...subject, type, title, body, created_at: now.toISOString() };
-  const idsByUser = Object.fromEntries(userIds.map((userId) => [userId, randomUUID()]));
+  // With a prototype, V8 would create a hidden class for each new key.
+  const idsByUser = Object.create(null);
+  for (const userId of userIds) idsByUser[userId] = randomUUID();
   const alert = content.alert && {
     text: unwrapAlertText(content.alert),
     statuses: content.alertStatuses,

@@ -6,14 +6,12 @@ import { isStateIn } from "./state-groups.js";
 // Only whoever started a bank check can finish it.
 const isBankCheckOf = (viewerId) => sql`(state = 'awaiting_bank' and payer_id = ${viewerId})`;
 
-/** The payments of the request aliased `request` that wait on the processor or on the viewer. */
-export const buildAttemptList = (request, viewerId) => sql`(
-  select coalesce(json_agg(json_build_object('quote_id', quote_id, 'extra_id', extra_id,
+/** An aggregate of the `payments` that wait on the processor or on the viewer. */
+export const buildAttemptList = (viewerId) => sql`coalesce(
+  json_agg(json_build_object('quote_id', quote_id, 'extra_id', extra_id,
     'status', case when state = 'awaiting_bank' then 'awaiting_bank' else 'processing' end)
-    order by position), '[]')
-  from payments where request_id = ${request}.id
-    and (${isStateIn(sql`state`, "processing")} or ${isBankCheckOf(viewerId)})
-)`;
+    order by position)
+  filter (where ${isStateIn(sql`state`, "processing")} or ${isBankCheckOf(viewerId)}), '[]')`;
 
 /** What the viewer must do before a payment of an active request can go on, or null. */
 export const buildPaymentAction = (

@@ -12,6 +12,22 @@ export const paymentColumns = sql`
   status, processor_txn_id, decline_code, action_url, check_at, created_at, updated_at, part,
   renews_id`;
 
+// pg decodes one JSON column faster than twenty plain ones.
+const paymentJson = sql`(select to_json(fields) from (select ${paymentColumns}) fields) as payment`;
+
+/** Runs a `statement` that returns `paymentJson`, and resolves to rows of `paymentColumns`. */
+export async function queryPayments(db, statement) {
+  const rows = await db.all(statement);
+  return rows.map(({ payment }) => ({
+    ...payment,
+    check_at: payment.check_at && new Date(payment.check_at),
+    created_at: new Date(payment.created_at),
+    updated_at: new Date(payment.updated_at),
+  }));
+}
+
+const queryPayment = async (db, statement) => (await queryPayments(db, statement))[0];
+
 /** An item is what one payment pays for: a request's job, or one of its extras. */
 const isFor = (item) =>
   sql`request_id = ${item.request_id} and extra_id is not distinct from ${item.extra_id}`;
@@ -32,11 +48,11 @@ export const findUncollected = (db, item) =>
 
 /** The payments of a request that have come due, collected or not. The job's own is first. */
 export const buildChargedQuery = (requestId) => sql`
-    select ${paymentColumns} from payments
+    select ${paymentJson} from payments
     where request_id = ${requestId} and ${isStateIn(sql`state`, "charged")}
     order by extra_id is not null, position`;
 
-export const findCharged = (db, requestId) => db.all(buildChargedQuery(requestId));
+export const findCharged = (db, requestId) => queryPayments(db, buildChargedQuery(requestId));
 
 export const findPaymentsToCheck = (db, now, page) =>
   selectBatch(db, sql`select ${paymentColumns} from payments where check_at <= ${now}`, page);
@@ -51,7 +67,9 @@ export const selectPayerStanding = (db, payerId, item, methodId) =>
 
 /** Also increments the request's version. */
 export const insertPayment = (db, payment, card) =>
-  db.first(sql`
+  queryPayment(
+    db,
+    sql`
     with request as (${buildVersionUpdate(payment.request_id)})
     insert into payments (request_id, payer_id, kind, quote_id, extra_id, held_cents,
       amount_cents, platform_fee_cents, currency, method_ref, card_brand, card_last4, state,
@@ -61,7 +79,8 @@ export const insertPayment = (db, payment, card) =>
       ${platformFee(payment.amount_cents)}, ${CURRENCY}, ${card.method_ref}, ${card.brand},
       ${card.last4}, ${payment.state}, ${payment.check_at}, ${payment.updated_at},
       ${payment.updated_at}, ${payment.part}, ${payment.renews_id})
-    returning ${paymentColumns}`);
+    returning ${paymentJson}`,
+  );
 
 const updateWhere = (condition, fromStates, changes) => sql`
   update payments
@@ -73,13 +92,14 @@ const updateWhere = (condition, fromStates, changes) => sql`
     decline_code = coalesce(${changes.decline_code}, decline_code),
     action_url = coalesce(${changes.action_url}, action_url)
   where ${condition} and state = any (${fromStates})
-  returning ${paymentColumns}`;
+  returning ${paymentJson}`;
 
 export const updatePayment = (db, id, fromStates, changes) =>
-  db.first(updateWhere(sql`id = ${id}`, fromStates, changes));
+  queryPayment(db, updateWhere(sql`id = ${id}`, fromStates, changes));
 
 export const updatePaymentsOf = (db, requestId, fromStates, changes) =>
-  db.all(
+  queryPayments(
+    db,
     updateWhere(sql`request_id = ${requestId} and state <> ${changes.state}`, fromStates, changes),
   );
 

@@ -29,14 +29,22 @@ export const buildPendingQuote = (request, providerId) => sql`(
 export const findQuote = (db, id) =>
   db.first(sql`select ${quoteColumns} from quotes q where id = ${id}`);
 
+export const findQuotePrice = (db, requestId, id) =>
+  db.first(
+    sql`select price_cents, status from quotes where id = ${id} and request_id = ${requestId}`,
+  );
+
 export const findPendingQuote = (db, requestId, providerId) =>
   db.first(sql`
     select id from quotes
     where provider_id = ${providerId} and request_id = ${requestId} and status = 'pending'`);
 
-export const findExistingQuote = (db, id) =>
-  db.first(sql`
-    select ${quoteColumns}, q.provider_id as owner_id, q.body_hash from quotes q where id = ${id}`);
+export async function findExistingQuote(db, id) {
+  const origin = await db.first(
+    sql`select provider_id as owner_id, body_hash from quotes where id = ${id}`,
+  );
+  return origin && { ...origin, ...(await findQuote(db, id)) };
+}
 
 const quoteCount = ({ request_id, provider_id }) =>
   sql`select count(*) from quotes where request_id = ${request_id} and provider_id = ${provider_id}`;

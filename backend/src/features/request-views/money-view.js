@@ -41,7 +41,7 @@ export const buildMoney = (request, viewer) => sql`(
   select json_build_object(
     'payment', ${buildQuotePayment(request, viewer)},
     'payment_pending', bool_or(${isStateIn(sql`state`, "processing")}),
-    'payment_attempts', ${buildAttemptList(request, viewer.id)},
+    'payment_attempts', ${buildAttemptList(viewer.id)},
     'extras', ${buildExtraList(request)},
     ${buildMoneyTotalFields(request)},
     'held_cents', ${buildPaymentSum(sql`status = 'authorized' and not ${isUnheld}`)},

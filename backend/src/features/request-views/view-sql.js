@@ -33,7 +33,7 @@ const p = sql`p`;
 const viewColumns = buildRequestViewColumns(r);
 
 const detailColumns = sql`
-  ${viewColumns}, r.payer_id, r.answers, r.facts, r.providers_notified, r.ending_note,
+  ${viewColumns}, r.answers, r.facts, r.providers_notified, r.ending_note,
   ${buildTimeline(r)} as timeline,
   (select json_build_object('display_name', display_name, 'phone', phone, 'truck_unit', truck_unit)
     from users where id = r.trucker_id) as trucker,
@@ -44,26 +44,32 @@ const detailColumns = sql`
   ${buildPhotoList(r)} as photos,
   ${buildQuoteList(r)} as quotes,
   ${buildInquiryList(r)} as inquiries, coalesce(r.own_words, r.description) as own_words,
-  r.debtor_id, ${buildDisputeList(r)} as disputes,
-  r.payment_link_id, r.payment_link_id is not null as has_payment_link, ${payerSummary} as payer,
+  ${buildDisputeList(r)} as disputes,
+  r.payment_link_id is not null as has_payment_link, ${payerSummary} as payer,
   ${isRatingRemoved(sql`r.id`)} as rating_removed,
   ${buildRating(r)} as rating`;
 
-const buildViewerDistance = (now) => sql`case
-  when p.user_id = r.provider_id then ${buildDistance(p, r)}
-  when p.user_id is not null then ${buildLeadDistance(p, r, now)} end`;
+const roleIds = sql`json_build_object('trucker_id', r.trucker_id, 'provider_id', r.provider_id,
+  'payer_id', r.payer_id, 'debtor_id', r.debtor_id, 'payment_link_id', r.payment_link_id)`;
+
+/** The `distance_miles` from a provider and, unless the job is its own, its lead's match and context. */
+const buildProviderContext = (providerId, now) => sql`(
+  select case when p.user_id = r.provider_id
+    then json_build_object('distance_miles', ${buildDistance(p, r)})
+    else json_build_object('distance_miles', ${buildLeadDistance(p, r, now)},
+      'is_match', ${isMatch(p, r)}, 'lead_context', ${buildLeadContext(p, r, now)}) end
+  from provider_profiles p where p.user_id = ${providerId}
+)`;
 
 // pg decodes one JSON column faster than it does thirty-odd separate ones.
 export const selectRequestDetail = (db, id, viewer, now) =>
   db.first(sql`
-    select ${buildMoney(r, viewer)} as money, ${isMatch(p, r)} as is_match,
-      ${buildLeadContext(p, r, now)} as lead_context, (
+    select ${buildMoney(r, viewer)} as money, ${roleIds} as role_ids,
+      ${viewer.kind === "provider" ? buildProviderContext(viewer.id, now) : sql`null`} as provider_context, (
       select to_json(detail)
-      from (select ${detailColumns}, ${buildViewerDistance(now)} as distance_miles,
-        ${buildUnreadCount(r, viewer.id)} as unread_messages) detail
+      from (select ${detailColumns}, ${buildUnreadCount(r, viewer.id)} as unread_messages) detail
     ) as request
-    from service_requests r left join provider_profiles p on p.user_id = ${viewer.id}
-    where r.id = ${id}`);
+    from service_requests r where r.id = ${id}`);
 
 // A job that only waits for its payment needs nobody on the road, so it is due last.
 const dueAt = sql`case when r.status = 'completed' then '9999-01-01Z'

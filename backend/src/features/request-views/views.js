@@ -19,9 +19,10 @@ async function getPermittedView({ db, clock }, actor, id) {
   const row = await selectRequestDetail(db, id, actor, clock.now());
   if (!row) throw notFound("request");
 
-  const request = asOf(row.request, clock.now());
-  const permissions = getPermissions(actor, request, { isMatch: row.is_match });
-  const { payer_id: _payerId, debtor_id: _debtorId, payment_link_id: _linkId, ...view } = request;
+  const view = asOf(row.request, clock.now());
+  const { distance_miles = null, is_match: isMatch, lead_context } = row.provider_context ?? {};
+  const permissions = getPermissions(actor, { ...row.role_ids, status: view.status }, { isMatch });
+  view.distance_miles = distance_miles;
   if (!permissions.has("view_all_quotes")) {
     view.quotes = view.quotes.filter((quote) => quote.provider_id === actor.id);
   }
@@ -33,7 +34,7 @@ async function getPermittedView({ db, clock }, actor, id) {
   if (permissions.has("view")) return Object.assign(view, row.money ?? NO_MONEY);
   if (permissions.has("view_shared")) return toSharedView(view, row.money ?? NO_MONEY);
   if (permissions.has("view_lead")) {
-    return { ...toLead(view, row.lead_context), trucker: null, ...NO_PAYER, ...NO_MONEY };
+    return { ...toLead(view, lead_context), trucker: null, ...NO_PAYER, ...NO_MONEY };
   }
   throw notFound("request");
 }
