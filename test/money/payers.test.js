@@ -5,6 +5,7 @@ import { TEST_CARDS } from "@fourways/dev/test-cards";
 import { DAY, MINUTE } from "@fourways/domain/time";
 
 import { chargesOf, newsFor, operator, sweepAfter } from "#test/support/books";
+import { reportProblem, resolveDispute } from "#test/support/disputes";
 import { giveRefund } from "#test/support/earnings";
 import {
   accept,
@@ -246,4 +247,19 @@ test("the payer is told when the job is completed over the driver's \"Nobody's h
   await answerArrival(job, false);
   await advanceTo(job, "paid");
   assert.ok((await listSubjects(job)).includes("The driver reported a problem"));
+});
+
+test("a dispute's partial refund goes to the card of its reporter", async () => {
+  const job = await createCompanyJob(world);
+  await advanceTo(job, "on_site");
+  await addExtra(job);
+  await advanceTo(job, "paid");
+  await reportProblem({ ...job, trucker: job.payer });
+
+  await resolveDispute(world, job, "40");
+
+  const [companyCharge, driverCharge] = (await books.charges()).slice(-2);
+  const getRefundedCents = async ({ ref }) => (await world.processor.lookup({ ref })).refundedCents;
+  assert.equal(await getRefundedCents(companyCharge), 4000);
+  assert.equal(await getRefundedCents(driverCharge), 0);
 });

@@ -24,13 +24,19 @@ export const findExistingRefund = (db, id) =>
 export const countRefunds = async (db, requestId) =>
   (await db.first(sql`select count(*) from refunds where request_id = ${requestId}`)).count;
 
-/** A request's captures, newest first, each with what refunds have left of it. */
+/**
+ * A request's captures, each with what refunds have left of it, in the order that refunds take them:
+ * those paid by the reporter of an open dispute, then the newest.
+ */
 export const selectRefundableCaptures = (db, requestId) =>
   db.all(sql`
     select payment_id, sum(gross_cents) as gross_cents, sum(fee_cents) as fee_cents
     from earning_entries e join payments payment on payment.id = e.payment_id
     where e.request_id = ${requestId}
-    group by payment_id, payment.position order by payment.position desc`);
+    group by payment_id, payment.id
+    order by payment.payer_id in (
+      select reporter_id from disputes where request_id = ${requestId} and closed_at is null) desc,
+      payment.position desc`);
 
 /** Resolves to the parts with their ids, or to none if the refund's id is taken. */
 export const insertRefund = (db, refund, parts) =>
