@@ -73,3 +73,5 @@ create table retained_evidence (
   request_id uuid not null references service_requests,
   primary key (user_id, request_id)
 );
+
+create index capturing_payments on payments (request_id) where state = 'capturing';

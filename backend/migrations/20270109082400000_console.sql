@@ -4,7 +4,10 @@ create index open_emergencies on service_requests (created_at)
 create index running_jobs_by_promise on service_requests (promised_at)
   where status in ('assigned', 'en_route', 'on_site');
 create index open_disputes_by_age on disputes (created_at) where closed_at is null;
-create index payments_by_capture_time on payments (captured_at) where captured_at is not null;
+create index payments_by_capture_time on payments (captured_at) include (state, amount_cents)
+  where captured_at is not null;
+create index entries_of_failed_payouts on earning_entries (provider_id)
+  where payout_id is null and payout_status = 'failed';
 create index providers_by_base on provider_profiles using gist (point(base_lng, base_lat));
 create index passes_by_request on lead_passes (request_id);
 create index users_by_age on users (created_at, id);

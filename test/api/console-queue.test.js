@@ -239,9 +239,9 @@ test("the day's totals start at the operator's own midnight", async () => {
   await paidJob(world, { card: TEST_CARDS.visa });
   operator = await world.operator();
 
-  const { request_count, quoted_count, charged_cents } = await getFromConsole(
+  const { request_count, quoted_percent, charged_cents } = await getFromConsole(
     "/today?tz=America/Chicago",
   );
 
-  assert.deepEqual([request_count, quoted_count, charged_cents], [1, 1, 25_000]);
+  assert.deepEqual([request_count, quoted_percent, charged_cents], [1, 100, 25_000]);
 });

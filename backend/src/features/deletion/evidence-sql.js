@@ -14,7 +14,7 @@ const buildJobsToRetain = (userId, now) => sql`
   select ${userId}::uuid, r.id from service_requests r
   where ${isParty(sql`r`, userId)} and ${isEvidenceNeeded(sql`r`, userId, now)} and r.id = any (array(
     select id from service_requests where disputed
-    union select request_id from payments where check_at is not null and state = 'capturing'
+    union select request_id from payments where state = 'capturing'
     union select request_id from earning_entries
       where provider_id = ${userId} and payout_id is null and available_at > ${now}))`;
 

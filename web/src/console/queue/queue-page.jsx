@@ -42,10 +42,8 @@ function TodayStats() {
       <StatStrip
         values={{
           "Requests today": today?.request_count,
-          "Got a quote": today?.request_count
-            ? `${Math.round((100 * today.quoted_count) / today.request_count)}%`
-            : null,
-          "Median wait for a quote": today?.quoted_count
+          "Got a quote": today?.request_count ? `${today.quoted_percent}%` : null,
+          "Median wait for a quote": today?.quoted_percent
             ? formatWait(today.median_wait_minutes)
             : null,
           "Jobs running": today?.running_count,

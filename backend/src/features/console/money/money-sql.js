@@ -13,37 +13,37 @@ export const selectJobDebts = (db, options) =>
       group by r.id, p.payer_id order by amount_cents desc, r.number limit ${options.limit}
     ) debt`);
 
-const providerBalances = sql`
-  select provider_id as user_id, sum(net_cents) as balance_cents,
-    bool_or(payout_status = 'failed') as has_failed_payout
-  from earning_entries where payout_id is null group by provider_id`;
-
 const buildBalanceParts = (now) => sql`
   select user_id, held_cents, frozen_cents, balance_cents - coalesce(withheld_cents, 0) as payable_cents
-  from (${providerBalances}) balance left join (
+  from (
+    select provider_id as user_id, sum(net_cents) as balance_cents
+    from earning_entries where payout_id is null group by provider_id
+  ) balance left join (
     select provider_id as user_id, sum(cents) as withheld_cents,
       sum(cents) filter (where not is_frozen) as held_cents,
       sum(cents) filter (where is_frozen) as frozen_cents
     from (${buildAllWithheldCaptures(now)}) capture group by provider_id
   ) withheld using (user_id)`;
 
-export const selectMoneyTotals = (db, { now, paidSince }) =>
+/**
+ * The platform's totals, and the `provider_debts`: negative payable balances, in the shape of
+ * `selectJobDebts`. One statement, since both need every provider's balance.
+ */
+export const selectBalanceSummary = (db, { now, paidSince, limit }) =>
   db.first(sql`
+    with parts as (${buildBalanceParts(now)})
     select coalesce(sum(held_cents), 0) as held_cents, coalesce(sum(frozen_cents), 0) as frozen_cents,
       coalesce(sum(greatest(payable_cents, 0)), 0) as payable_cents,
       coalesce(sum(greatest(-payable_cents, 0)), 0)
         + (select coalesce(sum(amount_cents), 0) from payments where state = 'uncollected') as debt_cents,
       (select coalesce(sum(amount_cents), 0) from payouts
-        where created_at >= ${paidSince} and status in ('in_transit', 'paid')) as paid_out_cents
-    from (${buildBalanceParts(now)}) parts`);
-
-/** The providers whose payable balance is negative, in the shape of `selectJobDebts`. */
-export const selectProviderDebts = (db, { now, limit }) =>
-  db.all(sql`
-    select null as request_id, null as number, user_id, -payable_cents as amount_cents,
-      ${buildUserName(sql`parts.user_id`)} as name
-    from (${buildBalanceParts(now)}) parts where payable_cents < 0
-    order by payable_cents, user_id limit ${limit}`);
+        where created_at >= ${paidSince} and status in ('in_transit', 'paid')) as paid_out_cents,
+      (select coalesce(json_agg(debt), '[]') from (
+        select null as request_id, null as number, user_id, -payable_cents as amount_cents,
+          ${buildUserName(sql`parts.user_id`)} as name
+        from parts where payable_cents < 0 order by payable_cents, user_id limit ${limit}
+      ) debt) as provider_debts
+    from parts`);
 
 /** Returned payouts, and each provider's latest failed one until a later one has taken its entries. */
 export const selectFailedPayouts = (db, { limit }) =>
@@ -53,11 +53,13 @@ export const selectFailedPayouts = (db, { limit }) =>
     from (
       select * from payouts where is_returned
       union all
-      select latest.* from (${providerBalances}) balance,
+      select latest.* from (
+          select distinct provider_id from earning_entries
+          where payout_id is null and payout_status = 'failed'
+        ) unpaid,
         lateral (
-          select * from payouts where provider_id = balance.user_id and status = 'failed'
+          select * from payouts where provider_id = unpaid.provider_id and status = 'failed'
           order by created_at desc limit 1
         ) latest
-      where has_failed_payout
     ) payout
     order by created_at limit ${limit}`);

@@ -2,6 +2,8 @@ import { QUEUE_KINDS } from "@fourways/domain/operator-queue";
 import { reportSubject } from "@fourways/domain/schemas/reports";
 import * as z from "zod";
 
+import { QUOTE_SAMPLE_SIZE } from "./today-sql.js";
+
 const kind = z.enum(QUEUE_KINDS);
 
 const report = z.strictObject({
@@ -39,8 +41,8 @@ export const queueResponse = z.strictObject({
 
 export const todayResponse = z.strictObject({
   request_count: z.int(),
-  quoted_count: z.int(),
-  median_wait_minutes: z.int().nullable(),
+  quoted_percent: z.int().nullable().describe(`Of the day's latest ${QUOTE_SAMPLE_SIZE} requests`),
+  median_wait_minutes: z.int().nullable().describe("For a first quote, of the same requests"),
   running_count: z.int(),
   charged_cents: z.int(),
   has_roads: z.boolean().describe("False until roads are imported"),
