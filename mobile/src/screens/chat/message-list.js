@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { ActivityIndicator, Platform, StyleSheet, View } from "react-native";
 
 import { Button } from "#src/components/button";
@@ -29,6 +29,14 @@ export function MessageList({ listRef, requestId, rows, older, otherName, now, t
   const unseen = useSeen(requestId, rows, isAtEnd);
   const hasOlder = rows[0].seq > 1;
 
+  const scrollToEnd = () => listRef.current?.scrollToEnd({ animated: false });
+  // FlashList does not follow a message that arrives while it is still scrolling to the end.
+  const followLastMessage = useEffectEvent(() => isAtEnd && scrollToEnd());
+  const lastMessageId = rows.at(-1).id;
+  useEffect(() => {
+    followLastMessage();
+  }, [lastMessageId]);
+
   return (
     <>
       <FlashList
@@ -54,7 +62,7 @@ export function MessageList({ listRef, requestId, rows, older, otherName, now, t
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => setAtEnd(isNearTheEnd(nativeEvent))}
         // FlashList keeps its top offset when the keyboard shrinks it, which hides the last rows.
-        onLayout={() => isAtEnd && listRef.current?.scrollToEnd({ animated: false })}
+        onLayout={() => isAtEnd && scrollToEnd()}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.select({ ios: "on-drag" })}
         contentContainerStyle={styles.content}
@@ -66,7 +74,10 @@ export function MessageList({ listRef, requestId, rows, older, otherName, now, t
           grow={false}
           label={unseen > 0 ? countOf(unseen, "new message") : "Latest"}
           selected={unseen > 0}
-          onPress={() => listRef.current.scrollToEnd({ animated: false })}
+          onPress={() => {
+            setAtEnd(true);
+            scrollToEnd();
+          }}
           style={styles.jump}
         />
       )}
