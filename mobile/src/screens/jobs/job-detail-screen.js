@@ -35,9 +35,11 @@ function WayToTruck({ request }) {
       {!isHeld && <PaymentStanding request={request} />}
       <JobMap request={request} />
       <TruckCard request={request} />
-      {request.status === "en_route" && <SharingSwitch request={request} />}
-      <Timeline request={request} />
-      {isHeld && <PaymentStanding request={request} />}
+      <Deferred>
+        {request.status === "en_route" && <SharingSwitch request={request} />}
+        <Timeline request={request} />
+        {isHeld && <PaymentStanding request={request} />}
+      </Deferred>
     </>
   );
 }

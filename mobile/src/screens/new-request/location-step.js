@@ -5,6 +5,7 @@ import { pickRoadAnswers } from "@fourways/domain/service-types/common-questions
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { Button } from "#src/components/button";
+import { Deferred } from "#src/components/deferred";
 import { ConfirmSheet } from "#src/components/sheet";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { usePin } from "#src/hooks/use-pin";
@@ -95,12 +96,14 @@ export function LocationStep({
         scrollTo={(y) => scroller.current.scrollTo({ y })}
         error={(wasTried && locationError) || errors?.address || errors?.lat || errors?.lng}
       />
-      <RoadQuestions
-        answers={answers}
-        onChange={(changed) => update({ answers: changed })}
-        errors={errors}
-        address={place?.address}
-      />
+      <Deferred>
+        <RoadQuestions
+          answers={answers}
+          onChange={(changed) => update({ answers: changed })}
+          errors={errors}
+          address={place?.address}
+        />
+      </Deferred>
       {isChecking && (
         <ConfirmSheet
           title="Is the pin on your truck?"

@@ -8,8 +8,8 @@ const quoteLine = (item) => line(item.label, item.amount_cents, describeRate(ite
 
 const cancellationTerms = ({ callout_fee_cents }) =>
   callout_fee_cents > 0
-    ? `Cancelling is free until the provider leaves; then it costs the ${formatMoney(callout_fee_cents)} callout fee, and once work starts you can't cancel.`
-    : "Cancelling is free until work starts; after that you can't cancel.";
+    ? `Cancel free until the provider leaves, then for ${formatMoney(callout_fee_cents)} until work starts.`
+    : "You can cancel only until work starts, at no cost.";
 
 /** What booking `quote` costs. */
 export const quoteBill = (request, quote) => ({

@@ -8,7 +8,6 @@ import { Column, Row } from "#src/components/layout";
 import { Panel } from "#src/components/panel";
 import { Tap } from "#src/components/tap";
 import { Text } from "#src/components/text";
-import { dotted } from "#src/design/format";
 import { space, touch } from "#src/design/tokens";
 import { StandingPill } from "#src/screens/reviews/provider-pills";
 import { TrackRecordLine } from "#src/screens/reviews/track-record-line";
@@ -49,18 +48,13 @@ export function QuoteCard({ request, quote, marks }) {
         </Column>
       </Row>
       <TrackRecordLine provider={quote.provider} />
-      <QuoteNotes request={request} quote={quote} />
+      <QuoteNotes request={request} quote={quote} marks={marks} />
       <Row wrap>
         <Tap
           label={`Details and reviews of ${name}`}
           onPress={() => setShowsDetails(true)}
           style={styles.details}
         >
-          {marks.length > 0 && (
-            <Text variant="caption" weight="semibold" tone="text">
-              {dotted(...marks)}
-            </Text>
-          )}
           {quote.note && (
             <Text variant="caption" numberOfLines={2}>
               {quote.note}

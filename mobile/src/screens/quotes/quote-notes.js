@@ -5,18 +5,19 @@ import { Text } from "#src/components/text";
 import { dotted } from "#src/design/format";
 import { useServiceType } from "#src/hooks/use-service-types";
 
-/** What a quote supplies, such as a new or a used tire, and which facts came after its price. */
-export function QuoteNotes({ request, quote }) {
+/** A quote's `marks`, such as Soonest, its grade, and which facts came after its price. */
+export function QuoteNotes({ request, quote, marks = [] }) {
   const { grades } = useServiceType(request.service_type);
   const grade = quote.grade_label ?? (grades && `${grades.label} not stated`);
   const laterFacts = dotted(...quote.later_facts.map((fact) => describeLaterFact(fact, request)));
-  if (!grade && !laterFacts) return null;
+  const highlights = dotted(...marks, grade);
+  if (!highlights && !laterFacts) return null;
 
   return (
     <Column gap="xxs">
-      {grade && (
-        <Text variant="caption" weight="semibold" tone={quote.grade_label ? "text" : "muted"}>
-          {grade}
+      {highlights !== "" && (
+        <Text variant="caption" weight="semibold" tone="text">
+          {highlights}
         </Text>
       )}
       {laterFacts !== "" && (

@@ -71,7 +71,9 @@ const AwaitedJob = ({ request }) => (
     {!isHeld(request) && <PaymentStanding request={request} />}
     {request.status === "en_route" && <ProviderMap request={request} />}
     <ProviderCard request={request} />
-    <Timeline request={request} />
+    <Deferred>
+      <Timeline request={request} />
+    </Deferred>
   </>
 );
 
@@ -127,9 +129,9 @@ export function RequestDetailScreen({ query }) {
       <Deferred>
         <JobRecords request={request} />
         {isRequester && !isActive(request) && <ReportProblemLink request={request} />}
-        {request.status !== "en_route" && <MapCard markers={[truckMarker(request)]} height={150} />}
         {mayBeStranded(request) && <SafetyActions request={request} />}
         {request.status === "open" && <SuggestedQuestions request={request} />}
+        {request.status !== "en_route" && <MapCard markers={[truckMarker(request)]} height={150} />}
         <SectionTitle title="Your request">
           <UrgencyPill request={request} />
         </SectionTitle>

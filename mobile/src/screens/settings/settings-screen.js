@@ -46,12 +46,12 @@ export function SettingsScreen() {
       <ProfileCard user={user} />
       {user.provider ? <ProviderRows /> : <PaymentMethodsRow />}
 
-      <SectionTitle title="Notifications" />
-      <PushPermissionRow />
-      <AlertsRow value={alerts.value} onChange={alerts.set} />
-      <NotSavedSheet change={alerts.change} />
-
       <Deferred>
+        <SectionTitle title="Notifications" />
+        <PushPermissionRow />
+        <AlertsRow value={alerts.value} onChange={alerts.set} />
+        <NotSavedSheet change={alerts.change} />
+
         <SectionTitle title="Account" />
         <SupportRow />
         <BlockedAccountsRow />
