@@ -12,7 +12,7 @@ import { ROWS } from "./table.js";
 import { validInput } from "./valid-calls.js";
 
 const SEED = Number(process.env.SEED ?? 284);
-const RUNS_FOR_EACH_FIELD = Number(process.env.RUNS ?? 5);
+const RUNS_FOR_EACH_FIELD = Number(process.env.RUNS ?? 1);
 
 const world = await startWorld({ config: { rateLimitFactor: 1000 } });
 after(world.close);

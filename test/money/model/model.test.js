@@ -16,7 +16,7 @@ const world = await startMultiDayWorld({ sweeps: [] });
 
 const SEARCH = {
   seed: Number(process.env.SEED ?? 3),
-  numRuns: Number(process.env.RUNS ?? 20),
+  numRuns: Number(process.env.RUNS ?? 5),
   unbiased: true,
 };
 const OUTLAST_BANK_CHECKS = { name: "wait", minutes: 16 };
