@@ -40,7 +40,7 @@ test("findAxeViolations reports an input without a label", async ({ page }) => {
 });
 
 test("runWithLargeText scales text to 150% only while its callback runs", async ({ page }) => {
-  await page.setContent('<div style="font-size: 16px">Body</div>');
+  await page.setContent("<style>h1 { font-size: 16px }</style><h1>Body</h1>");
   const text = page.getByText("Body");
   await runWithLargeText(page, () => expect(text).toHaveCSS("font-size", "24px"));
   await expect(text).toHaveCSS("font-size", "16px");

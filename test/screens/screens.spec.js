@@ -100,3 +100,10 @@ test("Get Help stays above the tab bar at 320x568 with a draft", async ({ world,
   const tabBar = await phone.getByRole("tablist").boundingBox();
   expect(button.y + button.height).toBeLessThan(tabBar.y);
 });
+
+test("the large-text check scales the app's own text", async ({ openPhone }) => {
+  const phone = await openPhone(null);
+  const caption = phone.text("New here?");
+  await expect(caption).toHaveCSS("font-size", "13px");
+  await runWithLargeText(phone, () => expect(caption).toHaveCSS("font-size", "19.5px"));
+});
