@@ -42,8 +42,10 @@ export const LeadCard = memo(function LeadCard({ lead, now, onOpen }) {
         caption={place}
         lines={2}
       >
-        <Column gap="none" align="flex-end">
-          <Text variant={lead.location_approximate ? "label" : "section"}>{miles}</Text>
+        <Column gap="none" align="flex-end" style={styles.distance}>
+          <Text variant={lead.location_approximate ? "label" : "section"} align="right">
+            {miles}
+          </Text>
           <Text variant="caption">{age}</Text>
         </Column>
       </Summary>
@@ -58,4 +60,8 @@ export const LeadCard = memo(function LeadCard({ lead, now, onOpen }) {
   );
 });
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({
+  // With large text, "About 10 mi" wraps before the service's name does.
+  distance: { maxWidth: "33%" },
+  summary: { flexGrow: 1, flexBasis: 150 },
+});
