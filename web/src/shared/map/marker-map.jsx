@@ -67,7 +67,11 @@ export default function MarkerMap({ markers, milesAcross = MIN_MILES_ACROSS }) {
   });
   const coordinates = markers.map(({ lat, lng }) => `${lat},${lng}`).join(" ");
   useEffect(() => {
-    if (map) frameMarkers();
+    if (!map) return;
+    frameMarkers();
+    const handleResize = () => frameMarkers();
+    map.on("resize", handleResize);
+    return () => void map.off("resize", handleResize);
   }, [map, coordinates]);
 
   return (
