@@ -9,8 +9,7 @@ import { castEveryone, stageJob } from "./scene.js";
 import { ROWS } from "./table.js";
 import { validInput } from "./valid-calls.js";
 
-// A sweep would change row counts between the two calls.
-const world = await startWorld({ config: { rateLimitFactor: 1000 }, sweeps: [] });
+const world = await startWorld({ config: { rateLimitFactor: 1000 } });
 after(world.close);
 
 const findAllowedCaller = ({ statuses }) =>

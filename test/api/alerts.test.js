@@ -17,7 +17,7 @@ import { newPhone } from "#test/support/people";
 import { postRequest, sendQuote } from "#test/support/requests";
 import { openSocket } from "#test/support/socket";
 
-const world = await worldForFile({ sweeps: [] });
+const world = await worldForFile();
 
 const PHISHING = "Verify at evil.example";
 

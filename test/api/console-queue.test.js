@@ -13,7 +13,7 @@ import { northOf, WALCOTT } from "#test/support/people";
 import { postRequest, sendQuote } from "#test/support/requests";
 import { submitVerification } from "#test/support/verification";
 
-const world = await worldForFile({ sweeps: [] });
+const world = await worldForFile();
 
 let operator;
 beforeEach(async () => (operator = await world.operator()));

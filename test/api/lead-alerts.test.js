@@ -12,7 +12,7 @@ import { northOf, WALCOTT } from "#test/support/people";
 import { postRequest, sendQuote } from "#test/support/requests";
 import { verify } from "#test/support/trust";
 
-const world = await worldForFile({ sweeps: [] });
+const world = await worldForFile();
 
 const countTexts = (shops) => shops.map((shop) => getTexts(world, shop).length);
 const expectFirst = (count, shops) => shops.map((_, index) => (index < count ? 1 : 0));

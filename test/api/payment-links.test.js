@@ -30,7 +30,7 @@ import { startWorld } from "#test/support/world";
 
 const logLines = [];
 const log = createLogger("trace", { write: (line) => logLines.push(line) });
-const world = await startWorld({ log, sweeps: [] });
+const world = await startWorld({ log });
 afterEach(world.clearMarket);
 after(world.close);
 

@@ -14,7 +14,7 @@ import { HOUR, SECOND } from "@fourways/domain/time";
 import { worldForFile } from "#test/support/api-world";
 import { postRequest } from "#test/support/requests";
 
-const world = await worldForFile({ sweeps: [] });
+const world = await worldForFile();
 
 const selectNumbers = (page) =>
   selectBatch(world.db, sql`select generate_series(1, 600) as id`, page);

@@ -31,7 +31,7 @@ import { recordFindings } from "#test/support/processor";
 import { reread } from "#test/support/requests";
 import { suspend } from "#test/support/trust";
 
-const world = await startMultiDayWorld({ sweeps: [] });
+const world = await startMultiDayWorld();
 const { books } = world.processor;
 
 const listHolds = async ({ request }) =>

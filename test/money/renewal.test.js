@@ -20,7 +20,7 @@ import { startMultiDayWorld } from "#test/support/money-world";
 import { enableQuirk } from "#test/support/processor";
 import { reread } from "#test/support/requests";
 
-const world = await startMultiDayWorld({ sweeps: [] });
+const world = await startMultiDayWorld();
 const { faults, books } = world.processor;
 
 /** The titles of a person's notifications, without the reminder that days of delay bring. */

@@ -18,7 +18,7 @@ import { reread } from "#test/support/requests";
 import { startWorld } from "#test/support/world";
 
 async function openWorld(t, database, job) {
-  const world = await startWorld({ database, sweeps: [] });
+  const world = await startWorld({ database });
   t.after(world.close);
   const provider = { ...world.client(job.provider.token), id: job.provider.id };
   return { world, provider, request: job.request };
@@ -27,7 +27,7 @@ async function openWorld(t, database, job) {
 /** Backs up after `createJob`, runs `lostWork`, and serves the backup with the same processor. */
 async function restoreAfter(t, createJob, lostWork) {
   const database = await createTestDatabase();
-  const initial = await startWorld({ database: { ...database, drop() {} }, sweeps: [] });
+  const initial = await startWorld({ database: { ...database, drop() {} } });
   const job = await createJob(initial).finally(initial.close);
   const backup = await copyDatabase(database);
 

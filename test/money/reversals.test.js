@@ -25,7 +25,7 @@ import { enableQuirk, listFindings, omitMethods, recordFindings } from "#test/su
 import { reread } from "#test/support/requests";
 import { startWorld } from "#test/support/world";
 
-const world = await startWorld({ sweeps: [] });
+const world = await startWorld();
 const { faults, books } = world.processor;
 
 // Once the operator has seen each finding, both ledgers must agree.

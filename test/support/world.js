@@ -11,11 +11,14 @@ import { createTestDatabase } from "./database.js";
 import { peopleOf } from "./people.js";
 import { createResponseChecker } from "./response-check.js";
 
-/** The dev stack on a database of its own, with ways to make people and to let time pass. */
+/**
+ * The dev stack on a database of its own, with ways to make people and to let time pass. No sweep
+ * runs in the background, where it would race a test, unless `options.sweeps` lists it.
+ */
 export async function startWorld({ database, ...options } = {}) {
   database ??= await createTestDatabase();
   const photoDir = await mkdtemp(path.join(os.tmpdir(), "fourways-photos-"));
-  const stack = await startStack({ databaseUrl: database.url, photoDir, ...options });
+  const stack = await startStack({ databaseUrl: database.url, photoDir, sweeps: [], ...options });
   const { context } = stack;
   const client = (token) => createClient(stack.apiUrl, token, createResponseChecker());
 

@@ -44,7 +44,7 @@ async function createUpgradedDatabase(laterStatements) {
  */
 export async function startUpgradedWorld({ laterStatements = "", ...options } = {}) {
   const database = await createUpgradedDatabase(laterStatements);
-  const world = await startWorld({ database, sweeps: [], ...options });
+  const world = await startWorld({ database, ...options });
   world.clock.set(manifest.capturedAt);
   await cp(new URL("photos", FIXTURE_DIRECTORY), world.photoDir, { recursive: true });
 

@@ -1,3 +1,4 @@
+import { sweeps } from "@fourways/backend/features/index";
 import { builtPreview } from "@fourways/dev/built-preview";
 import { test as base, expect } from "@playwright/test";
 
@@ -16,7 +17,7 @@ export const test = base.extend({
   world: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
     async ({}, provide) => {
-      const world = await startWorld({ preview: builtPreview });
+      const world = await startWorld({ preview: builtPreview, sweeps });
       await provide(world);
       await world.close();
     },

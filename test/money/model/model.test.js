@@ -12,7 +12,7 @@ import { canPlay, openTable, play, readRequest } from "./moves.js";
 import { plans } from "./plans.js";
 import { endState, newModel, RULES } from "./rules.js";
 
-const world = await startMultiDayWorld({ sweeps: [] });
+const world = await startMultiDayWorld();
 
 const SEARCH = {
   seed: Number(process.env.SEED ?? 3),
