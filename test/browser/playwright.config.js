@@ -2,7 +2,18 @@ import { defineConfig } from "@playwright/test";
 
 import { launchOptions } from "./support/chromium.js";
 
-export default defineConfig({
+// The main path of each feature. `npm test` runs these, and CI also runs the rest.
+const JOURNEYS = [
+  "acceptance",
+  "request-to-paid",
+  "console",
+  "disputes",
+  "inquiries",
+  "tracking",
+  "trust",
+].map((name) => `${name}.spec.js`);
+
+export const baseConfig = defineConfig({
   testMatch: "*.spec.js",
   globalSetup: "./support/global-setup.js",
   outputDir: "../../.cache/test-results",
@@ -13,4 +24,11 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 25_000 },
   use: { launchOptions, actionTimeout: 25_000, screenshot: "only-on-failure" },
+});
+
+export default defineConfig(baseConfig, {
+  projects: [
+    { name: "journeys", testMatch: JOURNEYS },
+    { name: "edge-cases", testIgnore: JOURNEYS },
+  ],
 });

@@ -1,9 +1,10 @@
 import { defineConfig } from "@playwright/test";
 
-import browserConfig from "../browser/playwright.config.js";
+import { baseConfig } from "../browser/playwright.config.js";
 
-export default defineConfig(browserConfig, {
+export default defineConfig(baseConfig, {
   globalSetup: "../browser/support/global-setup.js",
   outputDir: "../../.cache/screens",
   reporter: "dot",
+  workers: 3,
 });
