@@ -1,9 +1,15 @@
 import { SECOND } from "@fourways/domain/time";
 import pg from "pg";
+import sql from "sql-template-tag";
 
 import { DatabaseUnavailableError } from "./errors.js";
 
-export { default as sql, empty, raw } from "sql-template-tag";
+export { sql };
+export { empty, raw } from "sql-template-tag";
+
+/** The SQL `columns` as one JSON value, which pg decodes much faster than a wide row. */
+export const buildJsonRow = (columns) =>
+  sql`(select to_json(fields) from (select ${columns}) fields)`;
 
 const { builtins } = pg.types;
 const DEADLOCK = "40P01";

@@ -11,7 +11,7 @@ import { openEventChannel } from "./event-channel.js";
 // A NOTIFY payload must stay under 8,000 bytes.
 const PIECES = /.{1,7900}/g;
 // Under load, this lets the events of several calls share one NOTIFY.
-const MIN_BATCH_INTERVAL_MS = 10;
+const MIN_BATCH_INTERVAL_MS = 5;
 const LAST_FLUSH_WITHIN = 5 * SECOND;
 
 /** Each payload is `origin index count piece`, and the pieces join into the batch. */

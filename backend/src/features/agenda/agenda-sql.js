@@ -6,7 +6,7 @@ import { buildLeadDistance, isMatch } from "#src/features/requests/matching-sql"
 import { isPassed } from "#src/features/requests/pass-sql";
 import { isListedFor, isOpen, isOpenRequestOf } from "#src/features/requests/predicates-sql";
 import { buildRequestViewColumns } from "#src/features/requests/request-sql";
-import { sql } from "#src/platform/database";
+import { buildJsonRow, sql } from "#src/platform/database";
 
 const r = sql`r`;
 const p = sql`p`;
@@ -45,10 +45,14 @@ const buildProviderItems = (providerId, now) => sql`
   where r.provider_id = ${providerId} and r.ended_at is null
   group by r.id`;
 
+const pendingJson =
+  buildJsonRow(sql`${viewColumns}, waiting.request_id, reason, count, amount_cents,
+  distance_miles, iso_time(since) as since`);
+
 export function selectPending(db, actor, now) {
   const buildItems = { trucker: buildTruckerItems, provider: buildProviderItems }[actor.kind];
   return db.all(sql`
-    select ${viewColumns}, waiting.*,
+    select ${pendingJson} as item,
       case when reason in ('lead', 'quoted') then ${buildLeadContext(p, r, now)} end as lead_context
     from (${buildItems(actor.id, now)})
         waiting (request_id, reason, count, amount_cents, distance_miles, since)

@@ -13,8 +13,8 @@ export async function listNotifications({ db, clock }, actor, { cursor, limit })
   return {
     ...toPage(rows.map(toEntry), limit, ({ created_at, id }) => [created_at, id]),
     unread: rows[0]?.unread ?? 0,
-    pending: pending.map(({ lead_context, ...row }) =>
-      lead_context ? toLeadRow(row, lead_context) : row,
+    pending: pending.map(({ item, lead_context }) =>
+      lead_context ? toLeadRow(item, lead_context) : item,
     ),
     active,
   };

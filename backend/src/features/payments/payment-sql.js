@@ -2,7 +2,7 @@ import { CURRENCY, platformFee } from "@fourways/domain/money";
 
 import { buildVersionUpdate } from "#src/features/requests/request-sql";
 import { selectBatch } from "#src/platform/batches";
-import { sql } from "#src/platform/database";
+import { buildJsonRow, sql } from "#src/platform/database";
 
 import { buildChosenMethod } from "./method-sql.js";
 import { isStateIn } from "./state-groups.js";
@@ -12,8 +12,7 @@ export const paymentColumns = sql`
   status, processor_txn_id, decline_code, action_url, check_at, created_at, updated_at, part,
   renews_id`;
 
-// pg decodes one JSON column faster than twenty plain ones.
-const paymentJson = sql`(select to_json(fields) from (select ${paymentColumns}) fields) as payment`;
+const paymentJson = sql`${buildJsonRow(paymentColumns)} as payment`;
 
 /** Runs a `statement` that returns `paymentJson`, and resolves to rows of `paymentColumns`. */
 export async function queryPayments(db, statement) {

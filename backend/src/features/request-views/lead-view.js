@@ -12,7 +12,7 @@ export const buildLeadContext = (profile, request, now) => sql`
  * `request` as a provider sees it before winning the job: nothing identifies the trucker or their
  * carrier, and the place is rough unless the provider is verified. Every lead passes through here.
  */
-export function toLead({ trucker_id: _truckerId, ...request }, leadContext) {
+export function toLead(request, leadContext) {
   const facts = request.facts.filter((fact) => !fact.private);
   const answers = Object.fromEntries(
     Object.entries(request.answers).filter(
@@ -20,18 +20,13 @@ export function toLead({ trucker_id: _truckerId, ...request }, leadContext) {
     ),
   );
   const photos = request.photos?.map(({ uploaded_by: _uploaderId, ...photo }) => photo);
-  const lead = { ...request, facts, answers, photos };
+  // JSON omits an undefined field, which costs less than a copy without it.
+  const lead = { ...request, trucker_id: undefined, facts, answers, photos };
   return leadContext.is_verified ? lead : toRoughRequest(lead, leadContext.answer_towns);
 }
 
 /** As `toLead`, for a row of a list, which has no answers or facts. */
 export function toLeadRow(row, leadContext) {
   const request = { ...row, answers: leadContext.answers ?? {}, facts: [] };
-  const {
-    answers: _answers,
-    facts: _facts,
-    inquiries: _inquiries,
-    ...lead
-  } = toLead(request, leadContext);
-  return lead;
+  return Object.assign(toLead(request, leadContext), { answers: undefined, facts: undefined });
 }

@@ -21,7 +21,7 @@ import { isPassed } from "#src/features/requests/pass-sql";
 import { isActive, isListedFor, isOpen } from "#src/features/requests/predicates-sql";
 import { buildRequestViewColumns, buildTimeline } from "#src/features/requests/request-sql";
 import { buildProviderPosition } from "#src/features/tracking/position-sql";
-import { empty, sql } from "#src/platform/database";
+import { buildJsonRow, empty, sql } from "#src/platform/database";
 
 import { buildLeadContext } from "./lead-view.js";
 import { buildMoney } from "./money-view.js";
@@ -61,14 +61,11 @@ const buildProviderContext = (providerId, now) => sql`(
   from provider_profiles p where p.user_id = ${providerId}
 )`;
 
-// pg decodes one JSON column faster than it does thirty-odd separate ones.
 export const selectRequestDetail = (db, id, viewer, now) =>
   db.first(sql`
     select ${buildMoney(r, viewer)} as money, ${roleIds} as role_ids,
-      ${viewer.kind === "provider" ? buildProviderContext(viewer.id, now) : sql`null`} as provider_context, (
-      select to_json(detail)
-      from (select ${detailColumns}, ${buildUnreadCount(r, viewer.id)} as unread_messages) detail
-    ) as request
+      ${viewer.kind === "provider" ? buildProviderContext(viewer.id, now) : sql`null`} as provider_context,
+      ${buildJsonRow(sql`${detailColumns}, ${buildUnreadCount(r, viewer.id)} as unread_messages`)} as request
     from service_requests r where r.id = ${id}`);
 
 // A job that only waits for its payment needs nobody on the road, so it is due last.
@@ -86,11 +83,13 @@ export function selectOwnRequests(db, actor, { group, order = "newest", cursor, 
     active: sql`and ${isActive(r, now)}`,
     past: sql`and not ${isActive(r, now)}`,
   };
+  const columns = sql`
+    ${viewColumns}, ${buildPendingQuoteCount(r, now)} as quote_count,
+    ${buildPaymentAction(r, actor.id)} as payment_action,
+    (select display_name from users where id = r.trucker_id) as trucker_name`;
   return db.all(sql`
-    select ${viewColumns}, ${buildPendingQuoteCount(r, now)} as quote_count,
-      ${buildPaymentAction(r, actor.id)} as payment_action,
-      (select display_name from users where id = r.trucker_id) as trucker_name,
-      ${buildMoneyTotals(r)} as money, ${sortKey} as sort_key
+    select ${buildJsonRow(columns)} as request, ${buildMoneyTotals(r)} as money,
+      iso_time(${sortKey}) as sort_key
     from service_requests r
     where ${isListedFor(r, actor)}
       ${groupFilters[group] ?? empty}
@@ -98,6 +97,10 @@ export function selectOwnRequests(db, actor, { group, order = "newest", cursor, 
     order by ${sortKey} ${direction}, r.id ${direction}
     limit ${limit}`);
 }
+
+const buildLeadJson = (providerId) =>
+  buildJsonRow(sql`${viewColumns}, distance_miles, ${buildPhotoList(r)} as photos,
+    ${buildPendingQuote(r, providerId)} as own_quote`);
 
 // Every match is counted and sorted, so only the sort keys are read until the page is known.
 export const selectLeads = (db, providerId, { cursor, limit, now }) =>
@@ -113,7 +116,6 @@ export const selectLeads = (db, providerId, { cursor, limit, now }) =>
       ${cursor ? sql`where (urgency, distance_miles, id) > (${cursor[0]}, ${cursor[1]}, ${cursor[2]})` : empty}
       order by urgency, distance_miles, id limit ${limit}
     )
-    select ${viewColumns}, distance_miles, total, ${buildPhotoList(r)} as photos,
-      ${buildPendingQuote(r, providerId)} as own_quote, ${buildLeadContext(p, r, now)} as lead_context
+    select ${buildLeadJson(providerId)} as request, total, ${buildLeadContext(p, r, now)} as lead_context
     from page join service_requests r using (id) join provider_profiles p on p.user_id = ${providerId}
     order by page.urgency, distance_miles, page.id`);

@@ -55,14 +55,14 @@ function toSharedView({ trucker_id: _truckerId, ...view }, { payment_pending, pa
 export async function listOwnRequests({ db, clock }, actor, { limit, ...query }) {
   const now = clock.now();
   const rows = await selectOwnRequests(db, actor, { ...query, limit: limit + 1, now });
-  const { items, next } = toPage(rows, limit, (row) => [row.sort_key, row.id]);
-  const toRequestRow = ({ sort_key: _sortKey, money, ...row }) => asOf({ ...row, ...money }, now);
+  const { items, next } = toPage(rows, limit, (row) => [row.sort_key, row.request.id]);
+  const toRequestRow = ({ request, money }) => asOf(Object.assign(request, money), now);
   return { items: items.map(toRequestRow), next };
 }
 
 export async function listLeads({ db, clock }, actor, { cursor, limit }) {
   const rows = await selectLeads(db, actor.id, { cursor, limit: limit + 1, now: clock.now() });
-  const leads = rows.map(({ total: _total, lead_context, ...row }) => toLeadRow(row, lead_context));
+  const leads = rows.map(({ request, lead_context }) => toLeadRow(request, lead_context));
   return {
     ...toPage(leads, limit, (lead) => [lead.urgency, lead.distance_miles, lead.id]),
     total: rows[0]?.total ?? 0,

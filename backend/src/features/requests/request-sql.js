@@ -1,5 +1,5 @@
 import { selectBatch } from "#src/platform/batches";
-import { empty, raw, sql } from "#src/platform/database";
+import { buildJsonRow, empty, raw, sql } from "#src/platform/database";
 
 import { buildMatchingProviderIds } from "./matching-sql.js";
 import { isListedFor, isOpenRequestOf, isParty, isPastExpiry } from "./predicates-sql.js";
@@ -25,11 +25,10 @@ export function buildRequestViewColumns({ text: alias }) {
   return raw([...plainColumns, ...timeColumns, ...otherColumns].join());
 }
 
-/** The request as operations read it. pg decodes one JSON column faster than twenty plain ones. */
-export const buildRequestJson = (request) => sql`(
-  select to_json(fields) from (select ${buildRequestViewColumns(request)}, ${request}.payer_id,
-    ${request}.debtor_id, ${request}.payment_link_id, ${request}.edited_version) fields
-)`;
+/** The request as operations read it. */
+export const buildRequestJson = (request) =>
+  buildJsonRow(sql`${buildRequestViewColumns(request)}, ${request}.payer_id,
+    ${request}.debtor_id, ${request}.payment_link_id, ${request}.edited_version`);
 
 export const buildTimeline = (request) => sql`(
   select json_agg(json_build_object('status', status, 'at', iso_time(created_at)) order by id)
