@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import { memo, useCallback, useState } from "react";
 
 import { TabHeader } from "#src/components/header";
 import { QueryList } from "#src/components/query-list";
@@ -16,7 +16,7 @@ import { MonthPicker } from "./month-picker.js";
 import { monthName } from "./months.js";
 import { FailedPayoutCard, PayoutCard } from "./payout-card.js";
 
-export function EarningsScreen() {
+export const EarningsScreen = memo(function EarningsScreen() {
   const [pastMonth, setPastMonth] = useState(null);
   const [openId, setOpenId] = useState(null);
   const current = useEarnings(null).data;
@@ -71,7 +71,7 @@ export function EarningsScreen() {
       {openJob && <JobEarningsSheet job={openJob} now={now} onClose={() => setOpenId(null)} />}
     </Screen>
   );
-}
+});
 
 const NothingEarned = ({ month }) => (
   <EmptyState

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { memo, useState } from "react";
 
 import { Button } from "#src/components/button";
 import { BrandHeader } from "#src/components/header";
@@ -17,7 +17,7 @@ import { CoverageMap } from "./coverage-map.js";
 import { Shortcuts } from "./shortcuts.js";
 import { SuspendedHeader } from "./suspended-header.js";
 
-export function HomeScreen() {
+export const HomeScreen = memo(function HomeScreen() {
   const { truck_unit, display_name, suspension } = useUser();
   const { camera } = usePorts();
   const draft = useRequestDraft((state) => (hasEntries(state.draft) ? state.draft : null));
@@ -71,4 +71,4 @@ export function HomeScreen() {
       )}
     </Screen>
   );
-}
+});

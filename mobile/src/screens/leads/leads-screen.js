@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { memo } from "react";
 
 import { BrandHeader, SectionTitle } from "#src/components/header";
 import { QueryList } from "#src/components/query-list";
@@ -34,7 +35,7 @@ const leadMarker = (lead) => ({
   onPress: () => openLead(lead),
 });
 
-export function LeadsScreen() {
+export const LeadsScreen = memo(function LeadsScreen() {
   const { provider, suspension } = useUser();
   if (!suspension) return <LeadList provider={provider} />;
   return (
@@ -43,7 +44,7 @@ export function LeadsScreen() {
       <SupportRow />
     </Screen>
   );
-}
+});
 
 function LeadList({ provider }) {
   const query = useLeads();

@@ -30,11 +30,11 @@ const WHEN_EMPTY = {
   },
 };
 
-export function NotificationsScreen() {
+export const NotificationsScreen = memo(function NotificationsScreen() {
   // Deferred, because leaving the tab clears the ids, and the hidden list need not delay that tap.
   const newIds = useDeferredValue(useNewThisVisit(useInbox()));
   return <NotificationList newIds={newIds} />;
-}
+});
 
 const NotificationList = memo(function NotificationList({ newIds }) {
   const { role } = useUser();

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { memo } from "react";
 
 import { useUser } from "#src/hooks/use-account";
 import { useQuoteDefaults } from "#src/hooks/use-quotes";
@@ -12,14 +13,14 @@ import { isGone, RequestFallback } from "#src/screens/request/request-fallback";
 import { RequestDetailScreen } from "./request-detail-screen.js";
 
 /** A request has one address for everyone, so a lead turns into its job without a page change. */
-export function RequestScreen() {
+export const RequestScreen = memo(function RequestScreen() {
   const query = useRequest(useLocalSearchParams().id);
   return useUser().role === "trucker" ? (
     <ForTrucker query={query} />
   ) : (
     <ForProvider query={query} />
   );
-}
+});
 
 function ForTrucker({ query }) {
   // Fetched in parallel with the request, for PostAgainButton.

@@ -1,4 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
+import { memo } from "react";
 
 import { Deferred } from "#src/components/deferred";
 import { SectionTitle, TabHeader } from "#src/components/header";
@@ -32,7 +33,7 @@ const ProviderRows = () => (
   </>
 );
 
-export function SettingsScreen() {
+export const SettingsScreen = memo(function SettingsScreen() {
   const user = useUser();
   const queryClient = useQueryClient();
   const alerts = useAccountSwitch("/me/alerts", "alerts_enabled", user.alerts_enabled);
@@ -62,4 +63,4 @@ export function SettingsScreen() {
       </Deferred>
     </Screen>
   );
-}
+});

@@ -6,31 +6,39 @@ import { space, tabBarHeight } from "#src/design/tokens";
 import { useUser } from "#src/hooks/use-account";
 import { useUnreadCount } from "#src/hooks/use-unread-count";
 
+// A tab with no `role` is for both.
+const TABS = [
+  { name: "home", label: "Home", icon: "house", role: "trucker" },
+  { name: "leads", label: "Leads", icon: "radar", role: "provider" },
+  { name: "jobs", label: "Jobs", icon: "wrench", role: "provider" },
+  { name: "earnings", label: "Earnings", icon: "wallet", role: "provider" },
+  { name: "notifications", label: "Notifications", icon: "bell" },
+  { name: "settings", label: "Settings", icon: "settings" },
+];
+
+const isTabOfRole = (tab, role) => (tab.role ?? role) === role;
+
+/** Reads the unread count itself, so that a change to it does not render the navigator again. */
+function RoleTabBar({ role, state, navigation }) {
+  const count = useUnreadCount();
+  const tabs = TABS.filter((tab) => isTabOfRole(tab, role)).map((tab) =>
+    tab.name === "notifications" ? { ...tab, count } : tab,
+  );
+  return (
+    <TabBar tabs={tabs} current={state.routes[state.index].name} onSelect={navigation.navigate} />
+  );
+}
+
 export function TabsLayout() {
   const { role } = useUser();
-  const tabs = [
-    { name: "home", label: "Home", icon: "house", role: "trucker" },
-    { name: "leads", label: "Leads", icon: "radar", role: "provider" },
-    { name: "jobs", label: "Jobs", icon: "wrench", role: "provider" },
-    { name: "earnings", label: "Earnings", icon: "wallet", role: "provider" },
-    { name: "notifications", label: "Notifications", icon: "bell", role, count: useUnreadCount() },
-    { name: "settings", label: "Settings", icon: "settings", role },
-  ];
-
   return (
     <TabBarClearance value={tabBarHeight + space.sm}>
       <Tabs
         screenOptions={{ headerShown: false }}
-        tabBar={({ state, navigation }) => (
-          <TabBar
-            tabs={tabs.filter((tab) => tab.role === role)}
-            current={state.routes[state.index].name}
-            onSelect={navigation.navigate}
-          />
-        )}
+        tabBar={(props) => <RoleTabBar role={role} {...props} />}
       >
-        {tabs.map((tab) => (
-          <Tabs.Protected key={tab.name} guard={tab.role === role}>
+        {TABS.map((tab) => (
+          <Tabs.Protected key={tab.name} guard={isTabOfRole(tab, role)}>
             <Tabs.Screen name={tab.name} />
           </Tabs.Protected>
         ))}
