@@ -50,7 +50,7 @@ export default {
   transform: {},
   // The query cache keeps timers that run for days.
   forceExit: true,
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   // Each test clears the market of the one server.
   maxWorkers: 1,
 };

@@ -35,7 +35,8 @@ function provideThrough(registry, lookUp) {
 provideThrough(TurboModuleRegistry, "getEnforcing");
 provideThrough(jest.requireMock("expo-modules-core"), "requireNativeModule");
 
-configure({ asyncUtilTimeout: 30_000 });
+// With an empty cache, Babel compiles React Native's lazy modules during the first render.
+configure({ asyncUtilTimeout: 120_000 });
 
 // Responses from the real API arrive when they will, as on a phone, and not inside an act().
 beforeEach(() => {
