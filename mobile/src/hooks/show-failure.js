@@ -11,3 +11,9 @@ export function showFailure(form, error) {
   for (const [name, message] of placed) form.setError(name, { message });
   if (placed.length === 0) form.setError("root", { message: error.message });
 }
+
+/** Sends the valid values of `form` through `mutation`, and shows any failure on the form. */
+export const createSubmitHandler = (form, mutation, onSuccess) =>
+  form.handleSubmit((values) =>
+    mutation.mutateAsync(values).then(onSuccess, (error) => showFailure(form, error)),
+  );

@@ -5,7 +5,7 @@ import { ErrorNotice, Footnote } from "#src/components/notice";
 import { Sheet } from "#src/components/sheet";
 import { Text } from "#src/components/text";
 import { FormField } from "#src/components/text-field";
-import { showFailure } from "#src/hooks/show-failure";
+import { createSubmitHandler } from "#src/hooks/show-failure";
 import { useIsOffline } from "#src/hooks/use-connection";
 
 /** One side's account of a dispute. `field` holds the props of its text field. */
@@ -22,14 +22,9 @@ export function StatementSheet({
   children,
 }) {
   const isOffline = useIsOffline();
-  const submit = form.handleSubmit(async (values) => {
-    try {
-      await mutation.mutateAsync(values);
-      onSent();
-      onClose();
-    } catch (error) {
-      showFailure(form, error);
-    }
+  const submit = createSubmitHandler(form, mutation, () => {
+    onSent();
+    onClose();
   });
 
   return (

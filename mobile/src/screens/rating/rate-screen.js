@@ -19,7 +19,7 @@ import { Text } from "#src/components/text";
 import { FieldError, FormField } from "#src/components/text-field";
 import { dotted } from "#src/design/format";
 import { space } from "#src/design/tokens";
-import { showFailure } from "#src/hooks/show-failure";
+import { createSubmitHandler } from "#src/hooks/show-failure";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useFormDraft } from "#src/hooks/use-form-draft";
 import { useRateProvider } from "#src/hooks/use-ratings";
@@ -57,9 +57,7 @@ function RatingForm({ request }) {
   const stars = useController({ control: form.control, name: "stars" });
   const rate = useRateProvider(request.id);
   const forgetDraft = useFormDraft(`rating/${request.id}`, form);
-  const submit = form.handleSubmit((review) =>
-    rate.mutateAsync(review).then(forgetDraft, (error) => showFailure(form, error)),
-  );
+  const submit = createSubmitHandler(form, rate, forgetDraft);
 
   const footer = (
     <>

@@ -5,7 +5,7 @@ import { Button } from "#src/components/button";
 import { ErrorNotice, Footnote } from "#src/components/notice";
 import { Sheet } from "#src/components/sheet";
 import { FormField } from "#src/components/text-field";
-import { showFailure } from "#src/hooks/show-failure";
+import { createSubmitHandler } from "#src/hooks/show-failure";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useFormDraft } from "#src/hooks/use-form-draft";
 
@@ -24,14 +24,9 @@ export function DetailsSheet({
   const deleteDraft = useFormDraft(draftKey, form);
   const isOffline = useIsOffline();
 
-  const submit = form.handleSubmit(async (body) => {
-    try {
-      await mutation.mutateAsync(body);
-      deleteDraft();
-      onClose();
-    } catch (error) {
-      showFailure(form, error);
-    }
+  const submit = createSubmitHandler(form, mutation, () => {
+    deleteDraft();
+    onClose();
   });
 
   return (

@@ -9,7 +9,7 @@ import { Chip, ChipGroup } from "#src/components/chip";
 import { ErrorNotice, Footnote } from "#src/components/notice";
 import { ConfirmSheet, Sheet } from "#src/components/sheet";
 import { Field, FormField } from "#src/components/text-field";
-import { showFailure } from "#src/hooks/show-failure";
+import { createSubmitHandler } from "#src/hooks/show-failure";
 import { useIsOffline } from "#src/hooks/use-connection";
 import { useFormDraft } from "#src/hooks/use-form-draft";
 import { useSendReport } from "#src/hooks/use-reports";
@@ -46,14 +46,9 @@ function ReportForm({ target, blockButton, onSent, onClose }) {
   const sendReport = useSendReport();
   const isOffline = useIsOffline();
 
-  const submitReport = form.handleSubmit(async (report) => {
-    try {
-      await sendReport.mutateAsync(report);
-      deleteDraft();
-      onSent();
-    } catch (error) {
-      showFailure(form, error);
-    }
+  const submitReport = createSubmitHandler(form, sendReport, () => {
+    deleteDraft();
+    onSent();
   });
 
   return (

@@ -4,7 +4,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import * as z from "zod";
 
-import { showFailure } from "#src/hooks/show-failure";
+import { createSubmitHandler } from "#src/hooks/show-failure";
 import { useFormDraft } from "#src/hooks/use-form-draft";
 import { useSubmitVerification } from "#src/hooks/use-verification";
 
@@ -29,9 +29,7 @@ export function useVerificationForm(submission) {
 
   return {
     form,
-    submitForm: form.handleSubmit((values) =>
-      mutation.mutateAsync(values).catch((error) => showFailure(form, error)),
-    ),
+    submitForm: createSubmitHandler(form, mutation),
     /** Spells the month out, so that the provider sees how "4/5/28" was read. */
     reformatExpiry() {
       const { date } = parseCalendarDate(form.getValues("insurance_expires_on"));
