@@ -23,12 +23,15 @@ export async function auditScreen(page, pathPrefix) {
   const root = page.locator('body, [aria-modal="true"]').last();
   const violations = [];
 
+  await page.evaluate(waitForStableDom);
   let hasNextPage = true;
   for (let pageIndex = 0; hasNextPage; pageIndex++) {
-    hasNextPage = await root.evaluate(scrollToPage, pageIndex);
+    await root.evaluate(scrollToPage, pageIndex);
     await page.evaluate(waitForStableDom);
     const path = `${pathPrefix}-${pageIndex + 1}.png`;
     const { texts, contrastViolations } = await capturePage(page, root, path);
+    // Read after the capture, since deferred content can lengthen the page until then.
+    hasNextPage = await root.evaluate(scrollToPage, pageIndex);
     violations.push(
       ...findControlViolations(await root.evaluate(measureControls)),
       ...findLayoutViolations(texts),
